@@ -1,0 +1,16 @@
+export function times<T>(count: number, make: (index: number) => T): T[] {
+  return Array.from({ length: count }, (_, index) => make(index));
+}
+
+export function updateAt<T>(list: readonly T[], index: number, update: (item: T) => T): T[] {
+  return list.map((item, at) => (at === index ? update(item) : item));
+}
+
+/** Keeps the items that fit and makes the missing ones. */
+export function resize<T>(list: readonly T[], length: number, make: () => T): T[] {
+  return times(length, (index) => list[index] ?? make());
+}
+
+export function insertAt<T>(list: readonly T[], index: number, item: T): T[] {
+  return [...list.slice(0, index), item, ...list.slice(index)];
+}

@@ -1,0 +1,18 @@
+import type { Limits } from '@/lib/numbers';
+
+export const BPM: Limits = { min: 20, max: 400 };
+export const BPM_DECIMALS = 2;
+export const BEATS: Limits = { min: 1, max: 20 };
+export const SUBDIVISIONS: Limits = { min: 1, max: 9 };
+export const TENSION: Limits = { min: -1, max: 1 };
+export const HOLD: Limits = { min: 1, max: 8 };
+export const HOLD_STEP = 0.5;
+export const LAYER_PULSES: Limits = { min: 1, max: 20 };
+export const MAX_LAYERS = 3;
+export const REPEATS: Limits = { min: 1, max: 99 };
+export const MAX_STEPS = 2000;
+export const MAX_NAME_LENGTH = 40;
+export const COUNT_IN_BARS: Limits = { min: 0, max: 2 };
+export const VOLUME: Limits = { min: 0, max: 1 };
+export const LIGHT_DELAY_MS: Limits = { min: 0, max: 500 };
+export const SPEED_PERCENT: Limits = { min: 25, max: 200 };

@@ -1,0 +1,48 @@
+import { BPM_DECIMALS } from '@/lib/model/limits';
+import type { Pattern, Pulse } from '@/lib/model/pattern';
+import { roundTo } from '@/lib/numbers';
+
+/** Phones have no glyph for the half note or the lone sixteenth, so those are fractions. */
+export const PULSE_SYMBOLS: Readonly<Record<Pulse, string>> = {
+  '1/16': '1/16',
+  '1/8': '♪',
+  '3/16': '♪.',
+  '1/4': '♩',
+  '3/8': '♩.',
+  '1/2': '1/2',
+  '3/4': '1/2.',
+};
+
+export const PULSE_NAMES: Readonly<Record<Pulse, string>> = {
+  '1/16': 'Sixteenth note',
+  '1/8': 'Eighth note',
+  '3/16': 'Dotted eighth note',
+  '1/4': 'Quarter note',
+  '3/8': 'Dotted quarter note',
+  '1/2': 'Half note',
+  '3/4': 'Dotted half note',
+};
+
+/** "1 beat", "7 beats" */
+export function counted(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "120", "63.75" */
+export function bpmText(tempo: number): string {
+  return String(roundTo(tempo, BPM_DECIMALS));
+}
+
+/** "120 BPM", "60 → 120 BPM", "♩. = 120" */
+export function tempoLabel(from: number, to: number, pulse: Pulse | undefined): string {
+  const [start, end] = [bpmText(from), bpmText(to)];
+  const figures = start === end ? start : `${start} → ${end}`;
+  return pulse ? `${PULSE_SYMBOLS[pulse]} = ${figures}` : `${figures} BPM`;
+}
+
+export function patternTempoLabel(pattern: Pattern): string {
+  const { rampEnabled, rampStartBpm, rampEndBpm, baseBpm, pulse } = pattern;
+  return rampEnabled
+    ? tempoLabel(rampStartBpm, rampEndBpm, pulse)
+    : tempoLabel(baseBpm, baseBpm, pulse);
+}
