@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileExchange } from '@/services/ports';
+
+export function createFileExchange(): FileExchange {
+  return {
+    async share(fileName, text) {
+      // Left for the system to clear: the receiving app may read it after the sheet has closed.
+      const file = new File(Paths.cache, fileName);
+      file.create({ overwrite: true });
+      await file.write(text);
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+
+    async pick() {
+      // Any type, since mail and chat programs rename files and guess at their types.
+      const { assets } = await getDocumentAsync({ type: '*/*' });
+      const uri = assets?.[0]?.uri;
+      if (!uri) return undefined;
+      const file = new File(uri);
+      return { bytes: file.size, text: () => file.text() };
+    },
+  };
+}

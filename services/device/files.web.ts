@@ -1,0 +1,27 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileExchange } from '@/services/ports';
+
+export function createFileExchange(): FileExchange {
+  let lastDownload: string | undefined;
+
+  return {
+    async share(fileName, text) {
+      // Nothing tells when a download has been read, so each is released by the next.
+      if (lastDownload) URL.revokeObjectURL(lastDownload);
+      lastDownload = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+      const link = document.createElement('a');
+      link.href = lastDownload;
+      link.download = fileName;
+      link.click();
+    },
+
+    async pick() {
+      // With `base64` the picker would read the whole file before its size could be checked.
+      const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
+      const { file, uri } = assets?.[0] ?? {};
+      if (uri) URL.revokeObjectURL(uri);
+      return file && { bytes: file.size, text: () => file.text() };
+    },
+  };
+}

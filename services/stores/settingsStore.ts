@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/model/settings';
+import type { Notices } from '@/services/notices';
+import type { KeyValueStore } from '@/services/ports';
+import {
+  readSettings,
+  writeSettings,
+  type StoredSettings,
+} from '@/services/storage/storedSettings';
+import { createTurns } from '@/services/storage/turns';
+
+const NOT_LOADED = {
+  damaged: "Couldn't read some settings, so they are back to their defaults",
+  newer: 'Your settings are from a newer version of Aksak. Using the defaults',
+  unread: "Couldn't read your settings. Using the defaults for now",
+};
+const NOT_SAVED = "Couldn't save. Try again";
+const NOT_SAVED_OVER_NEWER = 'This change lasts until you close Aksak. Update the app to keep it';
+
+export interface SettingsStore {
+  readonly state: StoreApi<Settings>;
+  load(): Promise<void>;
+  /** Applies at once. Changes made while a write is under way share the next one. */
+  change(patch: Partial<Settings>): void;
+}
+
+interface Needs {
+  readonly storage: KeyValueStore;
+  readonly notices: Notices;
+}
+
+export function createSettingsStore({ storage, notices }: Needs): SettingsStore {
+  const state = createStore<Settings>(() => DEFAULT_SETTINGS);
+  const inTurn = createTurns();
+  let stored: StoredSettings = { condition: 'unread', settings: DEFAULT_SETTINGS };
+  /** What the user chose since launch wins over a read that succeeds later. */
+  let chosen: Partial<Settings> = {};
+  let writeIsWaiting = false;
+  /** The fields whose failure was last reported, so that a slider does not report at each move. */
+  let reportedFields: string | undefined;
+
+  async function read(): Promise<void> {
+    stored = await readSettings(storage);
+    state.setState({ ...stored.settings, ...chosen });
+  }
+
+  async function load(): Promise<void> {
+    await read();
+    if (stored.condition === 'intact') return;
+    notices.post({ message: NOT_LOADED[stored.condition], tone: 'error' });
+  }
+
+  async function write(fields: string): Promise<void> {
+    if (stored.condition === 'unread') await read();
+    writeIsWaiting = false;
+    try {
+      stored = await writeSettings(storage, state.getState(), stored);
+      reportedFields = undefined;
+    } catch {
+      const message = stored.condition === 'newer' ? NOT_SAVED_OVER_NEWER : NOT_SAVED;
+      if (fields !== reportedFields) notices.post({ message, tone: 'error' });
+      reportedFields = fields;
+    }
+  }
+
+  return {
+    state,
+    load: () => inTurn(load),
+    change(patch) {
+      chosen = { ...chosen, ...patch };
+      state.setState(patch);
+      if (writeIsWaiting) return;
+      writeIsWaiting = true;
+      void inTurn(() => write(Object.keys(patch).join()));
+    },
+  };
+}
