@@ -1,0 +1,54 @@
+import { BEATS } from '@/lib/model/limits';
+import { BEAT_UNITS, type BeatUnit } from '@/lib/model/pattern';
+import { sum } from '@/lib/numbers';
+import { failure, success, type Result } from '@/lib/result';
+
+import { compact, quoted, tidyLine } from './spelling';
+
+/** A time signature. One without grouping, such as 7/8, is a single group. */
+export interface Metre {
+  readonly groups: readonly number[];
+  readonly unit: BeatUnit;
+}
+
+const METRE = /^(?:([\d+]+)|\(([\d+]+)\))(?:\/(\d*))?$/;
+const LONGEST_METRE = 200;
+const ADVICE = 'write 7/8 or 2+2+3/8';
+
+/** Reads the metre of one grid. A bare `7` or `2+2+3` keeps `currentUnit`. */
+export function readMetre(text: string, currentUnit: BeatUnit): Result<Metre> {
+  if (text.length > LONGEST_METRE) return failure(`That is too long for a metre; ${ADVICE}.`);
+  const entry = tidyLine(text);
+  if (entry === '') return failure(`The metre is blank; ${ADVICE}.`);
+
+  const metre = parseMetre(compact(entry), currentUnit);
+  if (!metre.ok) return failure(`${quoted(entry)} ${metre.problem}.`);
+  if (sum(metre.value.groups) > BEATS.max) {
+    return failure(
+      `${quoted(entry)} has more than the ${BEATS.max} beats that a grid holds; ` +
+        'type it into a sequence, which links grids into one long bar.',
+    );
+  }
+  return metre;
+}
+
+/** Takes compact text of any number of beats. A problem is worded to follow a quotation of it. */
+export function parseMetre(text: string, impliedUnit?: BeatUnit): Result<Metre> {
+  const [, bare, bracketed, writtenUnit] = METRE.exec(text) ?? [];
+  const terms = (bare ?? bracketed)?.split('+');
+  if (!terms) return failure(`is not a metre; ${ADVICE}`);
+  if (terms.includes('')) return failure('needs a number on each side of +, as in 2+3/8');
+
+  const groups = terms.map(Number);
+  if (groups.includes(0)) {
+    return failure('counts 0 beats; a bar or group needs at least 1, as in 1/4 or 2+1/8');
+  }
+  const unit = BEAT_UNITS.find((known) => known === Number(writtenUnit ?? impliedUnit));
+  if (!unit) return failure('needs a beat unit of 2, 4, 8 or 16, as in 7/8');
+  return success({ groups, unit });
+}
+
+/** "7/8", "2+2+3/8" */
+export function metreText({ groups, unit }: Metre): string {
+  return `${groups.join('+')}/${unit}`;
+}
