@@ -1,0 +1,130 @@
+import type { TimedClick } from '@/lib/sound/mixer';
+import { seconds } from '@/lib/timing/units';
+import type { AudioClock } from '@/services/ports';
+
+import { LINGER_SECONDS, openAudioOutput, type AudioOutput } from './audioOutput';
+import { createClickTrack, type ClickTrack } from './clickTrack';
+import { loadSamples } from './samples';
+import { watchForStall, type StallWatch } from './stallWatch';
+
+const START_TIMEOUT_MS = 4000;
+
+/** Opens an output at the first start, and another after a stall. Each counts time from zero. */
+export function createAudioClock(): AudioClock {
+  const stallListeners = new Set<() => void>();
+  let output: AudioOutput | undefined;
+  let track: ClickTrack | undefined;
+  let watch: StallWatch | undefined;
+  let waking: Promise<void> | undefined;
+  let inUse = false;
+  let queued: TimedClick[] = [];
+  let volume = 1;
+  let stoppedAt = seconds(0);
+
+  let samples = loadSamples();
+  // The next start tries again, and reports a second failure.
+  samples.catch(() => {});
+
+  async function wakeOutput(): Promise<void> {
+    watch?.stop();
+    try {
+      const opened = (output ??= openAudioOutput());
+      samples = samples.catch(loadSamples);
+      const [loaded] = await inTime(Promise.all([samples, opened.wake()]));
+      track ??= createClickTrack(opened, loaded);
+      watch = watchForStall(opened.now, giveUp);
+      opened.setVolume(volume);
+      if (!inUse) restSoon();
+    } catch (error) {
+      closeOutput();
+      throw error;
+    }
+  }
+
+  /** The watch goes on meanwhile, since an output that stalls would never ring this alarm. */
+  function restSoon(): void {
+    if (!output || !track) return;
+    output.setAlarm(Math.max(output.now() + LINGER_SECONDS, track.endTime()), () => {
+      watch?.stop();
+      output?.rest();
+    });
+  }
+
+  function closeOutput(): void {
+    watch?.stop();
+    stoppedAt = output?.now() ?? stoppedAt;
+    output?.close();
+    output = undefined;
+    track = undefined;
+  }
+
+  function giveUp(): void {
+    closeOutput();
+    if (inUse) stallListeners.forEach((listener) => listener());
+  }
+
+  return {
+    async start() {
+      const wasInUse = inUse;
+      inUse = true;
+      if (!waking && output?.isRunning()) {
+        if (!wasInUse) output.clearAlarm();
+        output.setVolume(volume);
+        return;
+      }
+      waking ??= wakeOutput().finally(() => (waking = undefined));
+      await waking;
+    },
+    now: () => output?.now() ?? stoppedAt,
+    playAt: (voice, time, gain) => void queued.push({ voice, time, gain }),
+    flush() {
+      track?.add(queued);
+      queued = [];
+    },
+    revokeFrom(time) {
+      // A drag would fill a stalled phone's command queues, and hang it, between regular looks.
+      watch?.look();
+      queued = queued.filter((click) => click.time < time);
+      track?.revokeFrom(time);
+    },
+    wakeAt(time, wake) {
+      if (!inUse || waking) return;
+      output?.setAlarm(time, () => {
+        try {
+          wake();
+        } catch (error) {
+          // Phones swallow the error, and no further wake-up would come.
+          giveUp();
+          throw error;
+        }
+      });
+    },
+    silence() {
+      queued = [];
+      track?.silence();
+      // At any other time, the alarm is the one that wakes or rests the output.
+      if (inUse && !waking) output?.clearAlarm();
+    },
+    release() {
+      if (inUse && !waking) restSoon();
+      inUse = false;
+    },
+    setVolume(level) {
+      volume = level;
+      // A phone keeps only 64 changes while it is not rendering, so those wait for the next start.
+      if (output?.isRunning()) output.glideToVolume(volume);
+    },
+    onStall(listener) {
+      stallListeners.add(listener);
+      return () => stallListeners.delete(listener);
+    },
+  };
+}
+
+function inTime<T>(work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const fail = (): void => reject(new Error('The audio output did not start'));
+    const timer = setTimeout(fail, START_TIMEOUT_MS);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,138 @@
+import { AudioContext, type AudioBuffer, type AudioBufferSourceNode } from 'react-native-audio-api';
+
+import { seconds, type Seconds } from '@/lib/timing/units';
+import { createTurns } from '@/services/storage/turns';
+
+/** The engine renders this many frames at a time. */
+export const QUANTUM = 128;
+
+/**
+ * How long an unused output keeps running. It outlasts the scheduler's reserve, because a phone
+ * frees a cancelled source only when the clock reaches its start.
+ */
+export const LINGER_SECONDS = 3;
+
+/** Phones round a time down to a frame; Chromium rounds it up, but overlooks this much of one. */
+const HAIR = 1e-4;
+
+const VOLUME_GLIDE_SECONDS = 0.01;
+
+export interface Playing {
+  /** Exact only a quantum or more after the start: any sooner, a phone plays one frame too many. */
+  stopAt(frame: number): void;
+  cancel(): void;
+}
+
+/** One audio context, addressed in frames. */
+export interface AudioOutput {
+  readonly sampleRate: number;
+  /** The time of `nextFrame`. */
+  now(): Seconds;
+  /** The first frame that can still be changed. The quantum before it may be in the making. */
+  nextFrame(): number;
+  isRunning(): boolean;
+  /** Resolves once the engine has rendered something. */
+  wake(): Promise<void>;
+  rest(): void;
+  close(): void;
+  /** Plays what `fill` writes, from exactly frame `from`. Plays nothing if that is too late. */
+  play(from: number, length: number, fill: (frames: Float32Array) => void): Playing | undefined;
+  /** Rings from an audio event, as Android stops timers when locked. Replaces the last alarm. */
+  setAlarm(time: number, ring: () => void): void;
+  clearAlarm(): void;
+  setVolume(volume: number): void;
+  glideToVolume(volume: number): void;
+}
+
+export function openAudioOutput(): AudioOutput {
+  const context = new AudioContext();
+  const { sampleRate } = context;
+  const master = context.createGain();
+  master.connect(context.destination);
+  const silentFrame = context.createBuffer(1, 1, sampleRate);
+  // Phones run suspend() and resume() on a pool of threads, in either order.
+  const inTurn = createTurns();
+
+  let awake = false;
+  /** Held here, since a phone drops the listener of a node that was collected. */
+  let alarm: AudioBufferSourceNode | undefined;
+
+  const timeOf = (frame: number): number => (frame + HAIR) / sampleRate;
+  const nextFrame = (): number => Math.round(context.currentTime * sampleRate) + QUANTUM;
+
+  function sourceOf(buffer: AudioBuffer): AudioBufferSourceNode {
+    const source = context.createBufferSource();
+    source.buffer = buffer;
+    // Alarms too: a phone works off changes of volume only while a source feeds the gain.
+    source.connect(master);
+    return source;
+  }
+
+  function play(
+    from: number,
+    length: number,
+    fill: (frames: Float32Array) => void,
+  ): Playing | undefined {
+    const buffer = context.createBuffer(1, length, sampleRate);
+    fill(buffer.getChannelData(0));
+    const source = sourceOf(buffer);
+    // Never disconnect(): a phone frees a started source only once it has ended.
+    const cancel = (): void => source.stop(0);
+
+    // A start that is past plays at once, which would move all of the buffer. The clock can move
+    // between any two lines, so it is read on both sides.
+    if (from < nextFrame()) return undefined;
+    source.start(timeOf(from));
+    if (from < nextFrame()) {
+      cancel();
+      return undefined;
+    }
+    return { cancel, stopAt: (frame) => source.stop(timeOf(frame)) };
+  }
+
+  function setAlarm(time: number, ring: () => void): void {
+    clearAlarm();
+    alarm = sourceOf(silentFrame);
+    alarm.onEnded = () => {
+      clearAlarm();
+      ring();
+    };
+    alarm.start(time);
+  }
+
+  function clearAlarm(): void {
+    if (!alarm) return;
+    alarm.onEnded = null;
+    alarm.stop(0);
+    alarm = undefined;
+  }
+
+  return {
+    sampleRate,
+    now: () => seconds(nextFrame() / sampleRate),
+    nextFrame,
+    isRunning: () => awake && context.state === 'running',
+    async wake() {
+      awake = false;
+      await inTurn(() => context.resume());
+      await new Promise<void>((resolve) => setAlarm(context.currentTime, resolve));
+      awake = true;
+    },
+    rest() {
+      awake = false;
+      // An output that cannot be suspended or closed has stopped by itself.
+      inTurn(() => context.suspend()).catch(() => {});
+    },
+    close() {
+      awake = false;
+      clearAlarm();
+      context.close().catch(() => {});
+    },
+    play,
+    setAlarm,
+    clearAlarm,
+    setVolume: (volume) => void master.gain.setValueAtTime(volume, context.currentTime),
+    glideToVolume: (volume) =>
+      void master.gain.setTargetAtTime(volume, context.currentTime, VOLUME_GLIDE_SECONDS),
+  };
+}

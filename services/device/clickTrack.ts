@@ -1,0 +1,97 @@
+import {
+  endOf,
+  mixInto,
+  ringingAt,
+  runsWithin,
+  strike,
+  type TimedClick,
+  type Stroke,
+} from '@/lib/sound/mixer';
+import { deriveWaves, type Samples } from '@/lib/sound/waves';
+import type { Seconds } from '@/lib/timing/units';
+
+import { QUANTUM, type AudioOutput, type Playing } from './audioOutput';
+
+/** Long enough to need few nodes, short enough that a slow phone hands the first over in time. */
+const CHUNK_SECONDS = 1;
+
+/** Strokes mixed into one buffer, tails and all, so a chunk may overlap the next. */
+interface Chunk {
+  readonly from: number;
+  readonly to: number;
+  readonly strokes: readonly Stroke[];
+  readonly playing: Playing;
+}
+
+/** The clicks that an output has been handed. */
+export interface ClickTrack {
+  add(clicks: readonly TimedClick[]): void;
+  revokeFrom(time: Seconds): void;
+  silence(): void;
+  /** When the last click will have rung out. */
+  endTime(): number;
+}
+
+export function createClickTrack(output: AudioOutput, samples: Samples): ClickTrack {
+  const { sampleRate } = output;
+  const instrument = { sampleRate, waves: deriveWaves(samples, sampleRate) };
+  let chunks: Chunk[] = [];
+
+  /** Plays what the strokes sound from frame `from` on. False if it was too late for that. */
+  function playFrom(from: number, strokes: readonly Stroke[]): boolean {
+    const to = endOf(strokes);
+    const playing = output.play(from, to - from, (mix) => mixInto(mix, from, strokes));
+    if (playing) chunks.push({ from, to, strokes, playing });
+    return playing !== undefined;
+  }
+
+  /** If the clock overtakes the mixing, the next try allows it more time. */
+  function playDue(strokes: readonly Stroke[], allowance = 0): void {
+    const earliest = output.nextFrame() + allowance;
+    const due = strokes.filter((stroke) => stroke.start >= earliest);
+    if (due[0] && !playFrom(due[0].start, due)) playDue(due, 3 * allowance + QUANTUM);
+  }
+
+  /** Stops the chunk at its first revoked click. A new one takes over the tails that ring on. */
+  function keepBefore(time: Seconds, chunk: Chunk): void {
+    const kept = chunk.strokes.filter((stroke) => stroke.time < time);
+    const revoked = chunk.strokes[kept.length];
+    if (!revoked) {
+      chunks.push(chunk);
+      return;
+    }
+
+    const cut = revoked.start < chunk.from + QUANTUM ? chunk.from : revoked.start;
+    if (cut === chunk.from) {
+      chunk.playing.cancel();
+    } else {
+      chunk.playing.stopAt(cut);
+      chunks.push({ ...chunk, to: cut, strokes: kept });
+    }
+    const tails = ringingAt(cut, kept);
+    if (tails.length > 0) playFrom(cut, tails);
+  }
+
+  /** A set, because a stroke whose tail was taken over is in two chunks. */
+  function strokesRingingAt(frame: number): Set<Stroke> {
+    return new Set(chunks.flatMap((chunk) => ringingAt(frame, chunk.strokes)));
+  }
+
+  return {
+    add(clicks) {
+      if (!clicks[0]) return;
+      const now = output.nextFrame();
+      chunks = chunks.filter((chunk) => chunk.to > now);
+      const earlier = strokesRingingAt(Math.floor(clicks[0].time * sampleRate));
+      const strokes = strike(clicks, [...earlier], instrument);
+      for (const run of runsWithin(CHUNK_SECONDS, strokes)) playDue(run);
+    },
+    revokeFrom(time) {
+      for (const chunk of chunks.splice(0)) keepBefore(time, chunk);
+    },
+    silence() {
+      for (const chunk of chunks.splice(0)) chunk.playing.cancel();
+    },
+    endTime: () => Math.max(0, ...chunks.map((chunk) => chunk.to)) / sampleRate,
+  };
+}

@@ -1,0 +1,20 @@
+import { decodeAudioData } from 'react-native-audio-api';
+
+import clickFile from '@/assets/sounds/click.wav';
+import highFile from '@/assets/sounds/high.wav';
+import woodFile from '@/assets/sounds/wood.wav';
+import { SAMPLE_RATE, type Samples } from '@/lib/sound/waves';
+
+/** Decodes at the files' own rate. That needs no output, and serves every output to come. */
+export async function loadSamples(): Promise<Samples> {
+  const [click, wood, high] = await Promise.all([
+    decode(clickFile),
+    decode(woodFile),
+    decode(highFile),
+  ]);
+  return { click, wood, high };
+}
+
+async function decode(file: number | string): Promise<Float32Array> {
+  return (await decodeAudioData(file, SAMPLE_RATE)).getChannelData(0);
+}

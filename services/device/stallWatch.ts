@@ -1,0 +1,40 @@
+const LOOK_EVERY_MS = 400;
+
+/** Both must pass, so neither a frozen thread nor a burst of looks is taken for a stall. */
+const STILL_LOOKS = 3;
+const STILL_MS = 250;
+
+export interface StallWatch {
+  /** Looks at the clock now, besides the regular looks. */
+  look(): void;
+  stop(): void;
+}
+
+/** Calls back once if the clock stands still. A stalled engine sends no event, so this polls. */
+export function watchForStall(readClock: () => number, onStall: () => void): StallWatch {
+  const timer = setInterval(look, LOOK_EVERY_MS);
+  let watching = true;
+  let reading = readClock();
+  let since = performance.now();
+  let stillLooks = 0;
+
+  function look(): void {
+    if (!watching) return;
+    const latest = readClock();
+    if (latest !== reading) {
+      reading = latest;
+      since = performance.now();
+      stillLooks = 0;
+    } else if (++stillLooks >= STILL_LOOKS && performance.now() - since >= STILL_MS) {
+      stop();
+      onStall();
+    }
+  }
+
+  function stop(): void {
+    watching = false;
+    clearInterval(timer);
+  }
+
+  return { look, stop };
+}
