@@ -14,3 +14,17 @@ export function resize<T>(list: readonly T[], length: number, make: () => T): T[
 export function insertAt<T>(list: readonly T[], index: number, item: T): T[] {
   return [...list.slice(0, index), item, ...list.slice(index)];
 }
+
+export type NonEmpty<T> = readonly [T, ...T[]];
+
+export function mapEach<T, U>([first, ...rest]: NonEmpty<T>, map: (item: T) => U): NonEmpty<U> {
+  return [map(first), ...rest.map((item) => map(item))];
+}
+
+export function lastOf<T>(list: NonEmpty<T>): T {
+  return list.at(-1) ?? list[0];
+}
+
+export function isComplete<T>(list: NonEmpty<T | undefined>): list is NonEmpty<T> {
+  return list.every((item) => item !== undefined);
+}

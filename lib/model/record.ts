@@ -40,6 +40,10 @@ export interface RecordRef {
   readonly id: string;
 }
 
+export function isSameRecord(one: RecordRef, other: RecordRef | undefined): boolean {
+  return one.kind === other?.kind && one.id === other.id;
+}
+
 export function newRecord(mint: Mint, name: string): LibraryRecord {
   const now = mint.timestamp();
   return { version: FORMAT_VERSION, id: mint.id(), name, createdAt: now, updatedAt: now };

@@ -34,10 +34,13 @@ export function withTap(taps: Taps, atMs: number): Taps {
   const beatMs = beatLength(taps.beats);
   if (beatMs === undefined) return gap > LONGEST_BEAT_MS ? restart : { beats: latest, latest };
 
-  const added = beatsUpTo(atMs, Math.max(...taps.beats), beatMs);
+  const lastBeat = Math.max(...taps.beats);
+  const added = beatsUpTo(atMs, lastBeat, beatMs);
   const offBeat = added.length === 0;
   if (offBeat && gap > Math.min(PAUSE_BEATS * beatMs, LONGEST_BEAT_MS)) return restart;
-  if (isSteady(latest) && (offBeat || pullsAway(latest, beatMs))) return { beats: latest, latest };
+
+  const leftTheBeat = (offBeat && lastBeat <= Math.min(...latest)) || pullsAway(latest, beatMs);
+  if (leftTheBeat && isSteady(latest)) return { beats: latest, latest };
   return { beats: [...taps.beats, ...added].slice(-BEATS_KEPT), latest };
 }
 
