@@ -1,0 +1,67 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Mint } from '@/lib/model/record';
+
+import { createBackups, type Backups } from './backups';
+import { createNotices, type Notices } from './notices';
+import { createOutput } from './playback/output';
+import { createPlayhead, type PlayheadState } from './playback/playhead';
+import { createPracticeAids, type PracticeAids } from './playback/practiceAids';
+import { createSenses, type Flash } from './playback/senses';
+import { createStage, type Stage } from './playback/stage';
+import { keepAwakeWhileSounding, obeySystem } from './playback/systemEvents';
+import { createTransport, type Transport } from './playback/transport';
+import type { Device } from './ports';
+import { createDrafts, type Drafts } from './stores/drafts';
+import { createLibraryStore, type LibraryStore } from './stores/libraryStore';
+import { createSettingsStore, type SettingsStore } from './stores/settingsStore';
+
+export interface Services {
+  readonly mint: Mint;
+  readonly notices: Notices;
+  readonly settings: SettingsStore;
+  readonly library: LibraryStore;
+  readonly drafts: Drafts;
+  readonly backups: Backups;
+  readonly stage: Stage;
+  readonly transport: Transport;
+  readonly practice: PracticeAids;
+  readonly playhead: StoreApi<PlayheadState>;
+  readonly flashes: StoreApi<Flash>;
+  /** Reads what is stored. The library reports `loaded` last of all. */
+  load(): Promise<void>;
+}
+
+/** The one place where the app is put together. */
+export function createServices(device: Device): Services {
+  const notices = createNotices();
+  const settings = createSettingsStore({ ...device, notices });
+  const base = { ...device, notices, settings: settings.state };
+  const library = createLibraryStore(base);
+  const drafts = createDrafts(library);
+  const transport = createTransport({ ...base, output: createOutput(base) });
+  const stage = createStage({ transport, drafts, notices });
+  const { flashes, onBeat } = createSenses(base);
+  const playback = { ...base, transport, stage };
+
+  obeySystem(playback);
+  keepAwakeWhileSounding(playback);
+
+  return {
+    mint: device.mint,
+    notices,
+    settings,
+    library,
+    drafts,
+    backups: createBackups({ ...base, library }),
+    stage,
+    transport,
+    practice: createPracticeAids(transport),
+    playhead: createPlayhead({ ...playback, onBeat }),
+    flashes,
+    async load() {
+      await settings.load();
+      await library.load();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { fakeMint } from '@/tests/builders';
+
+import { fakeClock } from './fakeClock';
+import { fakeFiles } from './fakeFiles';
+import { fakeFrames } from './fakeFrames';
+import { fakeSession } from './fakeSession';
+import { fakeStorage } from './fakeStorage';
+
+export function fakeDevice({ clock = fakeClock(), ...parts } = {}) {
+  const haptics = {
+    felt: [],
+    pulse: (strength) => haptics.felt.push({ strength, time: clock.now() }),
+  };
+  const wakeLock = {
+    holds: 0,
+    hold() {
+      wakeLock.holds++;
+      return () => wakeLock.holds--;
+    },
+  };
+  return {
+    clock,
+    haptics,
+    wakeLock,
+    session: fakeSession(),
+    frames: fakeFrames(),
+    storage: fakeStorage(),
+    files: fakeFiles(),
+    mint: fakeMint(),
+    ...parts,
+  };
+}
