@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
+
+import { safeOnIos } from './iosStorage';
 
 /**
  * Android stores a row over 2 MB but cannot read it back. At up to three bytes a character this
@@ -9,7 +12,7 @@ import type { KeyValueStore, StoredEntry } from '@/services/ports';
 const MAX_VALUE_LENGTH = 640_000;
 
 export function createStorage(): KeyValueStore {
-  return {
+  const storage: KeyValueStore = {
     keys: () => AsyncStorage.getAllKeys(),
 
     async multiGet(keys) {
@@ -29,4 +32,5 @@ export function createStorage(): KeyValueStore {
 
     remove: (key) => AsyncStorage.removeItem(key),
   };
+  return Platform.OS === 'ios' ? safeOnIos(storage) : storage;
 }
