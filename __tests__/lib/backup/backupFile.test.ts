@@ -1,0 +1,62 @@
+import * as fc from 'fast-check';
+
+import { readBackup, writeBackup } from '@/lib/backup/backupFile';
+import { anyDamageTo } from '@/tests/arbitraries';
+import backup from '@/tests/fixtures/version1/backup.json';
+
+const { patterns, sequences } = backup;
+const [plain] = patterns;
+const text = writeBackup(backup);
+const altered = (fields) => JSON.stringify({ ...backup, ...fields });
+const savedAs = (encoding, original) => Buffer.from(original, encoding).toString('utf8');
+
+const reverseKeys = (_, value) =>
+  typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).reverse())
+    : value;
+
+test.each([
+  ['a byte-order mark', `\ufeff${text}`],
+  ['tabs and CRLF', `${JSON.stringify(backup, null, '\t')}\n`.replaceAll('\n', '\r\n')],
+  ['another order of keys', JSON.stringify(backup, reverseKeys)],
+  ['a field that we do not know', altered({ note: 'for Monday' })],
+])('a backup with %s reads the same', (_, variant) => {
+  expect(readBackup(variant).value).toEqual({ patterns, sequences });
+});
+
+test('a blank name gets a sensible one', () => {
+  const { value } = readBackup(altered({ patterns: [{ ...plain, name: ' ' }] }));
+  expect(value.patterns[0].name).toBe('2/4');
+});
+
+test.each([
+  [/is empty/, ' \n'],
+  [/isn't an Aksak backup/, '%PDF-1.7'],
+  [/isn't an Aksak backup/, '{"version":7,"patterns":[]}'],
+  [/isn't an Aksak backup/, 'null'],
+  [/newer version/, '{"format":"aksak","version":2}'],
+  [/newer version/, altered({ patterns: [{ ...plain, version: 2 }] })],
+  [/UTF-8/, savedAs('utf16le', `\ufeff${text}`)],
+  [/UTF-8/, savedAs('latin1', altered({ patterns: [{ ...plain, name: 'Soleá' }] }))],
+  [/"sequences" is missing/, altered({ sequences: undefined })],
+  [/pattern 2 .*baseBpm/, altered({ patterns: [patterns[1], { ...plain, baseBpm: 401 }] })],
+  [/pattern 2 has the id of an earlier one/, altered({ patterns: [plain, plain] })],
+])('a file is refused with the cause %s', (cause, file) => {
+  expect(readBackup(file).problem).toMatch(cause);
+});
+
+test('a backup cut short at any point is called that', () => {
+  const problems = new Set();
+  for (let end = 1; end < text.length; end++) problems.add(readBackup(text.slice(0, end)).problem);
+  expect([...problems]).toEqual([expect.stringContaining('cut short')]);
+});
+
+test('a backup damaged in any way gives valid records or names the cause', () => {
+  fc.assert(
+    fc.property(anyDamageTo(text), (damaged) => {
+      const result = readBackup(damaged);
+      if (result.ok) expect(readBackup(writeBackup(result.value))).toEqual(result);
+      else expect(result.problem).toMatch(/empty|isn't an Aksak|cut short|newer|UTF-8|damaged: \S/);
+    }),
+  );
+});

@@ -1,0 +1,127 @@
+import * as fc from 'fast-check';
+
+import { writeBackup } from '@/lib/backup/backupFile';
+import { times } from '@/lib/lists';
+import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { fakeStorage } from '@/tests/fakes/fakeStorage';
+import { bundled, keyFor, launchOn, musicOf, storageWith } from '@/tests/storedLibrary';
+
+const seven = aPattern({ name: 'Seven', beats: 7 });
+const five = aPattern({ name: 'Five', beats: 5 });
+const nine = aPattern({ name: 'Nine', beats: 9 });
+const piece = aSequence([aStep(seven), aStep(five)]);
+const solo = aSequence([aStep(seven)], { name: 'Solo' });
+const study = aSequence([aStep(nine), aStep(five)], { name: 'Study' });
+const backup = writeBackup(bundled(seven, { ...five, baseBpm: 60 }, nine, piece, study));
+const launch = () => launchOn(storageWith(seven, five, piece, solo));
+
+const ACTIONS = {
+  'saving a pattern': (app) => app.save({ ...seven, baseBpm: 90 }),
+  'saving a sequence with a new pattern': (app) => app.save(nine, { ...piece, steps: study.steps }),
+  'duplicating a pattern': (app) => app.duplicate(seven),
+  'duplicating a sequence': (app) => app.duplicate(solo),
+  'deleting a used pattern': (app) => app.remove(seven),
+  'deleting a sequence': (app) => app.remove(piece),
+  importing: async (app) => (await app.importText(backup)).ok,
+};
+
+/** The library by name, steps included, since each run mints other ids. */
+function contents(app) {
+  const { patterns } = app.library.state.getState();
+  const named = (step) => ({ ...step, patternId: patterns.get(step.patternId)?.name ?? 'missing' });
+  return Object.fromEntries(
+    Object.values(app.records()).map((record) => [
+      record.name,
+      musicOf({ ...record, steps: record.steps?.map(named) }),
+    ]),
+  );
+}
+
+describe.each(Object.entries(ACTIONS))('%s', (_, act) => {
+  let before, after, writes;
+
+  beforeAll(async () => {
+    const app = await launch();
+    before = contents(app);
+    await act(app);
+    after = contents(app);
+    writes = times(app.storage.written.length, (index) => index);
+    expect(after).not.toEqual(before);
+  });
+
+  async function cutShort(count) {
+    const app = await launch();
+    app.storage.cutAfter(count);
+    await act(app);
+    app.storage.recover();
+    return app;
+  }
+
+  test('cut short at any point, a restart finds each record whole, old or new', async () => {
+    for (const count of writes) {
+      const restarted = await (await cutShort(count)).restart();
+      const found = contents(restarted);
+      for (const name of Object.keys({ ...before, ...after, ...found })) {
+        expect([before[name], after[name]]).toContainEqual(found[name]);
+      }
+      expect(restarted.messages).toEqual([]);
+    }
+  });
+
+  test.each([
+    ['at once', (app) => app],
+    ['after a restart', (app) => app.restart()],
+  ])('cut short and tried again %s, it ends as if it had never failed', async (_, resume) => {
+    for (const count of writes) {
+      const app = await resume(await cutShort(count));
+      expect(await act(app)).toBe(true);
+      const restarted = await app.restart();
+      expect(contents(restarted)).toEqual(after);
+      expect(restarted.names()).toEqual(Object.keys(after).sort());
+    }
+  });
+
+  test('when one entry fails and later ones land, all of it happens or none', async () => {
+    for (const failing of writes) {
+      const app = await launch();
+      app.storage.failWrites(() => app.storage.written.length === failing + 1);
+      const expected = (await act(app)) ? after : before;
+      expect(contents(app)).toEqual(expected);
+      expect(contents(await app.restart())).toEqual(expected);
+    }
+  });
+});
+
+test('loading finishes a delete that was cut short, even if that is cut short too', async () => {
+  const app = await launch();
+  app.storage.cutAfter(1);
+  await app.remove(seven);
+
+  for (const count of [0, 1, 2, 3]) {
+    const storage = fakeStorage(app.storage.data);
+    storage.cutAfter(count);
+    const second = await launchOn(storage);
+    expect(second.names()).toEqual(['Five', 'Piece', 'Solo']);
+    expect(second.named('Solo').steps).toEqual([]);
+    expect(second.messages).toEqual([]);
+
+    const third = await second.restart();
+    expect(third.storage.data.has(keyFor(seven))).toBe(false);
+    expect((await third.restart()).records()).toEqual(second.records());
+  }
+});
+
+test('whatever failed before, storage matches the library on screen once a save succeeds', () => {
+  const actions = fc.array(fc.constantFrom(...Object.keys(ACTIONS)), { minLength: 1 });
+  const failures = fc.array(fc.boolean(), { maxLength: 40, size: 'max' });
+  return fc.assert(
+    fc.asyncProperty(actions, failures, async (names, fails) => {
+      const app = await launch();
+      app.storage.failWrites(() => fails[app.storage.written.length - 1]);
+      await Promise.all(names.map((name) => ACTIONS[name](app)));
+      app.storage.recover();
+      await app.save(aPattern());
+      expect((await app.restart()).records()).toEqual(app.records());
+    }),
+  );
+});
