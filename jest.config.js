@@ -1,12 +1,52 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const shared = {
+  roots: ['<rootDir>/__tests__'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFilesAfterEnv: ['<rootDir>/tests/setup/fastCheck.ts'],
+};
+
+/** Packages that ship source which Node cannot run as it is. Each name is a prefix. */
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const logic = {
+  ...shared,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: {
+    '\\.[jt]sx?$': 'babel-jest',
+    '\\.wav$': '<rootDir>/tests/setup/assetPath.js',
+  },
+};
+
+function screensOn(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      // The entry that Metro takes. Worklets in the CommonJS one capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/setup/screens.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      // Babel's own plugins must not be run through Babel.
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
 
 module.exports = {
-  projects: [
-    {
-      displayName: 'logic',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-      moduleNameMapper,
-    },
-  ],
+  projects: [logic, screensOn('ios'), screensOn('android')],
+  // With a cold cache, the first screen to render waits for React Native to be compiled.
+  testTimeout: 180_000,
 };
