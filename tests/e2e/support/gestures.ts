@@ -1,0 +1,93 @@
+/**
+ * Gestures as a hand makes them. A place is a locator, for its centre, or `{ x, y }`. Along a
+ * path it can also be `{ dx, dy }` from the place before. Places are measured before the press.
+ */
+
+const LONG_PRESS_MS = 800;
+const MOVES_PER_LEG = 12;
+
+export async function tap(page, place) {
+  const { x, y } = await startOf(place);
+  // Sends the press and the release together, so a busy machine cannot make it a long press.
+  await page.touchscreen.tap(x, y);
+}
+
+/** Give `until`, such as a wait for a sheet, and the finger stays down for as long as that takes. */
+export async function longPress(page, place, { until = () => rest(page, LONG_PRESS_MS) } = {}) {
+  const finger = await fingerOn(page);
+  await finger.down(await startOf(place));
+  await until();
+  await finger.up();
+}
+
+/** `holdMs` rests before the first move. `midDrag` runs at the path's end, before the release. */
+export async function touchDrag(page, path, options = {}) {
+  await drag(page, await fingerOn(page), path, options);
+}
+
+export async function mouseDrag(page, path, options = {}) {
+  await drag(page, mouseOn(page), path, options);
+}
+
+async function drag(page, pointer, [first, ...places], { holdMs = 0, midDrag }) {
+  const points = [await startOf(first)];
+  for (const place of places) points.push(await pointOf(place, points.at(-1)));
+
+  await pointer.down(points[0]);
+  await rest(page, holdMs);
+  for (const [leg, to] of points.slice(1).entries()) {
+    for (let move = 1; move <= MOVES_PER_LEG; move++) {
+      await pointer.move(between(points[leg], to, move / MOVES_PER_LEG));
+      await rest(page, 0);
+    }
+  }
+  await midDrag?.();
+  await pointer.up();
+}
+
+async function fingerOn(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: (point) => send('touchStart', [point]),
+    move: (point) => send('touchMove', [point]),
+    up: () => send('touchEnd', []).then(() => session.detach()),
+  };
+}
+
+function mouseOn({ mouse }) {
+  return {
+    down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+    move: ({ x, y }) => mouse.move(x, y),
+    up: () => mouse.up(),
+  };
+}
+
+/** Waits on the page's own timers and then for a frame, so the page has seen the time pass. */
+function rest(page, ms) {
+  return page.evaluate(
+    (ms) => new Promise((done) => setTimeout(() => requestAnimationFrame(done), ms)),
+    ms,
+  );
+}
+
+async function startOf(place) {
+  // This also waits for the element to stand still, as after a sheet has slid in.
+  await place.scrollIntoViewIfNeeded?.();
+  return pointOf(place);
+}
+
+async function pointOf(place, previous) {
+  if ('x' in place) return place;
+  if (!place.boundingBox) {
+    const { dx = 0, dy = 0 } = place;
+    return { x: previous.x + dx, y: previous.y + dy };
+  }
+  const { x, y, width, height } = await place.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function between(from, to, share) {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
