@@ -109,11 +109,26 @@ describe('import', () => {
     await Promise.all([app, other].map((phone) => phone.importText(fileOf(slowSeven))));
     const file = fileOf(slowSeven, other.named('Seven copy'), piece);
     await app.importText(file);
+    expect(app.names()).toEqual(['Seven', 'Seven copy', 'Seven copy', 'Tāla 7/8']);
     const records = Object.values(app.records());
     for (const order of [records, records.toReversed()]) {
       const restarted = await launchOn(storageWith(...order));
       expect((await restarted.importText(file)).value).toBe(NOTHING_NEW);
     }
+  });
+
+  test('a copy that the file brings along is not made a second time', async () => {
+    const other = await launchOn(storageWith(seven));
+    await other.importText(fileOf(slowSeven));
+    const app = await launchOn(storageWith(seven));
+    await app.importText(fileOf(slowSeven, other.named('Seven copy')));
+    expect(app.names()).toEqual(['Seven', 'Seven copy']);
+  });
+
+  test('records that are equal but for their ids share one copy', async () => {
+    const app = await launchOn(storageWith(seven, { ...seven, id: 'twin' }));
+    await app.importText(fileOf(slowSeven, { ...slowSeven, id: 'twin' }));
+    expect(app.names()).toEqual(['Seven', 'Seven', 'Seven copy']);
   });
 
   test('a record whose id is held by an unreadable one arrives as a copy, once', async () => {

@@ -111,6 +111,16 @@ test('loading finishes a delete that was cut short, even if that is cut short to
   }
 });
 
+test('an import does not drop the tombstone of a delete that loading could not finish', async () => {
+  const app = await launch();
+  app.storage.cutAfter(1);
+  await app.remove(seven);
+  const second = await launchOn(app.storage);
+  second.storage.recover();
+  await second.importText(writeBackup(bundled(five)));
+  expect((await second.restart()).named('Solo').steps).toEqual([]);
+});
+
 test('whatever failed before, storage matches the library on screen once a save succeeds', () => {
   const actions = fc.array(fc.constantFrom(...Object.keys(ACTIONS)), { minLength: 1 });
   const failures = fc.array(fc.boolean(), { maxLength: 40, size: 'max' });
