@@ -114,6 +114,7 @@ export function openAudioOutput(): AudioOutput {
     isRunning: () => awake && context.state === 'running',
     async wake() {
       awake = false;
+      clearAlarm();
       await inTurn(() => context.resume());
       await new Promise<void>((resolve) => setAlarm(context.currentTime, resolve));
       awake = true;

@@ -37,9 +37,8 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
   const instrument = { sampleRate, waves: deriveWaves(samples, sampleRate) };
   let chunks: Chunk[] = [];
 
-  /** Plays what the strokes sound from frame `from` on. False if it was too late for that. */
-  function playFrom(from: number, strokes: readonly Stroke[]): boolean {
-    const to = endOf(strokes);
+  /** Plays what the strokes sound between two frames. False if it was too late for that. */
+  function play(strokes: readonly Stroke[], from: number, to: number): boolean {
     const playing = output.play(from, to - from, (mix) => mixInto(mix, from, strokes));
     if (playing) chunks.push({ from, to, strokes, playing });
     return playing !== undefined;
@@ -49,7 +48,7 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
   function playDue(strokes: readonly Stroke[], allowance = 0): void {
     const earliest = output.nextFrame() + allowance;
     const due = strokes.filter((stroke) => stroke.start >= earliest);
-    if (due[0] && !playFrom(due[0].start, due)) playDue(due, 3 * allowance + QUANTUM);
+    if (due[0] && !play(due, due[0].start, endOf(due))) playDue(due, 3 * allowance + QUANTUM);
   }
 
   /** Stops the chunk at its first revoked click. A new one takes over the tails that ring on. */
@@ -68,8 +67,9 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
       chunk.playing.stopAt(cut);
       chunks.push({ ...chunk, to: cut, strokes: kept });
     }
-    const tails = ringingAt(cut, kept);
-    if (tails.length > 0) playFrom(cut, tails);
+    // Past the end of a chunk that was cut before, another already plays the tails.
+    const tailsEnd = Math.min(endOf(kept), chunk.to);
+    if (tailsEnd > cut) play(ringingAt(cut, kept), cut, tailsEnd);
   }
 
   /** A set, because a stroke whose tail was taken over is in two chunks. */

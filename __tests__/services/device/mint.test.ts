@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { times } from '@/lib/lists';
+import { newRecord, recordSchema } from '@/lib/model/record';
+import { createMint } from '@/services/device/mint';
+
+// All that a page served over plain http has.
+jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
+
+test('ids are distinct UUIDs', () => {
+  const ids = times(1000, createMint().id);
+  expect(new Set(ids).size).toBe(1000);
+  expect(z.array(z.uuidv4()).safeParse(ids).error).toBeUndefined();
+});
+
+test('a new record is valid and dated now', () => {
+  jest.useFakeTimers({ now: Date.UTC(2026, 0, 2) });
+  const record = recordSchema.parse(newRecord(createMint(), 'Seven'));
+  expect(record.createdAt).toBe('2026-01-02T00:00:00.000Z');
+});
