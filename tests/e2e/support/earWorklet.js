@@ -7,8 +7,8 @@ const SILENCE = 1e-6;
 const RISE = 1.5;
 /** which it does within this time of its first sample. */
 const ATTACK = framesIn(1.5);
-/** The remembered level fades by 40 dB in 40 ms, a little slower than any click. */
-const FADE = 0.01 ** (1 / framesIn(40));
+/** The remembered level fades by 40 dB in 25 ms: it bridges the swings of a wave, and no more. */
+const FADE = 0.01 ** (1 / framesIn(25));
 /** A click is measured over this long. Two that are closer together count as one. */
 const BODY = framesIn(5);
 /** How much of a tail is studied to foretell it, and from how many samples at a time. */
