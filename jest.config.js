@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const shared = {
   roots: ['<rootDir>/__tests__'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -47,6 +49,8 @@ function screensOn(platform) {
 
 module.exports = {
   projects: [logic, screensOn('ios'), screensOn('android')],
+  // On two cores Jest would use one, and compile React Native for each platform in turn.
+  maxWorkers: Math.min(availableParallelism(), 3),
   // With a cold cache, the first screen to render waits for React Native to be compiled.
   testTimeout: 180_000,
 };
