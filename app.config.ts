@@ -1,13 +1,95 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
+
+import { description, version } from './package.json';
+
+const APP_ID = 'app.aksak.metronome';
+const BACKGROUND = { light: '#F7F4EE', dark: '#111318' };
+
+/** AsyncStorage stops at 6 MB on Android, and one import may bring 20. */
+const ANDROID_DATABASE_MB = 512;
+
+/** A development build loads its code from Metro, so it alone may use the network. */
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+/** Expo's template and libraries would add these. */
+const BLOCKED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  ...(isDevelopmentBuild ? [] : ['INTERNET']),
+];
 
 const config: ExpoConfig = {
   name: 'Aksak',
   slug: 'aksak',
   scheme: 'aksak',
-  version: '1.0.0',
+  description,
+  version,
+  icon: './assets/images/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router'],
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/images/icon-adaptive.png',
+      monochromeImage: './assets/images/icon-monochrome.png',
+      backgroundColor: BACKGROUND.dark,
+    },
+  },
+  web: { output: 'single', lang: 'en-GB', description, favicon: './assets/images/favicon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-light.png',
+        imageWidth: 288,
+        backgroundColor: BACKGROUND.light,
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: BACKGROUND.dark },
+      },
+    ],
+    [
+      'react-native-audio-api',
+      {
+        iosBackgroundMode: true,
+        androidForegroundService: true,
+        androidFSTypes: ['mediaPlayback'],
+        // These codecs would be downloaded during the build, and WAV needs none of them.
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
+  ],
 };
 
-export default config;
+function withLargeDatabase(app: ExpoConfig): ExpoConfig {
+  return withGradleProperties(app, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_DATABASE_MB),
+    );
+    return gradle;
+  });
+}
+
+/** expo-dev-client adds these keys to every build, to look for Metro. */
+function withoutLocalNetwork(app: ExpoConfig): ExpoConfig {
+  return withInfoPlist(app, (plist) => {
+    delete plist.modResults.NSLocalNetworkUsageDescription;
+    delete plist.modResults.NSBonjourServices;
+    return plist;
+  });
+}
+
+export default withLargeDatabase(isDevelopmentBuild ? config : withoutLocalNetwork(config));
