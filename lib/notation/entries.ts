@@ -12,7 +12,7 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const NOTE = /(?:\d+(?: ?\/ ?\d+)?|[^\d ,;|(=>-]{1,8})(?: ?\.)?/.source;
 const FIGURE = /(?:(?:~|ca?\.?) ?)?\d+(?:[.,]\d+)?(?: ?bpm)?/.source;
 const TEMPO = `(?:${NOTE} ?= ?)?${FIGURE}`;
-const ARROW = '(?:-{0,2}|=)>';
+const ARROW = '(?:(?:--?|=) ?)?>';
 /**
  * A tempo mark ends only where no sign carries on. That settles its comma: `q=92,5 7/8` is 92.5,
  * while in `q=92,5/8` the slash claims the 5, and the comma parts two entries.
@@ -21,8 +21,10 @@ const MARK_END = '(?=$|[,;|]| (?![+/=]))';
 const MARK = `\\(?(?:${ARROW} ?)?${TEMPO}(?: ?(?:${ARROW}|-) ?${TEMPO})?\\)?[.:]?${MARK_END}`;
 
 const WORD = '[^ ,;|]+';
-/** A space beside a sign, or before a repeat count in brackets, parts nothing. */
-const INNER_SPACE = /(?<=[+/x=(]) | (?=[+/x=)]|\(x|\(\d+x\))/.source;
+/** "(x2)", "(2x)" or "(2+2+3)". With a beat unit after them, brackets open the next bar. */
+const AFTERTHOUGHT = /\([\d +x]+\)(?! ?\/)/.source;
+/** A space beside a sign, or before an afterthought, parts nothing. */
+const INNER_SPACE = `(?<=[+/x=(]) | (?=[+/x=)]|${AFTERTHOUGHT})`;
 const ENTRY = new RegExp(`${MARK}|${WORD}(?:(?:${INNER_SPACE})${WORD})*`, 'gi');
 
 /** Passes over nothing but separators. It is lazy, so reading can stop at the first problem. */

@@ -12,6 +12,8 @@ export interface Metre {
 }
 
 const METRE = /^(?:([\d+]+)|\(([\d+]+)\))(?:\/(\d*))?$/;
+/** "7/8(2+2+3)", as a score prints the grouping beside the signature. */
+const GROUPED_AFTERWARDS = /^(\d+)(\/\d+)?\((\d+\+[\d+]*)\)$/;
 const LONGEST_METRE = 200;
 const ADVICE = 'write 7/8 or 2+2+3/8';
 
@@ -34,6 +36,15 @@ export function readMetre(text: string, currentUnit: BeatUnit): Result<Metre> {
 
 /** Takes compact text of any number of beats. A problem is worded to follow a quotation of it. */
 export function parseMetre(text: string, impliedUnit?: BeatUnit): Result<Metre> {
+  const [, beats, overUnit = '', grouping] = GROUPED_AFTERWARDS.exec(text) ?? [];
+  if (grouping === undefined) return parseSignature(text, impliedUnit);
+  const metre = parseSignature(grouping + overUnit, impliedUnit);
+  return metre.ok && sum(metre.value.groups) !== Number(beats)
+    ? failure('needs groups that add up to its beats, as in 7/8 (2+2+3)')
+    : metre;
+}
+
+function parseSignature(text: string, impliedUnit?: BeatUnit): Result<Metre> {
   const [, bare, bracketed, writtenUnit] = METRE.exec(text) ?? [];
   const terms = (bare ?? bracketed)?.split('+');
   if (!terms) return failure(`is not a metre; ${ADVICE}`);

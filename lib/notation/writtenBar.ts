@@ -11,6 +11,7 @@ export interface WrittenBar {
 
 /** "x2", "(x2)" or "(2x)". It takes a wrong count too, so that the problem can name it. */
 const REPEAT_COUNT = /(?:x([\d.-]*)|\(x(\d+)\)|\((\d+)x\))$/;
+const IN_BRACKETS = /^\((.*)\)$/;
 const LOOSE_COUNT = /^(?:\d+x|x\d)/;
 const JOINED_METRES = /\/\d+\+\d+[+/]/;
 
@@ -27,7 +28,7 @@ export function parseBar(text: string): Result<WrittenBar> {
   }
 
   const count = REPEAT_COUNT.exec(text);
-  const metre = parseMetre(text.slice(0, count?.index));
+  const metre = parseMetre(count ? text.slice(0, count.index).replace(IN_BRACKETS, '$1') : text);
   if (!metre.ok) return metre;
 
   const repeats = count ? Number(count[1] ?? count[2] ?? count[3]) : 1;
