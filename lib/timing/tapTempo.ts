@@ -34,13 +34,14 @@ export function withTap(taps: Taps, atMs: number): Taps {
   const beatMs = beatLength(taps.beats);
   if (beatMs === undefined) return gap > LONGEST_BEAT_MS ? restart : { beats: latest, latest };
 
-  const lastBeat = Math.max(...taps.beats);
-  const added = beatsUpTo(atMs, lastBeat, beatMs);
+  const added = beatsUpTo(atMs, lastBeatOf(taps.beats, beatMs), beatMs);
   const offBeat = added.length === 0;
   if (offBeat && gap > Math.min(PAUSE_BEATS * beatMs, LONGEST_BEAT_MS)) return restart;
 
-  const leftTheBeat = (offBeat && lastBeat <= Math.min(...latest)) || pullsAway(latest, beatMs);
-  if (leftTheBeat && isSteady(latest)) return { beats: latest, latest };
+  const lostTheBeat = offBeat && Math.max(...taps.beats) <= Math.min(...latest);
+  if (isSteady(latest) && (lostTheBeat || pullsAway(latest, beatMs))) {
+    return { beats: latest, latest };
+  }
   return { beats: [...taps.beats, ...added].slice(-BEATS_KEPT), latest };
 }
 
@@ -52,10 +53,16 @@ export function tappedBpm({ beats }: Taps): number | undefined {
 
 /** The median over every pair of beats (Theil–Sen), which one badly placed tap cannot move. */
 function beatLength(beats: readonly number[]): number | undefined {
-  const lengths = beats
-    .flatMap((from, index) => beats.slice(index + 1).map((to, gaps) => (to - from) / (gaps + 1)))
-    .sort((a, b) => a - b);
-  return lengths[Math.floor(lengths.length / 2)];
+  const lengths = beats.flatMap((from, index) =>
+    beats.slice(index + 1).map((to, between) => (to - from) / (between + 1)),
+  );
+  return median(lengths);
+}
+
+/** Where the last three beats put the last one, so that one badly placed tap misleads no other. */
+function lastBeatOf(beats: readonly number[], beatMs: number): number {
+  const newestFirst = beats.slice(-3).reverse();
+  return median(newestFirst.map((beat, age) => beat + age * beatMs)) ?? 0;
 }
 
 /** The beats that a tap adds: its own, a missed one before it too, or none if it is off the beat. */
@@ -88,4 +95,8 @@ function leewayMs(beatMs: number): number {
 
 function gapsOf(times: readonly number[]): number[] {
   return times.slice(1).map((time, index) => time - (times[index] ?? time));
+}
+
+function median(values: readonly number[]): number | undefined {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 }
