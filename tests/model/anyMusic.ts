@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+
+import { ACCENTS, SOUNDS } from '@/lib/model/beat';
+import { CURVE_TYPES } from '@/lib/model/curve';
+import { LAYER_KINDS } from '@/lib/model/layer';
+import { BEAT_UNITS, PULSES } from '@/lib/model/pattern';
+import { aLayer, aPattern, aSequence, aStep } from '@/tests/builders';
+
+const PATTERN_IDS = ['A', 'B', 'C'];
+
+export const between = (min, max) => fc.integer({ min, max });
+export const mostly = (usual, rare) =>
+  fc.oneof({ arbitrary: usual, weight: 9 }, { arbitrary: rare, weight: 1 });
+
+const oneOf = (values) => fc.constantFrom(...values);
+const listOf = (item, minLength, maxLength) =>
+  fc.array(item, { minLength, maxLength, size: 'max' });
+const oneTimeIn = (times, arbitrary) =>
+  fc.oneof({ arbitrary: fc.constant(undefined), weight: times - 1 }, { arbitrary, weight: 1 });
+
+const accent = oneOf(ACCENTS);
+const bpm = mostly(between(15_000, 40_000), between(2_000, 40_000)).map((cents) => cents / 100);
+const curve = {
+  curveType: oneOf(CURVE_TYPES),
+  curveTension: between(-10, 10).map((tenths) => tenths / 10),
+};
+
+const beat = fc
+  .record({
+    accent,
+    subAccents: mostly(listOf(accent, 1, 3), listOf(accent, 4, 9)),
+    sound: oneTimeIn(3, oneOf(SOUNDS)),
+    hold: oneTimeIn(8, oneOf([1.5, 2, 3.5, 8])),
+  })
+  .map((fields) => ({ ...fields, subdivisions: fields.subAccents.length }));
+
+const layer = fc
+  .record({
+    kind: oneOf(LAYER_KINDS),
+    accents: mostly(listOf(accent, 1, 5), listOf(accent, 6, 20)),
+    sound: oneOf(SOUNDS),
+    muted: mostly(fc.constant(false), fc.constant(true)),
+  })
+  .map(aLayer);
+
+/** Most are short and quick, so that the reserve holds several steps. */
+const patternWith = (id) =>
+  fc
+    .record({
+      id,
+      beats: mostly(listOf(beat, 1, 3), listOf(beat, 4, 20)),
+      bpm,
+      ramp: oneTimeIn(2, fc.tuple(bpm, bpm)),
+      ...curve,
+      beatUnit: oneOf(BEAT_UNITS),
+      pulse: oneTimeIn(3, oneOf(PULSES)),
+      layers: oneTimeIn(3, listOf(layer, 1, 3)),
+    })
+    .map(aPattern);
+
+export const anyGrid = patternWith(oneOf(PATTERN_IDS));
+
+export const anyStepTempo = fc.record({
+  startBpm: oneTimeIn(2, bpm),
+  endBpm: fc.option(bpm, { nil: undefined }),
+  ...curve,
+  spanSteps: between(1, 5),
+});
+
+export const anyStep = fc
+  .record({
+    patternId: mostly(oneOf(PATTERN_IDS), fc.constant('missing')),
+    repeats: mostly(between(1, 2), between(3, 5)),
+    continues: oneTimeIn(6, fc.constant(true)),
+    tempo: oneTimeIn(3, anyStepTempo),
+  })
+  .map((fields) => aStep({}, fields));
+
+/** A sequence that can use every field, with its patterns. */
+export const anyMusic = fc.record({
+  patterns: fc.tuple(...PATTERN_IDS.map((id) => patternWith(fc.constant(id)))),
+  sequence: fc
+    .record({
+      steps: listOf(anyStep, 1, 7),
+      loop: mostly(fc.boolean(), fc.constant(true)),
+      carryTempo: fc.boolean(),
+    })
+    .map(({ steps, ...fields }) => aSequence(steps, fields)),
+});
