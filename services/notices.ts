@@ -3,7 +3,8 @@ import type { Unsubscribe } from './ports';
 /** A passing message to the musician. */
 export interface Notice {
   readonly message: string;
-  readonly tone: 'info' | 'error';
+  /** `done` only confirms an action, and is shown briefly. */
+  readonly tone: 'done' | 'info' | 'error';
   readonly action?: { readonly label: string; run(): void };
 }
 

@@ -16,3 +16,6 @@ export const COUNT_IN_BARS: Limits = { min: 0, max: 2 };
 export const VOLUME: Limits = { min: 0, max: 1 };
 export const LIGHT_DELAY_MS: Limits = { min: 0, max: 500 };
 export const SPEED_PERCENT: Limits = { min: 25, max: 200 };
+export const TRAINER_STEP: Limits = { min: 0.1, max: 100 };
+/** Bars or passes that a trainer counts before it changes anything. */
+export const TRAINER_COUNT: Limits = { min: 1, max: 99 };

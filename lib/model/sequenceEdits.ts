@@ -2,6 +2,7 @@ import { insertAt } from '@/lib/lists';
 import { clamp } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 
+import { LINEAR } from './curve';
 import { MAX_STEPS, REPEATS } from './limits';
 import { wholeSteps, type Sequence, type Step, type StepTempo, type WholeStep } from './sequence';
 
@@ -41,6 +42,17 @@ export function withStepTempo(
   tempo: StepTempo | undefined,
 ): Sequence {
   return withWholeStep(sequence, stepId, ([head, ...parts]) => [{ ...head, tempo }, ...parts]);
+}
+
+/** A tempo that is left with neither a start nor an end is taken off the step. */
+export function withTempoChanged(
+  sequence: Sequence,
+  stepId: string,
+  fields: Partial<StepTempo>,
+): Sequence {
+  const current = sequence.steps.find(({ id }) => id === stepId)?.tempo;
+  const tempo = { ...LINEAR, spanSteps: 1, ...current, ...fields };
+  return withStepTempo(sequence, stepId, (tempo.startBpm ?? tempo.endBpm) ? tempo : undefined);
 }
 
 export function usesPattern(sequence: Sequence, patternId: string): boolean {

@@ -2,7 +2,7 @@ import { sum } from '@/lib/numbers';
 
 import { barNumbered, isInRange, type BarRef } from './barRefs';
 import { indexBelow, indexToPlay, passFrom, playedThrough, type Played } from './order';
-import type { Performance } from './performance';
+import type { Plan } from './performance';
 import { stepById, type Program } from './program';
 import { following, withEdits, type PlayableStep } from './stepTempo';
 
@@ -24,35 +24,35 @@ export function refOf({ step, repeat }: Cursor): BarRef {
   return { stepId: step.id, repeat };
 }
 
-export function firstCursor({ program, practice }: Performance): Cursor | undefined {
+export function firstCursor({ program, practice }: Plan): Cursor | undefined {
   const { start, range } = practice;
   const usable = start && (!range || isInRange(program, range, start));
   return jump(program, usable ? start : range?.from, 0, 0);
 }
 
-export function nextCursor(cursor: Cursor, performance: Performance): Cursor | undefined {
+export function nextCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
   const { step, repeat, beatsBefore } = cursor;
   const repeated = { ...cursor, repeat: repeat + 1, beatsBefore: beatsBefore + beatsIn(step) };
-  return headFor(repeated, cursor, performance);
+  return headFor(repeated, cursor, plan);
 }
 
 /** The same bar as the music now stands, or the one that takes its place. */
-export function sameCursor(cursor: Cursor, performance: Performance): Cursor | undefined {
+export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
   const { step, repeat } = cursor;
-  const unstarted = repeat === 0 ? stepById(performance.program, step.id) : undefined;
+  const unstarted = repeat === 0 ? stepById(plan.program, step.id) : undefined;
   const { repeats } = unstarted ?? step;
-  return headFor({ ...cursor, step: { ...step, repeats } }, cursor, performance);
+  return headFor({ ...cursor, step: { ...step, repeats } }, cursor, plan);
 }
 
 /** Goes to the `wanted` bar of the current step if it can be played, and otherwise moves on. */
-function headFor(wanted: Cursor, from: Cursor, performance: Performance): Cursor | undefined {
-  const { program, practice } = performance;
+function headFor(wanted: Cursor, from: Cursor, plan: Plan): Cursor | undefined {
+  const { program, practice } = plan;
   const { range } = practice;
   const { visit, pass } = from;
-  const cue = performance.cue?.visit === visit ? performance.cue : undefined;
+  const cue = plan.cue?.visit === visit ? plan.cue : undefined;
   const next = cue?.to
     ? jump(program, cue.to, visit + 1, pass)
-    : ((cue ? undefined : stay(wanted, program)) ?? stepOn(from, performance));
+    : ((cue ? undefined : stay(wanted, program)) ?? stepOn(from, plan));
 
   if (!range) return next ?? (program.loop ? jump(program, undefined, visit + 1, pass + 1) : next);
   if (next && isInRange(program, range, refOf(next))) return next;
@@ -66,7 +66,7 @@ function stay(wanted: Cursor, list: Program): Cursor | undefined {
   return { ...wanted, list, step: withEdits(wanted.step, edited) };
 }
 
-function stepOn(cursor: Cursor, { program: list, practice }: Performance): Cursor | undefined {
+function stepOn(cursor: Cursor, { program: list, practice }: Plan): Cursor | undefined {
   const top = (practice.range && list.indexById.get(practice.range.from.stepId)) ?? 0;
   const below = indexBelow(list, cursor.step.id, cursor.list);
   const index = indexToPlay(list, cursor.played, top, below);

@@ -1,29 +1,29 @@
 import type { Bar } from './bar';
 import { asCountIn, countInLength } from './countIn';
 import { firstCursor, nextCursor, sameCursor, type Cursor } from './cursor';
-import type { Performance } from './performance';
+import type { Plan } from './performance';
 import { gridsOf } from './stepTempo';
 import { withGapTrainer, withSpeedTrainer } from './trainers';
 
 type Progress = Pick<Bar, 'elapsed' | 'speedTraining' | 'gapTraining'>;
 
-export function firstBar(performance: Performance): Bar | undefined {
-  return barAt(firstCursor(performance), { elapsed: 0 }, performance);
+export function firstBar(plan: Plan): Bar | undefined {
+  return barAt(firstCursor(plan), { elapsed: 0 }, plan);
 }
 
 /** Nothing, when the music is over. */
-export function nextBar(bar: Bar, performance: Performance): Bar | undefined {
+export function nextBar(bar: Bar, plan: Plan): Bar | undefined {
   if (bar.countIn === 0) {
     const progress = { ...bar, elapsed: bar.elapsed + 1 };
-    return barAt(nextCursor(bar.cursor, performance), progress, performance);
+    return barAt(nextCursor(bar.cursor, plan), progress, plan);
   }
-  const awaited = sameBar(bar, performance);
+  const awaited = sameBar(bar, plan);
   return awaited && asCountIn(awaited, bar.countIn - 1);
 }
 
 /** The music of `bar` as it now stands, or the bar that takes its place. */
-export function sameBar(bar: Bar, performance: Performance): Bar | undefined {
-  return barAt(sameCursor(bar.cursor, performance), bar, performance);
+export function sameBar(bar: Bar, plan: Plan): Bar | undefined {
+  return barAt(sameCursor(bar.cursor, plan), bar, plan);
 }
 
 export function withCountIn(bar: Bar, barsWanted: number): Bar {
@@ -31,16 +31,16 @@ export function withCountIn(bar: Bar, barsWanted: number): Bar {
 }
 
 /** The bar that will follow once the step of `bar` is over. */
-export function barAfterStep(bar: Bar, performance: Performance): Bar | undefined {
+export function barAfterStep(bar: Bar, plan: Plan): Bar | undefined {
   const { visit } = bar.cursor;
-  const cue = performance.cue?.visit === visit ? performance.cue : { visit };
-  return sameBar(bar, { ...performance, cue });
+  const cue = plan.cue?.visit === visit ? plan.cue : { visit };
+  return sameBar(bar, { ...plan, cue });
 }
 
 function barAt(
   cursor: Cursor | undefined,
   { elapsed, speedTraining, gapTraining }: Progress,
-  { practice }: Performance,
+  { practice }: Plan,
 ): Bar | undefined {
   if (!cursor) return undefined;
   const grids = gridsOf(cursor.step, cursor.repeat);

@@ -37,10 +37,14 @@ export interface Cue {
   readonly to?: BarRef;
 }
 
-/** All that decides what is heard. Any change in play is a new one of these. */
-export interface Performance {
+/** All that decides which bars are played, and how fast. */
+export interface Plan {
   readonly program: Program;
   readonly practice: Practice;
-  readonly soundByAccent: Settings['soundByAccent'];
   readonly cue?: Cue;
+}
+
+/** All that decides what is heard. Any change in play is a new one of these. */
+export interface Performance extends Plan {
+  readonly soundByAccent: Settings['soundByAccent'];
 }

@@ -4,7 +4,7 @@ import { wholeSteps, type Sequence, type WholeStep } from '@/lib/model/sequence'
 
 import { pulsesIn } from './pulse';
 import { spansOver } from './spans';
-import { following, type PlayableStep } from './stepTempo';
+import { following, gridsOf, type PlayableStep } from './stepTempo';
 
 /** Music ready to play. Repeats are never unrolled, so its size does not depend on them. */
 export interface Program {
@@ -66,6 +66,10 @@ export function patternProgram(pattern: Pattern): Program {
 
 export function isLonePattern(program: Program): boolean {
   return program.barCount === Infinity;
+}
+
+export function hasTempoCurve({ steps }: Program): boolean {
+  return steps.some((step) => gridsOf(step, 0).some(({ ramp }) => ramp.from !== ramp.to));
 }
 
 export function stepById({ steps, indexById }: Program, id: string): PlayableStep | undefined {

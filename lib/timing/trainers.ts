@@ -1,6 +1,32 @@
+import { BPM } from '@/lib/model/limits';
+import { clamp } from '@/lib/numbers';
+
 import type { Bar, Training } from './bar';
 import type { GapTrainer, SpeedTrainer } from './performance';
-import { beatTempo } from './stepTempo';
+import { isLonePattern, type Program } from './program';
+import { beatTempo, openingTempo } from './stepTempo';
+
+const FIRST_PERCENT = 70;
+
+export const FIRST_GAP_TRAINER: GapTrainer = { heardBars: 3, silentBars: 1 };
+
+/** A trainer that works up to the written tempo. */
+export function firstSpeedTrainer(program: Program): SpeedTrainer {
+  const [step] = program.steps;
+  if (!step || !isLonePattern(program)) {
+    return {
+      unit: 'percent',
+      start: FIRST_PERCENT,
+      target: 100,
+      step: 5,
+      every: 1,
+      counting: 'passes',
+    };
+  }
+  const target = openingTempo(step);
+  const start = clamp(Math.round((target * FIRST_PERCENT) / 100), BPM);
+  return { unit: 'bpm', start, target, step: 5, every: 4, counting: 'bars' };
+}
 
 export function withSpeedTrainer(bar: Bar, trainer: SpeedTrainer | undefined): Bar {
   if (!trainer) return bar;

@@ -1,12 +1,22 @@
 import { numberOfBar, numbersOfRange, type BarRef } from '@/lib/timing/barRefs';
 import { refOf } from '@/lib/timing/cursor';
-import type { Practice } from '@/lib/timing/performance';
+import {
+  AS_WRITTEN,
+  type GapTrainer,
+  type Practice,
+  type SpeedTrainer,
+} from '@/lib/timing/performance';
 import { isLonePattern, type Program } from '@/lib/timing/program';
+import { FIRST_GAP_TRAINER, firstSpeedTrainer } from '@/lib/timing/trainers';
 
 import type { Transport } from './transport';
 
 export interface PracticeAids {
   change(changes: Partial<Practice>): void;
+  reset(): void;
+  /** Each switches its trainer on if need be, and has it count afresh. */
+  trainSpeed(changes: Partial<SpeedTrainer>): void;
+  trainGaps(changes: Partial<GapTrainer>): void;
   /** Sets where Play begins. Music under way goes there too. */
   startFrom(bar: BarRef | undefined): void;
   nextStep(): void;
@@ -29,6 +39,18 @@ export function createPracticeAids(transport: Transport): PracticeAids {
 
   return {
     change,
+    reset: () => transport.change({ practice: AS_WRITTEN }),
+    trainSpeed(changes) {
+      const { practice, program } = getState();
+      change({
+        speedTrainer: { ...(practice.speedTrainer ?? firstSpeedTrainer(program)), ...changes },
+      });
+    },
+    trainGaps(changes) {
+      change({
+        gapTrainer: { ...FIRST_GAP_TRAINER, ...getState().practice.gapTrainer, ...changes },
+      });
+    },
     startFrom,
     nextStep() {
       const { status, next, program } = getState();
