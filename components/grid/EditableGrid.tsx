@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
+
+import { useSize } from '@/components/hooks/useSize';
+import { screenReaderProps } from '@/components/ui/access';
+import { Touch } from '@/components/ui/Touch';
+
+import { cellName, type Lane } from './cells';
+import { Grid } from './Grid';
+import { CELL_GAP, touchLayout, type Rect } from './layout';
+import { grown, placed } from './shapes';
+
+const HOLD_MS = 400;
+
+interface Props {
+  readonly lane: Lane;
+  readonly captionLines: number;
+  readonly onTap: (index: number) => void;
+  readonly onHold?: (index: number) => void;
+}
+
+export function EditableGrid({ lane, captionLines, onTap, onHold }: Props): ReactNode {
+  const [size, onLayout] = useSize();
+  // A browser follows a hold with a click, which must neither count as a tap nor hit what opened.
+  const [held, setHeld] = useState(false);
+  const layout = size && touchLayout(lane.groups, size.width, captionLines);
+  const targets = layout?.cells.map((frame) => grown(frame, CELL_GAP / 2)) ?? [];
+
+  const hold = useLongPressGesture({
+    runOnJS: true,
+    enabled: onHold !== undefined,
+    minDuration: HOLD_MS,
+    onActivate({ x, y }) {
+      const index = targets.findIndex((target) => contains(target, x, y));
+      setHeld(true);
+      if (index >= 0) onHold?.(index);
+    },
+    onFinalize: () => requestAnimationFrame(() => setHeld(false)),
+  });
+
+  return (
+    <GestureDetector gesture={hold} touchAction="pan-y">
+      <View onLayout={onLayout} onTouchEnd={(event) => held && event.preventDefault()}>
+        {layout && <Grid lane={lane} layout={layout} />}
+        {lane.cells.map((cell, index) => {
+          const target = targets[index];
+          const edit = onHold ? [{ label: 'Edit beat', run: () => onHold(index) }] : [];
+          return (
+            target && (
+              <Touch
+                key={index}
+                aria-label={cellName(lane.noun, index, cell)}
+                style={placed(target)}
+                onPress={() => held || onTap(index)}
+                {...screenReaderProps(edit)}
+              />
+            )
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function contains(rect: Rect, x: number, y: number): boolean {
+  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/components/theme/tokens';
+import { Text, type Tone } from '@/components/ui/Text';
+import type { Pattern } from '@/lib/model/pattern';
+
+import { Thumbnail } from './Thumbnail';
+
+export const SUMMARY_HEIGHT = 68;
+
+interface Props {
+  /** The pattern to picture. */
+  readonly pattern: Pattern | undefined;
+  readonly title: string;
+  readonly detail: string;
+  readonly tone?: Tone;
+  /** For a list whose rows are all one height. */
+  readonly clipped?: boolean;
+}
+
+/** How a pattern, sequence, step or preset reads in a list. */
+export function MusicSummary({ pattern, title, detail, tone, clipped }: Props): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <Thumbnail beats={pattern?.beats} />
+      <View style={[styles.text, !clipped && styles.padded]}>
+        <Text variant="strong" tone={tone} numberOfLines={clipped ? 1 : undefined}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={clipped ? 2 : undefined}>
+          {detail}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: SUMMARY_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  text: { flex: 1, gap: 2 },
+  padded: { paddingVertical: SPACE.m },
+});

@@ -1,0 +1,43 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import type { Library } from '@/lib/model/library';
+import { isSameRecord, type RecordRef } from '@/lib/model/record';
+import type { Settings } from '@/lib/model/settings';
+import type { Services } from '@/services/createServices';
+import { isRunning, type PlaybackState } from '@/services/playback/playbackState';
+import type { Drafts } from '@/services/stores/drafts';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The entry point must provide the services');
+  return services;
+}
+
+export function usePlayback<T>(select: (state: PlaybackState) => T): T {
+  return useStore(useServices().transport.state, select);
+}
+
+export function useSettings<T>(select: (settings: Settings) => T): T {
+  return useStore(useServices().settings.state, select);
+}
+
+export function useLibrary<T>(select: (library: Library) => T): T {
+  return useStore(useServices().library.state, select);
+}
+
+export function useDrafts<T>(select: (drafts: Drafts) => T): T {
+  const { drafts } = useServices();
+  return useSyncExternalStore(drafts.subscribe, () => select(drafts));
+}
+
+export function useIsOnStage(subject: RecordRef): boolean {
+  return useStore(useServices().stage.state, (stage) => isSameRecord(subject, stage.subject));
+}
+
+export function useIsPlaying(subject: RecordRef): boolean {
+  const onStage = useIsOnStage(subject);
+  return usePlayback((state) => onStage && isRunning(state));
+}

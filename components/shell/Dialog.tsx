@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { themed } from '@/components/theme/theme';
+import { RADIUS, SPACE } from '@/components/theme/tokens';
+import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
+import { Text } from '@/components/ui/Text';
+
+import { Overlay } from './Overlay';
+
+interface Props {
+  readonly title: string;
+  readonly message: string;
+  readonly onDismiss: () => void;
+  /** Its buttons. */
+  readonly children: ReactNode;
+}
+
+export function Dialog({ title, message, onDismiss, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <View style={styles.centre}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <StopWhileRunning />
+          </View>
+          <Text tone="secondary" style={styles.message}>
+            {message}
+          </Text>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xl,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.surface,
+  },
+  content: { gap: SPACE.s, padding: SPACE.xl },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  title: { flex: 1 },
+  message: { marginBottom: SPACE.s },
+}));

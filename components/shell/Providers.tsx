@@ -1,0 +1,28 @@
+import Head from 'expo-router/head';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ServicesContext } from '@/components/hooks/services';
+import { PaletteContext } from '@/components/theme/theme';
+import { DARK, LIGHT } from '@/components/theme/tokens';
+import type { Services } from '@/services/createServices';
+
+interface Props {
+  readonly services: Services;
+  readonly children: ReactNode;
+}
+
+/** Stands above the router, so that sound and drafts outlive a screen that crashes. */
+export function Providers({ services, children }: Props): ReactNode {
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  return (
+    <ServicesContext value={services}>
+      <PaletteContext value={palette}>
+        <GestureHandlerRootView>
+          <Head.Provider>{children}</Head.Provider>
+        </GestureHandlerRootView>
+      </PaletteContext>
+    </ServicesContext>
+  );
+}

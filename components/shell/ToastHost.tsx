@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { themed } from '@/components/theme/theme';
+import { RADIUS, ROW_HEIGHT, SPACE, TOUCH } from '@/components/theme/tokens';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import type { Notice } from '@/services/notices';
+
+const TRANSPORT_HEIGHT = 100;
+
+const CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <Bubble {...props} />,
+};
+
+/** Where toasts appear, clear of the header and the transport. A modal needs one of its own. */
+export function ToastHost(): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      type="notice"
+      config={CONFIG}
+      topOffset={top + ROW_HEIGHT}
+      bottomOffset={bottom + TRANSPORT_HEIGHT}
+    />
+  );
+}
+
+function Bubble({ message, tone, action }: Notice): ReactNode {
+  const styles = useStyles();
+
+  function act(): void {
+    Toast.hide();
+    action?.run();
+  }
+
+  return (
+    <View role="alert" style={[styles.bubble, !action && styles.untouchable]}>
+      {tone === 'error' && <Icon name="alert-circle" tone="background" />}
+      <Text tone="background" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touch style={styles.action} onPress={act}>
+          <Text variant="strong" tone="background">
+            {action.label}
+          </Text>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bubble: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.text,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: SPACE.m },
+  action: { minHeight: TOUCH, justifyContent: 'center', paddingLeft: SPACE.l },
+}));

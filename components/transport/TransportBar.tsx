@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnStage, useIsPlaying, usePlayback, useServices } from '@/components/hooks/services';
+import { openPlayer } from '@/components/shell/navigation';
+import { SPACE } from '@/components/theme/tokens';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import type { RecordRef } from '@/lib/model/record';
+
+import { aidsText, statusText } from './status';
+import { useTransportKeys } from './useTransportKeys';
+
+interface Props {
+  readonly subject: RecordRef;
+  readonly title: string;
+  /** Gives way to the playback status when there is one. */
+  readonly detail: string;
+  readonly disabled?: boolean;
+  /** On a screen whose main action is something else. */
+  readonly quiet?: boolean;
+}
+
+/** Plays and stops from the foot of a screen, and leads to the Player. */
+export function TransportBar({ subject, title, detail, disabled, quiet }: Props): ReactNode {
+  const { stage, transport } = useServices();
+  const onStage = useIsOnStage(subject);
+  const playing = useIsPlaying(subject);
+  const paused = usePlayback(({ status }) => onStage && status === 'paused');
+  const status = usePlayback((state) => (onStage ? statusText(state) : undefined));
+  const aids = usePlayback((state) => (onStage ? aidsText(state) : ''));
+  useTransportKeys(subject);
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.text}>
+        <Text variant="strong" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption">{status ?? detail}</Text>
+        {aids !== '' && (
+          <Text variant="caption" tone="action">
+            {aids}
+          </Text>
+        )}
+      </View>
+      {paused && <IconButton label="Stop" icon="square" onPress={transport.stop} />}
+      <IconButton label="Open Player" icon="expand" onPress={() => openPlayer(subject)} />
+      <IconButton
+        label={playing ? 'Stop' : 'Play'}
+        icon={playing ? 'square' : 'play'}
+        variant={quiet ? 'on' : 'main'}
+        disabled={disabled && !playing}
+        onPress={playing ? transport.stop : () => void stage.play(subject)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.m },
+  text: { flex: 1 },
+});

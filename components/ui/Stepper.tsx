@@ -1,0 +1,102 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { themed } from '@/components/theme/theme';
+import { RADIUS, TYPE } from '@/components/theme/tokens';
+import { clamp, roundTo, type Limits } from '@/lib/numbers';
+import { readNumber } from '@/lib/text/readNumber';
+
+import { Input } from './Input';
+import { commitEntry, holdEntry } from './pendingEntry';
+import { RepeatButton } from './RepeatButton';
+
+const FIELD_WIDTH = 72;
+/** A fade moves nothing, so it stays when motion is reduced. */
+const FADE = { duration: 900, reduceMotion: ReduceMotion.Never };
+
+export interface StepperProps {
+  readonly label: string;
+  readonly value: number;
+  readonly limits: Limits;
+  readonly onChange: (value: number) => void;
+  readonly step?: number;
+  readonly decimals?: number;
+  readonly format?: (value: number) => string;
+  readonly buttonLabels?: readonly [less: string, more: string];
+  /** With this, a value below the limits is refused rather than clamped. */
+  readonly onRefused?: () => void;
+  /** Follows `onChange` when the entry lay outside the limits. */
+  readonly onClamped?: (entered: number) => void;
+}
+
+/** A number that can be stepped or typed. An entry is checked when it is committed. */
+export function Stepper(props: StepperProps): ReactNode {
+  const { label, value, limits, onChange, onRefused, onClamped } = props;
+  const { step = 1, decimals = 0, format = String, buttonLabels } = props;
+  const [less, more] = buttonLabels ?? [`Decrease ${label}`, `Increase ${label}`];
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [typed, setTyped] = useState<string>();
+  const flash = useSharedValue(0);
+  const shown = clamp(readNumber(typed ?? '') ?? value, limits);
+
+  useEffect(() => commitEntry, []);
+
+  function offer(wanted: number): void {
+    if (wanted < limits.min && onRefused) onRefused();
+    else onChange(clamp(roundTo(wanted, decimals), limits));
+  }
+
+  function commit(text: string): void {
+    setTyped(undefined);
+    const entered = readNumber(text);
+    if (entered !== undefined) offer(entered);
+    if (entered !== undefined && entered === clamp(entered, limits)) return;
+    flash.set(0.45);
+    flash.set(withTiming(0, FADE));
+    if (entered !== undefined && (entered > limits.max || !onRefused)) onClamped?.(entered);
+  }
+
+  function type(text: string): void {
+    setTyped(text);
+    holdEntry(() => commit(text));
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <RepeatButton
+        icon="remove"
+        label={less}
+        disabled={value <= limits.min && !onRefused}
+        onPress={() => offer(shown - step)}
+      />
+      <View>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.flash, { opacity: flash }]} />
+        <Input
+          aria-label={label}
+          value={typed ?? format(value)}
+          inputMode={decimals > 0 ? 'decimal' : 'numeric'}
+          enterKeyHint="done"
+          selectTextOnFocus
+          onChangeText={type}
+          onSubmitEditing={commitEntry}
+          onBlur={commitEntry}
+          style={[styles.field, { width: FIELD_WIDTH * fontScale }]}
+        />
+      </View>
+      <RepeatButton
+        icon="add"
+        label={more}
+        disabled={value >= limits.max}
+        onPress={() => offer(shown + step)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  field: { ...TYPE.heading, zIndex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  flash: { borderRadius: RADIUS.control, backgroundColor: palette.danger },
+}));

@@ -1,0 +1,63 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { themed } from '@/components/theme/theme';
+
+const SETTLE = { duration: 160 };
+/** A flick counts as if the finger had gone on for this many seconds. */
+const FOLLOW_THROUGH = 0.05;
+
+interface Props {
+  /** How far to the left the row rests. */
+  readonly restsAt: number;
+  readonly onRelease: (distance: number) => void;
+  /** What the row uncovers. It is drawn only while in view, unless `keepBehind`. */
+  readonly behind: ReactNode;
+  readonly keepBehind?: boolean;
+  /** A browser ends a mouse drag with a click, which the row must not take while `swiping`. */
+  readonly children: (swiping: boolean) => ReactNode;
+}
+
+/** A row that slides to the left, and leaves vertical drags to its list. */
+export function Swipeable({ restsAt, onRelease, behind, keepBehind, children }: Props): ReactNode {
+  const styles = useStyles();
+  const [swiping, setSwiping] = useState(false);
+  const translateX = useSharedValue(0);
+
+  useEffect(() => {
+    if (!swiping && translateX.get() !== -restsAt) translateX.set(withTiming(-restsAt, SETTLE));
+  }, [swiping, restsAt, translateX]);
+
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-12, 12],
+    failOffsetY: [-12, 12],
+    onActivate: () => setSwiping(true),
+    onUpdate: ({ translationX }) => translateX.set(Math.min(0, translationX - restsAt)),
+    onDeactivate({ translationX, velocityX, canceled }) {
+      if (!canceled) onRelease(restsAt - translationX - velocityX * FOLLOW_THROUGH);
+      requestAnimationFrame(() => setSwiping(false));
+    },
+  });
+
+  return (
+    <View style={styles.frame}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
+          {children(swiping)}
+        </Animated.View>
+      </GestureDetector>
+      {(swiping || restsAt > 0 || keepBehind) && (
+        <View style={[StyleSheet.absoluteFill, styles.behind]}>{behind}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  frame: { overflow: 'hidden' },
+  row: { zIndex: 1, backgroundColor: palette.surface },
+  behind: { flexDirection: 'row', justifyContent: 'flex-end', backgroundColor: palette.line },
+}));
