@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { beatLane, captionLines } from '@/components/grid/cells';
+import { EditableGrid } from '@/components/grid/EditableGrid';
+import { useServices } from '@/components/hooks/services';
+import { SPACE } from '@/components/theme/tokens';
+import { Button } from '@/components/ui/Button';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { accentAfter, withAccent } from '@/lib/model/beat';
+import { BEATS } from '@/lib/model/limits';
+import { signatureOf } from '@/lib/model/pattern';
+import { withBeat, withBeatCount } from '@/lib/model/patternEdits';
+import { groupsLabel } from '@/lib/text/playbackLabels';
+
+import { BeatSheet } from './BeatSheet';
+import type { PatternProps } from './patternProps';
+
+export function Beats({ pattern, edit }: PatternProps): ReactNode {
+  const { mint, notices } = useServices();
+  const [touched, setTouched] = useState(0);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const current = Math.min(touched, pattern.beats.length - 1);
+  const lane = beatLane(pattern);
+  const say = (message: string): void => notices.post({ tone: 'info', message });
+
+  function cycleAccent(index: number): void {
+    setTouched(index);
+    edit((draft) => withBeat(draft, index, (beat) => withAccent(beat, accentAfter(beat.accent))));
+  }
+
+  function openSheet(index: number): void {
+    setTouched(index);
+    setSheetOpen(true);
+  }
+
+  return (
+    <>
+      <View style={styles.line}>
+        <Text variant="title">{signatureOf(pattern)}</Text>
+        <Text variant="caption" numberOfLines={2} style={styles.fill}>
+          {groupsLabel(pattern)}
+        </Text>
+        <Stepper
+          label="Beats"
+          buttonLabels={['Remove beat', 'Add beat']}
+          value={pattern.beats.length}
+          limits={BEATS}
+          onChange={(count) => edit((draft) => withBeatCount(draft, count, mint))}
+          onRefused={() => say('A grid needs at least one beat.')}
+          onClamped={() => say(`A grid holds up to ${BEATS.max} beats.`)}
+        />
+      </View>
+      <EditableGrid
+        lane={lane}
+        captionLines={captionLines(lane)}
+        onTap={cycleAccent}
+        onHold={openSheet}
+      />
+      <View style={[styles.line, styles.hint]}>
+        <Text variant="caption" style={styles.fill}>
+          Tap a beat to change its accent. Hold it for more.
+        </Text>
+        <Button
+          label={`Edit beat ${current + 1}`}
+          variant="plain"
+          onPress={() => openSheet(current)}
+        />
+      </View>
+      {sheetOpen && (
+        <BeatSheet
+          pattern={pattern}
+          edit={edit}
+          index={current}
+          onIndex={setTouched}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.m,
+    paddingVertical: SPACE.m,
+  },
+  hint: { paddingVertical: SPACE.xs },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/components/hooks/services';
+import { Sheet } from '@/components/shell/Sheet';
+import { SPACE } from '@/components/theme/tokens';
+import { Choice } from '@/components/ui/Choice';
+import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { groupsOf, PULSES } from '@/lib/model/pattern';
+import { withGroups } from '@/lib/model/patternEdits';
+import { metreText, readMetre } from '@/lib/notation/metre';
+import { PULSE_NAMES, PULSE_SYMBOLS } from '@/lib/text/labels';
+
+import type { PatternSheetProps } from './patternProps';
+
+export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): ReactNode {
+  const { mint } = useServices();
+  const current = metreText({ groups: groupsOf(pattern), unit: pattern.beatUnit });
+  const [typed, setTyped] = useState<string>();
+  const [problem, setProblem] = useState<string>();
+  const unreadable = typed !== undefined && !readMetre(typed, pattern.beatUnit).ok;
+
+  // Applying "1" on the way to "12" would throw beats away, so the metre waits to be committed.
+  function apply(text: string): void {
+    const metre = readMetre(text, pattern.beatUnit);
+    if (!metre.ok) return setProblem(metre.problem);
+    const { groups, unit: beatUnit } = metre.value;
+    setTyped(undefined);
+    if (metreText(metre.value) === current) return;
+    edit((draft) => withGroups({ ...draft, beatUnit }, groups, mint));
+  }
+
+  function type(text: string): void {
+    setTyped(text);
+    setProblem(undefined);
+    holdEntry(() => apply(text));
+  }
+
+  return (
+    <Sheet
+      title="Metre and pulse"
+      height={420}
+      onDone={unreadable ? commitEntry : undefined}
+      onClose={onClose}
+    >
+      <Text style={styles.label}>Metre</Text>
+      <Text variant="caption">Type 7/8, or 2+2+3/8 to group the beats and set their accents.</Text>
+      <TextField
+        label="Metre"
+        value={typed ?? current}
+        problem={problem}
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="done"
+        selectTextOnFocus
+        onChangeText={type}
+        onSubmitEditing={commitEntry}
+        onBlur={commitEntry}
+      />
+      <Text style={styles.label}>Pulse</Text>
+      <Text variant="caption">The note that BPM counts.</Text>
+      <Choice
+        label="Pulse"
+        options={[undefined, ...PULSES]}
+        value={pattern.pulse}
+        textOf={(pulse) => (pulse ? PULSE_SYMBOLS[pulse] : 'Each beat')}
+        nameOf={(pulse) => (pulse ? PULSE_NAMES[pulse] : 'Each beat')}
+        onChange={(pulse) => edit((draft) => ({ ...draft, pulse }))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginTop: SPACE.m } });

@@ -1,0 +1,23 @@
+import { useRef, type ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/Choice';
+import { NO_TAPS, tappedBpm, withTap } from '@/lib/timing/tapTempo';
+
+export function TapTempo({ onTempo }: { readonly onTempo: (bpm: number) => void }): ReactNode {
+  const taps = useRef(NO_TAPS);
+
+  function report(): void {
+    const tempo = tappedBpm(taps.current);
+    if (tempo !== undefined) onTempo(tempo);
+  }
+
+  return (
+    <Chip
+      text="Tap"
+      aria-label="Tap tempo"
+      // The beat is where the finger lands, and the event's own time is free of any lag in the app.
+      onPressIn={({ timeStamp }) => (taps.current = withTap(taps.current, timeStamp))}
+      onPress={report}
+    />
+  );
+}

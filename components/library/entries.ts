@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+import type { Library } from '@/lib/model/library';
+import { patternName, type Pattern } from '@/lib/model/pattern';
+import type { RecordRef } from '@/lib/model/record';
+import { sequenceName, type Sequence } from '@/lib/model/sequence';
+import { counted, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
+import { dotted } from '@/lib/text/playbackLabels';
+import { sequenceProgram } from '@/lib/timing/program';
+import { openingTempo } from '@/lib/timing/stepTempo';
+
+/** What the Library says of a record. */
+export interface Entry {
+  readonly subject: RecordRef;
+  readonly name: string;
+  readonly size: string;
+  readonly detail: string;
+  readonly pictured: Pattern | undefined;
+}
+
+export function entryOf(record: Pattern | Sequence, patterns: Library['patterns']): Entry {
+  return 'beats' in record ? patternEntry(record) : sequenceEntry(record, patterns);
+}
+
+function patternEntry(pattern: Pattern): Entry {
+  return {
+    subject: { kind: 'pattern', id: pattern.id },
+    name: patternName(pattern),
+    size: counted(pattern.beats.length, 'beat'),
+    detail: dotted(patternTempoLabel(pattern), editedLabel(pattern.updatedAt)),
+    pictured: pattern,
+  };
+}
+
+function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry {
+  const { steps, barCount } = sequenceProgram(sequence, (id) => patterns.get(id));
+  const [first] = steps;
+  const tempo = first && tempoLabel(openingTempo(first), openingTempo(first), first.parts[0].pulse);
+  return {
+    subject: { kind: 'sequence', id: sequence.id },
+    name: sequenceName(sequence),
+    size: counted(barCount, 'bar'),
+    detail: dotted(barCount === 0 ? 'Empty sequence' : tempo, editedLabel(sequence.updatedAt)),
+    pictured: first?.parts[0],
+  };
+}
+
+function editedLabel(date: string): string {
+  if (isToday(date)) return 'Edited today';
+  if (isYesterday(date)) return 'Yesterday';
+  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}

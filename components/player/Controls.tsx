@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlayback, useServices, useSettings } from '@/components/hooks/services';
+import { useShortcuts } from '@/components/hooks/useShortcuts';
+import { SPACE, TOUCH } from '@/components/theme/tokens';
+import { useTransportKeys } from '@/components/transport/useTransportKeys';
+import { IconButton } from '@/components/ui/IconButton';
+import type { RecordRef } from '@/lib/model/record';
+import { capitalised } from '@/lib/text/playbackLabels';
+import { isRunning } from '@/services/playback/playbackState';
+
+export function Controls({ subject }: { readonly subject: RecordRef }): ReactNode {
+  const { stage, transport, practice } = useServices();
+  const running = usePlayback(isRunning);
+  const playable = usePlayback(({ place }) => place !== undefined);
+  const canSkip = usePlayback(({ next }) => next !== undefined);
+
+  useTransportKeys(subject);
+  useShortcuts({ ArrowRight: practice.nextStep, ArrowLeft: practice.previousStep });
+
+  return (
+    <View style={styles.controls}>
+      <Sense setting="flash" icon="flash" />
+      <IconButton label="Stop" icon="square" onPress={transport.stop} />
+      <IconButton
+        label={running ? 'Pause' : 'Play'}
+        icon={running ? 'pause' : 'play'}
+        variant="main"
+        disabled={!playable}
+        onPress={running ? transport.pause : () => void stage.play(subject)}
+      />
+      {subject.kind === 'sequence' ? (
+        <IconButton
+          label="Skip to next step"
+          icon="play-skip-forward"
+          disabled={!canSkip}
+          onPress={practice.nextStep}
+        />
+      ) : (
+        <View style={styles.gap} />
+      )}
+      <Sense setting="haptics" icon="phone-portrait" />
+    </View>
+  );
+}
+
+interface SenseProps {
+  readonly setting: 'flash' | 'haptics';
+  readonly icon: 'flash' | 'phone-portrait';
+}
+
+function Sense({ setting, icon }: SenseProps): ReactNode {
+  const { settings } = useServices();
+  const on = useSettings((all) => all[setting]);
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={on}
+      label={capitalised(setting)}
+      icon={on ? icon : `${icon}-outline`}
+      variant={on ? 'on' : 'outline'}
+      onPress={() => settings.change({ [setting]: !on })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: SPACE.m,
+  },
+  gap: { width: TOUCH },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { Sheet } from '@/components/shell/Sheet';
+import { BpmRow } from '@/components/tempo/BpmRow';
+import { RampFields, type Milestone } from '@/components/tempo/RampFields';
+import { StepperRow } from '@/components/ui/StepperRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { times } from '@/lib/lists';
+import { firstRampEnd } from '@/lib/model/patternEdits';
+import { barCount, type StepTempo } from '@/lib/model/sequence';
+import { withTempoChanged } from '@/lib/model/sequenceEdits';
+import { counted } from '@/lib/text/labels';
+import { barNumbered } from '@/lib/timing/barRefs';
+import { stepById, type Program } from '@/lib/timing/program';
+import { stepsCovered } from '@/lib/timing/spans';
+import { gridsOf, openingTempo, type PlayableStep } from '@/lib/timing/stepTempo';
+
+import type { Listing } from './listing';
+
+const MOST_MILESTONES = 10;
+
+interface Props extends Listing {
+  readonly step: PlayableStep;
+  readonly onClose: () => void;
+}
+
+export function StepTempoSheet({ steps, program, edits, step, onClose }: Props): ReactNode {
+  const index = step.number - 1;
+  const tempo = steps[index]?.[0].tempo;
+  const start = openingTempo(step);
+  const reachable = stepsCovered(steps, index, Infinity);
+  const covered = stepsCovered(steps, index, tempo?.spanSteps ?? 1);
+  const bars = barCount(covered.flat());
+
+  function change(fields: Partial<StepTempo>): void {
+    edits.edit((sequence) => withTempoChanged(sequence, step.id, fields));
+  }
+
+  return (
+    <Sheet title={`Tempo of step ${step.number}`} height={740} onClose={onClose}>
+      <SwitchRow
+        label="Tempo change across bars"
+        value={tempo?.endBpm !== undefined}
+        onChange={(on) => change({ endBpm: on ? firstRampEnd(start) : undefined })}
+      />
+      {tempo?.endBpm === undefined ? (
+        <BpmRow label="Start BPM" value={start} onChange={(startBpm) => change({ startBpm })} />
+      ) : (
+        <RampFields
+          ramp={gridsOf(step, 0)[0].ramp}
+          milestones={milestonesOf(program, step.firstBar, bars)}
+          onStart={(startBpm) => change({ startBpm })}
+          onEnd={(endBpm) => change({ endBpm })}
+          onCurve={change}
+        />
+      )}
+      <SwitchRow
+        label="Fixed start"
+        hint="Overrides the pattern's tempo and a carried one"
+        value={tempo?.startBpm !== undefined}
+        onChange={(on) => change({ startBpm: on ? start : undefined })}
+      />
+      {tempo && (
+        <StepperRow
+          label="Steps covered"
+          hint={counted(bars, 'bar')}
+          value={covered.length}
+          limits={{ min: 1, max: reachable.length }}
+          onChange={(count) => change({ spanSteps: reachable.slice(0, count).flat().length })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Every bar of a short span, and evenly spaced ones of a long span. */
+function milestonesOf(program: Program, firstBar: number, bars: number): Milestone[] {
+  const stride = Math.ceil(bars / MOST_MILESTONES);
+  return times(Math.ceil(bars / stride), (index) => firstBar + index * stride).flatMap((number) => {
+    const bar = barNumbered(program, number);
+    const step = bar && stepById(program, bar.stepId);
+    if (!step || step.firstBar + bar.repeat !== number) return [];
+    return { label: `Bar ${number}`, progress: gridsOf(step, bar.repeat)[0].from };
+  });
+}

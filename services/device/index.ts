@@ -1,0 +1,23 @@
+import type { Device } from '@/services/ports';
+
+import { createAudioClock } from './audioClock';
+import { createAudioSession } from './audioSession';
+import { createFileExchange } from './files';
+import { createFrameLoop } from './frameLoop';
+import { createHaptics } from './haptics';
+import { createMint } from './mint';
+import { createStorage } from './storage';
+import { createWakeLock } from './wakeLock';
+
+export function createDevice(): Device {
+  return {
+    clock: createAudioClock(),
+    session: createAudioSession(),
+    frames: createFrameLoop(),
+    haptics: createHaptics(),
+    wakeLock: createWakeLock(),
+    storage: createStorage(),
+    files: createFileExchange(),
+    mint: createMint(),
+  };
+}
