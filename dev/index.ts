@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/components/shell/createApp';
+import { createServices } from '@/services/createServices';
+import { createDevice } from '@/services/device';
+import { entriesOf } from '@/services/storage/entries';
+
+import { sampleLibrary } from './sampleLibrary';
+import { promptedSession, scratchStorage } from './standIns';
+
+const device = createDevice();
+const storage = scratchStorage(entriesOf(sampleLibrary(device.mint)));
+const session = promptedSession(device.session);
+
+// Switches for the browser's console, such as `aksak.failSaves(true)`.
+Object.assign(globalThis, {
+  aksak: {
+    failSaves: storage.failWrites,
+    interrupt: () => session.emit('interrupted'),
+    pullHeadphones: () => session.emit('headphonesPulled'),
+  },
+});
+
+const services = createServices({ ...device, storage, session });
+registerRootComponent(createApp(services, require.context('../app')));
