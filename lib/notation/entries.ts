@@ -9,7 +9,7 @@ export interface Entry {
 
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
-const NOTE = /(?:\d+(?: ?\/ ?\d+)?|[^\d ,;|(=>-]{1,8})(?: ?\.)?/.source;
+const NOTE = /(?:dotted )?(?:\d+(?:th| ?\/ ?\d+)?|[^\d ,;|(=>-]{1,8})(?: ?\.)?/.source;
 const FIGURE = /(?:(?:~|ca?\.?) ?)?\d+(?:[.,]\d+)?(?: ?bpm)?/.source;
 const TEMPO = `(?:${NOTE} ?= ?)?${FIGURE}`;
 const ARROW = '(?:(?:--?|=) ?)?>';

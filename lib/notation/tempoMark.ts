@@ -29,13 +29,13 @@ const SIXTEENTH = `${QUARTER}\u{1d16f}`;
 const AUGMENTATION_DOT = '\u{1d16d}';
 
 const SPELLINGS: Readonly<Record<Pulse, readonly string[]>> = {
-  '1/16': ['s', '1/16', '16', '♬', SIXTEENTH],
-  '1/8': ['e', '1/8', '8', '♪', EIGHTH],
-  '3/16': ['e.', '3/16', '1/8.', '8.', '♪.', `${EIGHTH}.`],
-  '1/4': ['q', '1/4', '4', '♩', QUARTER],
-  '3/8': ['q.', '3/8', '1/4.', '4.', '♩.', `${QUARTER}.`],
-  '1/2': ['h', '1/2', '2', HALF],
-  '3/4': ['h.', '3/4', '1/2.', '2.', `${HALF}.`],
+  '1/16': ['s', '16th', '1/16', '16', '♬', SIXTEENTH],
+  '1/8': ['e', 'eighth', '8th', '1/8', '8', '♪', EIGHTH],
+  '3/16': ['e.', 'dottedeighth', '3/16', '1/8.', '8.', '♪.', `${EIGHTH}.`],
+  '1/4': ['q', 'quarter', '1/4', '4', '♩', QUARTER],
+  '3/8': ['q.', 'dottedquarter', '3/8', '1/4.', '4.', '♩.', `${QUARTER}.`],
+  '1/2': ['h', 'half', '1/2', '2', HALF],
+  '3/4': ['h.', 'dottedhalf', '3/4', '1/2.', '2.', `${HALF}.`],
 };
 
 const TEMPO_SIGN = /[=>]|bpm/;

@@ -2,25 +2,25 @@ import { BPM_DECIMALS } from '@/lib/model/limits';
 import type { Pattern, Pulse } from '@/lib/model/pattern';
 import { roundTo } from '@/lib/numbers';
 
-/** Phones have no glyph for the half note or the lone sixteenth, so those are fractions. */
+/** System fonts often have no glyph for the half note or the lone sixteenth, so those are words. */
 export const PULSE_SYMBOLS: Readonly<Record<Pulse, string>> = {
-  '1/16': '1/16',
+  '1/16': '16th',
   '1/8': '♪',
   '3/16': '♪.',
   '1/4': '♩',
   '3/8': '♩.',
-  '1/2': '1/2',
-  '3/4': '1/2.',
+  '1/2': 'half',
+  '3/4': 'dotted half',
 };
 
 export const PULSE_NAMES: Readonly<Record<Pulse, string>> = {
-  '1/16': 'Sixteenth note',
-  '1/8': 'Eighth note',
-  '3/16': 'Dotted eighth note',
-  '1/4': 'Quarter note',
-  '3/8': 'Dotted quarter note',
-  '1/2': 'Half note',
-  '3/4': 'Dotted half note',
+  '1/16': 'Sixteenth',
+  '1/8': 'Eighth',
+  '3/16': 'Dotted eighth',
+  '1/4': 'Quarter',
+  '3/8': 'Dotted quarter',
+  '1/2': 'Half',
+  '3/4': 'Dotted half',
 };
 
 /** "1 beat", "7 beats" */

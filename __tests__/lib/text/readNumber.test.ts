@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { readNumber } from '@/lib/text/readNumber';
+import { readCount, readNumber } from '@/lib/text/readNumber';
 
 test.each([
   ['120', 120],
@@ -10,6 +10,9 @@ test.each([
   [',5', 0.5],
   ['９２，５', 92.5],
   ['−0.5', -0.5],
+  ['–1', -1],
+  ['१२०', 120],
+  ['٩٢٫٥', 92.5],
   ['+3', 3],
   ['120 BPM', 120],
   ['75%', 75],
@@ -20,12 +23,32 @@ test.each([
   expect(readNumber(text)).toBe(value);
 });
 
-test.each(['', ' ', 'abc', '.', '-', '12abc', '1 20', '1,2,3', '1.2,3', '1e3', '0x10', 'Infinity'])(
-  '%j is not a number',
-  (text) => {
-    expect(readNumber(text)).toBeUndefined();
-  },
-);
+test.each([
+  '',
+  ' ',
+  'abc',
+  '.',
+  '-',
+  '12abc',
+  '1 20',
+  '1,2,3',
+  '1.2,3',
+  '1e3',
+  '0x10',
+  '12²',
+  'Infinity',
+])('%j is not a number', (text) => {
+  expect(readNumber(text)).toBeUndefined();
+});
+
+test.each([
+  ['1,200', 1200],
+  [' 1.200 ', 1200],
+  ['12 000', 12_000],
+  ['65,0', 65],
+])('as a count, %j is %d', (text, value) => {
+  expect(readCount(text)).toBe(value);
+});
 
 test('more digits than any field takes are not a number', () => {
   expect(readNumber('9'.repeat(400))).toBeUndefined();
