@@ -49,7 +49,9 @@ describe('export', () => {
 
   test('a library too large to import again is not exported', async () => {
     const app = await launchOn();
-    await app.save(aPattern({ beats: [{ id: 'ā'.repeat(10_000_000) }] }));
+    const bulky = aPattern({ beats: Array(20).fill({ id: 'त'.repeat(200) }) });
+    const patterns = Array.from({ length: 1700 }, (_, index) => ({ ...bulky, id: `${index}` }));
+    await app.library.save({ patterns, sequences: [] });
     await app.backups.exportLibrary();
     expect(app.files.shared).toHaveLength(0);
     expect(app.messages).toEqual([expect.stringContaining('20 MB')]);

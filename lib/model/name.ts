@@ -14,5 +14,5 @@ export function fitName(text: string, length: number = MAX_NAME_LENGTH): string 
 
 /** A name as it is saved: on one line, without stray spaces, and never blank. */
 export function tidyName(text: string, fallback: string): string {
-  return fitName(text.replace(/\s+/g, ' ').trim() || fallback);
+  return fitName(text.replace(/\s+/g, ' ').trim() || fallback).trimEnd();
 }

@@ -14,7 +14,9 @@ export interface Mint {
   timestamp(): string;
 }
 
-export const idSchema = z.string().min(1);
+const LONGEST_ID = 200;
+
+export const idSchema = z.string().min(1).max(LONGEST_ID);
 
 export function numberWithin({ min, max }: Limits): z.ZodNumber {
   return z.number().min(min).max(max);
