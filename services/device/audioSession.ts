@@ -6,7 +6,7 @@ import {
 } from 'react-native-audio-api';
 
 import type { AudioSession, SessionEvent, SessionRequest, Unsubscribe } from '@/services/ports';
-import { createTurns } from '@/services/storage/turns';
+import { createTurns } from '@/services/turns';
 
 import { LINGER_SECONDS } from './audioOutput';
 

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import type { WakeLock } from '@/services/ports';
-import { createTurns } from '@/services/storage/turns';
+import { createTurns } from '@/services/turns';
 
 export function createWakeLock(): WakeLock {
   let holds = 0;

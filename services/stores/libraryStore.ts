@@ -18,7 +18,7 @@ import type { Notices } from '@/services/notices';
 import type { KeyValueStore } from '@/services/ports';
 import { entriesOf, keyOf, refOf, TOMBSTONE } from '@/services/storage/entries';
 import { readLibrary, type Reading } from '@/services/storage/readLibrary';
-import { createTurns } from '@/services/storage/turns';
+import { createTurns } from '@/services/turns';
 import { unreadableMessage } from '@/services/storage/unreadableMessage';
 import { createWriter } from '@/services/storage/writer';
 

@@ -8,7 +8,7 @@ import {
   writeSettings,
   type StoredSettings,
 } from '@/services/storage/storedSettings';
-import { createTurns } from '@/services/storage/turns';
+import { createTurns } from '@/services/turns';
 
 const NOT_LOADED = {
   damaged: "Couldn't read some settings, so they are back to their defaults",
