@@ -42,8 +42,7 @@ export function EditorHeader({ subject, title, name, onRename }: Props): ReactNo
     <Header title={title} field={field} tab={kind}>
       <Button
         label="Save"
-        variant="plain"
-        icon={unsaved ? undefined : 'checkmark'}
+        variant={unsaved ? 'plain' : 'quiet'}
         style={styles.save}
         onPress={() => void save()}
       />
@@ -53,5 +52,5 @@ export function EditorHeader({ subject, title, name, onRename }: Props): ReactNo
 
 const useStyles = themed((palette) => ({
   name: { ...TYPE.heading, flex: 1, borderBottomWidth: 1, borderColor: palette.line },
-  save: { minWidth: 72, justifyContent: 'flex-end', marginRight: -SPACE.xs },
+  save: { marginLeft: SPACE.s, marginRight: -SPACE.xs },
 }));

@@ -10,7 +10,7 @@ import { CAPTION_LINE, CELL_GAP, type GridLayout, type Rect } from './layout';
 import { placed, shapesOf } from './shapes';
 import { Ticks } from './Ticks';
 
-const ROOM_FOR_A_WORD = 32;
+const ROOM_FOR_A_WORD = 31;
 
 interface Props {
   readonly lane: Lane;
@@ -22,12 +22,13 @@ export function Grid({ lane, layout }: Props): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
   const shapes = shapesOf(lane, layout);
+  const well = layout.captionLines > 0 ? styles.well : styles.outline;
 
   return (
     <View aria-hidden style={[styles.grid, { width: layout.width, height: layout.height }]}>
       {shapes.map(({ cell, frame, bar, radius: borderRadius }, index) => (
         <Fragment key={index}>
-          <View style={[styles.well, placed(frame), { borderRadius }]} />
+          <View style={[well, placed(frame), { borderRadius }]} />
           <View
             style={[
               placed(bar),
@@ -57,21 +58,22 @@ export function Grid({ lane, layout }: Props): ReactNode {
 
 function captionBox({ x, y, width, height }: Rect, lines: number): Rect {
   return {
-    x: x - CELL_GAP,
+    x: x - width / 2,
     y: y + height + CELL_GAP,
-    width: width + 2 * CELL_GAP,
+    width: 2 * width,
     height: lines * CAPTION_LINE,
   };
 }
 
 function caption(index: number, { mark, hold }: Cell, width: number): string {
-  const gesture = width >= ROOM_FOR_A_WORD ? mark : mark?.charAt(0).toUpperCase();
-  return [index + 1, gesture, hold && `×${hold}`].filter(Boolean).join('\n');
+  const gesture = width >= ROOM_FOR_A_WORD * (hold ? 2 : 1) ? mark : mark?.charAt(0).toUpperCase();
+  return `${index + 1}\n${gesture ?? ''}${hold ? `×${hold}` : ''}`.trim();
 }
 
 const useStyles = themed((palette) => ({
   grid: { pointerEvents: 'none' },
   well: { backgroundColor: palette.surface },
+  outline: { borderWidth: 1, borderColor: palette.line },
   muted: { borderWidth: 2, borderStyle: 'dashed', borderColor: palette.softBeat },
   caption: { fontSize: 12, lineHeight: CAPTION_LINE, textAlign: 'center' },
 }));

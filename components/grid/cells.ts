@@ -69,5 +69,5 @@ export function cellName(noun: string, index: number, cell: Cell): string {
 
 /** What stands under a cell: its number, then its mark and hold if the lane has any. */
 export function captionLines({ cells }: Lane): number {
-  return 1 + Number(cells.some(({ mark }) => mark)) + Number(cells.some(({ hold }) => hold));
+  return cells.some(({ mark, hold }) => mark ?? hold) ? 2 : 1;
 }

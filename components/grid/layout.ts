@@ -6,9 +6,13 @@ export const CELL_GAP = 4;
 export const CAPTION_LINE = 15;
 const GROUP_GAP = 8;
 const ROW_GAP = 6;
+/** Any narrower, and nine ticks cannot be counted. */
+const NARROWEST_CELL = 20;
 /** A cell looks best about this much taller than wide. */
 const CELL_ASPECT = 1.7;
-const TALLEST_ASPECT = 3.6;
+const TALLEST_ASPECT = 4.5;
+/** A bar reads best in few rows, so another must make the cells this many times larger. */
+const COST_OF_A_ROW = 1.6;
 
 export interface Rect {
   readonly x: number;
@@ -46,7 +50,8 @@ export function fittedLayout(
     (height + ROW_GAP) / rows.length - ROW_GAP - captionHeight(lines);
   const size = (rows: Rows): number =>
     Math.min(cellWidth(rows, width), roomFor(rows) / CELL_ASPECT);
-  const rows = best(wrappings(groups), (each) => size(each) / 1.2 ** each.length) ?? [groups];
+  const legible = wrappings(groups).filter((each) => cellWidth(each, width) >= NARROWEST_CELL);
+  const rows = best(legible, (each) => size(each) / COST_OF_A_ROW ** each.length) ?? [groups];
   const cellHeight = Math.min(roomFor(rows), cellWidth(rows, width) * TALLEST_ASPECT);
   return place(rows, width, cellHeight, lines);
 }

@@ -86,9 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.m,
+    columnGap: SPACE.s,
     paddingVertical: SPACE.m,
   },
   hint: { paddingVertical: SPACE.xs },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

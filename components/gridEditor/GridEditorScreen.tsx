@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
 import { useDrafts, useIsOnStage, usePlayback, useServices } from '@/components/hooks/services';
+import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
-import { SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { TransportBar } from '@/components/transport/TransportBar';
 import { useStage } from '@/components/transport/useStage';
+import { Columns } from '@/components/ui/Columns';
+import { Form } from '@/components/ui/Form';
 import { patternName } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import { secondsLabel } from '@/lib/text/playbackLabels';
@@ -32,42 +33,43 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const onStage = useIsOnStage(subject);
   const sequenceUnderWay = usePlayback(({ status }) => !onStage && status !== 'idle');
   const edit: PatternProps['edit'] = (change) => drafts.pattern.edit(id, change);
-  useStage(subject, !withinSequence);
+  const landscape = useIsLandscape();
+  useStage(subject, pattern !== undefined && !withinSequence);
 
   if (!pattern) return <NotFoundScreen kind="pattern" />;
   const title = patternName(pattern);
+  const beats = <Beats pattern={pattern} edit={edit} />;
+  const options = <PatternOptions pattern={pattern} edit={edit} />;
+  const barLength = `${secondsLabel(patternLength(pattern))} a bar`;
+  const transport = sequenceUnderWay ? (
+    <NowPlaying />
+  ) : (
+    <TransportBar subject={subject} title="Preview" detail={barLength} />
+  );
+
   return (
-    <Screen title={title}>
+    <Screen title={title} wide={landscape}>
       <EditorHeader
         subject={subject}
         title={title}
         name={pattern.name}
         onRename={(name) => edit((draft) => ({ ...draft, name }))}
       />
-      <ScrollView
-        style={styles.bleed}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Beats pattern={pattern} edit={edit} />
-        <PatternOptions pattern={pattern} edit={edit} />
-      </ScrollView>
-      {sequenceUnderWay ? (
-        <NowPlaying />
+      {landscape ? (
+        <Columns main={<Form>{beats}</Form>}>
+          <Form>{options}</Form>
+          {transport}
+        </Columns>
       ) : (
-        <TransportBar
-          subject={subject}
-          title="Preview"
-          detail={`${secondsLabel(patternLength(pattern))} a bar`}
-        />
+        <>
+          <Form>
+            {beats}
+            {options}
+          </Form>
+          {transport}
+        </>
       )}
       <LeaveGuard {...subject} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The ring round a lit cell reaches past the grid's edge.
-  bleed: { marginHorizontal: -SPACE.l },
-  content: { paddingHorizontal: SPACE.l },
-});

@@ -11,7 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { groupsOf, PULSES } from '@/lib/model/pattern';
 import { withGroups } from '@/lib/model/patternEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
-import { PULSE_NAMES, PULSE_SYMBOLS } from '@/lib/text/labels';
+import { PULSE_NAMES } from '@/lib/text/labels';
 
 import type { PatternSheetProps } from './patternProps';
 
@@ -64,8 +64,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
         label="Pulse"
         options={[undefined, ...PULSES]}
         value={pattern.pulse}
-        textOf={(pulse) => (pulse ? PULSE_SYMBOLS[pulse] : 'Each beat')}
-        nameOf={(pulse) => (pulse ? PULSE_NAMES[pulse] : 'Each beat')}
+        textOf={(pulse) => (pulse ? PULSE_NAMES[pulse] : 'Each beat')}
         onChange={(pulse) => edit((draft) => ({ ...draft, pulse }))}
       />
     </Sheet>

@@ -1,38 +1,27 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/components/hooks/services';
+import { useBlink } from '@/components/hooks/useBlink';
 import { themed } from '@/components/theme/theme';
 import { SPACE } from '@/components/theme/tokens';
 
-const FADE = { duration: 220, reduceMotion: ReduceMotion.Never };
+const FADE_MS = 220;
 
 /** Lights the whole screen on the beat, or only its edge where motion is reduced. */
 export function Flash(): ReactNode {
   const { flashes } = useServices();
   const styles = useStyles();
   const calm = useReducedMotion();
-  const opacity = useSharedValue(0);
+  const [fading, blink] = useBlink(FADE_MS);
 
-  useEffect(
-    () =>
-      flashes.subscribe(({ strong }) => {
-        opacity.set(strong ? 0.7 : 0.3);
-        opacity.set(withTiming(0, FADE));
-      }),
-    [flashes, opacity],
-  );
+  useEffect(() => flashes.subscribe(({ strong }) => blink(strong ? 0.7 : 0.3)), [flashes, blink]);
 
   return (
     <Animated.View
       testID="flash"
-      style={[StyleSheet.absoluteFill, calm ? styles.edge : styles.whole, { opacity }]}
+      style={[StyleSheet.absoluteFill, calm ? styles.edge : styles.whole, fading]}
     />
   );
 }

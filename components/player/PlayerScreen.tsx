@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDrafts, useIsOnStage, usePlayback, useServices } from '@/components/hooks/services';
@@ -9,6 +9,8 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { SPACE } from '@/components/theme/tokens';
 import { useStage } from '@/components/transport/useStage';
+import { Columns } from '@/components/ui/Columns';
+import { Form } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
 import { patternName } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
@@ -44,6 +46,18 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
       <LiveCurve />
     </View>
   );
+  const panel = (
+    <>
+      <Form contentContainerStyle={styles.readout}>
+        <Counter />
+        <LiveTempo />
+        {!landscape && music}
+        <PracticeSpeed />
+        <Volume />
+      </Form>
+      <Controls subject={subject} />
+    </>
+  );
 
   return (
     <>
@@ -58,24 +72,7 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
             onPress={() => setPractising(true)}
           />
         </Header>
-        <View style={[styles.body, landscape && styles.sideBySide]}>
-          {landscape && music}
-          <View style={landscape ? styles.sidePanel : styles.body}>
-            <ScrollView
-              style={styles.bleed}
-              contentContainerStyle={styles.content}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              <Counter />
-              <LiveTempo />
-              {!landscape && music}
-              <PracticeSpeed />
-              <Volume />
-            </ScrollView>
-            <Controls subject={subject} />
-          </View>
-        </View>
+        {landscape ? <Columns main={music}>{panel}</Columns> : panel}
         {practising && <PracticeSheet onClose={() => setPractising(false)} />}
       </Screen>
     </>
@@ -84,10 +81,6 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
 
 const styles = StyleSheet.create({
   options: { marginRight: -SPACE.s },
-  body: { flex: 1 },
-  sideBySide: { flexDirection: 'row', gap: SPACE.xl },
-  sidePanel: { width: '36%', minWidth: 290 },
   music: { flex: 1, minHeight: 150, gap: SPACE.xs, paddingVertical: SPACE.xs },
-  bleed: { marginHorizontal: -SPACE.l },
-  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.l },
+  readout: { flexGrow: 1, justifyContent: 'center' },
 });

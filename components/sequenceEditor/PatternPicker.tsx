@@ -29,7 +29,7 @@ export function PatternPicker({ onPick, onNew, onClose }: Props): ReactNode {
           <RecordList
             records={patterns}
             renderRow={(pattern) => (
-              <Touch onPress={() => onPick(pattern.id)}>
+              <Touch style={styles.row} onPress={() => onPick(pattern.id)}>
                 <MusicSummary
                   pattern={pattern}
                   title={patternName(pattern)}
@@ -53,5 +53,6 @@ export function PatternPicker({ onPick, onNew, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picker: { flex: 1, gap: SPACE.s, padding: SPACE.l, paddingTop: SPACE.s },
+  picker: { flex: 1, gap: SPACE.s, paddingBottom: SPACE.l, paddingTop: SPACE.s },
+  row: { paddingHorizontal: SPACE.l },
 });

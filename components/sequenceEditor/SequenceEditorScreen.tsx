@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
@@ -12,6 +12,8 @@ import { counterText } from '@/components/transport/status';
 import { TransportBar } from '@/components/transport/TransportBar';
 import { useStage } from '@/components/transport/useStage';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Form } from '@/components/ui/Form';
 import { Message } from '@/components/ui/Message';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { RecordRef } from '@/lib/model/record';
@@ -38,6 +40,13 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
   const title = sequenceName(sequence);
   const steps = wholeSteps(sequence.steps);
   const listing = { steps, program, edits };
+  const list =
+    steps.length > 0 ? (
+      <StepList {...listing} onOpen={setOpenStepId} />
+    ) : (
+      <Message text="Empty sequence" />
+    );
+  const preview = <Preview subject={subject} program={program} />;
 
   return (
     <Screen title={title} wide={landscape}>
@@ -47,32 +56,25 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
         name={sequence.name}
         onRename={(name) => edits.edit((draft) => ({ ...draft, name }))}
       />
-      <View style={[styles.body, landscape && styles.sideBySide]}>
-        {steps.length > 0 ? (
-          <StepList {...listing} onOpen={setOpenStepId} />
-        ) : (
-          <Message text="Empty sequence" />
-        )}
-        <View style={landscape ? styles.sidePanel : styles.below}>
-          <ScrollView contentContainerStyle={styles.options} keyboardShouldPersistTaps="handled">
-            <AddSteps sequence={sequence} edits={edits} />
-            <Card>
-              <SwitchRow
-                label="Loop"
-                value={sequence.loop}
-                onChange={(loop) => edits.edit((draft) => ({ ...draft, loop }))}
-              />
-              <SwitchRow
-                label="Carry tempo"
-                value={sequence.carryTempo}
-                onChange={(carryTempo) => edits.edit((draft) => ({ ...draft, carryTempo }))}
-              />
-            </Card>
-          </ScrollView>
-          {landscape && <Preview subject={subject} program={program} />}
-        </View>
-      </View>
-      {!landscape && <Preview subject={subject} program={program} />}
+      <Columns main={list} stacked={!landscape}>
+        <Form contentContainerStyle={styles.options}>
+          <AddSteps sequence={sequence} edits={edits} />
+          <Card>
+            <SwitchRow
+              label="Loop"
+              value={sequence.loop}
+              onChange={(loop) => edits.edit((draft) => ({ ...draft, loop }))}
+            />
+            <SwitchRow
+              label="Carry tempo"
+              value={sequence.carryTempo}
+              onChange={(carryTempo) => edits.edit((draft) => ({ ...draft, carryTempo }))}
+            />
+          </Card>
+        </Form>
+        {landscape && preview}
+      </Columns>
+      {!landscape && preview}
       {openStepId && (
         <StepSheet {...listing} stepId={openStepId} onClose={() => setOpenStepId(undefined)} />
       )}
@@ -100,9 +102,5 @@ function Preview({ subject, program }: PreviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: SPACE.m, paddingTop: SPACE.m },
-  sideBySide: { flexDirection: 'row', gap: SPACE.l, paddingBottom: SPACE.s },
-  sidePanel: { width: '40%', minWidth: 280 },
-  below: { flexShrink: 1 },
   options: { gap: SPACE.m },
 });

@@ -46,7 +46,9 @@ const useStyles = themed((palette) => ({
     zIndex: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
-    boxShadow: `0 0 0 1px ${palette.action}, 0 6px 18px ${palette.scrim}`,
+    borderWidth: 1,
+    borderColor: palette.action,
+    boxShadow: `0 4px 14px -4px ${palette.scrim}`,
   },
   rule: {
     position: 'absolute',

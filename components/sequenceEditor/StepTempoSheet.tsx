@@ -36,24 +36,8 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
     edits.edit((sequence) => withTempoChanged(sequence, step.id, fields));
   }
 
-  return (
-    <Sheet title={`Tempo of step ${step.number}`} height={740} onClose={onClose}>
-      <SwitchRow
-        label="Tempo change across bars"
-        value={tempo?.endBpm !== undefined}
-        onChange={(on) => change({ endBpm: on ? firstRampEnd(start) : undefined })}
-      />
-      {tempo?.endBpm === undefined ? (
-        <BpmRow label="Start BPM" value={start} onChange={(startBpm) => change({ startBpm })} />
-      ) : (
-        <RampFields
-          ramp={gridsOf(step, 0)[0].ramp}
-          milestones={milestonesOf(program, step.firstBar, bars)}
-          onStart={(startBpm) => change({ startBpm })}
-          onEnd={(endBpm) => change({ endBpm })}
-          onCurve={change}
-        />
-      )}
+  const reach = (
+    <>
       <SwitchRow
         label="Fixed start"
         hint="Overrides the pattern's tempo and a carried one"
@@ -68,6 +52,32 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
           limits={{ min: 1, max: reachable.length }}
           onChange={(count) => change({ spanSteps: reachable.slice(0, count).flat().length })}
         />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={`Tempo of step ${step.number}`} height={740} onClose={onClose}>
+      <SwitchRow
+        label="Tempo change across bars"
+        value={tempo?.endBpm !== undefined}
+        onChange={(on) => change({ endBpm: on ? firstRampEnd(start) : undefined })}
+      />
+      {tempo?.endBpm === undefined ? (
+        <>
+          <BpmRow label="Start BPM" value={start} onChange={(startBpm) => change({ startBpm })} />
+          {reach}
+        </>
+      ) : (
+        <RampFields
+          ramp={gridsOf(step, 0)[0].ramp}
+          milestones={milestonesOf(program, step.firstBar, bars)}
+          onStart={(startBpm) => change({ startBpm })}
+          onEnd={(endBpm) => change({ endBpm })}
+          onCurve={change}
+        >
+          {reach}
+        </RampFields>
       )}
     </Sheet>
   );

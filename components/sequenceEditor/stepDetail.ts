@@ -18,11 +18,16 @@ export function stepDetail(
   { status, place, next }: PlaybackState,
 ): string {
   if (!step) return 'Kept, and skipped in play';
+  const tempo = (played: PlayableStep): string => unbroken(stepTempoLabel(played, nameNote));
   const underWay = status !== 'idle' && status !== 'starting';
   if (underWay && place?.bar.cursor.step.id === step.id) {
     const { bar } = place;
-    return dotted(DOING[status], repeatLabel(bar), stepTempoLabel(bar.cursor.step, nameNote));
+    return dotted(DOING[status], repeatLabel(bar), tempo(bar.cursor.step));
   }
   const due = underWay && next?.cursor.step.id === step.id ? next.cursor.step : undefined;
-  return dotted(due && 'Next', stepSignature(step), stepTempoLabel(due ?? step, nameNote));
+  return dotted(due && 'Next', stepSignature(step), tempo(due ?? step));
+}
+
+function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
 }

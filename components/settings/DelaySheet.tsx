@@ -31,7 +31,7 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
   const lane = beatLane(heard ?? testClick);
 
   return (
-    <Sheet title="Light and haptic delay" height={390} onClose={onClose}>
+    <Sheet title="Light delay" height={390} onClose={onClose}>
       <Text variant="caption">
         Bluetooth headphones play late. Start the click, then raise the delay until the light moves
         just as you hear it.

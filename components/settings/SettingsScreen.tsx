@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices, useSettings } from '@/components/hooks/services';
 import { Header } from '@/components/shell/Header';
@@ -10,6 +10,7 @@ import { SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/Choice';
+import { Form } from '@/components/ui/Form';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -43,7 +44,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings">
       <Header title="Settings" />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <Form>
         <Card>
           <BpmRow
             label="Default BPM"
@@ -95,7 +96,7 @@ export function SettingsScreen(): ReactNode {
         <Text variant="caption" style={styles.about}>
           {`Aksak ${Constants.expoConfig?.version}\nEverything stays on this device.`}
         </Text>
-      </ScrollView>
+      </Form>
       <NowPlaying />
       {settingDelay && <DelaySheet onClose={() => setSettingDelay(false)} />}
     </Screen>

@@ -1,19 +1,13 @@
 import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useRef, type ComponentType, type ReactNode } from 'react';
-import {
-  Platform,
-  ScrollView,
-  TextInput,
-  useWindowDimensions,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
 import { Button } from '@/components/ui/Button';
+import { Form } from '@/components/ui/Form';
 import { InputContext } from '@/components/ui/Input';
 import { commitEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
@@ -70,6 +64,9 @@ export function Sheet({
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         enablePanDownToClose
+        // Otherwise it slides in within a clipping view, which a browser scrolls to follow the focus.
+        detached
+        enableOverDrag={false}
         keyboardBlurBehavior="restore"
         // By default the sheet and its parts pose as sliders, and hide their content from VoiceOver.
         accessible={false}
@@ -81,21 +78,15 @@ export function Sheet({
         onClose={onClose}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
+          <Text role="heading" variant="heading" style={styles.fill}>
             {title}
           </Text>
           <StopWhileRunning />
           <Button label="Done" variant="plain" onPress={onDone ?? close} />
         </View>
-        <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.body, { paddingBottom: insets.bottom }]}>
           <InputContext value={SheetInput}>
-            {isList ? (
-              children
-            ) : (
-              <ScrollView contentContainerStyle={styles.form} keyboardShouldPersistTaps="handled">
-                {children}
-              </ScrollView>
-            )}
+            {isList ? children : <Form contentContainerStyle={styles.form}>{children}</Form>}
           </InputContext>
         </View>
       </BottomSheet>
@@ -124,5 +115,6 @@ const useStyles = themed((palette) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingHorizontal: SPACE.l },
   fill: { flex: 1 },
-  form: { gap: SPACE.xs, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
+  body: { flex: 1, paddingHorizontal: SPACE.l },
+  form: { gap: SPACE.xs, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
 }));

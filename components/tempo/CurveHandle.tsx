@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { themed } from '@/components/theme/theme';
 import { RADIUS, TOUCH } from '@/components/theme/tokens';
@@ -26,6 +26,7 @@ interface Props {
 export function CurveHandle({ plot, curve, onTension }: Props): ReactNode {
   const styles = useStyles();
   const scale = useSharedValue(1);
+  const lifted = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const grabbedAt = useSharedValue({ share: 0, y: 0 });
   const share = ease(curve, MIDDLE);
   const rise = plot.y(1) - plot.y(0);
@@ -52,7 +53,7 @@ export function CurveHandle({ plot, curve, onTension }: Props): ReactNode {
         style={[styles.target, { left: plot.x(MIDDLE), top: plot.y(MIDDLE) }]}
         {...sliderProps({ label: 'Curve handle', value, limits: TENSION, onChange: onTension })}
       >
-        <Animated.View style={[styles.knob, { transform: [{ scale }] }]} />
+        <Animated.View style={[styles.knob, lifted]} />
       </View>
     </GestureDetector>
   );

@@ -15,6 +15,8 @@ import { BpmRow } from './BpmRow';
 import { CurveHandle } from './CurveHandle';
 import { TempoGraph } from './TempoGraph';
 
+const FIGURES_IN_A_LINE = 5;
+
 const CURVE_NAMES: Readonly<Record<CurveType, string>> = {
   linear: 'Linear',
   easeIn: 'Ease-in',
@@ -35,27 +37,35 @@ interface Props {
   readonly onStart: (bpm: number) => void;
   readonly onEnd: (bpm: number) => void;
   readonly onCurve: (curve: Curve) => void;
+  /** Further controls. */
+  readonly children?: ReactNode;
 }
 
 /** Shapes a tempo change, whether it runs across one grid or many bars. */
-export function RampFields({ ramp, milestones, onStart, onEnd, onCurve }: Props): ReactNode {
+export function RampFields(props: Props): ReactNode {
+  const { ramp, milestones, onStart, onEnd, onCurve, children } = props;
   const { fontScale } = useWindowDimensions();
   const { curve } = ramp;
   const bend = (curveTension: number): void => onCurve({ curveType: 'custom', curveTension });
+  // A long table goes last, where it cannot push the controls out of sight.
+  const fitsOneLine = milestones.length <= FIGURES_IN_A_LINE;
+  const figures = (
+    <View style={styles.figures}>
+      {milestones.map(({ label, progress }) => (
+        <View key={label} accessible style={[styles.figure, { minWidth: 60 * fontScale }]}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="strong">{bpmText(tempoAt(ramp, progress))}</Text>
+        </View>
+      ))}
+    </View>
+  );
 
   return (
     <>
       <TempoGraph ramp={ramp} dots={milestones.map(({ progress }) => progress)} height={176}>
         {(plot) => <CurveHandle plot={plot} curve={curve} onTension={bend} />}
       </TempoGraph>
-      <View style={styles.figures}>
-        {milestones.map(({ label, progress }) => (
-          <View key={label} accessible style={[styles.figure, { minWidth: 60 * fontScale }]}>
-            <Text variant="caption">{label}</Text>
-            <Text variant="strong">{bpmText(tempoAt(ramp, progress))}</Text>
-          </View>
-        ))}
-      </View>
+      {fitsOneLine && figures}
       <Choice
         label="Curve type"
         options={CURVE_TYPES}
@@ -70,6 +80,8 @@ export function RampFields({ ramp, milestones, onStart, onEnd, onCurve }: Props)
       )}
       <BpmRow label="Start BPM" value={ramp.from} onChange={onStart} />
       <BpmRow label="End BPM" value={ramp.to} onChange={onEnd} />
+      {children}
+      {!fitsOneLine && figures}
     </>
   );
 }
@@ -82,5 +94,5 @@ const styles = StyleSheet.create({
     rowGap: SPACE.s,
     paddingVertical: SPACE.m,
   },
-  figure: { width: '20%', alignItems: 'center' },
+  figure: { width: `${100 / FIGURES_IN_A_LINE}%`, alignItems: 'center' },
 });

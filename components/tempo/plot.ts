@@ -2,7 +2,7 @@ import type { Size } from '@/components/hooks/useSize';
 import { times } from '@/lib/lists';
 import { ease, type Ramp } from '@/lib/timing/curves';
 
-export const AXIS_WIDTH = 44;
+const AXIS_WIDTH = 48;
 const MARGIN = 10;
 const SEGMENTS = 48;
 

@@ -60,6 +60,6 @@ export const TYPE = {
   heading: { fontSize: 20, fontWeight: '600' },
   strong: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 16, fontWeight: '400' },
-  label: { fontSize: 14, fontWeight: '600' },
+  label: { fontSize: 13, fontWeight: '600' },
   caption: { fontSize: 13, fontWeight: '400' },
 } as const;

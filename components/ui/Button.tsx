@@ -7,13 +7,14 @@ import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
-export type ButtonVariant = 'primary' | 'outline' | 'danger' | 'plain';
+type ButtonVariant = 'primary' | 'outline' | 'danger' | 'plain' | 'quiet';
 
 const TONES: Readonly<Record<ButtonVariant, Tone>> = {
   primary: 'onAction',
   outline: 'text',
   danger: 'danger',
   plain: 'action',
+  quiet: 'secondary',
 };
 
 interface Props extends TouchProps {
@@ -34,6 +35,13 @@ export function Button({ label, icon, variant = 'outline', style, ...props }: Pr
   );
 }
 
+const TEXT_ONLY = {
+  minHeight: TOUCH,
+  minWidth: TOUCH,
+  paddingHorizontal: SPACE.xs,
+  borderRadius: RADIUS.control,
+};
+
 const useStyles = themed((palette) => ({
   button: {
     minHeight: 48,
@@ -41,12 +49,13 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.round,
   },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: palette.action },
   outline: { borderWidth: 1, borderColor: palette.line },
   danger: { borderWidth: 1, borderColor: palette.line },
-  plain: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: SPACE.xs },
+  plain: TEXT_ONLY,
+  quiet: TEXT_ONLY,
 }));

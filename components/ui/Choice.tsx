@@ -14,13 +14,11 @@ interface Props<Value> {
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   readonly textOf?: (value: Value) => string;
-  /** What a screen reader says, where the text is a symbol. */
-  readonly nameOf?: (value: Value) => string;
 }
 
 /** One of a few options, all in view. */
 export function Choice<Value>(props: Props<Value>): ReactNode {
-  const { label, options, value, onChange, textOf = String, nameOf } = props;
+  const { label, options, value, onChange, textOf = String } = props;
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -28,7 +26,6 @@ export function Choice<Value>(props: Props<Value>): ReactNode {
         <Chip
           key={String(option)}
           role="radio"
-          aria-label={nameOf?.(option)}
           aria-checked={option === value}
           text={textOf(option)}
           onPress={() => onChange(option)}
@@ -66,7 +63,7 @@ const useStyles = themed((palette) => ({
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     borderWidth: 1,
     borderColor: palette.line,
     borderRadius: RADIUS.control,

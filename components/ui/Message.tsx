@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/components/theme/tokens';
 
+import { Form } from './Form';
 import { Text } from './Text';
 
 interface Props {
@@ -15,13 +16,13 @@ interface Props {
 /** Stands where content would be, when there is none. */
 export function Message({ picture, text, children }: Props): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.message} keyboardShouldPersistTaps="handled">
+    <Form contentContainerStyle={styles.message}>
       {picture}
       <Text tone="secondary" style={styles.text}>
         {text}
       </Text>
-      {children}
-    </ScrollView>
+      {children && <View style={styles.action}>{children}</View>}
+    </Form>
   );
 }
 
@@ -33,5 +34,6 @@ const styles = StyleSheet.create({
     gap: SPACE.l,
     paddingVertical: SPACE.l,
   },
+  action: { minWidth: 180 },
   text: { textAlign: 'center' },
 });

@@ -1,19 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { useBlink } from '@/components/hooks/useBlink';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, TYPE } from '@/components/theme/tokens';
 import { clamp, roundTo, type Limits } from '@/lib/numbers';
-import { readNumber } from '@/lib/text/readNumber';
+import { readCount, readNumber } from '@/lib/text/readNumber';
 
 import { Input } from './Input';
 import { commitEntry, holdEntry } from './pendingEntry';
 import { RepeatButton } from './RepeatButton';
 
 const FIELD_WIDTH = 72;
-/** A fade moves nothing, so it stays when motion is reduced. */
-const FADE = { duration: 900, reduceMotion: ReduceMotion.Never };
+const FLASH_MS = 900;
 
 export interface StepperProps {
   readonly label: string;
@@ -38,8 +38,9 @@ export function Stepper(props: StepperProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
-  const flash = useSharedValue(0);
-  const shown = clamp(readNumber(typed ?? '') ?? value, limits);
+  const [fading, flash] = useBlink(FLASH_MS);
+  const read = decimals > 0 ? readNumber : readCount;
+  const shown = clamp(read(typed ?? '') ?? value, limits);
 
   useEffect(() => commitEntry, []);
 
@@ -50,11 +51,10 @@ export function Stepper(props: StepperProps): ReactNode {
 
   function commit(text: string): void {
     setTyped(undefined);
-    const entered = readNumber(text);
+    const entered = read(text);
     if (entered !== undefined) offer(entered);
     if (entered !== undefined && entered === clamp(entered, limits)) return;
-    flash.set(0.45);
-    flash.set(withTiming(0, FADE));
+    flash(0.45);
     if (entered !== undefined && (entered > limits.max || !onRefused)) onClamped?.(entered);
   }
 
@@ -72,7 +72,7 @@ export function Stepper(props: StepperProps): ReactNode {
         onPress={() => offer(shown - step)}
       />
       <View>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.flash, { opacity: flash }]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />
         <Input
           aria-label={label}
           value={typed ?? format(value)}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { themed } from '@/components/theme/theme';
 
@@ -25,6 +25,7 @@ export function Swipeable({ restsAt, onRelease, behind, keepBehind, children }: 
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const translateX = useSharedValue(0);
+  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
   useEffect(() => {
     if (!swiping && translateX.get() !== -restsAt) translateX.set(withTiming(-restsAt, SETTLE));
@@ -45,9 +46,7 @@ export function Swipeable({ restsAt, onRelease, behind, keepBehind, children }: 
   return (
     <View style={styles.frame}>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
-          {children(swiping)}
-        </Animated.View>
+        <Animated.View style={[styles.row, slid]}>{children(swiping)}</Animated.View>
       </GestureDetector>
       {(swiping || restsAt > 0 || keepBehind) && (
         <View style={[StyleSheet.absoluteFill, styles.behind]}>{behind}</View>

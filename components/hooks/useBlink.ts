@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+type OpacityStyle = ReturnType<typeof useAnimatedStyle<{ opacity: number }>>;
+
+/** A style that is invisible, and a function that lights it up to fade again. */
+export function useBlink(duration: number): [OpacityStyle, (brightness: number) => void] {
+  const opacity = useSharedValue(0);
+
+  const blink = useCallback(
+    (brightness: number) => {
+      opacity.set(brightness);
+      // A fade moves nothing, and without it there would be no blink to see.
+      opacity.set(withTiming(0, { duration, reduceMotion: ReduceMotion.Never }));
+    },
+    [opacity, duration],
+  );
+
+  return [useAnimatedStyle(() => ({ opacity: opacity.get() })), blink];
+}
