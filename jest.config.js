@@ -38,9 +38,12 @@ function screensOn(platform) {
       // The entry that Metro takes. Worklets in the CommonJS one capture all of React Native.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
+    setupFiles: ['<rootDir>/tests/setup/platform.ts'],
     setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/setup/screens.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      // Already CommonJS, and large enough to slow a cold run.
+      '/node_modules/expo-router/build/',
       // Babel's own plugins must not be run through Babel.
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
     ],
