@@ -59,9 +59,13 @@ module.exports = defineConfig([
     },
   },
   {
-    // This rule guards Metro's inlining of settings, and tests run in Node.
     files: TEST_FILES,
-    rules: { 'expo/no-env-var-destructuring': 'off' },
+    rules: {
+      // It guards Metro's inlining of settings, and tests run in Node.
+      'expo/no-env-var-destructuring': 'off',
+      // fast-check is meant to be used through its default export.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['services/**'],
