@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', lang: 'en-GB', description, favicon: './assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],

@@ -6,4 +6,5 @@ module.exports = {
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
+  experiments: { reactCompiler: true },
 };
