@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { SPACE } from '@/components/theme/tokens';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { Pattern } from '@/lib/model/pattern';
@@ -21,9 +22,10 @@ interface Props {
 
 /** How a pattern, sequence, step or preset reads in a list. */
 export function MusicSummary({ pattern, title, detail, tone, clipped }: Props): ReactNode {
+  const cramped = useIsCramped();
   return (
     <View style={styles.summary}>
-      <Thumbnail beats={pattern?.beats} />
+      {!cramped && <Thumbnail beats={pattern?.beats} />}
       <View style={[styles.text, !clipped && styles.padded]}>
         <Text variant="strong" tone={tone} numberOfLines={clipped ? 1 : undefined}>
           {title}
@@ -38,6 +40,6 @@ export function MusicSummary({ pattern, title, detail, tone, clipped }: Props): 
 
 const styles = StyleSheet.create({
   summary: { minHeight: SUMMARY_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, minWidth: 0, gap: 2 },
   padded: { paddingVertical: SPACE.m },
 });

@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import type { Rect } from '@/components/grid/layout';
+import { grown } from '@/components/grid/shapes';
+import { Spot } from '@/components/grid/Spot';
 import { usePlayback } from '@/components/hooks/services';
-import { useLight } from '@/components/hooks/useLight';
 import type { Plot } from '@/components/tempo/plot';
 import { TempoGraph } from '@/components/tempo/TempoGraph';
 import { themed } from '@/components/theme/theme';
 import { RADIUS } from '@/components/theme/tokens';
-import { speedOf } from '@/lib/timing/beats';
+import { speedOf, type Place } from '@/lib/timing/beats';
 import { rampOf } from '@/lib/timing/curves';
 import { hasTempoCurve } from '@/lib/timing/program';
 import { progressAt } from '@/lib/timing/stepTempo';
 
-const MARKER = 16;
+const MARKER_RADIUS = 8;
 
 /** The curve that is heard. It keeps its place through the flat steps of music that has one. */
 export function LiveCurve(): ReactNode {
+  const styles = useStyles();
   const { height } = useWindowDimensions();
   const curved = hasTempoCurve(usePlayback(({ program }) => program));
   const grid = usePlayback(({ place }) => (curved ? place?.grid : undefined));
@@ -31,32 +33,16 @@ export function LiveCurve(): ReactNode {
       dots={dots}
       height={Math.max(44, (height - 300) / 8)}
     >
-      {(plot) => <Marker plot={plot} dots={dots} />}
+      {(plot) => <Spot style={styles.marker} at={({ place }) => markerAt(plot, place)} />}
     </TempoGraph>
   );
 }
 
-function Marker({ plot, dots }: { readonly plot: Plot; readonly dots: number[] }): ReactNode {
-  const styles = useStyles();
-  const beat = useSharedValue(-1);
-  const points = dots.map((progress) => ({ left: plot.x(progress), top: plot.y(progress) }));
-
-  useLight((light) => beat.set(light?.place.index ?? -1));
-  const position = useAnimatedStyle(() => {
-    const point = points[beat.get()];
-    return { opacity: point ? 1 : 0, left: point?.left ?? 0, top: point?.top ?? 0 };
-  });
-
-  return <Animated.View style={[styles.marker, position]} />;
+function markerAt(plot: Plot, { grid, index }: Place): Rect {
+  const progress = progressAt(grid, index);
+  return grown({ x: plot.x(progress), y: plot.y(progress), width: 0, height: 0 }, MARKER_RADIUS);
 }
 
 const useStyles = themed((palette) => ({
-  marker: {
-    position: 'absolute',
-    width: MARKER,
-    height: MARKER,
-    margin: -MARKER / 2,
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.text,
-  },
+  marker: { borderRadius: RADIUS.round, backgroundColor: palette.text },
 }));

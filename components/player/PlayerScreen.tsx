@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDrafts, useIsOnStage, usePlayback, useServices } from '@/components/hooks/services';
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { Header } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -37,11 +38,12 @@ export function PlayerScreen(subject: RecordRef): ReactNode {
 function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
   const title = useStore(useServices().stage.state, (stage) => stage.title);
   const heard = usePlayback(({ place }) => place && patternName(place.grid.pattern));
+  const cramped = useIsCramped();
   const landscape = useIsLandscape();
   const [practising, setPractising] = useState(false);
 
   const music = (
-    <View style={styles.music}>
+    <View style={[styles.music, cramped && !landscape && styles.tall]}>
       <LiveGrid />
       <LiveCurve />
     </View>
@@ -82,5 +84,7 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
 const styles = StyleSheet.create({
   options: { marginRight: -SPACE.s },
   music: { flex: 1, minHeight: 150, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  // A narrow grid wraps into more rows.
+  tall: { minHeight: 320 },
   readout: { flexGrow: 1, justifyContent: 'center' },
 });
