@@ -1,0 +1,134 @@
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+
+import { Providers } from '@/components/shell/Providers';
+import { createServices } from '@/services/createServices';
+import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { fakeDevice } from '@/tests/fakes/fakeDevice';
+
+const seven = aPattern({ name: 'Seven', beats: 7 });
+const five = aPattern({ name: 'Five', beats: 5, ramp: [60, 110] });
+const piece = aSequence([aStep(seven), aStep(five, { repeats: 2 })]);
+
+async function launch(initialUrl) {
+  const device = fakeDevice();
+  const services = createServices(device);
+  await services.load();
+  await services.library.save({ patterns: [seven, five], sequences: [piece] });
+  const wrapper = ({ children }) => <Providers services={services}>{children}</Providers>;
+  await renderRouter('./app', { initialUrl, wrapper });
+
+  return {
+    ...services,
+    stored: (key) => JSON.parse(device.storage.data.get(key)),
+    session: device.session,
+    advance: (duration) =>
+      act(() => {
+        device.clock.advance(duration);
+        device.frames.draw();
+      }),
+  };
+}
+
+/** Jest lays nothing out, and grids and graphs wait for their size. */
+async function layOut() {
+  const layout = { x: 0, y: 0, width: 358, height: 300 };
+  for (const view of screen.container.queryAll(({ props }) => props.onLayout)) {
+    await fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
+  }
+}
+
+const control = (name, role = 'button') => screen.findByRole(role, { name });
+const press = async (name, role) => fireEvent.press(await control(name, role));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const actOn = async (name, actionName, role) =>
+  fireEvent(await control(name, role), 'accessibilityAction', { nativeEvent: { actionName } });
+
+test('a new grid is saved with a tempo whose field still has the focus', async () => {
+  await launch('/');
+  await press(/New$/);
+  await type('Name', 'Limping');
+  await press('Add beat');
+  await type('BPM', '92,5');
+  await press('Save');
+  await press('Back');
+  const row = await control(/Limping · 5 beats/);
+  expect(within(row).getByText(/92\.5 BPM/)).toBeOnTheScreen();
+});
+
+test("a screen reader opens a beat's sheet, and the other sheets edit the grid", async () => {
+  const app = await launch(`/pattern/${seven.id}`);
+  await layOut();
+  await actOn(/^Beat 3,/, 'Edit beat');
+  await press('Muted', 'radio');
+  await press('Increase Subdivisions');
+  expect(await control('Beat 3, muted, 2 subdivisions')).toBeOnTheScreen();
+
+  await press(/Tempo ramp/);
+  await press('Tempo change across grid', 'switch');
+  await layOut();
+  await actOn('Curve handle', 'increment', 'slider');
+  await press(/Metre and pulse/);
+  await type('Metre', '2+2+3/8');
+  await press(/Layers/);
+  await press(/Add layer/);
+  await press('Save');
+  expect(app.stored(`pattern:${seven.id}`)).toMatchObject({
+    rampEnabled: true,
+    curveType: 'custom',
+    curveTension: 0.1,
+    groups: [2, 2, 3],
+    layers: [{ kind: 'polyrhythm' }],
+  });
+});
+
+test('leaving with changes asks first, and Discard keeps what was saved', async () => {
+  await launch('/');
+  await press(/Seven · 7 beats/);
+  await press('Remove beat');
+  await press('Back');
+  await press('Discard');
+  await press(/Seven · 7 beats/);
+  expect(await screen.findByText('7/4')).toBeOnTheScreen();
+});
+
+test('a screen reader reorders steps', async () => {
+  const app = await launch(`/sequence/${piece.id}`);
+  await actOn('Reorder step 2', 'Move up');
+  await press('Save');
+  const { steps } = app.stored(`sequence:${piece.id}`);
+  expect(steps.map(({ patternId }) => patternId)).toEqual([five.id, seven.id]);
+});
+
+test('the Player follows the sound, and reports an interruption', async () => {
+  const app = await launch(`/player?sequence=${piece.id}`);
+  await layOut();
+  await press('Play');
+  await app.advance(4.6);
+  expect(screen.getByText('Step 2/2 · Rep 1/2')).toBeOnTheScreen();
+  expect(screen.getByTestId('live-bpm')).toHaveTextContent('70');
+  await act(() => app.session.emit('interrupted'));
+  expect(await screen.findByText('Playback interrupted')).toBeOnTheScreen();
+  await actOn('Volume', 'decrement', 'slider');
+  expect(app.stored('settings').volume).toBe(0.75);
+});
+
+test('a screen reader deletes a used pattern, after the warning', async () => {
+  const app = await launch('/');
+  await actOn(/Five · 5 beats/, 'Delete');
+  expect(await screen.findByText(/Used in 1 sequence/)).toBeOnTheScreen();
+  await press('Delete');
+  expect(app.stored(`sequence:${piece.id}`).steps).toHaveLength(1);
+});
+
+test('a preset becomes an ordinary pattern', async () => {
+  await launch('/presets');
+  await press('Add Rupak');
+  await layOut();
+  expect(await control(/^Beat 1, .*wave/)).toBeOnTheScreen();
+});
+
+test('a setting is stored as it is chosen', async () => {
+  const app = await launch('/settings');
+  await press('2 bars', 'radio');
+  expect(app.stored('settings').countInBars).toBe(2);
+});
