@@ -7,7 +7,7 @@ import { duetOf, expectSameClicks } from '@/tests/model/duet';
 const anyDelay = weighted(
   [3, action('wait', between(0, 100))],
   [6, action('wait', fc.noBias(between(0, 900)))],
-  [1, action('freeze', between(0, 2000))],
+  [1, action('freeze', fc.oneof(between(0, 2000), fc.constant(2000)))],
 );
 
 const anyAction = weighted(

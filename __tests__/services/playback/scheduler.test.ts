@@ -139,3 +139,72 @@ describe('an edit to the playing grid', () => {
     expect(player.state().waiting).toBeUndefined();
   });
 });
+
+describe('a slow device', () => {
+  /** Mixing takes this long for each click. */
+  function slowClock(secondsPerClick) {
+    const clock = fakeClock();
+    const { playAt } = clock;
+    clock.playAt = (...click) => {
+      clock.freeze(secondsPerClick);
+      playAt(...click);
+    };
+    return clock;
+  }
+
+  test('waits as long as it needs for the first click', async () => {
+    const player = await playing(aPattern({ bpm: 60 }), { clock: slowClock(0.05) });
+    player.advance(1.5);
+    expect(player.voices()).toEqual(['highStrong', 'click']);
+  });
+
+  test('loses no click while it mixes the reserve anew', async () => {
+    const pattern = aPattern({ beats: 1, subdivisions: 9, bpm: 400 });
+    const player = await playing(pattern, { clock: slowClock(0.0007) });
+    for (let edit = 0; edit < 20; edit++) {
+      player.changePattern(pattern, { name: `Take ${edit}` });
+    }
+    expect(new Set(player.gaps().slice(10))).toEqual(new Set([0.016667]));
+  });
+
+  test('always holds over two seconds of clicks', async () => {
+    const clock = fakeClock();
+    const playAt = jest.spyOn(clock, 'playAt');
+    await playing(densest(), { clock });
+    for (let tenths = 0; tenths < 30; tenths++) {
+      clock.advance(0.099);
+      const [, latest] = playAt.mock.lastCall;
+      expect(latest - clock.now()).toBeGreaterThan(2.1);
+    }
+  });
+});
+
+describe('straight after a freeze that outlasts the reserve', () => {
+  async function thawed() {
+    const player = await playing(aPattern({ bpm: 60 }));
+    player.clock.freeze(9.5);
+    return player;
+  }
+
+  test('no time goes on mixing what is overdue', async () => {
+    const { clock } = await thawed();
+    const playAt = jest.spyOn(clock, 'playAt');
+    clock.advance(0);
+    const [[, earliest]] = playAt.mock.calls;
+    expect(earliest).toBeGreaterThan(clock.now());
+  });
+
+  test('Pause keeps the place that the clock has reached', async () => {
+    const player = await thawed();
+    player.transport.pause();
+    expect(player.state().place.index).toBe(1);
+  });
+});
+
+test('an edit during a beat longer than the reserve leaves all its clicks', async () => {
+  const pattern = aPattern({ beats: [{ hold: 8, subdivisions: 4 }], bpm: 60 });
+  const player = await playing(pattern);
+  player.changePattern(pattern, { baseBpm: 120 });
+  player.clock.advance(9.5);
+  expect(player.times()).toEqual([0, 2, 4, 6, 8, 9]);
+});

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { aPattern } from '@/tests/builders';
+import { fakeClock } from '@/tests/fakes/fakeClock';
 import { playing } from '@/tests/player';
 
 const everyAccent = ['strong', 'normal', 'none', 'muted'].map((accent) => ({ accent }));
@@ -45,6 +46,7 @@ test('haptics are firm on strong and light on normal, on beats only', async () =
 
 test.each([
   [170, [true, false, false, true]],
+  [178, [true, true]],
   [200, [true, true]],
 ])('at %d BPM the flash keeps to what is safe', async (bpm, flashes) => {
   const player = await sensed(aPattern({ beats: everyAccent, bpm }), { flash: true });
@@ -86,4 +88,27 @@ test('the delay for Bluetooth holds back light and touch, and not the sound', as
   player.advance(0.7);
   expect([player.times(), player.beatsLit()]).toEqual([[0, 0.5], [1]]);
   expect(player.haptics.felt[0].time - player.clock.heard[0].time).toBeCloseTo(0.3, 1);
+});
+
+test('strong beats that come too fast flash evenly, not in bursts', async () => {
+  const player = await sensed(aPattern({ beats: 1, bpm: 300 }), { flash: true });
+  player.advance(1.5);
+  expect(player.flashed.map(({ time }) => Math.round(time * 10))).toEqual([0, 4, 8, 12]);
+});
+
+test('a late frame cannot squeeze a fourth flash into a second', async () => {
+  const player = await sensed(aPattern({ beats: 1, bpm: 179 }), { flash: true });
+  player.clock.freeze(0.04);
+  player.advance(0.99);
+  expect([player.beatsLit().length, player.flashed.length]).toEqual([4, 3]);
+});
+
+test('flashes go on when a new audio clock counts from zero again', async () => {
+  const player = await sensed(aPattern(), { flash: true });
+  player.advance(9.9);
+  player.clock.stall();
+  Object.assign(player.clock, fakeClock());
+  await player.play();
+  player.advance(0.9);
+  expect(player.flashed).toHaveLength(20 + 2);
 });

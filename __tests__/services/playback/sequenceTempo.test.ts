@@ -146,3 +146,29 @@ describe('a tempo on a step', () => {
     expect(player.barTempos()).toEqual([120, 160, 180, 210]);
   });
 });
+
+describe('a span with no start', () => {
+  const span = tempo({ endBpm: 160, spanSteps: 2 });
+
+  test('sets out from the carried tempo when a reorder plays its first step again', async () => {
+    const player = await playing(carried([[flat(120), span], flat(60)]));
+    player.advance(1.2);
+    player.moveStep(1, 0);
+    player.advanceToEnd();
+    expect(player.barTempos()).toEqual([120, 140, 160]);
+  });
+
+  test('takes in the playing step when that loses its own tempo', async () => {
+    const own = tempo({ startBpm: 100 }, { repeats: 3 });
+    const player = await playing(
+      sequenceOf([
+        [flat(120), span],
+        [flat(60), own],
+      ]),
+    );
+    player.advance(1.2);
+    player.editSequence((sequence) => withStepTempo(sequence, player.stepId(1), undefined));
+    player.advanceToEnd();
+    expect(player.barTempos()).toEqual([120, 100, 140, 150]);
+  });
+});
