@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useDrafts, useServices } from '@/components/hooks/services';
 import { Dialog } from '@/components/shell/Dialog';
 import { Button } from '@/components/ui/Button';
+import { commitEntry, useIsEntryPending } from '@/components/ui/pendingEntry';
 import type { RecordRef } from '@/lib/model/record';
 
 /** Asks before any way out of an editor with changes, and ends its draft and sound with it. */
@@ -11,10 +12,15 @@ export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
   const { drafts, stage } = useServices();
   const navigation = useNavigation();
   const changed = useDrafts((all) => all[kind].hasChanges(id));
+  const typing = useIsEntryPending();
   const [blocked, setBlocked] = useState<{ repeat(): void }>();
   const cancel = (): void => setBlocked(undefined);
 
-  usePreventRemove(changed, setBlocked);
+  usePreventRemove(changed || typing, (leaving) => {
+    commitEntry();
+    if (drafts[kind].hasChanges(id)) setBlocked(leaving);
+    else leaving.repeat();
+  });
 
   // Not on unmount: a screen that crashes must find its draft again.
   useEffect(() => {
