@@ -1,0 +1,70 @@
+import { aPattern, aSequence, aStep } from '../../builders';
+import { button, field, open, sheet } from './app';
+import { mouseDrag, touchDrag } from './gestures';
+import { expect } from './test';
+
+export const DRAGS = Object.entries({ touch: touchDrag, mouse: mouseDrag });
+
+/** The screen in front. Those behind it stay in the page, hidden. */
+export const screen = (page) => page.getByRole('main');
+export const notice = (page, text) => page.getByRole('alert').filter({ hasText: text });
+/** A row that leads somewhere, by the start of its name: the rest is its present value. */
+export const row = (scope, label) => scope.getByRole('button', { name: RegExp(`^${label}`) });
+export const beat = (page, number) => row(page, `Beat ${number},`);
+export const beats = (page) => beat(page, '\\d+');
+export const steps = (page) => page.getByRole('list', { name: 'Steps' }).getByRole('listitem');
+export const handle = (page, number) => button(page, `Reorder step ${number}`);
+
+export const play = (page) => button(page, 'Play').tap();
+export const openStep = (page, number) => row(page, `Repeats of step ${number}:`).tap();
+export const answer = (page, choice) => button(sheet(page, 'Unsaved changes'), choice).tap();
+
+export async function save(page) {
+  await button(page, 'Save').tap();
+  await expect.poll(() => page.evaluate(isStored)).toBe(true);
+}
+
+function isStored() {
+  return location.pathname.slice(1).replace('/', ':') in localStorage;
+}
+
+/** Stores a pattern made from `fields`, and opens it in the Grid Editor or the Player. */
+export async function openPattern(page, fields, { player, settings } = {}) {
+  const pattern = aPattern(fields);
+  await open(page, pathOf('pattern', pattern, player), { patterns: [pattern], settings });
+  return pattern;
+}
+
+/** The same for a sequence. Each of `parts` is a pattern, or `[pattern, step's fields]`. */
+export async function openSequence(page, parts, { player, settings, ...fields } = {}) {
+  const pairs = parts.map((part) => [part].flat());
+  const patterns = [...new Set(pairs.map(([pattern]) => pattern))];
+  const sequence = aSequence(
+    pairs.map((pair) => aStep(...pair)),
+    fields,
+  );
+  const stored = { patterns, sequences: [sequence], settings };
+  await open(page, pathOf('sequence', sequence, player), stored);
+  return sequence;
+}
+
+function pathOf(kind, { id }, player) {
+  return player ? `/player?${kind}=${id}` : `/${kind}/${id}`;
+}
+
+/** Commits `text`, and expects the field to flash and then to read `value`. */
+export async function expectFlash(scope, name, text, value) {
+  const input = field(scope, name);
+  await input.fill(text);
+  const flash = await input.evaluateHandle(({ previousElementSibling: glow }) => {
+    const seen = { opacity: Number(glow.style.opacity), rose: false };
+    new MutationObserver(() => {
+      seen.rose ||= Number(glow.style.opacity) > seen.opacity;
+      seen.opacity = Number(glow.style.opacity);
+    }).observe(glow, { attributes: true });
+    return seen;
+  });
+  await input.press('Enter');
+  await expect(input).toHaveValue(value);
+  await expect.poll(() => flash.jsonValue(), `${name} flashes`).toMatchObject({ rose: true });
+}
