@@ -38,3 +38,9 @@ test('the click has no pitch, unlike the other two', () => {
   expect(pitchiness(SAMPLES.wood)).toBeGreaterThan(0.7);
   expect(pitchiness(SAMPLES.high)).toBeGreaterThan(0.7);
 });
+
+test('high is higher than the other two, so that the default strong beat stands above them', () => {
+  const crossings = (frames) => frames.filter((value, at) => value * frames[at + 1] < 0).length;
+  expect(crossings(SAMPLES.high)).toBeGreaterThan(1.2 * crossings(SAMPLES.click));
+  expect(crossings(SAMPLES.high)).toBeGreaterThan(1.2 * crossings(SAMPLES.wood));
+});

@@ -35,12 +35,12 @@ function struck(modes: readonly Mode[]): Signal {
     );
 }
 
-/** Partials from 1.2 to 6.5 kHz in scattered phases, too close together to suggest a pitch. */
+/** Partials from 0.4 to 4.1 kHz in scattered phases, too close together to suggest a pitch. */
 function noise(time: number): number {
   const partials = times(80, (index) => {
-    const hertz = 1200 + 67 * index;
+    const hertz = 400 + 47 * index;
     const cycles = hertz * time + GOLDEN_RATIO * index ** 2;
-    return Math.cos(2 * Math.PI * cycles) * Math.sqrt(1200 / hertz);
+    return Math.cos(2 * Math.PI * cycles) * Math.sqrt(400 / hertz);
   });
   // Rounding off the spikes lets noise be as loud as a tone under the same peak.
   return Math.tanh(sum(partials) / 6);
