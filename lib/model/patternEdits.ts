@@ -72,8 +72,10 @@ export function withSubdivisionEverywhere(pattern: Pattern, model: Beat): Patter
 /** A ramp that was never shaped sets out from the base tempo; a shaped one comes back as it was. */
 export function withRampEnabled(pattern: Pattern, rampEnabled: boolean): Pattern {
   const { baseBpm, rampStartBpm, rampEndBpm } = pattern;
-  if (!rampEnabled || rampStartBpm !== rampEndBpm) return { ...pattern, rampEnabled };
-  return { ...pattern, rampEnabled, rampStartBpm: baseBpm, rampEndBpm: firstRampEnd(baseBpm) };
+  const asOffered = rampStartBpm === baseBpm && rampEndBpm === firstRampEnd(baseBpm);
+  if (rampStartBpm !== rampEndBpm && !asOffered) return { ...pattern, rampEnabled };
+  const end = rampEnabled ? firstRampEnd(baseBpm) : baseBpm;
+  return { ...pattern, rampEnabled, rampStartBpm: baseBpm, rampEndBpm: end };
 }
 
 /** An end far enough from the start for a new curve to be seen and heard. */

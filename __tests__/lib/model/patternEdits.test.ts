@@ -92,6 +92,11 @@ describe('a ramp that is switched on', () => {
     expect(ramped).toMatchObject({ rampEnabled: true, rampStartBpm: baseBpm, rampEndBpm });
   });
 
+  test('again without having been shaped follows a new base tempo', () => {
+    const tried = withRampEnabled(withRampEnabled(aPattern(), true), false);
+    expect(withRampEnabled({ ...tried, baseBpm: 60 }, true).rampStartBpm).toBe(60);
+  });
+
   test('again comes back as it was', () => {
     const pattern = aPattern({ ramp: [60, 90] });
     expect(withRampEnabled(withRampEnabled(pattern, false), true)).toEqual(pattern);
