@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ServicesContext } from '@/components/hooks/services';
 import { PaletteContext } from '@/components/theme/theme';
 import { DARK, LIGHT } from '@/components/theme/tokens';
+import { TouchScrollRule } from '@/components/ui/touchScroll';
 import type { Services } from '@/services/createServices';
 
 interface Props {
@@ -20,6 +21,7 @@ export function Providers({ services, children }: Props): ReactNode {
     <ServicesContext value={services}>
       <PaletteContext value={palette}>
         <GestureHandlerRootView>
+          <TouchScrollRule />
           <Head.Provider>{children}</Head.Provider>
         </GestureHandlerRootView>
       </PaletteContext>

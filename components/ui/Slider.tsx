@@ -13,6 +13,7 @@ import { RADIUS, TOUCH } from '@/components/theme/tokens';
 import { clamp, roundTo, type Limits } from '@/lib/numbers';
 
 import { keyProps, screenReaderProps } from './access';
+import { LETS_SCROLL } from './touchScroll';
 
 const THUMB = 20;
 const KEY_PRESSES_END_TO_END = 20;
@@ -40,8 +41,8 @@ export function Slider(props: Props): ReactNode {
   const tap = useTapGesture({ runOnJS: true, onActivate: slideTo });
 
   return (
-    <GestureDetector gesture={useCompetingGestures(pan, tap)} touchAction="pan-y">
-      <View style={styles.slider} onLayout={onLayout} {...sliderProps(props)}>
+    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
+      <View style={styles.slider} onLayout={onLayout} {...LETS_SCROLL} {...sliderProps(props)}>
         <View style={styles.track}>
           <View style={[styles.fill, { width: filled }]} />
           <View style={[styles.thumb, { left: filled }]} />
@@ -80,7 +81,7 @@ function fit(value: number, limits: Limits): number {
 const useStyles = themed((palette) => ({
   slider: {
     flexGrow: 1,
-    minWidth: 160,
+    minWidth: 120,
     height: TOUCH,
     justifyContent: 'center',
     paddingHorizontal: THUMB / 2,

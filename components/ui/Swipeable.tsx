@@ -1,15 +1,19 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { themed } from '@/components/theme/theme';
 
+import { LETS_SCROLL } from './touchScroll';
+
 const SETTLE = { duration: 160 };
 /** A flick counts as if the finger had gone on for this many seconds. */
 const FOLLOW_THROUGH = 0.05;
 
 interface Props {
+  /** In a list that recycles its rows, what this one shows now. */
+  readonly itemId?: string;
   /** How far to the left the row rests. */
   readonly restsAt: number;
   readonly onRelease: (distance: number) => void;
@@ -21,11 +25,14 @@ interface Props {
 }
 
 /** A row that slides to the left, and leaves vertical drags to its list. */
-export function Swipeable({ restsAt, onRelease, behind, keepBehind, children }: Props): ReactNode {
+export function Swipeable(props: Props): ReactNode {
+  const { itemId, restsAt, onRelease, behind, keepBehind, children } = props;
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const translateX = useSharedValue(0);
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
+
+  useLayoutEffect(() => translateX.set(0), [itemId, translateX]);
 
   useEffect(() => {
     if (!swiping && translateX.get() !== -restsAt) translateX.set(withTiming(-restsAt, SETTLE));
@@ -45,8 +52,10 @@ export function Swipeable({ restsAt, onRelease, behind, keepBehind, children }: 
 
   return (
     <View style={styles.frame}>
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.row, slid]}>{children(swiping)}</Animated.View>
+      <GestureDetector gesture={pan}>
+        <Animated.View style={[styles.row, slid]} {...LETS_SCROLL}>
+          {children(swiping)}
+        </Animated.View>
       </GestureDetector>
       {(swiping || restsAt > 0 || keepBehind) && (
         <View style={[StyleSheet.absoluteFill, styles.behind]}>{behind}</View>
