@@ -1,4 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { SPACE } from '@/components/theme/tokens';
 
 /** The narrowest phone is 320 wide, so only zoom or large text goes below this. */
 const ROOM_FOR_A_ROW = 280;
@@ -7,4 +9,14 @@ const ROOM_FOR_A_ROW = 280;
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < ROOM_FOR_A_ROW;
+}
+
+/** Whether zoom leaves too little room even for buttons, which large text alone never does. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < ROOM_FOR_A_ROW;
+}
+
+/** The margins of a row within its card. */
+export function useInset(): ViewStyle {
+  return { paddingHorizontal: useIsCramped() ? SPACE.s : SPACE.l };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
@@ -18,10 +19,11 @@ interface Props {
 
 export function Dialog({ title, message, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
+  const tight = useIsCramped() && styles.tight;
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <View style={styles.centre}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <View style={[styles.centre, tight]}>
+        <ScrollView style={styles.dialog} contentContainerStyle={[styles.content, tight]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
@@ -54,7 +56,14 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.surface,
   },
   content: { gap: SPACE.s, padding: SPACE.xl },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  title: { flex: 1 },
+  tight: { padding: SPACE.m },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.s,
+  },
+  title: { flex: 1, minWidth: '70%' },
   message: { marginBottom: SPACE.s },
 }));

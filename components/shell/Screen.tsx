@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { COLUMN_WIDTH, SPACE } from '@/components/theme/tokens';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function Screen({ title, wide, children }: Props): ReactNode {
+  const cramped = useIsCramped();
   return (
     <SafeAreaView style={styles.fill}>
       {/* On iOS, Head publishes the screen to Handoff, which the app has no use for. */}
@@ -23,7 +25,7 @@ export function Screen({ title, wide, children }: Props): ReactNode {
         </Head>
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View role="main" style={[styles.content, !wide && styles.column]}>
+        <View role="main" style={[styles.content, !wide && styles.column, cramped && styles.tight]}>
           {children}
         </View>
       </KeyboardAvoidingView>
@@ -34,5 +36,6 @@ export function Screen({ title, wide, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.l },
+  tight: { paddingHorizontal: SPACE.m },
   column: { maxWidth: COLUMN_WIDTH },
 });

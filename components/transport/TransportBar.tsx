@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnStage, useIsPlaying, usePlayback, useServices } from '@/components/hooks/services';
+import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openPlayer } from '@/components/shell/navigation';
 import { SPACE } from '@/components/theme/tokens';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,17 +30,20 @@ export function TransportBar({ subject, title, detail, disabled, quiet }: Props)
   const paused = usePlayback(({ status }) => onStage && status === 'paused');
   const status = usePlayback((state) => (onStage ? statusText(state) : undefined));
   const aids = usePlayback((state) => (onStage ? aidsText(state) : ''));
+  const narrow = useIsNarrow();
   useTransportKeys(subject);
 
   return (
     <View style={styles.bar}>
-      <View style={styles.text}>
+      <View style={[styles.text, narrow && !quiet && styles.ownLine]}>
         <Text variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption">{status ?? detail}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {status ?? detail}
+        </Text>
         {aids !== '' && (
-          <Text variant="caption" tone="action">
+          <Text variant="caption" tone="action" numberOfLines={narrow ? 1 : undefined}>
             {aids}
           </Text>
         )}
@@ -49,7 +53,7 @@ export function TransportBar({ subject, title, detail, disabled, quiet }: Props)
       <IconButton
         label={playing ? 'Stop' : 'Play'}
         icon={playing ? 'square' : 'play'}
-        variant={quiet ? 'on' : 'main'}
+        variant={quiet || narrow ? 'on' : 'main'}
         disabled={disabled && !playing}
         onPress={playing ? transport.stop : () => void stage.play(subject)}
       />
@@ -58,6 +62,14 @@ export function TransportBar({ subject, title, detail, disabled, quiet }: Props)
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.m },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.s,
+    paddingVertical: SPACE.m,
+  },
   text: { flex: 1 },
+  ownLine: { minWidth: '100%' },
 });

@@ -1,14 +1,16 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { SPACE } from '@/components/theme/tokens';
 
 const NARROWEST_BUTTON = 120;
 
-/** Buttons of equal width, side by side while their labels have room. */
+/** Buttons side by side while their labels have room, and of equal width where there is plenty. */
 export function ButtonRow({ children }: { readonly children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const share = { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_BUTTON * fontScale };
+  const flexBasis = useIsCramped() ? 'auto' : NARROWEST_BUTTON * fontScale;
+  const share = { flexGrow: 1, flexShrink: 1, flexBasis } as const;
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => button && <View style={share}>{button}</View>)}

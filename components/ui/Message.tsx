@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     gap: SPACE.l,
     paddingVertical: SPACE.l,
   },
-  action: { minWidth: 180 },
+  action: { width: 200, maxWidth: '100%' },
   text: { textAlign: 'center' },
 });

@@ -71,7 +71,7 @@ export function Stepper(props: StepperProps): ReactNode {
         disabled={value <= limits.min && !onRefused}
         onPress={() => offer(shown - step)}
       />
-      <View>
+      <View style={[styles.slot, { width: FIELD_WIDTH * fontScale }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />
         <Input
           aria-label={label}
@@ -82,7 +82,7 @@ export function Stepper(props: StepperProps): ReactNode {
           onChangeText={type}
           onSubmitEditing={commitEntry}
           onBlur={commitEntry}
-          style={[styles.field, { width: FIELD_WIDTH * fontScale }]}
+          style={styles.field}
         />
       </View>
       <RepeatButton
@@ -96,7 +96,8 @@ export function Stepper(props: StepperProps): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  slot: { flexShrink: 1 },
   field: { ...TYPE.heading, zIndex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
   flash: { borderRadius: RADIUS.control, backgroundColor: palette.danger },
 }));
