@@ -1,10 +1,7 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Modal, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { themed } from '@/components/theme/theme';
 
@@ -12,7 +9,7 @@ import { ToastHost } from './ToastHost';
 
 interface Props {
   readonly label: string;
-  /** Called for a tap outside, Escape, or Android's back button. */
+  /** Called for a tap outside, Escape, Android's back button, or another screen coming on top. */
   readonly onDismiss: () => void;
   readonly children: ReactNode;
 }
@@ -20,7 +17,16 @@ interface Props {
 /** Dims the screen and keeps focus within its children. */
 export function Overlay({ label, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
-  const tapOutside = useTapGesture({ runOnJS: true, onActivate: onDismiss });
+  const navigation = useNavigation();
+
+  useEffect(() => navigation.addListener('blur', onDismiss), [navigation, onDismiss]);
+
+  function tapOutside(event: GestureResponderEvent): void {
+    // A browser would follow the touch with a click on whatever the scrim had covered.
+    event.preventDefault();
+    onDismiss();
+  }
+
   return (
     <Modal
       aria-label={label}
@@ -32,9 +38,11 @@ export function Overlay({ label, onDismiss, children }: Props): ReactNode {
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <GestureDetector gesture={tapOutside}>
-          <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-        </GestureDetector>
+        <View
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={tapOutside}
+        />
         {children}
         <ToastHost />
       </GestureHandlerRootView>

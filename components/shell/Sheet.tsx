@@ -1,8 +1,11 @@
 import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useRef, type ComponentType, type ReactNode } from 'react';
 import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
@@ -46,50 +49,66 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
+  /** Runs from -1, out of sight, to 0, fully open. */
+  const rise = useSharedValue(-1);
+  const cramped = useIsCramped();
   const topInset = insets.top + SPACE.l;
   const marginHorizontal = Math.max((window.width - WIDEST) / 2, insets.left, insets.right);
 
+  // The sheet ignores a call to close while it is out of sight, and so would leave its scrim.
   function close(): void {
     commitEntry();
-    sheet.current?.close();
+    if (rise.get() < 0) onClose();
+    else sheet.current?.forceClose();
   }
+
+  // The grabber alone is too thin for a thumb.
+  const pullOnTitle = usePanGesture({ runOnJS: true, activeOffsetY: SPACE.xl, onActivate: close });
 
   return (
     <Overlay label={title} onDismiss={close}>
-      <BottomSheet
-        ref={sheet}
-        snapPoints={[Math.min(height + insets.bottom, window.height - topInset)]}
-        topInset={topInset}
-        animationConfigs={SLIDE}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={false}
-        enablePanDownToClose
-        // Otherwise it slides in within a clipping view, which a browser scrolls to follow the focus.
-        detached
-        enableOverDrag={false}
-        keyboardBlurBehavior="restore"
-        // By default the sheet and its parts pose as sliders, and hide their content from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={Grabber}
-        style={[styles.sheet, { marginHorizontal }]}
-        onClose={onClose}
-      >
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.fill}>
-            {title}
-          </Text>
-          <StopWhileRunning />
-          <Button label="Done" variant="plain" onPress={onDone ?? close} />
-        </View>
-        <View style={[styles.body, { paddingBottom: insets.bottom }]}>
-          <InputContext value={SheetInput}>
-            {isList ? children : <Form contentContainerStyle={styles.form}>{children}</Form>}
-          </InputContext>
-        </View>
-      </BottomSheet>
+      {/* A mouse can drag the sheet right out of the window, which it does not report. */}
+      <View style={styles.room} onPointerUp={() => rise.get() <= -1 && close()}>
+        <BottomSheet
+          ref={sheet}
+          animatedIndex={rise}
+          snapPoints={[Math.min(height + insets.bottom, window.height - topInset)]}
+          topInset={topInset}
+          animationConfigs={SLIDE}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enablePanDownToClose
+          // Otherwise it slides in within a clipping view, which a browser scrolls to follow the focus.
+          detached
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          // By default the sheet and its parts pose as sliders, and hide their content from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Grabber}
+          style={[styles.sheet, { marginHorizontal }]}
+          onClose={onClose}
+        >
+          <View style={[styles.header, cramped && styles.tight]}>
+            <GestureDetector gesture={pullOnTitle}>
+              <View style={styles.title}>
+                <Text role="heading" variant="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+              </View>
+            </GestureDetector>
+            <StopWhileRunning />
+            <Button label="Done" variant="plain" onPress={onDone ?? close} />
+          </View>
+          <View style={[styles.body, cramped && styles.tight, { paddingBottom: insets.bottom }]}>
+            <InputContext value={SheetInput}>
+              {isList ? children : <Form contentContainerStyle={styles.form}>{children}</Form>}
+            </InputContext>
+          </View>
+        </BottomSheet>
+      </View>
     </Overlay>
   );
 }
@@ -100,6 +119,7 @@ function Grabber(): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
+  room: { flex: 1, pointerEvents: 'box-none' },
   sheet: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -114,7 +134,8 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.softBeat,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingHorizontal: SPACE.l },
-  fill: { flex: 1 },
+  title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   body: { flex: 1, paddingHorizontal: SPACE.l },
+  tight: { gap: SPACE.xs, paddingHorizontal: SPACE.m },
   form: { gap: SPACE.xs, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
 }));
