@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -15,15 +15,29 @@ export function Notices(): ReactNode {
   const { notices } = useServices();
   const onScreen = useSyncExternalStore(onAppStateChange, isOnScreen);
   const [notice, setNotice] = useState<Notice>();
+  /** Notices that arrive together, as at launch, share a toast so that none hides another. */
+  const unshown = useRef<string[]>([]);
 
-  useEffect(() => (onScreen ? notices.showWith(setNotice) : undefined), [notices, onScreen]);
+  useEffect(() => {
+    if (!onScreen) return undefined;
+    return notices.showWith((posted) => {
+      unshown.current.push(posted.message);
+      setNotice(posted);
+    });
+  }, [notices, onScreen]);
 
   // Waiting for the render means that a sheet closing with the notice cannot take it along.
   useEffect(() => {
-    if (!notice) return;
+    if (!notice || unshown.current.length === 0) return;
+    const message = [...new Set(unshown.current.splice(0))].join('\n');
     const position = notice.action ? 'bottom' : 'top';
-    Toast.show({ type: 'notice', props: notice, position, visibilityTime: SHOWN_MS[notice.tone] });
-    AccessibilityInfo.announceForAccessibility(notice.message);
+    Toast.show({
+      type: 'notice',
+      props: { ...notice, message },
+      position,
+      visibilityTime: SHOWN_MS[notice.tone],
+    });
+    AccessibilityInfo.announceForAccessibility(message);
   }, [notice]);
 
   return <ToastHost />;
