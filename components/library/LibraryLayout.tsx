@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from 'expo-router/ui';
+import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/shell/Screen';
 import { themed } from '@/components/theme/theme';
@@ -9,6 +9,7 @@ import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
@@ -26,41 +27,51 @@ export function LibraryLayout(): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      <Tabs style={styles.fill}>
-        <TabSlot style={styles.fill} />
+      <Tabs style={styles.tabsFirst}>
         <TabList role="tablist" style={styles.tabs}>
           <TabTrigger name="patterns" href="/" asChild>
-            <Tab label="Patterns" icon="stats-chart" />
+            <Tab name="patterns" label="Patterns" icon="stats-chart" />
           </TabTrigger>
           <TabTrigger name="sequences" href="/sequences" asChild>
-            <Tab label="Sequences" icon="list" />
+            <Tab name="sequences" label="Sequences" icon="list" />
           </TabTrigger>
         </TabList>
+        <TabSlot style={styles.fill} />
       </Tabs>
     </Screen>
   );
 }
 
-interface TabProps extends TabTriggerSlotProps {
+interface TabProps {
+  readonly name: string;
   readonly label: string;
   readonly icon: IconName;
 }
 
-function Tab({ label, icon, isFocused, onPress }: TabProps): ReactNode {
+function Tab({ name, label, icon }: TabProps): ReactNode {
   const styles = useStyles();
-  const tone = isFocused ? 'action' : 'secondary';
+  const { trigger, switchTab } = useTabTrigger({ name });
+  const selected = trigger?.isFocused;
+  const tone = selected ? 'action' : 'secondary';
   return (
-    <Pressable role="tab" aria-selected={isFocused} style={styles.tab} onPress={onPress}>
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      style={styles.tab}
+      onPress={() => switchTab(name, {})}
+    >
       <Icon name={icon} tone={tone} />
       <Text variant="caption" tone={tone}>
         {label}
       </Text>
-    </Pressable>
+    </Touch>
   );
 }
 
 const useStyles = themed((palette) => ({
   fill: { flex: 1 },
+  // Keyboards and screen readers reach the tabs without going through a long list.
+  tabsFirst: { flex: 1, flexDirection: 'column-reverse' },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center' },
   settings: { marginRight: -SPACE.s },
   tabs: { borderTopWidth: 1, borderColor: palette.line },

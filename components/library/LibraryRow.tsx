@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
 import { useLibrary, useServices } from '@/components/hooks/services';
+import { useInset, useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openEditor } from '@/components/shell/navigation';
 import { themed } from '@/components/theme/theme';
-import { SPACE } from '@/components/theme/tokens';
+import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { PlayRowButton } from '@/components/transport/PlayRowButton';
 import { screenReaderProps, type NamedAction } from '@/components/ui/access';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -14,7 +15,6 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Sequence } from '@/lib/model/sequence';
-import { dotted } from '@/lib/text/playbackLabels';
 
 import { entryOf, type Entry } from './entries';
 
@@ -34,65 +34,83 @@ interface RowAction extends NamedAction {
 }
 
 export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): ReactNode {
-  const { library, backups, stage } = useServices();
+  const { library, backups, stage, notices } = useServices();
   const styles = useStyles();
+  const inset = useInset();
+  const labelled = !useIsNarrow();
+  const actionWidth = labelled ? ACTION_WIDTH : TOUCH;
   const patterns = useLibrary((all) => all.patterns);
   // Once the keyboard has reached a row, Tab goes on into its actions, which uncovers them.
   const [reachedId, setReachedId] = useState<string>();
+  const reached = reachedId === record.id;
+  const held = useRef(false);
   const entry = entryOf(record, patterns);
   const { subject, name } = entry;
   const show = (open: boolean): void => onSwiped(open ? record.id : undefined);
 
+  // The copy goes to the top of the list, which may be out of sight.
+  async function duplicate(): Promise<void> {
+    if (await library.duplicate(subject)) notices.post({ tone: 'done', message: 'Duplicated' });
+  }
+
+  function hold(): void {
+    held.current = true;
+    show(true);
+  }
+
   const actions: RowAction[] = [
     { label: 'Export', icon: 'share-outline', run: () => void backups.exportRecord(subject) },
-    { label: 'Duplicate', icon: 'copy-outline', run: () => void library.duplicate(subject) },
+    { label: 'Duplicate', icon: 'copy-outline', run: () => void duplicate() },
     { label: 'Delete', icon: 'trash-outline', danger: true, run: () => onDelete(entry) },
   ];
-  const width = actions.length * ACTION_WIDTH;
+  const width = actions.length * actionWidth;
 
   const buttons = actions.map(({ label, icon, danger, run }) => (
     <Touch
       key={label}
-      style={[styles.action, danger && styles.danger]}
+      aria-label={label}
+      style={[styles.action, { width: actionWidth }, danger && styles.danger]}
       onFocus={() => show(true)}
       onBlur={() => show(false)}
       onPress={() => {
-        show(false);
+        if (!reached) show(false);
         run();
       }}
     >
       <Icon name={icon} size={20} tone={danger ? 'background' : 'text'} />
-      <Text variant="caption" tone={danger ? 'background' : 'text'} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
+      {labelled && (
+        <Text variant="caption" tone={danger ? 'background' : 'text'} maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      )}
     </Touch>
   ));
 
   return (
     <Swipeable
+      itemId={record.id}
       restsAt={swiped ? width : 0}
       behind={buttons}
-      keepBehind={reachedId === record.id}
+      keepBehind={reached}
       onRelease={(distance) =>
         show(distance > (swiped ? width - ACTION_WIDTH / 2 : ACTION_WIDTH / 2))
       }
     >
       {(swiping) => (
         <View
-          style={styles.row}
+          style={[styles.row, inset]}
           onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Tab' && setReachedId(record.id)}
         >
           <Touch
             style={styles.summary}
             onPress={() => swiping || (swiped ? show(false) : openEditor(subject))}
-            onLongPress={() => show(true)}
+            onTouchStart={() => (held.current = false)}
+            onLongPress={hold}
+            // A browser would end the hold with a click on the action that slid under the finger.
+            onTouchEnd={(event) => held.current && event.preventDefault()}
             {...screenReaderProps(actions)}
           >
-            <MusicSummary
-              pattern={entry.pictured}
-              title={dotted(name, entry.size)}
-              detail={entry.detail}
-            />
+            <MusicSummary pattern={entry.pictured} title={entry.title} detail={entry.detail} />
           </Touch>
           <PlayRowButton
             subject={subject}
@@ -106,8 +124,8 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
 }
 
 const useStyles = themed((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   summary: { flex: 1 },
-  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   danger: { backgroundColor: palette.danger },
 }));

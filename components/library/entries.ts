@@ -12,11 +12,13 @@ import { dotted } from '@/lib/text/playbackLabels';
 import { sequenceProgram } from '@/lib/timing/program';
 import { openingTempo } from '@/lib/timing/stepTempo';
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
 /** What the Library says of a record. */
 export interface Entry {
   readonly subject: RecordRef;
   readonly name: string;
-  readonly size: string;
+  readonly title: string;
   readonly detail: string;
   readonly pictured: Pattern | undefined;
 }
@@ -29,7 +31,7 @@ function patternEntry(pattern: Pattern): Entry {
   return {
     subject: { kind: 'pattern', id: pattern.id },
     name: patternName(pattern),
-    size: counted(pattern.beats.length, 'beat'),
+    title: titleOf(patternName(pattern), counted(pattern.beats.length, 'beat')),
     detail: dotted(patternTempoLabel(pattern), editedLabel(pattern.updatedAt)),
     pictured: pattern,
   };
@@ -42,10 +44,15 @@ function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry
   return {
     subject: { kind: 'sequence', id: sequence.id },
     name: sequenceName(sequence),
-    size: counted(barCount, 'bar'),
+    title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
     detail: dotted(barCount === 0 ? 'Empty sequence' : tempo, editedLabel(sequence.updatedAt)),
     pictured: first?.parts[0],
   };
+}
+
+/** An Arabic or Hebrew name is isolated, or it would turn "10 beats" into "beats 10". */
+function titleOf(name: string, size: string): string {
+  return dotted(RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name, size);
 }
 
 function editedLabel(date: string): string {

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
 import { useServices } from '@/components/hooks/services';
+import { useInset } from '@/components/hooks/useIsCramped';
 import { Header } from '@/components/shell/Header';
 import { editorRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
@@ -14,6 +14,7 @@ import { PlayRowButton } from '@/components/transport/PlayRowButton';
 import { usePreview } from '@/components/transport/usePreview';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
+import { LongList } from '@/components/ui/LongList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Bundle } from '@/lib/model/library';
 import type { Mint, RecordRef } from '@/lib/model/record';
@@ -35,6 +36,7 @@ export function PresetsScreen(): ReactNode {
   const [offers] = useState(() => offersOf(mint));
   const [adding, setAdding] = useState(false);
   const preview = usePreview();
+  const inset = useInset();
 
   async function add(preset: Preset): Promise<void> {
     const { bundle, ref } = buildPreset(preset, mint);
@@ -46,7 +48,7 @@ export function PresetsScreen(): ReactNode {
   return (
     <Screen title="Presets">
       <Header title="Presets" />
-      <FlashList
+      <LongList
         data={offers}
         keyExtractor={({ preset }) => preset.name}
         contentContainerStyle={styles.list}
@@ -54,7 +56,7 @@ export function PresetsScreen(): ReactNode {
           <>
             {heading && <SectionTitle>{heading}</SectionTitle>}
             <ListCell first={heading !== undefined} last={last}>
-              <View style={styles.row}>
+              <View style={[styles.row, inset]}>
                 <View style={styles.summary}>
                   <MusicSummary
                     pattern={bundle.patterns[0]}
@@ -62,17 +64,19 @@ export function PresetsScreen(): ReactNode {
                     detail={preset.summary}
                   />
                 </View>
-                <PlayRowButton
-                  subject={subject}
-                  name={preset.name}
-                  onPlay={() => preview(bundle, subject)}
-                />
-                <IconButton
-                  label={`Add ${preset.name}`}
-                  icon="add"
-                  disabled={adding}
-                  onPress={() => void add(preset)}
-                />
+                <View style={styles.buttons}>
+                  <PlayRowButton
+                    subject={subject}
+                    name={preset.name}
+                    onPlay={() => preview(bundle, subject)}
+                  />
+                  <IconButton
+                    label={`Add ${preset.name}`}
+                    icon="add"
+                    disabled={adding}
+                    onPress={() => void add(preset)}
+                  />
+                </View>
               </View>
             </ListCell>
           </>
@@ -95,6 +99,7 @@ function offersOf(mint: Mint): Offer[] {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: SPACE.l },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l },
-  summary: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  summary: { flex: 1, minWidth: '50%' },
+  buttons: { flexDirection: 'row', gap: SPACE.s, paddingVertical: SPACE.s },
 });

@@ -1,12 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useSearch } from '@/components/hooks/useSearch';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import type { LibraryRecord } from '@/lib/model/record';
 
 import { ListCell } from './ListCell';
+import { LongList } from './LongList';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
@@ -21,12 +23,27 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
   const { records, renderRow, footnote } = props;
   const { found, field } = useSearch(records);
   const note = found.length > 0 ? footnote : 'No name matches your search.';
+  const list = useRef<FlashListRef<Item>>(null);
+  // The field then scrolls away with the rows, or it would leave them no room.
+  const cramped = useIsCramped();
+
+  const search = field && (
+    <View style={styles.search}>
+      <TextField
+        label="Search"
+        inputMode="search"
+        onChange={() => list.current?.scrollToTop()}
+        {...field}
+      />
+    </View>
+  );
 
   return (
     <View style={styles.fill}>
-      {field && <TextField label="Search" inputMode="search" {...field} />}
+      {!cramped && search}
       <View style={styles.list}>
-        <FlashList
+        <LongList
+          ref={list}
           data={found}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
@@ -37,7 +54,9 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
           // Otherwise a new first row would be added out of sight, above the old one.
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          // A browser takes any scrolling for a drag, even that of a list which a search shortens.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          ListHeaderComponent={cramped ? search : undefined}
           ListFooterComponent={
             <Text variant="caption" style={styles.note}>
               {note}
@@ -50,7 +69,8 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, gap: SPACE.m },
+  fill: { flex: 1 },
+  search: { paddingBottom: SPACE.m },
   list: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card },
   note: { padding: SPACE.m, textAlign: 'center' },
 });

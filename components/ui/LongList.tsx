@@ -1,0 +1,48 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+interface Props<Item> extends FlashListProps<Item> {
+  readonly ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A list that draws only the rows in view. */
+export function LongList<Item>(props: Props<Item>): ReactNode {
+  const frame = useRef<ComponentRef<typeof View>>(null);
+
+  useEffect(() => {
+    const list = frame.current;
+    if (Platform.OS !== 'web' || !(list instanceof HTMLElement)) return undefined;
+    const onKeyDown = (event: KeyboardEvent): void => tabInOrderSeen(list, event);
+    list.addEventListener('keydown', onKeyDown);
+    return () => list.removeEventListener('keydown', onKeyDown);
+  }, []);
+
+  return (
+    <View ref={frame} style={styles.frame}>
+      <FlashList {...props} />
+    </View>
+  );
+}
+
+/** Recycled rows stand in the document in any order, so a browser's own Tab would skip some. */
+function tabInOrderSeen(list: HTMLElement, event: KeyboardEvent): void {
+  if (event.key !== 'Tab') return;
+  const controls = [...list.querySelectorAll<HTMLElement>('button:enabled, input')];
+  const seen = [...controls].sort((a, b) => Math.trunc(middleOf(a) - middleOf(b)));
+  const next = seen[seen.findIndex((each) => each === event.target) + (event.shiftKey ? -1 : 1)];
+  if (next) {
+    event.preventDefault();
+    next.focus();
+  } else {
+    // The browser then goes on from there, out of the list.
+    controls.at(event.shiftKey ? 0 : -1)?.focus({ preventScroll: true });
+  }
+}
+
+function middleOf(control: HTMLElement): number {
+  const { top, height } = control.getBoundingClientRect();
+  return top + height / 2;
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });
