@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { beatLane, captionLines } from '@/components/grid/cells';
@@ -14,25 +14,28 @@ import { signatureOf } from '@/lib/model/pattern';
 import { withBeat, withBeatCount } from '@/lib/model/patternEdits';
 import { groupsLabel } from '@/lib/text/playbackLabels';
 
-import { BeatSheet } from './BeatSheet';
 import type { PatternProps } from './patternProps';
 
-export function Beats({ pattern, edit }: PatternProps): ReactNode {
+interface Props extends PatternProps {
+  /** The beat that was touched last. */
+  readonly index: number;
+  readonly onIndex: (index: number) => void;
+  readonly onOpen: () => void;
+}
+
+export function Beats({ pattern, edit, index: current, onIndex, onOpen }: Props): ReactNode {
   const { mint, notices } = useServices();
-  const [touched, setTouched] = useState(0);
-  const [sheetOpen, setSheetOpen] = useState(false);
-  const current = Math.min(touched, pattern.beats.length - 1);
   const lane = beatLane(pattern);
   const say = (message: string): void => notices.post({ tone: 'info', message });
 
   function cycleAccent(index: number): void {
-    setTouched(index);
+    onIndex(index);
     edit((draft) => withBeat(draft, index, (beat) => withAccent(beat, accentAfter(beat.accent))));
   }
 
   function openSheet(index: number): void {
-    setTouched(index);
-    setSheetOpen(true);
+    onIndex(index);
+    onOpen();
   }
 
   return (
@@ -68,15 +71,6 @@ export function Beats({ pattern, edit }: PatternProps): ReactNode {
           onPress={() => openSheet(current)}
         />
       </View>
-      {sheetOpen && (
-        <BeatSheet
-          pattern={pattern}
-          edit={edit}
-          index={current}
-          onIndex={setTouched}
-          onClose={() => setSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
@@ -17,8 +17,12 @@ import { secondsLabel } from '@/lib/text/playbackLabels';
 import { patternLength } from '@/lib/timing/beats';
 
 import { Beats } from './Beats';
+import { BeatSheet } from './BeatSheet';
+import { LayersSheet } from './LayersSheet';
+import { MetreSheet } from './MetreSheet';
+import { PatternOptions, type OptionSheet } from './PatternOptions';
 import type { PatternProps } from './patternProps';
-import { PatternOptions } from './PatternOptions';
+import { RampSheet } from './RampSheet';
 
 interface Props {
   readonly id: string;
@@ -34,12 +38,17 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const sequenceUnderWay = usePlayback(({ status }) => !onStage && status !== 'idle');
   const edit: PatternProps['edit'] = (change) => drafts.pattern.edit(id, change);
   const landscape = useIsLandscape();
+  // Sheets stand outside the two layouts, so that turning the phone leaves them open.
+  const [sheet, setSheet] = useState<'beat' | OptionSheet>();
+  const [touched, setTouched] = useState(0);
   useStage(subject, pattern !== undefined && !withinSequence);
 
   if (!pattern) return <NotFoundScreen kind="pattern" />;
   const title = patternName(pattern);
-  const beats = <Beats pattern={pattern} edit={edit} />;
-  const options = <PatternOptions pattern={pattern} edit={edit} />;
+  const beat = { index: Math.min(touched, pattern.beats.length - 1), onIndex: setTouched };
+  const sheetProps = { pattern, edit, onClose: () => setSheet(undefined) };
+  const beats = <Beats pattern={pattern} edit={edit} {...beat} onOpen={() => setSheet('beat')} />;
+  const options = <PatternOptions pattern={pattern} edit={edit} onOpen={setSheet} />;
   const barLength = `${secondsLabel(patternLength(pattern))} a bar`;
   const transport = sequenceUnderWay ? (
     <NowPlaying />
@@ -69,6 +78,10 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
           {transport}
         </>
       )}
+      {sheet === 'beat' && <BeatSheet {...sheetProps} {...beat} />}
+      {sheet === 'ramp' && <RampSheet {...sheetProps} />}
+      {sheet === 'metre' && <MetreSheet {...sheetProps} />}
+      {sheet === 'layers' && <LayersSheet {...sheetProps} />}
       <LeaveGuard {...subject} />
     </Screen>
   );

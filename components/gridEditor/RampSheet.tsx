@@ -24,6 +24,7 @@ export function RampSheet({ pattern, edit, onClose }: PatternSheetProps): ReactN
       {rampEnabled ? (
         <RampFields
           ramp={patternRamp(pattern)}
+          pulse={pattern.pulse}
           milestones={beats.map((_, index) => ({
             label: `Beat ${index + 1}`,
             progress: index / beats.length,

@@ -5,8 +5,12 @@ import { NO_TAPS, tappedBpm, withTap } from '@/lib/timing/tapTempo';
 
 export function TapTempo({ onTempo }: { readonly onTempo: (bpm: number) => void }): ReactNode {
   const taps = useRef(NO_TAPS);
+  const landedAt = useRef<number>(undefined);
 
-  function report(): void {
+  function tap(): void {
+    // A screen reader presses without a finger landing.
+    taps.current = withTap(taps.current, landedAt.current ?? performance.now());
+    landedAt.current = undefined;
     const tempo = tappedBpm(taps.current);
     if (tempo !== undefined) onTempo(tempo);
   }
@@ -16,8 +20,8 @@ export function TapTempo({ onTempo }: { readonly onTempo: (bpm: number) => void 
       text="Tap"
       aria-label="Tap tempo"
       // The beat is where the finger lands, and the event's own time is free of any lag in the app.
-      onPressIn={({ timeStamp }) => (taps.current = withTap(taps.current, timeStamp))}
-      onPress={report}
+      onPressIn={({ timeStamp }) => (landedAt.current = timeStamp)}
+      onPress={tap}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { MAX_STEPS } from '@/lib/model/limits';
 import { newStep, type Sequence } from '@/lib/model/sequence';
+import { TOO_MANY_STEPS } from '@/lib/model/sequenceEdits';
 import { buildPassage } from '@/lib/notation/buildPassage';
 import type { Passage } from '@/lib/notation/passage';
 
@@ -20,12 +21,13 @@ interface Props {
 }
 
 export function AddSteps({ sequence, edits }: Props): ReactNode {
-  const { mint, library, settings } = useServices();
+  const { mint, library, settings, notices } = useServices();
   const newRecord = useNewRecord();
   const [sheet, setSheet] = useState<'picker' | 'passage'>();
   const [beingMade, setBeingMade] = useState<string>();
   // Kept here, so that closing the sheet loses nothing that was typed.
   const [passageText, setPassageText] = useState('');
+  const room = MAX_STEPS - sequence.steps.length;
   const close = (): void => setSheet(undefined);
 
   // A pattern made from here becomes a step once it is saved.
@@ -38,6 +40,11 @@ export function AddSteps({ sequence, edits }: Props): ReactNode {
       }),
     [library, mint, edits, beingMade],
   );
+
+  function open(wanted: typeof sheet): void {
+    if (room > 0) setSheet(wanted);
+    else notices.post({ tone: 'error', message: TOO_MANY_STEPS });
+  }
 
   function pick(patternId: string): void {
     close();
@@ -62,14 +69,14 @@ export function AddSteps({ sequence, edits }: Props): ReactNode {
   return (
     <>
       <ButtonRow>
-        <Button label="Add step" icon="add" onPress={() => setSheet('picker')} />
-        <Button label="Type a passage" onPress={() => setSheet('passage')} />
+        <Button label="Add step" icon="add" onPress={() => open('picker')} />
+        <Button label="Type a passage" onPress={() => open('passage')} />
       </ButtonRow>
       {sheet === 'picker' && <PatternPicker onPick={pick} onNew={makePattern} onClose={close} />}
       {sheet === 'passage' && (
         <PassageSheet
           text={passageText}
-          room={MAX_STEPS - sequence.steps.length}
+          room={room}
           onChangeText={setPassageText}
           onAdd={addPassage}
           onClose={close}

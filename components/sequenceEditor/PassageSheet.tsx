@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Sheet } from '@/components/shell/Sheet';
 import { themed } from '@/components/theme/theme';
@@ -27,10 +27,12 @@ export function PassageSheet({ text, room, onChangeText, onAdd, onClose }: Props
   const reading = readPassage(text, room);
   const passage = reading.ok && reading.value.bars.length > 0 ? reading.value : undefined;
   const add = passage && ((): void => onAdd(passage));
+  // Closing on a mistake would look as if the bars had been added.
+  const done = reading.ok ? add : (): void => Keyboard.dismiss();
   const unshown = (passage?.bars.length ?? 0) - PREVIEWED_BARS;
 
   return (
-    <Sheet title="Type a passage" height={520} onDone={add} onClose={onClose}>
+    <Sheet title="Type a passage" height={520} onDone={done} onClose={onClose}>
       <Text variant="caption">
         Bars are 7/8 or 2+2+3/8, and 4/4x8 repeats one. q=126 sets the tempo in quarter notes (e is
         an eighth, h a half, q. dotted). q=120&gt;88 changes it over the bars that follow.

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '@/components/hooks/services';
 import { openStepPattern } from '@/components/shell/navigation';
 import { Sheet } from '@/components/shell/Sheet';
-import { SPACE } from '@/components/theme/tokens';
+import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -12,7 +12,7 @@ import { StepperRow } from '@/components/ui/StepperRow';
 import { REPEATS } from '@/lib/model/limits';
 import { patternName } from '@/lib/model/pattern';
 import { withRepeats } from '@/lib/model/sequenceEdits';
-import { stepTempoLabel } from '@/lib/text/playbackLabels';
+import { mixesBeatUnits, stepTempoLabel } from '@/lib/text/playbackLabels';
 import { stepById } from '@/lib/timing/program';
 
 import type { Listing } from './listing';
@@ -45,8 +45,9 @@ export function StepSheet({ stepId, onClose, ...listing }: Props): ReactNode {
 
   if (!head) return null;
   if (step && shapingTempo) return <StepTempoSheet {...listing} step={step} onClose={onClose} />;
+  const height = 400 + ROW_HEIGHT * (step?.parts.length ?? 0);
   return (
-    <Sheet title={`Step ${index + 1}`} height={450} onClose={onClose}>
+    <Sheet title={`Step ${index + 1}`} height={height} onClose={onClose}>
       <StepperRow
         label="Repeats"
         value={head.repeats}
@@ -57,7 +58,7 @@ export function StepSheet({ stepId, onClose, ...listing }: Props): ReactNode {
         <>
           <LinkRow
             label="Tempo"
-            value={stepTempoLabel(step, false)}
+            value={stepTempoLabel(step, mixesBeatUnits(program))}
             onPress={() => setShapingTempo(true)}
           />
           {step.parts.map((pattern, part) => (

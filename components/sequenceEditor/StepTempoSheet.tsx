@@ -6,9 +6,11 @@ import { RampFields, type Milestone } from '@/components/tempo/RampFields';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { times } from '@/lib/lists';
+import { BPM_DECIMALS } from '@/lib/model/limits';
 import { firstRampEnd } from '@/lib/model/patternEdits';
-import { barCount, type StepTempo } from '@/lib/model/sequence';
+import { barCount, type StepTempo, type WholeStep } from '@/lib/model/sequence';
 import { withTempoChanged } from '@/lib/model/sequenceEdits';
+import { roundTo } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
 import { barNumbered } from '@/lib/timing/barRefs';
 import { stepById, type Program } from '@/lib/timing/program';
@@ -31,9 +33,11 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
   const reachable = stepsCovered(steps, index, Infinity);
   const covered = stepsCovered(steps, index, tempo?.spanSteps ?? 1);
   const bars = barCount(covered.flat());
+  const { pulse } = step.parts[0];
 
   function change(fields: Partial<StepTempo>): void {
-    edits.edit((sequence) => withTempoChanged(sequence, step.id, fields));
+    const inherited = inheritedTempo(step, reachable, program);
+    edits.edit((sequence) => withTempoChanged(sequence, step.id, { ...inherited, ...fields }));
   }
 
   const reach = (
@@ -65,12 +69,18 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
       />
       {tempo?.endBpm === undefined ? (
         <>
-          <BpmRow label="Start BPM" value={start} onChange={(startBpm) => change({ startBpm })} />
+          <BpmRow
+            label="Start BPM"
+            pulse={pulse}
+            value={start}
+            onChange={(startBpm) => change({ startBpm })}
+          />
           {reach}
         </>
       ) : (
         <RampFields
           ramp={gridsOf(step, 0)[0].ramp}
+          pulse={pulse}
           milestones={milestonesOf(program, step.firstBar, bars)}
           onStart={(startBpm) => change({ startBpm })}
           onEnd={(endBpm) => change({ endBpm })}
@@ -81,6 +91,21 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
       )}
     </Sheet>
   );
+}
+
+/**
+ * A new tempo cuts short the span that it stands in. Like a mark in a score, it takes over the
+ * tempo and the rest of that span, or those steps would jump to their patterns' own tempos.
+ */
+function inheritedTempo(
+  step: PlayableStep,
+  reachable: readonly WholeStep[],
+  program: Program,
+): Partial<StepTempo> {
+  const ownerId = step.span?.ownerId ?? step.id;
+  if (ownerId === step.id) return {};
+  const rest = reachable.filter(([{ id }]) => stepById(program, id)?.span?.ownerId === ownerId);
+  return { startBpm: roundTo(openingTempo(step), BPM_DECIMALS), spanSteps: rest.flat().length };
 }
 
 /** Every bar of a short span, and evenly spaced ones of a long span. */

@@ -8,6 +8,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { CURVE_TYPES, type Curve, type CurveType } from '@/lib/model/curve';
 import { TENSION } from '@/lib/model/limits';
+import type { Pulse } from '@/lib/model/pattern';
 import { bpmText } from '@/lib/text/labels';
 import { tempoAt, type Ramp } from '@/lib/timing/curves';
 
@@ -33,6 +34,7 @@ export interface Milestone {
 
 interface Props {
   readonly ramp: Ramp;
+  readonly pulse: Pulse | undefined;
   readonly milestones: readonly Milestone[];
   readonly onStart: (bpm: number) => void;
   readonly onEnd: (bpm: number) => void;
@@ -43,7 +45,7 @@ interface Props {
 
 /** Shapes a tempo change, whether it runs across one grid or many bars. */
 export function RampFields(props: Props): ReactNode {
-  const { ramp, milestones, onStart, onEnd, onCurve, children } = props;
+  const { ramp, pulse, milestones, onStart, onEnd, onCurve, children } = props;
   const { fontScale } = useWindowDimensions();
   const { curve } = ramp;
   const bend = (curveTension: number): void => onCurve({ curveType: 'custom', curveTension });
@@ -78,8 +80,8 @@ export function RampFields(props: Props): ReactNode {
           <Slider label="Tension" value={curve.curveTension} limits={TENSION} onChange={bend} />
         </Row>
       )}
-      <BpmRow label="Start BPM" value={ramp.from} onChange={onStart} />
-      <BpmRow label="End BPM" value={ramp.to} onChange={onEnd} />
+      <BpmRow label="Start BPM" pulse={pulse} value={ramp.from} onChange={onStart} />
+      <BpmRow label="End BPM" pulse={pulse} value={ramp.to} onChange={onEnd} />
       {children}
       {!fitsOneLine && figures}
     </>
