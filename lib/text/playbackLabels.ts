@@ -69,9 +69,9 @@ export function barLabel(bar: Bar, program: Program): string {
 }
 
 /** The bar's step in the list as it stands, or as it last stood if the step was removed. */
-function listed({ cursor }: Bar, program: Program): { step: PlayableStep; list: Program } {
-  const list = program.indexById.has(cursor.step.id) ? program : cursor.list;
-  return { step: stepById(list, cursor.step.id) ?? cursor.step, list };
+function listed({ cursor }: Bar, list: Program): { step: PlayableStep; list: Program } {
+  const step = stepById(list, cursor.step.id);
+  return step ? { step, list } : cursor;
 }
 
 /** Names every aid that changes what is heard. Empty when the music plays as written. */

@@ -3,7 +3,7 @@ import type { NonEmpty } from '@/lib/lists';
 import type { Cursor } from './cursor';
 import type { GapTrainer, SpeedTrainer } from './performance';
 import { stepById, type Program } from './program';
-import { gridsOf, withEdits, type Grid } from './stepTempo';
+import { gridsOf, withEdits, type Grid, type PlayableStep } from './stepTempo';
 
 /** Where a trainer was switched on. It counts from there. */
 export interface Training<Trainer> {
@@ -31,13 +31,14 @@ export interface Bar {
 export function isEdited({ cursor: { step, repeat } }: Bar, program: Program): boolean {
   const edited = stepById(program, step.id);
   if (!edited) return false;
-  return musicOf(gridsOf(step, repeat)) !== musicOf(gridsOf(withEdits(step, edited), repeat));
+  return musicOf(step, repeat) !== musicOf(withEdits(step, edited), repeat);
 }
 
-function musicOf(grids: readonly Grid[]): string {
+function musicOf(step: PlayableStep, repeat: number): string {
   return JSON.stringify(
-    grids.map(({ ramp, pattern: { beats, layers, pulse, beatUnit } }) => [
+    gridsOf(step, repeat).map(({ ramp, pattern: { beats, layers, pulse, beatUnit } }) => [
       ramp,
+      step.span?.tempo.spanSteps,
       beats,
       layers,
       pulse && [pulse, beatUnit],

@@ -1,8 +1,8 @@
 import { sum } from '@/lib/numbers';
 
-import { barNumbered, isInRange, type BarRef } from './barRefs';
+import { barNumbered, isInRange, numberOfBar, type BarRef } from './barRefs';
 import { indexBelow, indexToPlay, passFrom, playedThrough, type Played } from './order';
-import type { Plan } from './performance';
+import type { Cue, Plan } from './performance';
 import { stepById, type Program } from './program';
 import { following, withEdits, type PlayableStep } from './stepTempo';
 
@@ -44,19 +44,24 @@ export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
   return headFor({ ...cursor, step: { ...step, repeats } }, cursor, plan);
 }
 
+/** The cue to leave this step. One whose bar is no longer part of the music is called off. */
+export function cueAt({ visit }: Cursor, { cue, program }: Plan): Cue | undefined {
+  return cue?.visit === visit && (!cue.to || numberOfBar(program, cue.to)) ? cue : undefined;
+}
+
 /** Goes to the `wanted` bar of the current step if it can be played, and otherwise moves on. */
 function headFor(wanted: Cursor, from: Cursor, plan: Plan): Cursor | undefined {
   const { program, practice } = plan;
   const { range } = practice;
   const { visit, pass } = from;
-  const cue = plan.cue?.visit === visit ? plan.cue : undefined;
+  const cue = cueAt(from, plan);
   const next = cue?.to
     ? jump(program, cue.to, visit + 1, pass)
     : ((cue ? undefined : stay(wanted, program)) ?? stepOn(from, plan));
 
   if (!range) return next ?? (program.loop ? jump(program, undefined, visit + 1, pass + 1) : next);
   if (next && isInRange(program, range, refOf(next))) return next;
-  const completed = isInRange(program, range, refOf(from));
+  const completed = !cue?.to && isInRange(program, range, refOf(from));
   return jump(program, range.from, visit + 1, completed ? pass + 1 : pass);
 }
 

@@ -1,6 +1,6 @@
 import type { Bar } from './bar';
 import { asCountIn, countInLength } from './countIn';
-import { firstCursor, nextCursor, sameCursor, type Cursor } from './cursor';
+import { cueAt, firstCursor, nextCursor, sameCursor, type Cursor } from './cursor';
 import type { Plan } from './performance';
 import { gridsOf } from './stepTempo';
 import { withGapTrainer, withSpeedTrainer } from './trainers';
@@ -32,8 +32,7 @@ export function withCountIn(bar: Bar, barsWanted: number): Bar {
 
 /** The bar that will follow once the step of `bar` is over. */
 export function barAfterStep(bar: Bar, plan: Plan): Bar | undefined {
-  const { visit } = bar.cursor;
-  const cue = plan.cue?.visit === visit ? plan.cue : { visit };
+  const cue = cueAt(bar.cursor, plan) ?? { visit: bar.cursor.visit };
   return sameBar(bar, { ...plan, cue });
 }
 

@@ -109,7 +109,8 @@ export function following(previous: PlayableStep, step: PlayableStep): PlayableS
  */
 export function withEdits(step: PlayableStep, edited: PlayableStep): PlayableStep {
   const { span, spanStart } = ownTempo(step) === ownTempo(edited) ? step : edited;
-  return { ...step, parts: edited.parts, span, spanStart };
+  const { parts, number, firstBar } = edited;
+  return { ...step, parts, number, firstBar, span, spanStart };
 }
 
 function ownTempo({ id, span }: PlayableStep): StepTempo | undefined {

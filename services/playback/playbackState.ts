@@ -1,5 +1,6 @@
 import { isEdited, type Bar } from '@/lib/timing/bar';
 import { timeToBarLine, type Place } from '@/lib/timing/beats';
+import { cueAt } from '@/lib/timing/cursor';
 import { barAfterStep } from '@/lib/timing/nextBar';
 import type { Performance, Practice } from '@/lib/timing/performance';
 import type { Program } from '@/lib/timing/program';
@@ -41,16 +42,12 @@ export function restingOutlook(place: Place | undefined, performance: Performanc
 
 export function soundingOutlook(
   { place, start }: TimedBeat,
-  timeline: readonly TimedBeat[],
+  next: Bar | undefined,
   performance: Performance,
   now: Seconds,
 ): Outlook {
   const { bar } = place;
-  const { visit } = bar.cursor;
-  // What is already scheduled outranks the list, which may have changed too late to count.
-  const scheduled = timeline.find((beat) => beat.place.bar.cursor.visit > visit);
-  const next = scheduled?.place.bar ?? barAfterStep(bar, performance);
-  if (performance.cue?.visit === visit) return { place, next, waiting: 'skip' };
+  if (cueAt(bar.cursor, performance)) return { place, next, waiting: 'skip' };
   const wait = start + timeToBarLine(place, performance.practice) - now;
   const editWaits = wait > NOTICEABLE_WAIT && isEdited(bar, performance.program);
   return { place, next, waiting: editWaits ? 'edit' : undefined };

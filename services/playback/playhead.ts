@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Settings } from '@/lib/model/settings';
 import { tempoOf, type Place } from '@/lib/timing/beats';
 import { pulseAt } from '@/lib/timing/layers';
 import { phaseAtTime, type TimedBeat } from '@/lib/timing/timeBeat';
 import { seconds, type Bpm, type Seconds } from '@/lib/timing/units';
-import type { AudioClock, FrameLoop, Unsubscribe } from '@/services/ports';
+import type { FrameLoop, Unsubscribe } from '@/services/ports';
 
 import { isSounding, type PlaybackState } from './playbackState';
 import type { Transport } from './transport';
@@ -28,23 +27,21 @@ export interface PlayheadState {
 }
 
 interface Dependencies {
-  readonly clock: AudioClock;
   readonly frames: FrameLoop;
   readonly transport: Transport;
-  readonly settings: StoreApi<Settings>;
   /** Called in the first frame of each beat that is seen. */
   readonly onBeat: (beat: TimedBeat, time: Seconds) => void;
 }
 
 /** Reads the audio clock once a frame, and only while music sounds. */
 export function createPlayhead(dependencies: Dependencies): StoreApi<PlayheadState> {
-  const { clock, frames, transport, settings, onBeat } = dependencies;
+  const { frames, transport, onBeat } = dependencies;
   const state = createStore(() => atRest(transport.state.getState()));
   let stopFrames: Unsubscribe | undefined;
   let seen: TimedBeat | undefined;
 
   function draw(): void {
-    const time = seconds(clock.now() + HALF_FRAME - settings.getState().lightDelayMs / 1000);
+    const time = seconds(transport.heardNow() + HALF_FRAME);
     const beat = transport.follow(time);
     if (!beat || time < beat.start || time >= beat.end) return;
     const light = lightAt(beat.place, phaseAtTime(beat, time));

@@ -1,4 +1,6 @@
+import type { Bar } from '@/lib/timing/bar';
 import type { Place } from '@/lib/timing/beats';
+import { barAfterStep } from '@/lib/timing/nextBar';
 import type { Performance } from '@/lib/timing/performance';
 import { beatAfter, timeAtPhase, timeBeat, type TimedBeat } from '@/lib/timing/timeBeat';
 import { seconds, type Seconds } from '@/lib/timing/units';
@@ -22,8 +24,8 @@ export interface Scheduler {
   beatAt(time: Seconds): TimedBeat;
   /** The last beat that no edit can reach any more. */
   lastCommitted(): TimedBeat;
-  /** The beats just heard and those in reserve, in order. */
-  timeline(): readonly TimedBeat[];
+  /** The bar that will follow the step of `bar`. A change that came too late does not count. */
+  stepAfter(bar: Bar): Bar | undefined;
 }
 
 export function startScheduler(
@@ -108,6 +110,8 @@ export function startScheduler(
     replan,
     beatAt,
     lastCommitted: () => beatAt(clock.now() + COMMITTED),
-    timeline: () => timeline,
+    stepAfter: ({ cursor }) =>
+      timeline.find(({ place }) => place.bar.cursor.visit > cursor.visit)?.place.bar ??
+      barAfterStep(last.place.bar, performance),
   };
 }

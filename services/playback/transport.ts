@@ -8,7 +8,7 @@ import { firstBar, withCountIn } from '@/lib/timing/nextBar';
 import { AS_WRITTEN, type Performance } from '@/lib/timing/performance';
 import { EMPTY_PROGRAM } from '@/lib/timing/program';
 import type { TimedBeat } from '@/lib/timing/timeBeat';
-import type { Seconds } from '@/lib/timing/units';
+import { seconds, type Seconds } from '@/lib/timing/units';
 import type { AudioClock } from '@/services/ports';
 
 import { playOneClick, type Output } from './output';
@@ -25,6 +25,8 @@ export interface Transport {
   change(changes: Partial<Performance>): void;
   /** Leaves the current step at its next bar line, or at once while paused. */
   cue(to?: BarRef): void;
+  /** The time of the sound that is reaching the ear, which Bluetooth holds back. */
+  heardNow(): Seconds;
   /** The beat heard at `time`. The state moves on with it, grid by grid. */
   follow(time: Seconds): TimedBeat | undefined;
   /** Lets one click be heard, unless music is sounding. */
@@ -56,7 +58,8 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
       return { status, program, practice, ...restingOutlook(startingPlace(), performance) };
     }
     const status = run.heard.place.bar.countIn > 0 ? 'countIn' : 'playing';
-    const outlook = soundingOutlook(run.heard, run.scheduler.timeline(), performance, clock.now());
+    const next = run.scheduler.stepAfter(run.heard.place.bar);
+    const outlook = soundingOutlook(run.heard, next, performance, clock.now());
     return { status, program, practice, ...outlook };
   }
 
@@ -70,17 +73,24 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
     const from = place && countInBars > 0 ? downbeatOf(withCountIn(place.bar, countInBars)) : place;
     if (!from) return rest(undefined);
     clock.silence();
-    const scheduler = startScheduler(clock, from, performance, () => rest(undefined));
+    const scheduler = startScheduler(clock, from, performance, endOnceHeard);
     run = { scheduler, heard: scheduler.beatAt(clock.now()) };
     publish();
   }
 
-  /** Pauses at `place`, or rewinds without one. */
+  const delay = (): number => settings.getState().lightDelayMs / 1000;
+  const heardNow = (): Seconds => seconds(clock.now() - delay());
+
+  function endOnceHeard(): void {
+    clock.wakeAt(seconds(clock.now() + delay()), () => rest(undefined));
+  }
+
+  /** Pauses at `place`, or rewinds if there is nothing to go on with. */
   function rest(place: Place | undefined): void {
     run = undefined;
     starting = false;
-    pausedAt = place;
-    if (place) {
+    pausedAt = place && resumePlace(place, performance) && place;
+    if (pausedAt) {
       output.pause();
     } else {
       output.close();
@@ -103,6 +113,7 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
   return {
     state,
     change,
+    heardNow,
     async play(title) {
       if (isRunning(state.getState()) || !startingPlace()) return;
       starting = true;
@@ -112,7 +123,7 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
     },
     pause() {
       if (!isRunning(state.getState())) return;
-      const heard = run?.scheduler.beatAt(clock.now());
+      const heard = run?.scheduler.beatAt(heardNow());
       clock.silence();
       rest(heard?.place ?? pausedAt);
     },

@@ -39,7 +39,6 @@ export function duetOf(written, settings) {
     pause() {
       player.transport.pause();
       model.pause();
-      if (model.status() === 'idle') player.transport.stop();
     },
     stop() {
       player.transport.stop();

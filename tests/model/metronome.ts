@@ -11,7 +11,8 @@ const COMMITTED = 0.1;
 const HALF_FRAME = 1 / 120;
 
 const beatsIn = (bar) => (!bar ? [] : bar.countIn ? countInBeatsOf(bar) : beatsOf(bar));
-const shapeOf = (bar) => bar && [bar.visit, bar.grids, temposOf(bar).ramps];
+const shapeOf = (bar) =>
+  bar && [bar.visit, bar.grids, temposOf(bar).ramps, bar.span?.tempo.spanSteps];
 
 /**
  * A second metronome, to hold the real one against. It shares no code with the app, and keeps no

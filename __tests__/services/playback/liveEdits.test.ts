@@ -31,7 +31,6 @@ function expectSameState({ player, model }) {
     bar?.repeat,
     bar?.repeats,
   ]);
-  if (!model.nextStepId()) return;
   expect(next?.cursor.step.id).toBe(model.nextStepId());
 }
 
