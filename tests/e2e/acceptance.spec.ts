@@ -92,6 +92,7 @@ test('4. Accents', async ({ page, ear }) => {
 
   const [one, two, four] = await expectToHear(ear, [0.4, 0.8, 0.4]);
   expect(loudest([one, two, four])).toEqual([1]);
+  expect(one.pitch).toBeGreaterThan(two.pitch);
   const due = (time) => 1 + (Math.floor((time - one.time) / 0.4) % 4);
   await eye.expectRun(({ beat }) => beat, [1, 2, 3, 4]);
   await eye.expectRun(({ beat, time }) => `${beat} lit in ${due(time)}`, ['3 lit in 3']);
