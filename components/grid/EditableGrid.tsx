@@ -5,6 +5,7 @@ import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handl
 import { useSize } from '@/components/hooks/useSize';
 import { screenReaderProps } from '@/components/ui/access';
 import { Touch } from '@/components/ui/Touch';
+import { LETS_SCROLL } from '@/components/ui/touchScroll';
 
 import { cellName, type Lane } from './cells';
 import { Grid } from './Grid';
@@ -40,8 +41,12 @@ export function EditableGrid({ lane, captionLines, onTap, onHold }: Props): Reac
   });
 
   return (
-    <GestureDetector gesture={hold} touchAction="pan-y">
-      <View onLayout={onLayout} onTouchEnd={(event) => held && event.preventDefault()}>
+    <GestureDetector gesture={hold}>
+      <View
+        {...LETS_SCROLL}
+        onLayout={onLayout}
+        onTouchEnd={(event) => held && event.preventDefault()}
+      >
         {layout && <Grid lane={lane} layout={layout} />}
         {lane.cells.map((cell, index) => {
           const target = targets[index];
