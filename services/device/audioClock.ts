@@ -1,4 +1,5 @@
 import type { TimedClick } from '@/lib/sound/mixer';
+import type { Samples } from '@/lib/sound/waves';
 import { seconds } from '@/lib/timing/units';
 import type { AudioClock } from '@/services/ports';
 
@@ -9,7 +10,7 @@ import { watchForStall, type StallWatch } from './stallWatch';
 
 const START_TIMEOUT_MS = 4000;
 
-/** Opens an output at the first start, and another after a stall. Each counts time from zero. */
+/** Opens an output at launch, and another after a stall. Each counts time from zero. */
 export function createAudioClock(): AudioClock {
   const stallListeners = new Set<() => void>();
   let output: AudioOutput | undefined;
@@ -23,7 +24,15 @@ export function createAudioClock(): AudioClock {
 
   let samples = loadSamples();
   // The next start tries again, and reports a second failure.
-  samples.catch(() => {});
+  samples.then(standBy).catch(() => {});
+
+  /** Spares the first Play this work. An output at rest renders nothing and takes no audio focus. */
+  function standBy(loaded: Samples): void {
+    if (output || inUse) return;
+    output = openAudioOutput();
+    output.rest();
+    track = createClickTrack(output, loaded);
+  }
 
   async function wakeOutput(): Promise<void> {
     watch?.stop();

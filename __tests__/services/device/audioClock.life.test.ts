@@ -51,13 +51,13 @@ function expectNothingRunning({ engines }) {
 }
 
 describe('starting', () => {
-  test('opens no output before the first Play', async () => {
+  test('has its output ready before the first Play, but not running', async () => {
     const { phone, clock, stop } = launched();
     clock.setVolume(0.5);
     stop();
     await phone.advance(0.1);
-    expect(phone.engines).toEqual([]);
-    expect(jest.getTimerCount()).toBe(0);
+    expect(phone.engines.map(({ frame }) => frame)).toEqual([0]);
+    expectNothingRunning(phone);
   });
 
   test('waits for no timer or event when the output runs', async () => {

@@ -7,8 +7,8 @@ import { createMint } from '@/services/device/mint';
 // All that a page served over plain http has.
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
 
-test('ids are distinct UUIDs', () => {
-  const ids = times(1000, createMint().id);
+test('ids are distinct UUIDs, also across launches', () => {
+  const ids = times(10, () => times(100, createMint().id)).flat();
   expect(new Set(ids).size).toBe(1000);
   expect(z.array(z.uuidv4()).safeParse(ids).error).toBeUndefined();
 });
