@@ -21,10 +21,15 @@ export function Spot({ at, style, testID }: Props): ReactNode {
   useLight((light) => rect.set((light && at(light)) ?? NOWHERE));
   const position = useAnimatedStyle(() => {
     const { x, y, width, height } = rect.get();
-    return { opacity: width > 0 ? 1 : 0, left: x, top: y, width, height };
+    return {
+      opacity: width > 0 ? 1 : 0,
+      width,
+      height,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
   });
 
   return <Animated.View testID={testID} style={[styles.spot, style, position]} />;
 }
 
-const styles = StyleSheet.create({ spot: { position: 'absolute' } });
+const styles = StyleSheet.create({ spot: { position: 'absolute', left: 0, top: 0 } });
