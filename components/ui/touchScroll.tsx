@@ -1,12 +1,35 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+
+import type { Unsubscribe } from '@/services/ports';
 
 /** Props for the child of a gesture detector, so that a finger on it can still scroll the page. */
 export const LETS_SCROLL = { dataSet: { letsScroll: true } };
 
-const RULE = '[data-lets-scroll], :has(> [data-lets-scroll]) { touch-action: pan-y !important }';
+const MARKED = '[data-lets-scroll]';
+const RULE = `${MARKED}, :has(> ${MARKED}) { touch-action: pan-y !important }`;
 
 /** A detector's own `touchAction` would do, but it is forgotten whenever its gesture changes. */
 export function TouchScrollRule(): ReactNode {
+  useEffect(() => (Platform.OS === 'web' ? claimSidewaysDrags() : undefined), []);
   return Platform.OS === 'web' && <style>{RULE}</style>;
+}
+
+/** Otherwise Chromium follows a flick with an unseen fling, and spends the next tap on ending it. */
+function claimSidewaysDrags(): Unsubscribe {
+  const listening = new AbortController();
+  const { signal } = listening;
+  let start: Touch | undefined;
+
+  function onMove(event: TouchEvent): void {
+    const { target, touches, cancelable } = event;
+    const now = touches[0];
+    if (!start || !now || !cancelable || !(target instanceof Element)) return;
+    const sideways = Math.abs(now.pageX - start.pageX) > Math.abs(now.pageY - start.pageY);
+    if (sideways && target.closest(MARKED)) event.preventDefault();
+  }
+
+  document.addEventListener('touchstart', ({ touches }) => (start = touches[0]), { signal });
+  document.addEventListener('touchmove', onMove, { signal, passive: false });
+  return () => listening.abort();
 }
