@@ -1,0 +1,59 @@
+import { aPattern, aSequence, aStep } from '../builders';
+import { button, open } from './support/app';
+import { controlsOf, hiddenControls, measure } from './support/controls';
+import { numbered, row } from './support/libraryActions';
+import { expect, test } from './support/test';
+import { densest, TOURS } from './support/tour';
+
+const PORTRAIT = { width: 360, height: 640 };
+const LANDSCAPE = { width: 640, height: 360 };
+const ZOOMED = { width: 180, height: 320 };
+
+for (const [part, tour] of Object.entries(TOURS)) {
+  test(`zoom at 200% hides no control of ${part}`, async ({ page }) => {
+    await page.setViewportSize(ZOOMED);
+    await tour(page, (sight) => expect.poll(() => hiddenControls(page), sight).toEqual([]));
+  });
+}
+
+for (const [held, viewport] of Object.entries({ upright: PORTRAIT, sideways: LANDSCAPE })) {
+  test(`a small phone held ${held} shows the whole Player, which stays put`, async ({ page }) => {
+    const single = aPattern({ beats: 1 });
+    const piece = aSequence([aStep(densest), aStep(single)]);
+    await page.setViewportSize(viewport);
+    await open(page, `/player?sequence=${piece.id}`, {
+      patterns: [densest, single],
+      sequences: [piece],
+    });
+
+    const grid = page.getByRole('img', { name: 'Beat grid, 20/4' });
+    await expect(grid.getByText(/^\d+$/)).toHaveCount(20);
+    await expect(grid).toBeInViewport({ ratio: 1 });
+    const room = await grid.boundingBox();
+    const lanes = await measure(grid.locator('> *'));
+    expect(lanes).toHaveLength(4);
+    for (const { y, height } of lanes) {
+      expect(Math.abs(y - room.y - room.height / 2) + height / 2).toBeLessThan(room.height / 2 + 1);
+    }
+    const controls = await measure(controlsOf(page));
+    expect(controls.filter(({ exposed, whole }) => !exposed || !whole)).toEqual([]);
+    await expect(page.getByRole('slider')).toBeInViewport({ ratio: 0.99 });
+
+    const play = await button(page, 'Play').boundingBox();
+    await button(page, 'Skip to next step').tap();
+    await page.getByRole('img', { name: 'Beat grid, 1/4' }).waitFor();
+    expect(await button(page, 'Play').boundingBox()).toEqual(play);
+  });
+}
+
+test('a long Library keeps room for its rows while it plays, sideways or zoomed', async ({
+  page,
+}) => {
+  await open(page, '/', { patterns: numbered(12) });
+  await button(page, 'Play Grid 1').tap();
+
+  await page.setViewportSize(LANDSCAPE);
+  await expect(row(page, 'Grid 2')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(ZOOMED);
+  await expect.poll(() => hiddenControls(page)).toEqual([]);
+});

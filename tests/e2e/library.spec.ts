@@ -1,0 +1,108 @@
+import { aPattern, aSequence, aStep } from '../builders';
+import { button, open, sheet, tab } from './support/app';
+import { controlsOf, measure } from './support/controls';
+import { longPress, mouseDrag, touchDrag } from './support/gestures';
+import { numbered, row, rowAction, swipe } from './support/libraryActions';
+import { readRawStorage, readStorage } from './support/storage';
+import { expect, test } from './support/test';
+
+const seven = aPattern({ name: 'Seven', beats: 7, bpm: 300, updatedAt: '2020-01-03T12:00:00Z' });
+const piece = aSequence([aStep(seven, { repeats: 3 })], { updatedAt: '2020-12-28T12:00:00Z' });
+const search = (page) => page.getByRole('searchbox', { name: 'Search' });
+
+test('both tabs describe their rows, and a swipe or a hold offers their actions', async ({
+  page,
+}) => {
+  await open(page, '/', { patterns: [seven], sequences: [piece] });
+  await expect(button(page, 'Seven · 7 beats 300 BPM · 3 Jan 2020')).toBeVisible();
+  await rowAction(page, 'Seven', 'Duplicate');
+  await expect(row(page, 'Seven copy')).toContainText('Edited today');
+
+  await tab(page, 'Sequences').tap();
+  await expect(page).toHaveURL('/sequences');
+  const uncovered = () => button(page, 'Export').waitFor();
+  await longPress(page, row(page, 'Piece'), { until: uncovered });
+  await button(page, 'Delete').tap();
+  await button(page, 'Cancel').tap();
+  await expect(button(page, 'Piece · 3 bars 300 BPM · 28 Dec 2020')).toBeVisible();
+  await rowAction(page, 'Piece', 'Delete');
+  await button(sheet(page, 'Delete “Piece”?'), 'Delete').tap();
+  await button(page, 'Create a sequence').dblclick();
+  await button(page, 'Back').tap();
+  await expect(page).toHaveURL('/sequences');
+
+  const { patterns, sequences } = await readStorage(page);
+  expect(patterns.map(({ name }) => name).sort()).toEqual(['Seven', 'Seven copy']);
+  expect(sequences).toEqual([]);
+});
+
+test('a row plays, and deleting it stops the sound', async ({ page, ear }) => {
+  await open(page, '/', { patterns: [seven] });
+  await button(page, 'Play Seven').tap();
+  const [first, second] = await ear.waitForOnsets(2);
+  expect(second.time - first.time).toBeCloseTo(0.2, 3);
+
+  await rowAction(page, 'Seven', 'Delete');
+  await button(sheet(page), 'Delete').tap();
+  await expect(page.getByText('No patterns yet. Create your first grid.')).toBeVisible();
+  await ear.waitForSilence();
+  await expect(button(page, 'Stop')).toBeHidden();
+});
+
+test('a preset can be heard without being saved, and is added once', async ({ page, ear }) => {
+  await open(page, '/presets');
+  await button(page, 'Play Teental').tap();
+  await ear.waitForOnsets(1);
+  await button(page, 'Add Rupak').dblclick();
+  await expect(page).toHaveTitle('Rupak · Aksak');
+  await expect(button(page, 'Play')).toBeVisible();
+  expect((await readStorage(page)).patterns).toMatchObject([{ name: 'Rupak' }]);
+});
+
+test('a mouse swipe opens nothing, and stays on its row as a finger scrolls', async ({ page }) => {
+  await open(page, '/', { patterns: numbered(40) });
+  await swipe(page, 'Grid 2', mouseDrag);
+  await button(page, 'Export').tap({ trial: true });
+  await expect(page).toHaveURL('/');
+
+  await expect(async () => {
+    await touchDrag(page, [{ x: 150, y: 680 }, { dy: -600 }]);
+    await expect(row(page, 'Grid 40')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  const swiped = (await measure(controlsOf(page))).filter(({ swipedAside }) => swipedAside);
+  expect(swiped.filter(({ name }) => !/Grid 2\b/.test(name))).toEqual([]);
+
+  await search(page).pressSequentially('grid 17', { delay: 30 });
+  await expect(page.getByText('4 beats')).toHaveText(['Grid 17 · 4 beats']);
+});
+
+test('names in any script stay text, and search ignores case and marks', async ({ page }) => {
+  const names = ['Ādi Tāla', '<img src=x onerror=alert(1)>', '👩‍👩‍👧 Ръченица', 'आदि ताल'];
+  const patterns = [...numbered(5), ...[...names, 'سماعي'].map((name) => aPattern({ name }))];
+  await open(page, '/', { patterns });
+  for (const name of names) await expect(row(page, name)).toBeVisible();
+  await expect(page.getByText('سماعي')).toHaveCSS('direction', 'ltr');
+
+  await search(page).fill('tala');
+  await expect(page.getByText('4 beats')).toHaveText(['Ādi Tāla · 4 beats']);
+  await search(page).fill('waltz');
+  await expect(page.getByText('No name matches your search.')).toBeVisible();
+});
+
+test('damaged and newer records are reported, hide nothing and keep their bytes', async ({
+  page,
+}) => {
+  const raw = {
+    'pattern:cut': '{"version":1,"id":"cu',
+    'sequence:newer': JSON.stringify({ ...piece, id: 'newer', version: 2 }),
+    settings: '{"version":1,"volume":"loud"}',
+  };
+  await open(page, '/', { patterns: [seven], raw });
+  await expect(page.getByRole('alert')).toHaveText(
+    /Couldn't read some settings[^]*Couldn't read 2 saved items/,
+  );
+
+  await rowAction(page, 'Seven', 'Duplicate');
+  await expect(row(page, 'Seven copy')).toBeVisible();
+  expect(await readRawStorage(page)).toMatchObject(raw);
+});

@@ -1,0 +1,173 @@
+import { writeFile } from 'node:fs/promises';
+
+import fc from 'fast-check';
+
+import { writeBackup } from '@/lib/backup/backupFile';
+import { readPattern, readSequence } from '@/lib/model/readRecord';
+
+import { aLayer, aPattern, aSequence, aStep } from '../builders';
+import { open } from './support/app';
+import { canStop, controlsOf, measure } from './support/controls';
+import { tap, touchDrag } from './support/gestures';
+import { readStorage } from './support/storage';
+import { expect, test } from './support/test';
+
+// A longer walk: WALK_SEED=7 WALK_STEPS=2000 npx playwright test randomWalk
+const SEED = Number(process.env.WALK_SEED ?? 1);
+const STEPS = Number(process.env.WALK_STEPS ?? 40);
+
+/** Longer than any gap between the clicks of the music that the walk starts with. */
+const QUIET_SECONDS = 0.3;
+const ENTRIES = ['3', '9', '250', '399,5', '0', '', 'Tāla 🥁', '2+2+3/8', 'q=300>400 7/8x2 5/16'];
+const KEYS = ['Space', 'Escape', 'Tab', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight'];
+
+const patterns = [
+  aPattern({ beats: 7, bpm: 397 }),
+  aPattern({ beats: 3, ramp: [250, 400], layers: [aLayer()] }),
+  aPattern({ beats: 1, bpm: 300, subdivisions: 3 }),
+];
+const sequences = [true, false].map((loop) =>
+  aSequence(
+    patterns.map((pattern) => aStep(pattern, { repeats: 2 })),
+    { loop },
+  ),
+);
+
+/** Each move has a weight, and resolves to the name of what it touched. */
+function movesOn(page, pick) {
+  async function withControl(isWanted, act) {
+    const all = await measure(controlsOf(page));
+    const control = pick(all.filter((each) => each.exposed && isWanted(each)));
+    if (control) await act(control);
+    return control?.name;
+  }
+  const press = (names) =>
+    withControl(
+      ({ name }) => names.test(name),
+      (control) => tap(page, control),
+    );
+  const drag = (names, by) =>
+    withControl(
+      ({ name }) => names.test(name),
+      ({ x, y }) => touchDrag(page, [{ x, y }, by]),
+    );
+
+  async function type(field) {
+    await tap(page, field);
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.insertText(pick(ENTRIES));
+  }
+
+  async function swipe() {
+    await drag(/ · /, { dx: -160 });
+    await press(/^(Delete|Duplicate)$/);
+    return press(/^Delete$/);
+  }
+
+  async function importBackup() {
+    const importer = page.getByRole('button', { name: 'Import from a file' });
+    await press(/^Settings$/);
+    await importer.evaluateAll(([row]) => row?.scrollIntoView());
+    return press(/^Import from/);
+  }
+
+  return {
+    play: [0, () => press(/^Play(?! as| alongside)/)],
+    tap: [8, () => press(/./)],
+    open: [4, () => press(/ · |^(Open Player|Add |Edit |Tempo|Layers|Practice opt)/)],
+    begin: [2, () => press(/^(Patterns|Sequences|Presets|New|Add .*)$/)],
+    settle: [4, () => press(/^(Save|Done|Delete|Discard|OK|Back)$/)],
+    type: [2, () => withControl(({ isField }) => isField, type)],
+    key: [1, () => page.keyboard.press(pick(KEYS))],
+    swipe: [3, swipe],
+    drag: [1, () => drag(/./, { dy: pick([-150, -70, 70, 300]) })],
+    back: [3, () => page.evaluate(() => navigation.canGoBack && history.back())],
+    forward: [1, () => page.evaluate(() => history.forward())],
+    reload: [1, async () => void (await page.reload())],
+    import: [1, importBackup],
+    interrupt: [
+      1,
+      () =>
+        page.evaluate(() =>
+          window.ear
+            .context()
+            ?.suspend()
+            .catch(() => {}),
+        ),
+    ],
+  };
+}
+
+async function expectStopOrSilence(page, ear) {
+  if (await canStop(page)) return;
+  const start = await ear.report();
+  async function isSafe() {
+    const { frame, lastSoundFrame, sampleRate } = await ear.report();
+    const quiet = frame - Math.max(start.frame, lastSoundFrame) > QUIET_SECONDS * sampleRate;
+    return quiet || (await ear.state()) !== 'running' || canStop(page);
+  }
+  await expect.poll(isSafe, { message: 'sound with no Stop in view', intervals: [50] }).toBe(true);
+}
+
+/** Notes in the page each delete that is confirmed, whether by touch or by key. */
+function noteDeletes() {
+  const note = ({ target }) => {
+    const asked = target.closest('[role=dialog]')?.ariaLabel.match(/^Delete “(.*)”\?$/);
+    if (asked && target.textContent === 'Delete') sessionStorage.deleted = asked[1];
+  };
+  addEventListener('click', note, true);
+}
+
+async function expectNothingLost(page, before) {
+  const now = await readStorage(page);
+  const readings = [...now.patterns.map(readPattern), ...now.sequences.map(readSequence)];
+  expect(readings.filter(({ ok }) => !ok)).toEqual([]);
+
+  const kept = new Set(readings.map(({ value }) => value.id));
+  const lost = [...before.patterns, ...before.sequences].filter(({ id }) => !kept.has(id));
+  if (lost.length > 0) {
+    const deleted = await page.evaluate(() => sessionStorage.deleted);
+    await page.evaluate(() => delete sessionStorage.deleted);
+    expect(lost.map(({ name }) => name)).toEqual([deleted]);
+  }
+  return now;
+}
+
+test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async ({ page, ear }) => {
+  test.setTimeout(test.info().timeout + STEPS * 3000);
+  const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 5 * STEPS });
+  const pick = (options) => options[dice.shift() % options.length];
+  const moves = movesOn(page, pick);
+  const bag = Object.entries(moves).flatMap(([name, [weight]]) => Array(weight).fill(name));
+  const buffer = Buffer.from(writeBackup({ patterns, sequences }));
+  const trail = [];
+  let stored = { patterns, sequences };
+
+  page.on('dialog', (leavePrompt) => leavePrompt.accept());
+  page.on('pageerror', ({ message }) => trail.push(`Uncaught ${message}`));
+  page.on('filechooser', (chooser) =>
+    // The walk may have reloaded the page by now.
+    chooser.setFiles({ name: 'backup.json', mimeType: 'text/plain', buffer }).catch(() => {}),
+  );
+  await page.addInitScript(noteDeletes);
+  await open(page, '/', { ...stored, settings: { defaultBpm: 400 } });
+
+  async function make(move) {
+    const touched = await moves[move][1]();
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    trail.push(`${move} ${touched || ''} → ${new URL(page.url()).pathname}`);
+    await controlsOf(page).first().waitFor();
+    await expect(page.getByText('Something went wrong')).toHaveCount(0);
+    await expectStopOrSilence(page, ear);
+    stored = await expectNothingLost(page, stored);
+  }
+
+  try {
+    for (let step = 0; step < STEPS; step++) {
+      if (!(await canStop(page)) || page.url().includes('/player')) await moves.play[1]();
+      await make(pick(bag));
+    }
+  } finally {
+    await writeFile(test.info().outputPath('trail.txt'), trail.join('\n'));
+  }
+});

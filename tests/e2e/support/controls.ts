@@ -1,0 +1,57 @@
+const CONTROLS = 'button, input, textarea, [tabindex="0"]:not([role=none])';
+
+/** The controls of the topmost sheet or dialog, or else of the screen in front. */
+export function controlsOf(page) {
+  const front = page.locator('main, [aria-modal]').filter({ visible: true }).last();
+  return front.locator(CONTROLS).filter({ visible: true });
+}
+
+/**
+ * Each control as `{ name, x, y, width, height, whole, exposed }`, with x and y at its centre. It is
+ * `exposed` if a finger there would land on it: with `scroll`, after scrolling as a user could.
+ */
+export function measure(controls, { scroll = false } = {}) {
+  return controls.evaluateAll((elements, scroll) => {
+    const icons = /\p{Private_Use}/gu;
+    const scrollerOf = (element) =>
+      element && !/auto|scroll/.test(getComputedStyle(element).overflowY)
+        ? scrollerOf(element.parentElement)
+        : element;
+    const middleOf = (element) => {
+      const { top, height } = element.getBoundingClientRect();
+      return top + height / 2;
+    };
+
+    return elements.map((element) => {
+      const scroller = (scroll && scrollerOf(element.parentElement)) || undefined;
+      const scrolledTo = scroller?.scrollTop;
+      scroller?.scrollBy(0, middleOf(element) - middleOf(scroller));
+      const { left, right, width, height } = element.getBoundingClientRect();
+      const [x, y] = [left + width / 2, middleOf(element)];
+      const hit = document.elementsFromPoint(x, y);
+      if (scroller) scroller.scrollTop = scrolledTo;
+      return {
+        name: element.ariaLabel ?? element.textContent.replace(icons, ''),
+        isField: element.matches('input, textarea'),
+        swipedAside: element.closest('[style*="translateX(-"]') !== null,
+        underToast: hit.includes(element) && hit[0].closest('[role=alert]') !== null,
+        whole: left > -1 && right < innerWidth + 1,
+        exposed: element.contains(hit[0] ?? null),
+        ...{ x, y, width, height },
+      };
+    });
+  }, scroll);
+}
+
+export async function canStop(page) {
+  const stops = await measure(controlsOf(page).and(page.locator('[aria-label^=Stop]:enabled')));
+  return stops.some(({ exposed }) => exposed);
+}
+
+/** The names of the controls that no scrolling brings whole into view. */
+export async function hiddenControls(page) {
+  const controls = await measure(controlsOf(page), { scroll: true });
+  return controls
+    .filter((each) => !each.swipedAside && !(each.whole && (each.exposed || each.underToast)))
+    .map(({ name }) => name);
+}
