@@ -73,7 +73,7 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
 }
 
-export interface PickedFile {
+interface PickedFile {
   readonly bytes: number;
   text(): Promise<string>;
 }

@@ -7,7 +7,7 @@ import { fakeDevice } from './fakes/fakeDevice';
 
 const FRAME = 1 / 60;
 
-export const rounded = (value, decimals = 6) => Number(value.toFixed(decimals));
+const rounded = (value, decimals = 6) => Number(value.toFixed(decimals));
 
 /** Each entry is a pattern, or a pattern with its step's fields: `[seven, { repeats: 2 }]`. */
 export function sequenceOf(entries, fields = {}) {

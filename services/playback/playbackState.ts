@@ -10,7 +10,7 @@ import type { Seconds } from '@/lib/timing/units';
 /** An edit that takes longer than this to be heard is shown as waiting. */
 const NOTICEABLE_WAIT = 1;
 
-export type PlaybackStatus = 'idle' | 'starting' | 'countIn' | 'playing' | 'paused';
+type PlaybackStatus = 'idle' | 'starting' | 'countIn' | 'playing' | 'paused';
 
 export interface Outlook {
   /** The grid that is heard, or where Play would begin. The playhead follows the beats in it. */

@@ -9,7 +9,7 @@ import { aLayer, aPattern, aSequence, aStep } from '@/tests/builders';
 const PATTERN_IDS = ['A', 'B', 'C'];
 
 export const between = (min, max) => fc.integer({ min, max });
-export const mostly = (usual, rare) =>
+const mostly = (usual, rare) =>
   fc.oneof({ arbitrary: usual, weight: 9 }, { arbitrary: rare, weight: 1 });
 
 const oneOf = (values) => fc.constantFrom(...values);

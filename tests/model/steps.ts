@@ -23,7 +23,7 @@ export const pulsesPerBar = (grids) =>
   total(grids.map((grid) => grid.beats.length * pulsesPerBeat(grid)));
 
 /** The step whose tempo covers this one: the nearest with a tempo, if its span reaches so far. */
-export function spanOwnerOf(steps, step) {
+function spanOwnerOf(steps, step) {
   const owner = steps.findLast((other) => other.tempo && other.storedAt <= step.storedAt);
   return owner && step.storedAt < owner.storedAt + owner.tempo.spanSteps ? owner : undefined;
 }
