@@ -5,6 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { SUMMARY_HEIGHT } from '@/components/grid/MusicSummary';
 import { keyProps, screenReaderProps, type NamedAction } from '@/components/ui/access';
 import { Icon } from '@/components/ui/Icon';
+import { KEEPS_DRAG } from '@/components/ui/touchScroll';
 
 import type { Dragging } from './useReorder';
 
@@ -35,6 +36,7 @@ export function DragHandle({ index, dragging, moves, onOpen }: Props): ReactNode
         role="button"
         aria-label={`Reorder step ${index + 1}`}
         style={styles.handle}
+        {...KEEPS_DRAG}
         {...keyProps({ ArrowUp: up.run, ArrowDown: down.run, Enter: onOpen, ' ': onOpen })}
         {...screenReaderProps([...moves, { name: 'activate', label: 'Open step', run: onOpen }])}
       >

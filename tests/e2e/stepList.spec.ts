@@ -54,6 +54,13 @@ for (const [pointer, drag] of DRAGS) {
   });
 }
 
+test('the tap that follows a brisk drag is not lost', async ({ page }) => {
+  await openSequence(page, many);
+  await touchDrag(page, [handle(page, 1), handle(page, 5)]);
+  await button(page, 'Add step').tap();
+  await expect(sheet(page)).toBeVisible();
+});
+
 test('a finger on the rows scrolls the list, and changes nothing', async ({ page }) => {
   await openSequence(page, many);
   await touchDrag(page, [row(page, 'Part 6'), { dx: -20, dy: -300 }]);
