@@ -1,7 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Mint } from '@/lib/model/record';
-
 import { createBackups, type Backups } from './backups';
 import { createNotices, type Notices } from './notices';
 import { createOutput } from './playback/output';
@@ -16,8 +14,7 @@ import { createDrafts, type Drafts } from './stores/drafts';
 import { createLibraryStore, type LibraryStore } from './stores/libraryStore';
 import { createSettingsStore, type SettingsStore } from './stores/settingsStore';
 
-export interface Services {
-  readonly mint: Mint;
+export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly notices: Notices;
   readonly settings: SettingsStore;
   readonly library: LibraryStore;
@@ -49,6 +46,7 @@ export function createServices(device: Device): Services {
 
   return {
     mint: device.mint,
+    frames: device.frames,
     notices,
     settings,
     library,

@@ -21,12 +21,17 @@ interface Props {
   readonly onHold?: (index: number) => void;
 }
 
-export function EditableGrid({ lane, captionLines, onTap, onHold }: Props): ReactNode {
-  const [size, onLayout] = useSize();
+export function EditableGrid(props: Props): ReactNode {
+  const [size, measured] = useSize();
+  return <View {...measured}>{size && <Cells {...props} width={size.width} />}</View>;
+}
+
+function Cells(props: Props & { readonly width: number }): ReactNode {
+  const { lane, captionLines, width, onTap, onHold } = props;
   // A browser follows a hold with a click, which must neither count as a tap nor hit what opened.
   const [held, setHeld] = useState(false);
-  const layout = size && touchLayout(lane.groups, size.width, captionLines);
-  const targets = layout?.cells.map((frame) => grown(frame, CELL_GAP / 2)) ?? [];
+  const layout = touchLayout(lane.groups, width, captionLines);
+  const targets = layout.cells.map((frame) => grown(frame, CELL_GAP / 2));
 
   const hold = useLongPressGesture({
     runOnJS: true,
@@ -42,12 +47,8 @@ export function EditableGrid({ lane, captionLines, onTap, onHold }: Props): Reac
 
   return (
     <GestureDetector gesture={hold}>
-      <View
-        {...LETS_SCROLL}
-        onLayout={onLayout}
-        onTouchEnd={(event) => held && event.preventDefault()}
-      >
-        {layout && <Grid lane={lane} layout={layout} />}
+      <View {...LETS_SCROLL} onTouchEnd={(event) => held && event.preventDefault()}>
+        <Grid lane={lane} layout={layout} />
         {lane.cells.map((cell, index) => {
           const target = targets[index];
           const edit = onHold ? [{ label: 'Edit beat', run: () => onHold(index) }] : [];

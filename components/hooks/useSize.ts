@@ -1,18 +1,31 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState, type Ref } from 'react';
+import type { HostInstance, LayoutChangeEvent } from 'react-native';
 
 export interface Size {
   readonly width: number;
   readonly height: number;
 }
 
-/** A view's size once it has been laid out. A hidden view keeps the size that it had. */
-export function useSize(): [Size | undefined, (event: LayoutChangeEvent) => void] {
+interface Measured {
+  readonly ref: Ref<HostInstance>;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+/** The size of the view that takes the props. A hidden view keeps the size that it had. */
+export function useSize(): [Size | undefined, Measured] {
   const [size, setSize] = useState<Size>();
+  const ref = useRef<HostInstance>(null);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-  }
+  // The first layout event comes a frame late, which would show the view empty.
+  useLayoutEffect(() => {
+    const view = ref.current;
+    if (view) setSize(resizedTo({ width: view.offsetWidth, height: view.offsetHeight }));
+  }, []);
 
-  return [size, onLayout];
+  return [size, { ref, onLayout: ({ nativeEvent }) => setSize(resizedTo(nativeEvent.layout)) }];
+}
+
+function resizedTo({ width, height }: Size): (before: Size | undefined) => Size | undefined {
+  return (before) =>
+    width > 0 && (width !== before?.width || height !== before.height) ? { width, height } : before;
 }

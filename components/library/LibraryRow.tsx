@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
-import { useLibrary, useServices } from '@/components/hooks/services';
+import { useServices } from '@/components/hooks/services';
 import { useInset, useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openEditor } from '@/components/shell/navigation';
 import { themed } from '@/components/theme/theme';
@@ -16,7 +16,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Sequence } from '@/lib/model/sequence';
 
-import { entryOf, type Entry } from './entries';
+import { useEntry, type Entry } from './entries';
 
 const ACTION_WIDTH = 76;
 
@@ -39,12 +39,11 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
   const inset = useInset();
   const labelled = !useIsNarrow();
   const actionWidth = labelled ? ACTION_WIDTH : TOUCH;
-  const patterns = useLibrary((all) => all.patterns);
   // Once the keyboard has reached a row, Tab goes on into its actions, which uncovers them.
   const [reachedId, setReachedId] = useState<string>();
   const reached = reachedId === record.id;
   const held = useRef(false);
-  const entry = entryOf(record, patterns);
+  const entry = useEntry(record);
   const { subject, name } = entry;
   const show = (open: boolean): void => onSwiped(open ? record.id : undefined);
 

@@ -3,7 +3,9 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
+import { useLibrary } from '@/components/hooks/services';
 import type { Library } from '@/lib/model/library';
+import { EMPTY_LIBRARY } from '@/lib/model/libraryEdits';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
@@ -23,7 +25,9 @@ export interface Entry {
   readonly pictured: Pattern | undefined;
 }
 
-export function entryOf(record: Pattern | Sequence, patterns: Library['patterns']): Entry {
+export function useEntry(record: Pattern | Sequence): Entry {
+  // Only a sequence's row has to change when some pattern is saved.
+  const patterns = useLibrary((library) => ('beats' in record ? EMPTY_LIBRARY : library).patterns);
   return 'beats' in record ? patternEntry(record) : sequenceEntry(record, patterns);
 }
 

@@ -15,11 +15,11 @@ import { clamp } from '@/lib/numbers';
 export function LiveGrid(): ReactNode {
   const pattern = usePlayback(({ place }) => place?.grid.pattern);
   const hasSteps = usePlayback(({ program }) => program.stepCount > 0);
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
 
   if (!pattern) return <Message text={hasSteps ? 'No step can be played' : 'Empty sequence'} />;
   return (
-    <View style={styles.room} onLayout={onLayout}>
+    <View style={styles.room} {...measured}>
       {size && <Lanes pattern={pattern} size={size} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { useServices } from '@/components/hooks/services';
 import { clamp } from '@/lib/numbers';
 
 import { edgeScroll } from './dragGeometry';
@@ -26,6 +27,7 @@ export function useReorder(
   onDrop: (from: number, to: number) => void,
 ): [Hover | undefined, Dragging] {
   const { rowHeight, count, viewport, offset, scrollTo } = rows;
+  const { frames } = useServices();
   const [hover, setHover] = useState<Hover>();
   const grip = useRef<{ from: number; startY: number; startOffset: number; y: number }>(undefined);
   const top = useSharedValue(0);
@@ -53,14 +55,7 @@ export function useReorder(
     follow();
   });
 
-  useEffect(() => {
-    if (!lifted) return undefined;
-    let frame = requestAnimationFrame(function eachFrame() {
-      scrollAtEdges();
-      frame = requestAnimationFrame(eachFrame);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [lifted]);
+  useEffect(() => (lifted ? frames.run(scrollAtEdges) : undefined), [frames, lifted]);
 
   const dragging: Dragging = {
     top,

@@ -27,7 +27,7 @@ export function useRowWindow(
   const scroller = useRef<ScrollViewInstance>(null);
   const scrolled = useRef(0);
   const [topRow, setTopRow] = useState(0);
-  const [size, onLayout] = useSize();
+  const [size, { onLayout }] = useSize();
   const window = useWindowDimensions();
   const viewport = size?.height ?? window.height / 2;
   const rowsInView = Math.ceil(viewport / rowHeight);

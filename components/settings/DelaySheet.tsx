@@ -26,7 +26,7 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
   const [testClick] = useState(() => ({ ...newPattern(mint, TEST_BPM), name: 'Test click' }));
   // Music that is already playing serves as well as the test click.
   const heard = usePlayback((state) => (isRunning(state) ? state.place?.grid.pattern : undefined));
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const preview = usePreview();
   const lane = beatLane(heard ?? testClick);
 
@@ -36,7 +36,7 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
         Bluetooth headphones play late. Start the click, then raise the delay until the light moves
         just as you hear it.
       </Text>
-      <View style={styles.grid} onLayout={onLayout}>
+      <View style={styles.grid} {...measured}>
         {size && <Grid lane={lane} layout={stripLayout(lane.groups, size.width, GRID_HEIGHT)} />}
       </View>
       <StepperRow

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useRef, type ComponentType, type ReactNode } from 'react';
 import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCramped } from '@/components/hooks/useIsCramped';
@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 
 import { Overlay } from './Overlay';
 
-const SLIDE = { duration: 200 };
+const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const WIDEST = 560;
 
 // The sheet's input relies on a part of TextInput that browsers lack.

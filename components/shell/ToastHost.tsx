@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Easing, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -11,6 +11,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { Notice } from '@/services/notices';
 
 const TRANSPORT_HEIGHT = 100;
+const SLIDE = { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) } as const;
 
 const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <Bubble {...props} />,
@@ -23,6 +24,7 @@ export function ToastHost(): ReactNode {
     <Toast
       type="notice"
       config={CONFIG}
+      animationConfig={SLIDE}
       topOffset={top + ROW_HEIGHT}
       bottomOffset={bottom + TRANSPORT_HEIGHT}
     />

@@ -9,6 +9,9 @@ type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
 export function createApp(services: Services, routes: Routes): ComponentType {
   void services.load();
+  // Loads each screen's code while the icons and library load, not on the tap that opens it.
+  setTimeout(() => routes.keys().forEach((key) => routes(key)));
+
   return function App(): ReactNode {
     return (
       <Providers services={services}>

@@ -23,13 +23,13 @@ interface Props {
 
 export function TempoGraph({ ramp, dots, height, children }: Props): ReactNode {
   const palette = usePalette();
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const plot = size && plotOf(ramp, { width: size.width, height });
   const ends = ramp.from === ramp.to ? [0] : [0, 1];
   const pen = { fill: 'none', stroke: palette.action, strokeLinecap: 'round' } as const;
 
   return (
-    <View style={{ height }} onLayout={onLayout}>
+    <View style={{ height }} {...measured}>
       {plot && (
         <View
           accessible

@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+const TWO_ROWS = 140;
+
 interface Props<Item> extends FlashListProps<Item> {
   readonly ref?: Ref<FlashListRef<Item>>;
 }
@@ -20,7 +22,7 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
 
   return (
     <View ref={frame} style={styles.frame}>
-      <FlashList {...props} />
+      <FlashList drawDistance={TWO_ROWS} {...props} />
     </View>
   );
 }

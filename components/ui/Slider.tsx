@@ -29,7 +29,7 @@ interface Props {
 export function Slider(props: Props): ReactNode {
   const { value, limits, onChange } = props;
   const styles = useStyles();
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const range = limits.max - limits.min;
   const filled = `${(100 * (value - limits.min)) / range}%` as const;
 
@@ -42,7 +42,7 @@ export function Slider(props: Props): ReactNode {
 
   return (
     <GestureDetector gesture={useCompetingGestures(pan, tap)}>
-      <View style={styles.slider} onLayout={onLayout} {...LETS_SCROLL} {...sliderProps(props)}>
+      <View style={styles.slider} {...measured} {...LETS_SCROLL} {...sliderProps(props)}>
         <View style={styles.track}>
           <View style={[styles.fill, { width: filled }]} />
           <View style={[styles.thumb, { left: filled }]} />
