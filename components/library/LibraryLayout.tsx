@@ -3,16 +3,21 @@ import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/u
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { Screen } from '@/components/shell/Screen';
 import { themed } from '@/components/theme/theme';
 import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
+import { NowPlaying } from '@/components/transport/NowPlaying';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 
+import { LibraryActions } from './LibraryActions';
+
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
+  const landscape = useIsLandscape();
   return (
     <Screen title="Library">
       <View style={styles.header}>
@@ -27,7 +32,7 @@ export function LibraryLayout(): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      <Tabs style={styles.tabsFirst}>
+      <Tabs style={styles.listLast}>
         <TabList role="tablist" style={styles.tabs}>
           <TabTrigger name="patterns" href="/" asChild>
             <Tab name="patterns" label="Patterns" icon="stats-chart" />
@@ -36,7 +41,13 @@ export function LibraryLayout(): ReactNode {
             <Tab name="sequences" label="Sequences" icon="list" />
           </TabTrigger>
         </TabList>
-        <TabSlot style={styles.fill} />
+        <View style={[styles.listLast, styles.body, landscape && styles.sideBySide]}>
+          <View style={landscape && styles.beside}>
+            <NowPlaying />
+            <LibraryActions />
+          </View>
+          <TabSlot style={styles.fill} />
+        </View>
       </Tabs>
     </Screen>
   );
@@ -70,8 +81,11 @@ function Tab({ name, label, icon }: TabProps): ReactNode {
 
 const useStyles = themed((palette) => ({
   fill: { flex: 1 },
-  // Keyboards and screen readers reach the tabs without going through a long list.
-  tabsFirst: { flex: 1, flexDirection: 'column-reverse' },
+  // Keyboards and screen readers reach the tabs, Stop and New without going through a long list.
+  listLast: { flex: 1, flexDirection: 'column-reverse' },
+  body: { gap: SPACE.s, paddingBottom: SPACE.m },
+  sideBySide: { flexDirection: 'row-reverse', gap: SPACE.l },
+  beside: { width: 210, justifyContent: 'flex-end' },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center' },
   settings: { marginRight: -SPACE.s },
   tabs: { borderTopWidth: 1, borderColor: palette.line },
