@@ -34,7 +34,7 @@ function Cells(props: Props & { readonly width: number }): ReactNode {
   const targets = layout.cells.map((frame) => grown(frame, CELL_GAP / 2));
 
   const hold = useLongPressGesture({
-    runOnJS: true,
+    disableReanimated: true,
     enabled: onHold !== undefined,
     minDuration: HOLD_MS,
     onActivate({ x, y }) {

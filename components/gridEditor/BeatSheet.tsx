@@ -20,7 +20,7 @@ import {
 } from '@/lib/model/beat';
 import { HOLD, HOLD_STEP, SUBDIVISIONS } from '@/lib/model/limits';
 import { withBeat, withSubdivisionEverywhere } from '@/lib/model/patternEdits';
-import { capitalised } from '@/lib/text/playbackLabels';
+import { capitalised } from '@/lib/text/labels';
 
 import type { PatternSheetProps } from './patternProps';
 

@@ -12,7 +12,7 @@ import { accentAfter, withAccent } from '@/lib/model/beat';
 import { BEATS } from '@/lib/model/limits';
 import { signatureOf } from '@/lib/model/pattern';
 import { withBeat, withBeatCount } from '@/lib/model/patternEdits';
-import { groupsLabel } from '@/lib/text/playbackLabels';
+import { groupsLabel } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
 

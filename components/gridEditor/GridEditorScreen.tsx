@@ -13,7 +13,7 @@ import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { patternName } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
-import { secondsLabel } from '@/lib/text/playbackLabels';
+import { secondsLabel } from '@/lib/text/labels';
 import { patternLength } from '@/lib/timing/beats';
 
 import { Beats } from './Beats';

@@ -19,7 +19,7 @@ import { accentAfter, SOUNDS } from '@/lib/model/beat';
 import { LAYER_KINDS, withPulseCount, type Layer } from '@/lib/model/layer';
 import { LAYER_PULSES, MAX_LAYERS } from '@/lib/model/limits';
 import { withLayer, withNewLayer, withoutLayer } from '@/lib/model/patternEdits';
-import { capitalised } from '@/lib/text/playbackLabels';
+import { capitalised } from '@/lib/text/labels';
 
 import type { PatternProps, PatternSheetProps } from './patternProps';
 

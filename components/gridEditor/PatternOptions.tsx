@@ -5,8 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { BEAT_UNITS, type Pattern } from '@/lib/model/pattern';
-import { patternTempoLabel, PULSE_SYMBOLS } from '@/lib/text/labels';
-import { dotted, groupsLabel } from '@/lib/text/playbackLabels';
+import { dotted, groupsLabel, patternTempoLabel, PULSE_SYMBOLS } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
 import { TapTempo } from './TapTempo';

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/Choice';
+import { Chip } from '@/components/ui/Chip';
 import { NO_TAPS, tappedBpm, withTap } from '@/lib/timing/tapTempo';
 
 export function TapTempo({ onTempo }: { readonly onTempo: (bpm: number) => void }): ReactNode {

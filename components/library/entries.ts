@@ -9,8 +9,7 @@ import { EMPTY_LIBRARY } from '@/lib/model/libraryEdits';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
-import { counted, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
-import { dotted } from '@/lib/text/playbackLabels';
+import { counted, dotted, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
 import { sequenceProgram } from '@/lib/timing/program';
 import { openingTempo } from '@/lib/timing/stepTempo';
 

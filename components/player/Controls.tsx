@@ -7,7 +7,7 @@ import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { useTransportKeys } from '@/components/transport/useTransportKeys';
 import { IconButton } from '@/components/ui/IconButton';
 import type { RecordRef } from '@/lib/model/record';
-import { capitalised } from '@/lib/text/playbackLabels';
+import { capitalised } from '@/lib/text/labels';
 import { isRunning } from '@/services/playback/playbackState';
 
 export function Controls({ subject }: { readonly subject: RecordRef }): ReactNode {

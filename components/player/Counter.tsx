@@ -5,7 +5,8 @@ import { usePlayback } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { aidsText, counterText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';
-import { barLabel, dotted, stepName, stepSignature } from '@/lib/text/playbackLabels';
+import { dotted } from '@/lib/text/labels';
+import { barLabel, stepName, stepSignature } from '@/lib/text/playbackLabels';
 
 export function Counter(): ReactNode {
   const state = usePlayback((playback) => playback);

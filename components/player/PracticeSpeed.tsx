@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { usePlayback, useServices } from '@/components/hooks/services';
 import { useShortcuts } from '@/components/hooks/useShortcuts';
 import { Row } from '@/components/ui/Row';
-import { StepperRow, type StepperRowProps } from '@/components/ui/StepperRow';
 import { Text } from '@/components/ui/Text';
 import { SPEED_PERCENT } from '@/lib/model/limits';
 import { clamp } from '@/lib/numbers';
 
-const STEP = 5;
+import { PERCENT_STEP, PercentRow } from './PercentRow';
 
 export function PracticeSpeed(): ReactNode {
   const { practice } = useServices();
@@ -20,8 +19,8 @@ export function PracticeSpeed(): ReactNode {
   }
 
   useShortcuts({
-    ArrowUp: () => setSpeed(percent + STEP),
-    ArrowDown: () => setSpeed(percent - STEP),
+    ArrowUp: () => setSpeed(percent + PERCENT_STEP),
+    ArrowDown: () => setSpeed(percent - PERCENT_STEP),
   });
 
   return trained ? (
@@ -30,11 +29,5 @@ export function PracticeSpeed(): ReactNode {
     </Row>
   ) : (
     <PercentRow label="Practice speed" value={percent} onChange={setSpeed} />
-  );
-}
-
-export function PercentRow(props: Omit<StepperRowProps, 'limits'>): ReactNode {
-  return (
-    <StepperRow limits={SPEED_PERCENT} step={STEP} format={(value) => `${value}%`} {...props} />
   );
 }

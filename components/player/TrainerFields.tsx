@@ -6,9 +6,9 @@ import { ChoiceRow } from '@/components/ui/Choice';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TRAINER_COUNT, TRAINER_STEP } from '@/lib/model/limits';
-import { capitalised } from '@/lib/text/playbackLabels';
+import { capitalised } from '@/lib/text/labels';
 
-import { PercentRow } from './PracticeSpeed';
+import { PercentRow } from './PercentRow';
 
 export function SpeedTrainerFields(): ReactNode {
   const { change, trainSpeed } = useServices().practice;

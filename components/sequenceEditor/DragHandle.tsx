@@ -19,7 +19,7 @@ interface Props {
 export function DragHandle({ index, dragging, moves, onOpen }: Props): ReactNode {
   const [up, down] = moves;
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     // The drag must begin before the list can start to scroll.
     minDistance: 1,
     onBegin: ({ absoluteY }) => dragging.lift(index, absoluteY),

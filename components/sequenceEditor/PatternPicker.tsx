@@ -10,8 +10,7 @@ import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
 import { Touch } from '@/components/ui/Touch';
 import { patternName, signatureOf } from '@/lib/model/pattern';
-import { patternTempoLabel } from '@/lib/text/labels';
-import { dotted } from '@/lib/text/playbackLabels';
+import { dotted, patternTempoLabel } from '@/lib/text/labels';
 
 interface Props {
   readonly onPick: (patternId: string) => void;

@@ -6,7 +6,7 @@ import { usePlayback } from '@/components/hooks/services';
 import { themed } from '@/components/theme/theme';
 import { SPACE } from '@/components/theme/tokens';
 import { screenReaderProps } from '@/components/ui/access';
-import { Chip } from '@/components/ui/Choice';
+import { Chip } from '@/components/ui/Chip';
 import { Swipeable } from '@/components/ui/Swipeable';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';

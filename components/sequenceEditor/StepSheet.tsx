@@ -16,7 +16,7 @@ import { mixesBeatUnits, stepTempoLabel } from '@/lib/text/playbackLabels';
 import { stepById } from '@/lib/timing/program';
 
 import type { Listing } from './listing';
-import { StepTempoSheet } from './StepTempoSheet';
+import { StepTempoFields } from './StepTempoFields';
 
 interface Props extends Listing {
   readonly stepId: string;
@@ -44,7 +44,14 @@ export function StepSheet({ stepId, onClose, ...listing }: Props): ReactNode {
   }
 
   if (!head) return null;
-  if (step && shapingTempo) return <StepTempoSheet {...listing} step={step} onClose={onClose} />;
+  // One sheet serves both pages: iOS does not present a modal while it dismisses another.
+  if (step && shapingTempo) {
+    return (
+      <Sheet title={`Tempo of step ${index + 1}`} height={740} onClose={onClose}>
+        <StepTempoFields {...listing} step={step} />
+      </Sheet>
+    );
+  }
   const height = 400 + ROW_HEIGHT * (step?.parts.length ?? 0);
   return (
     <Sheet title={`Step ${index + 1}`} height={height} onClose={onClose}>

@@ -1,4 +1,5 @@
-import { dotted, repeatLabel, stepSignature, stepTempoLabel } from '@/lib/text/playbackLabels';
+import { dotted } from '@/lib/text/labels';
+import { repeatLabel, stepSignature, stepTempoLabel } from '@/lib/text/playbackLabels';
 import type { PlayableStep } from '@/lib/timing/stepTempo';
 import type { PlaybackState } from '@/services/playback/playbackState';
 

@@ -18,8 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { times } from '@/lib/lists';
 import { SOUNDS, type AudibleAccent, type Sound } from '@/lib/model/beat';
 import { COUNT_IN_BARS } from '@/lib/model/limits';
-import { counted } from '@/lib/text/labels';
-import { capitalised } from '@/lib/text/playbackLabels';
+import { capitalised, counted } from '@/lib/text/labels';
 
 import { Backup } from './Backup';
 import { DelaySheet } from './DelaySheet';

@@ -20,7 +20,7 @@ export function Providers({ services, children }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
       <PaletteContext value={palette}>
-        <GestureHandlerRootView>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
           <TouchScrollRule />
           <Head.Provider>{children}</Head.Provider>
         </GestureHandlerRootView>

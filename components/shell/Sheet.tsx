@@ -63,7 +63,11 @@ export function Sheet({
   }
 
   // The grabber alone is too thin for a thumb.
-  const pullOnTitle = usePanGesture({ runOnJS: true, activeOffsetY: SPACE.xl, onActivate: close });
+  const pullOnTitle = usePanGesture({
+    disableReanimated: true,
+    activeOffsetY: SPACE.xl,
+    onActivate: close,
+  });
 
   return (
     <Overlay label={title} onDismiss={close}>

@@ -33,7 +33,7 @@ export function CurveHandle({ plot, curve, onTension }: Props): ReactNode {
   const rise = plot.y(1) - plot.y(0);
 
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     minDistance: 1,
     onBegin({ absoluteY }) {
       grabbedAt.set({ share, y: absoluteY });

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { themed } from '@/components/theme/theme';
-import { RADIUS, SPACE, TOUCH } from '@/components/theme/tokens';
+import { SPACE } from '@/components/theme/tokens';
 
+import { Chip } from './Chip';
 import { Row } from './Row';
-import { Text } from './Text';
-import { Touch, type TouchProps } from './Touch';
 
 interface Props<Value> {
   readonly label: string;
@@ -19,7 +17,6 @@ interface Props<Value> {
 /** One of a few options, all in view. */
 export function Choice<Value>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange, textOf = String } = props;
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -43,30 +40,6 @@ export function ChoiceRow<Value>(props: Props<Value>): ReactNode {
   );
 }
 
-export function Chip({ text, ...props }: TouchProps & { readonly text: string }): ReactNode {
-  const styles = useStyles();
-  const chosen = props['aria-checked'];
-  return (
-    <Touch style={[styles.chip, chosen && styles.chosen]} {...props}>
-      <Text variant="label" tone={chosen ? 'onAction' : 'text'}>
-        {text}
-      </Text>
-    </Touch>
-  );
-}
-
-const useStyles = themed((palette) => ({
+const styles = StyleSheet.create({
   group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  chip: {
-    flexGrow: 1,
-    minWidth: TOUCH,
-    minHeight: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 5,
-    borderWidth: 1,
-    borderColor: palette.line,
-    borderRadius: RADIUS.control,
-  },
-  chosen: { borderColor: palette.action, backgroundColor: palette.action },
-}));
+});

@@ -37,8 +37,8 @@ export function Slider(props: Props): ReactNode {
     if (size) onChange(fit(limits.min + (range * (x - THUMB / 2)) / (size.width - THUMB), limits));
   }
 
-  const pan = usePanGesture({ runOnJS: true, activeOffsetX: [-4, 4], onUpdate: slideTo });
-  const tap = useTapGesture({ runOnJS: true, onActivate: slideTo });
+  const pan = usePanGesture({ disableReanimated: true, activeOffsetX: [-4, 4], onUpdate: slideTo });
+  const tap = useTapGesture({ disableReanimated: true, onActivate: slideTo });
 
   return (
     <GestureDetector gesture={useCompetingGestures(pan, tap)}>

@@ -39,7 +39,7 @@ export function Swipeable(props: Props): ReactNode {
   }, [swiping, restsAt, translateX]);
 
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-12, 12],
     failOffsetY: [-12, 12],
     onActivate: () => setSwiping(true),

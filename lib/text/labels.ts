@@ -1,5 +1,5 @@
 import { BPM_DECIMALS } from '@/lib/model/limits';
-import type { Pattern, Pulse } from '@/lib/model/pattern';
+import { groupsOf, type Pattern, type Pulse } from '@/lib/model/pattern';
 import { roundTo } from '@/lib/numbers';
 
 /** System fonts often have no glyph for the half note or the lone sixteenth, so those are words. */
@@ -45,4 +45,24 @@ export function patternTempoLabel(pattern: Pattern): string {
   return rampEnabled
     ? tempoLabel(rampStartBpm, rampEndBpm, pulse)
     : tempoLabel(baseBpm, baseBpm, pulse);
+}
+
+/** Joins the parts that are there: "7/8 · 210 BPM". */
+export function dotted(...parts: readonly (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalised(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+/** "2+2+3", or nothing for a bar without groups. */
+export function groupsLabel(pattern: Pattern): string | undefined {
+  const groups = groupsOf(pattern);
+  return groups.length > 1 ? groups.join('+') : undefined;
+}
+
+/** "2.0 s", "0.05 s" */
+export function secondsLabel(length: number): string {
+  return `${length < 1 ? roundTo(length, 2) : length.toFixed(1)} s`;
 }

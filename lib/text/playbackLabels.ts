@@ -1,5 +1,5 @@
-import { groupsOf, patternName, type Pattern } from '@/lib/model/pattern';
-import { roundTo, sum } from '@/lib/numbers';
+import { patternName } from '@/lib/model/pattern';
+import { sum } from '@/lib/numbers';
 import type { Bar } from '@/lib/timing/bar';
 import { numberOfBar, numbersOfRange } from '@/lib/timing/barRefs';
 import type { Practice, SpeedTrainer } from '@/lib/timing/performance';
@@ -7,27 +7,7 @@ import { isLonePattern, stepById, type Program } from '@/lib/timing/program';
 import { countedNote } from '@/lib/timing/pulse';
 import { closingTempo, openingTempo, type PlayableStep } from '@/lib/timing/stepTempo';
 
-import { bpmText, tempoLabel } from './labels';
-
-/** Joins the parts that are there: "7/8 · 210 BPM". */
-export function dotted(...parts: readonly (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function capitalised(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
-/** "2+2+3", or nothing for a bar without groups. */
-export function groupsLabel(pattern: Pattern): string | undefined {
-  const groups = groupsOf(pattern);
-  return groups.length > 1 ? groups.join('+') : undefined;
-}
-
-/** "2.0 s", "0.05 s" */
-export function secondsLabel(length: number): string {
-  return `${length < 1 ? roundTo(length, 2) : length.toFixed(1)} s`;
-}
+import { bpmText, dotted, tempoLabel } from './labels';
 
 export function stepName({ parts }: PlayableStep): string {
   return patternName(parts[0]);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '@/components/shell/Sheet';
 import { BpmRow } from '@/components/tempo/BpmRow';
 import { RampFields, type Milestone } from '@/components/tempo/RampFields';
 import { StepperRow } from '@/components/ui/StepperRow';
@@ -23,10 +22,9 @@ const MOST_MILESTONES = 10;
 
 interface Props extends Listing {
   readonly step: PlayableStep;
-  readonly onClose: () => void;
 }
 
-export function StepTempoSheet({ steps, program, edits, step, onClose }: Props): ReactNode {
+export function StepTempoFields({ steps, program, edits, step }: Props): ReactNode {
   const index = step.number - 1;
   const tempo = steps[index]?.[0].tempo;
   const start = openingTempo(step);
@@ -61,7 +59,7 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
   );
 
   return (
-    <Sheet title={`Tempo of step ${step.number}`} height={740} onClose={onClose}>
+    <>
       <SwitchRow
         label="Tempo change across bars"
         value={tempo?.endBpm !== undefined}
@@ -89,7 +87,7 @@ export function StepTempoSheet({ steps, program, edits, step, onClose }: Props):
           {reach}
         </RampFields>
       )}
-    </Sheet>
+    </>
   );
 }
 

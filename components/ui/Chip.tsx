@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { themed } from '@/components/theme/theme';
+import { RADIUS, TOUCH } from '@/components/theme/tokens';
+
+import { Text } from './Text';
+import { Touch, type TouchProps } from './Touch';
+
+export function Chip({ text, ...props }: TouchProps & { readonly text: string }): ReactNode {
+  const styles = useStyles();
+  const chosen = props['aria-checked'];
+  return (
+    <Touch style={[styles.chip, chosen && styles.chosen]} {...props}>
+      <Text variant="label" tone={chosen ? 'onAction' : 'text'}>
+        {text}
+      </Text>
+    </Touch>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  chip: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderWidth: 1,
+    borderColor: palette.line,
+    borderRadius: RADIUS.control,
+  },
+  chosen: { borderColor: palette.action, backgroundColor: palette.action },
+}));
