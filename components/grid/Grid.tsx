@@ -11,6 +11,7 @@ import { placed, shapesOf } from './shapes';
 import { Ticks } from './Ticks';
 
 const ROOM_FOR_A_WORD = 31;
+const CAPTION_OVERHANG = 7;
 
 interface Props {
   readonly lane: Lane;
@@ -58,9 +59,9 @@ export function Grid({ lane, layout }: Props): ReactNode {
 
 function captionBox({ x, y, width, height }: Rect, lines: number): Rect {
   return {
-    x: x - width / 2,
+    x: x - CAPTION_OVERHANG,
     y: y + height + CELL_GAP,
-    width: 2 * width,
+    width: width + 2 * CAPTION_OVERHANG,
     height: lines * CAPTION_LINE,
   };
 }

@@ -56,7 +56,7 @@ export function RampFields(props: Props): ReactNode {
       {milestones.map(({ label, progress }) => (
         <View key={label} accessible style={[styles.figure, { minWidth: 60 * fontScale }]}>
           <Text variant="caption">{label}</Text>
-          <Text variant="strong">{bpmText(tempoAt(ramp, progress))}</Text>
+          <Text variant={fitsOneLine ? 'strong' : 'label'}>{bpmText(tempoAt(ramp, progress))}</Text>
         </View>
       ))}
     </View>
@@ -67,7 +67,7 @@ export function RampFields(props: Props): ReactNode {
       <TempoGraph ramp={ramp} dots={milestones.map(({ progress }) => progress)} height={176}>
         {(plot) => <CurveHandle plot={plot} curve={curve} onTension={bend} />}
       </TempoGraph>
-      {fitsOneLine && figures}
+      <View style={styles.underGraph}>{fitsOneLine && figures}</View>
       <Choice
         label="Curve type"
         options={CURVE_TYPES}
@@ -89,6 +89,7 @@ export function RampFields(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  underGraph: { minHeight: SPACE.xs },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

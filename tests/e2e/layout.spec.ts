@@ -57,3 +57,11 @@ test('a long Library keeps room for its rows while it plays, sideways or zoomed'
   await page.setViewportSize(ZOOMED);
   await expect.poll(() => hiddenControls(page)).toEqual([]);
 });
+
+test('a grid is no wider than its screen, however wide its cells', async ({ page }) => {
+  const single = aPattern({ beats: 1 });
+  await open(page, `/pattern/${single.id}`, { patterns: [single] });
+  const caption = await page.getByText('1', { exact: true }).boundingBox();
+  expect(caption.x).toBeGreaterThan(0);
+  expect(caption.x + caption.width).toBeLessThan(page.viewportSize().width);
+});
