@@ -1,4 +1,4 @@
-import { useRef, useState, type Ref } from 'react';
+import { useDeferredValue, useRef, useState, type Ref } from 'react';
 import { useWindowDimensions, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 
 import { useSize } from '@/components/hooks/useSize';
@@ -30,6 +30,8 @@ export function useRowWindow(
   const [size, { onLayout }] = useSize();
   const window = useWindowDimensions();
   const viewport = size?.height ?? window.height / 2;
+  // The first frame draws only what is in view.
+  const spare = useDeferredValue(SPARE_ROWS, 0);
   const rowsInView = Math.ceil(viewport / rowHeight);
   const first = Math.min(topRow, Math.max(0, count - rowsInView));
 
@@ -52,7 +54,7 @@ export function useRowWindow(
 
   return [
     rows,
-    (index) => index >= first - SPARE_ROWS && index <= first + rowsInView + SPARE_ROWS,
+    (index) => index >= first - spare && index <= first + rowsInView + spare,
     {
       ref: scroller,
       onLayout,

@@ -107,6 +107,13 @@ export function openAudioOutput(): AudioOutput {
     alarm = undefined;
   }
 
+  /** Resolves to the time that the clock stood at. */
+  async function resume(): Promise<number> {
+    const { currentTime } = context;
+    await context.resume();
+    return currentTime;
+  }
+
   return {
     sampleRate,
     now: () => seconds(nextFrame() / sampleRate),
@@ -115,8 +122,9 @@ export function openAudioOutput(): AudioOutput {
     async wake() {
       awake = false;
       clearAlarm();
-      await inTurn(() => context.resume());
-      await new Promise<void>((resolve) => setAlarm(context.currentTime, resolve));
+      const restedAt = await inTurn(resume);
+      if (context.currentTime === restedAt)
+        await new Promise<void>((ring) => setAlarm(restedAt, ring));
       awake = true;
     },
     rest() {
