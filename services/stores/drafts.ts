@@ -1,8 +1,8 @@
 import type { Bundle } from '@/lib/model/library';
+import { withoutPatterns } from '@/lib/model/libraryEdits';
 import type { Pattern } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import type { Sequence } from '@/lib/model/sequence';
-import { withoutPattern } from '@/lib/model/sequenceEdits';
 import type { Unsubscribe } from '@/services/ports';
 
 import { createDraftStore, type DraftStore } from './draftStore';
@@ -24,7 +24,7 @@ export function createDrafts(library: LibraryStore): Drafts {
   const pattern = createDraftStore((id) => library.state.getState().patterns.get(id));
   const sequence = createDraftStore((id) => library.state.getState().sequences.get(id));
 
-  function bundleOf({ kind, id }: RecordRef): Bundle {
+  function recordsToSave({ kind, id }: RecordRef): Bundle {
     const edited = kind === 'sequence' ? sequence.find(id) : undefined;
     const used = new Set(edited?.steps.map((step) => step.patternId));
     const patternIds = kind === 'pattern' ? [id] : [...used].filter(pattern.isFresh);
@@ -39,7 +39,7 @@ export function createDrafts(library: LibraryStore): Drafts {
     if (patterns.size >= before.patterns.size) return;
     const deleted = [...before.patterns.keys()].filter((id) => !patterns.has(id));
     for (const id of sequence.state.getState().edited.keys()) {
-      sequence.edit(id, (draft) => deleted.reduce(withoutPattern, draft));
+      sequence.edit(id, (draft) => withoutPatterns(draft, deleted));
     }
   });
 
@@ -51,7 +51,7 @@ export function createDrafts(library: LibraryStore): Drafts {
       sequence.add(sequences, owner.id);
     },
     async save(ref) {
-      const bundle = bundleOf(ref);
+      const bundle = recordsToSave(ref);
       if (!(await library.save(bundle))) return false;
       pattern.settle(bundle.patterns);
       sequence.settle(bundle.sequences);
