@@ -21,7 +21,7 @@ const logic = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   transform: {
-    '\\.[jt]sx?$': 'babel-jest',
+    '\\.[jt]s$': '@swc/jest',
     '\\.wav$': '<rootDir>/tests/setup/assetPath.js',
   },
 };
