@@ -1,7 +1,7 @@
 import { withAccent, withSubdivisions } from '@/lib/model/beat';
 import type { Bundle } from '@/lib/model/library';
 import { newPattern, type Pattern } from '@/lib/model/pattern';
-import { withBeat, withGroups } from '@/lib/model/patternEdits';
+import { withBeat, withGroups } from '@/lib/model/gridEdits';
 import type { Mint } from '@/lib/model/record';
 import { newSequence, newStep, type Step } from '@/lib/model/sequence';
 

@@ -17,8 +17,12 @@ export function insertAt<T>(list: readonly T[], index: number, item: T): T[] {
 
 export type NonEmpty<T> = readonly [T, ...T[]];
 
-export function mapEach<T, U>([first, ...rest]: NonEmpty<T>, map: (item: T) => U): NonEmpty<U> {
-  return [map(first), ...rest.map((item) => map(item))];
+export function isNonEmpty<T>(list: readonly T[]): list is NonEmpty<T> {
+  return list.length > 0;
+}
+
+export function mapEach<T, U>(list: NonEmpty<T>, map: (item: T, index: number) => U): NonEmpty<U> {
+  return list.map(map) as [U, ...U[]];
 }
 
 export function lastOf<T>(list: NonEmpty<T>): T {
@@ -27,4 +31,15 @@ export function lastOf<T>(list: NonEmpty<T>): T {
 
 export function isComplete<T>(list: NonEmpty<T | undefined>): list is NonEmpty<T> {
   return list.every((item) => item !== undefined);
+}
+
+/** The last index that passes `test`, or −1. All that pass must come before all that fail. */
+export function lastIndexWhere<T>(list: readonly T[], test: (item: T) => boolean): number {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (test(list[middle] as T)) low = middle + 1;
+    else high = middle;
+  }
+  return low - 1;
 }

@@ -5,8 +5,9 @@ import { createNotices, type Notices } from './notices';
 import { createOutput } from './playback/output';
 import { createPlayhead, type PlayheadState } from './playback/playhead';
 import { createPracticeAids, type PracticeAids } from './playback/practiceAids';
-import { createSenses, type Flash } from './playback/senses';
-import { createStage, type Stage } from './playback/stage';
+import { createFlashAndHaptics, type Flash } from './playback/flashAndHaptics';
+import { createOpenMusic, type OpenMusic } from './playback/openMusic';
+import { createPrograms, type ProgramOf } from './playback/programs';
 import { keepAwakeWhileSounding, obeySystem } from './playback/systemEvents';
 import { createTransport, type Transport } from './playback/transport';
 import type { Device } from './ports';
@@ -19,8 +20,9 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly settings: SettingsStore;
   readonly library: LibraryStore;
   readonly drafts: Drafts;
+  readonly programOf: ProgramOf;
   readonly backups: Backups;
-  readonly stage: Stage;
+  readonly openMusic: OpenMusic;
   readonly transport: Transport;
   readonly practice: PracticeAids;
   readonly playhead: StoreApi<PlayheadState>;
@@ -37,9 +39,10 @@ export function createServices(device: Device): Services {
   const library = createLibraryStore(base);
   const drafts = createDrafts(library);
   const transport = createTransport({ ...base, output: createOutput(base) });
-  const stage = createStage({ transport, drafts, notices });
-  const { flashes, onBeat } = createSenses(base);
-  const playback = { ...base, transport, stage };
+  const programOf = createPrograms(drafts);
+  const openMusic = createOpenMusic({ transport, drafts, programOf, notices });
+  const { flashes, onBeat } = createFlashAndHaptics(base);
+  const playback = { ...base, transport, openMusic };
 
   obeySystem(playback);
   keepAwakeWhileSounding(playback);
@@ -51,8 +54,9 @@ export function createServices(device: Device): Services {
     settings,
     library,
     drafts,
+    programOf,
     backups: createBackups({ ...base, library }),
-    stage,
+    openMusic,
     transport,
     practice: createPracticeAids(transport),
     playhead: createPlayhead({ ...playback, onBeat }),

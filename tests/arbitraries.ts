@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { ACCENTS, MARKS, SOUNDS } from '@/lib/model/beat';
-import { CURVE_TYPES } from '@/lib/model/curve';
+import { CURVE_TYPES } from '@/lib/model/tempo';
 import { LAYER_KINDS } from '@/lib/model/layer';
 import { EMPTY_LIBRARY, withRecords } from '@/lib/model/libraryEdits';
 import * as limits from '@/lib/model/limits';
@@ -62,7 +62,7 @@ const beat = fields(
 const layer = fields({
   id,
   kind: oneOf(LAYER_KINDS),
-  accents: listOf(accent, limits.LAYER_PULSES),
+  accents: listOf(accent, limits.LAYER_HITS),
   sound: oneOf(SOUNDS),
   muted: fc.boolean(),
 });

@@ -1,6 +1,8 @@
-import { newBeat, withSubdivisions } from '@/lib/model/beat';
+import { plainBeat, withSubdivisions } from '@/lib/model/beat';
+import { plainGrid } from '@/lib/model/grid';
 import { newPattern } from '@/lib/model/pattern';
-import { newSequence, newStep } from '@/lib/model/sequence';
+import { newSection, newSequence } from '@/lib/model/sequence';
+import { newLinkStep, newStep } from '@/lib/model/step';
 
 /** Ids that count up, and a calendar that moves on one second each time it is read. */
 export function fakeMint(prefix = 'id') {
@@ -15,7 +17,7 @@ export function fakeMint(prefix = 'id') {
 const mint = fakeMint('built');
 
 export function aBeat({ accent = 'normal', subdivisions = 1, ...fields } = {}) {
-  return { ...withSubdivisions(newBeat(mint, accent), subdivisions), ...fields };
+  return { ...withSubdivisions(plainBeat(accent), subdivisions), ...fields };
 }
 
 /** `beats` is a count, or each beat's fields. `ramp` is `[start, end]`. */
@@ -24,6 +26,7 @@ export function aPattern({ beats = 4, subdivisions = 1, bpm = 120, ramp, ...fiel
   return {
     ...newPattern(mint, bpm),
     name: `Bar of ${eachBeat.length}`,
+    groups: [eachBeat.length],
     beats: eachBeat.map((beat, index) =>
       aBeat({ accent: index === 0 ? 'strong' : 'normal', subdivisions, ...beat }),
     ),
@@ -32,20 +35,51 @@ export function aPattern({ beats = 4, subdivisions = 1, bpm = 120, ramp, ...fiel
   };
 }
 
-export function aLayer({ pulses = 3, ...fields } = {}) {
-  const accents = Array.from({ length: pulses }, (_, index) => (index ? 'normal' : 'strong'));
-  return { id: mint.id(), kind: 'polyrhythm', accents, sound: 'wood', muted: false, ...fields };
+export function aLayer({ hits = 3, ...fields } = {}) {
+  const accents = Array.from({ length: hits }, (_, index) => (index ? 'normal' : 'strong'));
+  return { kind: 'polyrhythm', accents, sound: 'wood', muted: false, ...fields };
 }
 
-export function aStepTempo(fields = {}) {
-  return { curveType: 'linear', curveTension: 0, spanSteps: 1, ...fields };
+/** `metre` is such as "4/4" or "2+2+3/8". */
+export function aGrid(metre = '4/4', fields = {}) {
+  const [groups, unit] = metre.split('/');
+  return { ...plainGrid(groups.split('+').map(Number), Number(unit)), ...fields };
 }
 
-export function aStep(pattern, fields = {}) {
-  return { ...newStep(mint, pattern.id), ...fields };
+/** With `to`, the mark is a ramp. */
+export function aMark({
+  bar = 0,
+  beat = 0,
+  to,
+  curveType = 'linear',
+  curveTension = 0,
+  ...fields
+} = {}) {
+  return {
+    at: { bar, beat },
+    ...(to && { ramp: { toBpm: to, curveType, curveTension } }),
+    ...fields,
+  };
 }
 
-/** Plays once through, unless `loop` is given. */
-export function aSequence(steps, fields = {}) {
-  return { ...newSequence(mint), name: 'Piece', loop: false, steps, ...fields };
+/** A link at its pattern's tempo. Several patterns make a long bar. */
+export function aLink(patterns, fields = {}) {
+  const bar = [patterns].flat().map(({ id }) => ({ patternId: id }));
+  return { ...newLinkStep(mint, bar[0].patternId), bar, ...fields };
+}
+
+/** A step that owns its bar: a grid, a metre for `aGrid`, or several of either. */
+export function aStep(grids = '4/4', fields = {}) {
+  const bar = [grids].flat().map((grid) => (typeof grid === 'string' ? aGrid(grid) : grid));
+  return { ...newStep(mint, bar), ...fields };
+}
+
+export function aSection(steps, fields = {}) {
+  return { ...newSection(mint, steps), ...fields };
+}
+
+/** Takes sections, or the steps of a single one. Plays once through, unless `loop` is given. */
+export function aSequence(contents, fields = {}) {
+  const sections = contents[0]?.steps ? contents : [aSection(contents)];
+  return { ...newSequence(mint), name: 'Piece', loop: false, sections, ...fields };
 }

@@ -1,46 +1,59 @@
-import { withStepMoved } from '@/lib/model/sequenceEdits';
-import { barNumbered, rangeBetween } from '@/lib/timing/barRefs';
+import { stepsOf } from '@/lib/model/sequence';
+import { barNumbered, rangeBetween } from '@/lib/timing/barNumbers';
 import { createServices } from '@/services/createServices';
 
-import { aSequence, aStep } from './builders';
+import { aLink, aSequence } from './builders';
 import { fakeDevice } from './fakes/fakeDevice';
 
 const FRAME = 1 / 60;
 
 const rounded = (value, decimals = 6) => Number(value.toFixed(decimals));
 
-/** Each entry is a pattern, or a pattern with its step's fields: `[seven, { repeats: 2 }]`. */
+/**
+ * Each entry is a pattern, or a pattern with its step's fields: `[seven, { repeats: 2 }]`.
+ * Several patterns in the first place make a long bar: `[[nine, thirteen]]`.
+ */
 export function sequenceOf(entries, fields = {}) {
   const pairs = entries.map((entry) => (Array.isArray(entry) ? entry : [entry]));
-  const steps = pairs.map(([pattern, step]) => aStep(pattern, step));
-  return { patterns: pairs.map(([pattern]) => pattern), sequences: [aSequence(steps, fields)] };
+  const steps = pairs.map(([patterns, step]) => aLink(patterns, step));
+  return {
+    patterns: pairs.flatMap(([patterns]) => patterns),
+    sequences: [aSequence(steps, fields)],
+  };
 }
 
-/** The app's real services on a fake device, with a pattern or a `sequenceOf` open as a draft. */
+function bundleOf(music) {
+  if (music.beats) return { patterns: [music], sequences: [] };
+  return music.sections ? { patterns: [], sequences: [music] } : music;
+}
+
+/** A linked grid goes by its pattern's name, and any other by its step's id. */
+const nameOf = (grid, stepId) => grid.name ?? stepId;
+
+/** The app's real services on a fake device, with a pattern, a sequence or a `sequenceOf` open. */
 export function opened(music, { settings = {}, practice, ...parts } = {}) {
   const device = fakeDevice(parts);
   const services = createServices(device);
   const { clock, frames } = device;
-  const { drafts, stage, transport, playhead } = services;
-  const bundle = music.beats ? { patterns: [music], sequences: [] } : music;
+  const { drafts, openMusic, transport, playhead } = services;
+  const bundle = bundleOf(music);
   const ref = music.beats
     ? { kind: 'pattern', id: music.id }
-    : { kind: 'sequence', id: music.sequences[0].id };
+    : { kind: 'sequence', id: bundle.sequences[0].id };
   const messages = [];
   const seen = [];
 
   services.notices.showWith(({ message }) => messages.push(message));
   services.settings.state.setState(settings);
-  drafts.add(bundle, ref);
-  stage.open(ref);
+  bundle.patterns.forEach((pattern) => drafts.pattern.add(pattern));
+  bundle.sequences.forEach((sequence) => drafts.sequence.add(sequence));
+  openMusic.open(ref);
   if (practice) services.practice.change(practice);
-  playhead.subscribe(({ light, tempo }) => {
-    const isNewBeat = frames.isRunning() && light && light.place !== seen.at(-1)?.place;
-    if (isNewBeat) seen.push({ place: light.place, tempo: rounded(tempo) });
+  playhead.subscribe(({ beat, light }) => {
+    if (beat && light && beat !== seen.at(-1)) seen.push(beat);
   });
 
-  const downbeats = () =>
-    seen.filter(({ place }) => place.index === 0 && place.part === 0 && !place.bar.countIn);
+  const gridOpenings = () => seen.filter(({ index, bar }) => index === 0 && !bar.countIn);
 
   const player = {
     ...device,
@@ -48,7 +61,7 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
     ref,
     messages,
     state: () => transport.state.getState(),
-    play: () => stage.play(),
+    play: () => openMusic.play(),
     /** Time passes, with a frame drawn sixty times a second. */
     advance(duration) {
       for (let left = duration; left > 1e-9; left -= FRAME) {
@@ -63,32 +76,46 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
       }
     },
 
-    stepId: (index) => drafts.sequence.find(ref.id).steps[index].id,
+    sequence: () => drafts.sequence.find(ref.id),
+    stepId: (index) => stepsOf(player.sequence())[index].id,
     editSequence: (edit) => drafts.sequence.edit(ref.id, edit),
     changeSequence: (fields) => player.editSequence((sequence) => ({ ...sequence, ...fields })),
-    changePattern: ({ id }, fields) => drafts.pattern.edit(id, (old) => ({ ...old, ...fields })),
-    moveStep: (from, to) => player.editSequence((s) => withStepMoved(s, player.stepId(from), to)),
-    startFromBar: (bar) => services.practice.startFrom(barNumbered(player.state().program, bar)),
-    loopBars(from, to) {
-      services.practice.change({ range: rangeBetween(player.state().program, from, to) });
+    /** Both set fields as they are given, with none of the editor's rules. */
+    changeStep(index, fields) {
+      const id = player.stepId(index);
+      const changed = (step) => (step.id === id ? { ...step, ...fields } : step);
+      const { sections } = player.sequence();
+      player.changeSequence({
+        sections: sections.map((section) => ({ ...section, steps: section.steps.map(changed) })),
+      });
     },
+    changeSection(index, fields) {
+      const { sections } = player.sequence();
+      player.changeSequence({ sections: sections.with(index, { ...sections[index], ...fields }) });
+    },
+    changePattern: ({ id }, fields) => drafts.pattern.edit(id, (old) => ({ ...old, ...fields })),
+    startFromBar: (bar) => services.practice.startFrom(barNumbered(player.state().program, bar)),
+    loopBars: (from, to) => services.practice.loop(rangeBetween(player.state().program, from, to)),
 
     /** Seconds from the first click to each click. */
     times: () => clock.heard.map(({ time }) => rounded(time - clock.heard[0].time)),
     gaps: () => clock.heard.slice(1).map(({ time }, at) => rounded(time - clock.heard[at].time)),
     voices: () => clock.heard.map(({ voice }) => voice),
-    beatsLit: () => seen.map(({ place }) => place.index + 1),
-    tempos: () => seen.map(({ tempo }) => tempo),
-    barTempos: () => downbeats().map(({ tempo }) => tempo),
-    gridsHeard: () =>
-      seen
-        .filter(({ place }) => place.index === 0 && !place.bar.countIn)
-        .map(({ place }) => place.grid.pattern.name),
+    beatsLit: () => seen.map(({ index }) => index + 1),
+    tempos: () => seen.map(({ tempo }) => rounded(tempo.bpm)),
+    barTempos: () =>
+      gridOpenings()
+        .filter(({ part }) => part === 0)
+        .map(({ tempo }) => rounded(tempo.bpm)),
+    gridsHeard: () => gridOpenings().map(({ grid, bar }) => nameOf(grid, bar.cursor.step.id)),
     gridsHeardToEnd() {
       player.advanceToEnd();
       return player.gridsHeard();
     },
-    nextName: () => player.state().next?.grids[0].pattern.name,
+    nextName() {
+      const { nextStep } = player.state();
+      return nextStep && nameOf(nextStep.grid, nextStep.stepId);
+    },
   };
   return player;
 }

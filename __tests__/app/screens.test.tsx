@@ -2,12 +2,12 @@ import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testin
 
 import { Providers } from '@/components/shell/Providers';
 import { createServices } from '@/services/createServices';
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeDevice } from '@/tests/fakes/fakeDevice';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const five = aPattern({ name: 'Five', beats: 5, ramp: [60, 110] });
-const piece = aSequence([aStep(seven), aStep(five, { repeats: 2 })]);
+const piece = aSequence([aLink(seven), aLink(five, { repeats: 2 })]);
 
 async function launch(initialUrl) {
   const device = fakeDevice();

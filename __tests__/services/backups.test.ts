@@ -3,13 +3,13 @@ import * as fc from 'fast-check';
 import { writeBackup } from '@/lib/backup/backupFile';
 import { bundleOf } from '@/lib/model/libraryEdits';
 import { anyLibrary } from '@/tests/arbitraries';
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { bundled, keyFor, launchOn, musicOf, refTo, storageWith } from '@/tests/storedLibrary';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const slowSeven = { ...seven, baseBpm: 60 };
 const five = aPattern({ name: 'Five', beats: 5 });
-const piece = aSequence([aStep(seven), aStep(seven)], { name: 'Tāla 7/8' });
+const piece = aSequence([aLink(seven), aLink(seven)], { name: 'Tāla 7/8' });
 const fileOf = (...records) => writeBackup(bundled(...records));
 const NOTHING_NEW = 'Nothing added: everything in this backup is already in your library.';
 

@@ -9,7 +9,7 @@ import type { RecordRef } from '@/lib/model/record';
 
 /** Asks before any way out of an editor with changes, and ends its draft and sound with it. */
 export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
-  const { drafts, stage } = useServices();
+  const { drafts, openMusic } = useServices();
   const navigation = useNavigation();
   const changed = useDrafts((all) => all[kind].hasChanges(id));
   const typing = useIsEntryPending();
@@ -25,12 +25,12 @@ export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
   // Not on unmount: a screen that crashes must find its draft again.
   useEffect(() => {
     const unsubscribe = navigation.addListener('removed', () => {
-      stage.close({ kind, id });
+      openMusic.close({ kind, id });
       drafts.discard({ kind, id });
     });
     // The router sends the event after this clean-up.
     return () => queueMicrotask(unsubscribe);
-  }, [navigation, drafts, stage, kind, id]);
+  }, [navigation, drafts, openMusic, kind, id]);
 
   if (!blocked) return null;
 

@@ -19,7 +19,7 @@ import {
   type Beat,
 } from '@/lib/model/beat';
 import { HOLD, HOLD_STEP, SUBDIVISIONS } from '@/lib/model/limits';
-import { withBeat, withSubdivisionEverywhere } from '@/lib/model/patternEdits';
+import { withBeat, withSubdivisionEverywhere } from '@/lib/model/gridEdits';
 import { capitalised } from '@/lib/text/labels';
 
 import type { PatternSheetProps } from './patternProps';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { accentAfter, withAccent } from '@/lib/model/beat';
 import { BEATS } from '@/lib/model/limits';
 import { signatureOf } from '@/lib/model/pattern';
-import { withBeat, withBeatCount } from '@/lib/model/patternEdits';
+import { withBeat, withBeatCount } from '@/lib/model/gridEdits';
 import { groupsLabel } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
-import { useDrafts, useIsOnStage, usePlayback, useServices } from '@/components/hooks/services';
+import { useDrafts, useIsOpen, usePlayback, useServices } from '@/components/hooks/services';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { TransportBar } from '@/components/transport/TransportBar';
-import { useStage } from '@/components/transport/useStage';
+import { useOpenMusic } from '@/components/transport/useOpenMusic';
 import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { patternName } from '@/lib/model/pattern';
@@ -34,14 +34,14 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const { drafts } = useServices();
   const subject: RecordRef = { kind: 'pattern', id };
   const pattern = useDrafts((all) => all.pattern.find(id));
-  const onStage = useIsOnStage(subject);
-  const sequenceUnderWay = usePlayback(({ status }) => !onStage && status !== 'idle');
+  const isOpen = useIsOpen(subject);
+  const sequenceUnderWay = usePlayback(({ status }) => !isOpen && status !== 'idle');
   const edit: PatternProps['edit'] = (change) => drafts.pattern.edit(id, change);
   const landscape = useIsLandscape();
   // Sheets stand outside the two layouts, so that turning the phone leaves them open.
   const [sheet, setSheet] = useState<'beat' | OptionSheet>();
   const [touched, setTouched] = useState(0);
-  useStage(subject, pattern !== undefined && !withinSequence);
+  useOpenMusic(subject, pattern !== undefined && !withinSequence);
 
   if (!pattern) return <NotFoundScreen kind="pattern" />;
   const title = patternName(pattern);

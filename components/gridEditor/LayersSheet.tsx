@@ -16,9 +16,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { updateAt } from '@/lib/lists';
 import { accentAfter, SOUNDS } from '@/lib/model/beat';
-import { LAYER_KINDS, withPulseCount, type Layer } from '@/lib/model/layer';
-import { LAYER_PULSES, MAX_LAYERS } from '@/lib/model/limits';
-import { withLayer, withNewLayer, withoutLayer } from '@/lib/model/patternEdits';
+import { LAYER_KINDS, withHitCount, type Layer } from '@/lib/model/layer';
+import { LAYER_HITS, MAX_LAYERS } from '@/lib/model/limits';
+import { withLayer, withNewLayer, withoutLayer } from '@/lib/model/gridEdits';
 import { capitalised } from '@/lib/text/labels';
 
 import type { PatternProps, PatternSheetProps } from './patternProps';
@@ -80,8 +80,8 @@ function LayerFields({ layer, index, edit }: LayerProps): ReactNode {
         label="Pulses"
         hint="Tap one for its accent"
         value={layer.accents.length}
-        limits={LAYER_PULSES}
-        onChange={(count) => change((old) => withPulseCount(old, count))}
+        limits={LAYER_HITS}
+        onChange={(count) => change((old) => withHitCount(old, count))}
       />
       <EditableGrid
         lane={layerLane(layer, index)}

@@ -9,7 +9,7 @@ import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { groupsOf, PULSES } from '@/lib/model/pattern';
-import { withGroups } from '@/lib/model/patternEdits';
+import { withGroups } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
 import { PULSE_NAMES } from '@/lib/text/labels';
 

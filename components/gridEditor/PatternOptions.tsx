@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { BEAT_UNITS, type Pattern } from '@/lib/model/pattern';
-import { dotted, groupsLabel, patternTempoLabel, PULSE_SYMBOLS } from '@/lib/text/labels';
+import { joinedByDots, groupsLabel, patternTempoLabel, PULSE_SYMBOLS } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
 import { TapTempo } from './TapTempo';
@@ -44,7 +44,7 @@ export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
       />
       <LinkRow
         label="Metre and pulse"
-        value={dotted(groupsLabel(pattern), pulse && PULSE_SYMBOLS[pulse]) || 'Plain'}
+        value={joinedByDots(groupsLabel(pattern), pulse && PULSE_SYMBOLS[pulse]) || 'Plain'}
         onPress={() => onOpen('metre')}
       />
       <LinkRow

@@ -5,7 +5,7 @@ import { RampFields } from '@/components/tempo/RampFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Pattern } from '@/lib/model/pattern';
-import { withRampEnabled } from '@/lib/model/patternEdits';
+import { withRampEnabled } from '@/lib/model/gridEdits';
 import { patternRamp } from '@/lib/timing/stepTempo';
 
 import type { PatternSheetProps } from './patternProps';

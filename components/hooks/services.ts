@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Library } from '@/lib/model/library';
 import { isSameRecord, type RecordRef } from '@/lib/model/record';
 import type { Settings } from '@/lib/model/settings';
+import { EMPTY_PROGRAM, type Program } from '@/lib/timing/program';
 import type { Services } from '@/services/createServices';
 import { isRunning, type PlaybackState } from '@/services/playback/playbackState';
 import type { Drafts } from '@/services/stores/drafts';
@@ -33,11 +34,19 @@ export function useDrafts<T>(select: (drafts: Drafts) => T): T {
   return useSyncExternalStore(drafts.subscribe, () => select(drafts));
 }
 
-export function useIsOnStage(subject: RecordRef): boolean {
-  return useStore(useServices().stage.state, (stage) => isSameRecord(subject, stage.subject));
+/** The record as it would play from the top. It is the very program that the sound plays. */
+export function useProgram(subject: RecordRef): Program {
+  const { programOf } = useServices();
+  return useDrafts(() => programOf(subject)) ?? EMPTY_PROGRAM;
+}
+
+export function useIsOpen(subject: RecordRef): boolean {
+  return useStore(useServices().openMusic.state, (openMusic) =>
+    isSameRecord(subject, openMusic.subject),
+  );
 }
 
 export function useIsPlaying(subject: RecordRef): boolean {
-  const onStage = useIsOnStage(subject);
-  return usePlayback((state) => onStage && isRunning(state));
+  const isOpen = useIsOpen(subject);
+  return usePlayback((state) => isOpen && isRunning(state));
 }

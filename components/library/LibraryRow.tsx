@@ -34,7 +34,7 @@ interface RowAction extends NamedAction {
 }
 
 export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): ReactNode {
-  const { library, backups, stage, notices } = useServices();
+  const { library, backups, openMusic, notices } = useServices();
   const styles = useStyles();
   const inset = useInset();
   const labelled = !useIsNarrow();
@@ -114,7 +114,7 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
           <PlayRowButton
             subject={subject}
             name={name}
-            onPlay={() => swiping || void stage.play(subject)}
+            onPlay={() => swiping || void openMusic.play(subject)}
           />
         </View>
       )}

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
 import type { Pattern } from '@/lib/model/pattern';
-import { accentsOfGroups } from '@/lib/model/patternEdits';
+import { accentsOfGroups } from '@/lib/model/gridEdits';
 import type { RecordKind } from '@/lib/model/record';
 import type { Sequence } from '@/lib/model/sequence';
 

@@ -9,7 +9,7 @@ import { EMPTY_LIBRARY } from '@/lib/model/libraryEdits';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
-import { counted, dotted, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
+import { counted, joinedByDots, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
 import { sequenceProgram } from '@/lib/timing/program';
 import { openingTempo } from '@/lib/timing/stepTempo';
 
@@ -35,7 +35,7 @@ function patternEntry(pattern: Pattern): Entry {
     subject: { kind: 'pattern', id: pattern.id },
     name: patternName(pattern),
     title: titleOf(patternName(pattern), counted(pattern.beats.length, 'beat')),
-    detail: dotted(patternTempoLabel(pattern), editedLabel(pattern.updatedAt)),
+    detail: joinedByDots(patternTempoLabel(pattern), editedLabel(pattern.updatedAt)),
     pictured: pattern,
   };
 }
@@ -48,14 +48,17 @@ function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry
     subject: { kind: 'sequence', id: sequence.id },
     name: sequenceName(sequence),
     title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
-    detail: dotted(barCount === 0 ? 'Empty sequence' : tempo, editedLabel(sequence.updatedAt)),
+    detail: joinedByDots(
+      barCount === 0 ? 'Empty sequence' : tempo,
+      editedLabel(sequence.updatedAt),
+    ),
     pictured: first?.parts[0],
   };
 }
 
 /** An Arabic or Hebrew name is isolated, or it would turn "10 beats" into "beats 10". */
 function titleOf(name: string, size: string): string {
-  return dotted(RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name, size);
+  return joinedByDots(RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name, size);
 }
 
 function editedLabel(date: string): string {

@@ -11,7 +11,7 @@ import { capitalised } from '@/lib/text/labels';
 import { isRunning } from '@/services/playback/playbackState';
 
 export function Controls({ subject }: { readonly subject: RecordRef }): ReactNode {
-  const { stage, transport, practice } = useServices();
+  const { openMusic, transport, practice } = useServices();
   const running = usePlayback(isRunning);
   const playable = usePlayback(({ place }) => place !== undefined);
   const canSkip = usePlayback(({ next }) => next !== undefined);
@@ -28,7 +28,7 @@ export function Controls({ subject }: { readonly subject: RecordRef }): ReactNod
         icon={running ? 'pause' : 'play'}
         variant="main"
         disabled={!playable}
-        onPress={running ? transport.pause : () => void stage.play(subject)}
+        onPress={running ? transport.pause : () => void openMusic.play(subject)}
       />
       {subject.kind === 'sequence' ? (
         <IconButton

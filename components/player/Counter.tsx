@@ -5,7 +5,7 @@ import { usePlayback } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { aidsText, counterText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';
-import { dotted } from '@/lib/text/labels';
+import { joinedByDots } from '@/lib/text/labels';
 import { barLabel, stepName, stepSignature } from '@/lib/text/playbackLabels';
 
 export function Counter(): ReactNode {
@@ -30,7 +30,7 @@ export function Counter(): ReactNode {
       </View>
       <View style={styles.line}>
         <Text variant="caption">
-          {dotted(counter && barNumber, stepSignature(bar.cursor.step))}
+          {joinedByDots(counter && barNumber, stepSignature(bar.cursor.step))}
         </Text>
         <Text variant="caption" tone="action" numberOfLines={1} style={styles.aside}>
           {status}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { usePlayback, useServices } from '@/components/hooks/services';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { barNumbered, numberOfBar, numbersOfRange, rangeBetween } from '@/lib/timing/barRefs';
+import { barNumbered, numberOfBar, numbersOfRange, rangeBetween } from '@/lib/timing/barNumbers';
 import { stepById } from '@/lib/timing/program';
 
 /** Where to start, and which bars to loop. */

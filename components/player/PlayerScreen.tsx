@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useDrafts, useIsOnStage, usePlayback, useServices } from '@/components/hooks/services';
+import { useDrafts, useIsOpen, usePlayback, useServices } from '@/components/hooks/services';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { Header } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { SPACE } from '@/components/theme/tokens';
-import { useStage } from '@/components/transport/useStage';
+import { useOpenMusic } from '@/components/transport/useOpenMusic';
 import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,15 +28,15 @@ import { Volume } from './Volume';
 
 export function PlayerScreen(subject: RecordRef): ReactNode {
   const exists = useDrafts((drafts) => drafts[subject.kind].find(subject.id) !== undefined);
-  const onStage = useIsOnStage(subject);
-  useStage(subject, exists);
+  const isOpen = useIsOpen(subject);
+  useOpenMusic(subject, exists);
 
   if (!exists) return <NotFoundScreen kind={subject.kind} />;
-  return onStage && <Player subject={subject} />;
+  return isOpen && <Player subject={subject} />;
 }
 
 function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
-  const title = useStore(useServices().stage.state, (stage) => stage.title);
+  const title = useStore(useServices().openMusic.state, (openMusic) => openMusic.title);
   const heard = usePlayback(({ place }) => place && patternName(place.grid.pattern));
   const cramped = useIsCramped();
   const landscape = useIsLandscape();

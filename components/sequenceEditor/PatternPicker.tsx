@@ -10,7 +10,7 @@ import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
 import { Touch } from '@/components/ui/Touch';
 import { patternName, signatureOf } from '@/lib/model/pattern';
-import { dotted, patternTempoLabel } from '@/lib/text/labels';
+import { joinedByDots, patternTempoLabel } from '@/lib/text/labels';
 
 interface Props {
   readonly onPick: (patternId: string) => void;
@@ -32,7 +32,7 @@ export function PatternPicker({ onPick, onNew, onClose }: Props): ReactNode {
                 <MusicSummary
                   pattern={pattern}
                   title={patternName(pattern)}
-                  detail={dotted(signatureOf(pattern), patternTempoLabel(pattern))}
+                  detail={joinedByDots(signatureOf(pattern), patternTempoLabel(pattern))}
                 />
               </Touch>
             )}

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
-import { useDrafts, useIsOnStage, usePlayback } from '@/components/hooks/services';
+import { useDrafts, useIsOpen, usePlayback } from '@/components/hooks/services';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { SPACE } from '@/components/theme/tokens';
 import { counterText } from '@/components/transport/status';
 import { TransportBar } from '@/components/transport/TransportBar';
-import { useStage } from '@/components/transport/useStage';
+import { useOpenMusic } from '@/components/transport/useOpenMusic';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
@@ -34,7 +34,7 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
   const edits = useStepEdits(id);
   const landscape = useIsLandscape();
   const [openStepId, setOpenStepId] = useState<string>();
-  useStage(subject, sequence !== undefined);
+  useOpenMusic(subject, sequence !== undefined);
 
   if (!sequence) return <NotFoundScreen kind="sequence" />;
   const title = sequenceName(sequence);
@@ -89,8 +89,8 @@ interface PreviewProps {
 }
 
 function Preview({ subject, program }: PreviewProps): ReactNode {
-  const onStage = useIsOnStage(subject);
-  const counter = usePlayback((state) => onStage && state.status !== 'idle' && counterText(state));
+  const isOpen = useIsOpen(subject);
+  const counter = usePlayback((state) => isOpen && state.status !== 'idle' && counterText(state));
   return (
     <TransportBar
       subject={subject}

@@ -25,7 +25,7 @@ interface Props extends Listing {
 
 export function StepSheet({ stepId, onClose, ...listing }: Props): ReactNode {
   const { steps, program, edits } = listing;
-  const { practice, stage } = useServices();
+  const { practice, openMusic } = useServices();
   const [shapingTempo, setShapingTempo] = useState(false);
   const index = steps.findIndex(([head]) => head.id === stepId);
   const head = steps[index]?.[0];
@@ -40,7 +40,7 @@ export function StepSheet({ stepId, onClose, ...listing }: Props): ReactNode {
 
   function playFromHere(): void {
     practice.startFrom({ stepId, repeat: 0 });
-    void stage.play();
+    void openMusic.play();
   }
 
   if (!head) return null;

@@ -1,4 +1,4 @@
-import { dotted } from '@/lib/text/labels';
+import { joinedByDots } from '@/lib/text/labels';
 import { repeatLabel, stepSignature, stepTempoLabel } from '@/lib/text/playbackLabels';
 import type { PlayableStep } from '@/lib/timing/stepTempo';
 import type { PlaybackState } from '@/services/playback/playbackState';
@@ -23,10 +23,10 @@ export function stepDetail(
   const underWay = status !== 'idle' && status !== 'starting';
   if (underWay && place?.bar.cursor.step.id === step.id) {
     const { bar } = place;
-    return dotted(DOING[status], repeatLabel(bar), tempo(bar.cursor.step));
+    return joinedByDots(DOING[status], repeatLabel(bar), tempo(bar.cursor.step));
   }
   const due = underWay && next?.cursor.step.id === step.id ? next.cursor.step : undefined;
-  return dotted(due && 'Next', stepSignature(step), tempo(due ?? step));
+  return joinedByDots(due && 'Next', stepSignature(step), tempo(due ?? step));
 }
 
 function unbroken(text: string): string {

@@ -7,7 +7,7 @@ import { themed } from '@/components/theme/theme';
 import { RADIUS, TOUCH } from '@/components/theme/tokens';
 import { sliderProps } from '@/components/ui/Slider';
 import { KEEPS_DRAG } from '@/components/ui/touchScroll';
-import type { Curve } from '@/lib/model/curve';
+import type { Curve } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
 import { roundTo } from '@/lib/numbers';
 import { ease, tensionThrough } from '@/lib/timing/curves';

@@ -6,7 +6,7 @@ import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
-import { CURVE_TYPES, type Curve, type CurveType } from '@/lib/model/curve';
+import { CURVE_TYPES, type Curve, type CurveType } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
 import type { Pulse } from '@/lib/model/pattern';
 import { bpmText } from '@/lib/text/labels';

@@ -9,7 +9,7 @@ import { TransportBar } from './TransportBar';
 
 /** Shows on a screen that has no transport of its own, while anything plays or is paused. */
 export function NowPlaying(): ReactNode {
-  const { subject, title } = useStore(useServices().stage.state);
+  const { subject, title } = useStore(useServices().openMusic.state);
   const focused = useIsFocused();
   const detail = usePlayback((state) =>
     focused && state.status !== 'idle' ? (counterText(state) ?? 'Playing') : undefined,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnStage, useIsPlaying, usePlayback, useServices } from '@/components/hooks/services';
+import { useIsOpen, useIsPlaying, usePlayback, useServices } from '@/components/hooks/services';
 import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openPlayer } from '@/components/shell/navigation';
 import { SPACE } from '@/components/theme/tokens';
@@ -24,12 +24,12 @@ interface Props {
 
 /** Plays and stops from the foot of a screen, and leads to the Player. */
 export function TransportBar({ subject, title, detail, disabled, quiet }: Props): ReactNode {
-  const { stage, transport } = useServices();
-  const onStage = useIsOnStage(subject);
+  const { openMusic, transport } = useServices();
+  const isOpen = useIsOpen(subject);
   const playing = useIsPlaying(subject);
-  const paused = usePlayback(({ status }) => onStage && status === 'paused');
-  const status = usePlayback((state) => (onStage ? statusText(state) : undefined));
-  const aids = usePlayback((state) => (onStage ? aidsText(state) : ''));
+  const paused = usePlayback(({ status }) => isOpen && status === 'paused');
+  const status = usePlayback((state) => (isOpen ? statusText(state) : undefined));
+  const aids = usePlayback((state) => (isOpen ? aidsText(state) : ''));
   const narrow = useIsNarrow();
   useTransportKeys(subject);
 
@@ -55,7 +55,7 @@ export function TransportBar({ subject, title, detail, disabled, quiet }: Props)
         icon={playing ? 'square' : 'play'}
         variant={quiet || narrow ? 'on' : 'main'}
         disabled={disabled && !playing}
-        onPress={playing ? transport.stop : () => void stage.play(subject)}
+        onPress={playing ? transport.stop : () => void openMusic.play(subject)}
       />
     </View>
   );

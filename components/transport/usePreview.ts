@@ -6,7 +6,7 @@ import type { RecordRef } from '@/lib/model/record';
 
 /** Plays music that is not in the library, until another takes its place or the caller goes. */
 export function usePreview(): (bundle: Bundle, subject: RecordRef) => void {
-  const { drafts, stage } = useServices();
+  const { drafts, openMusic } = useServices();
   const [previewed, setPreviewed] = useState<RecordRef>();
 
   useEffect(() => previewed && (() => drafts.discard(previewed)), [drafts, previewed]);
@@ -14,6 +14,6 @@ export function usePreview(): (bundle: Bundle, subject: RecordRef) => void {
   return (bundle, subject) => {
     drafts.add(bundle, subject);
     setPreviewed((current) => (current?.id === subject.id ? current : subject));
-    void stage.play(subject);
+    void openMusic.play(subject);
   };
 }

@@ -4,11 +4,11 @@ import type { RecordRef } from '@/lib/model/record';
 import { isRunning } from '@/services/playback/playbackState';
 
 export function useTransportKeys(subject: RecordRef): void {
-  const { stage, transport } = useServices();
+  const { openMusic, transport } = useServices();
 
   function playOrPause(): void {
     if (isRunning(transport.state.getState())) transport.pause();
-    else void stage.play(subject);
+    else void openMusic.play(subject);
   }
 
   useShortcuts({ ' ': playOrPause, Escape: transport.stop });

@@ -1,43 +1,56 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { resize, updateAt } from '@/lib/lists';
 import { clamp } from '@/lib/numbers';
 
-import { HOLD, HOLD_STEP, SUBDIVISIONS } from './limits';
-import { idSchema, numberWithin, type Mint } from './record';
+import { BEATS, HOLD, HOLD_STEP, SUBDIVISIONS } from './limits';
+import { integerWithin, listOf, numberWithin } from './record';
 
 /** In the order that a tap cycles through them. */
 export const ACCENTS = ['none', 'normal', 'strong', 'muted'] as const;
 export const SOUNDS = ['click', 'wood', 'high'] as const;
-export const MARKS = ['clap', 'wave', 'finger'] as const;
+/** The movements of the hand that keep a tāla. */
+export const KRIYAS = ['clap', 'wave', 'finger'] as const;
 
 export type Accent = (typeof ACCENTS)[number];
 export type AudibleAccent = Exclude<Accent, 'muted'>;
 export type Sound = (typeof SOUNDS)[number];
-export type Mark = (typeof MARKS)[number];
+export type Kriya = (typeof KRIYAS)[number];
 
-export const beatSchema = z
-  .object({
-    id: idSchema,
-    accent: z.enum(ACCENTS),
-    subdivisions: numberWithin(SUBDIVISIONS).int(),
-    subAccents: z.array(z.enum(ACCENTS)),
+export const accentSchema = v.picklist(ACCENTS);
+
+export const beatSchema = v.pipe(
+  v.object({
+    accent: accentSchema,
+    subdivisions: integerWithin(SUBDIVISIONS),
+    subAccents: listOf(accentSchema),
     /** Remembers that subdivision 1 was set apart while the beat's accent happens to match it. */
-    firstSetApart: z.boolean().optional(),
+    firstSetApart: v.optional(v.boolean()),
+    /** The beats that the subdivisions spread over, this one included. */
+    spread: v.optional(integerWithin(BEATS)),
+    /** For each subdivision, the notes that it is divided into again. */
+    splits: v.optional(listOf(integerWithin(SUBDIVISIONS), SUBDIVISIONS)),
     /** Absent means "Auto": the settings choose by accent. */
-    sound: z.enum(SOUNDS).optional(),
-    hold: numberWithin(HOLD).multipleOf(HOLD_STEP).optional(),
-    mark: z.enum(MARKS).optional(),
-  })
-  .refine((beat) => beat.subAccents.length === beat.subdivisions, {
-    path: ['subAccents'],
-    error: 'Each subdivision needs one accent',
-  });
+    sound: v.optional(v.picklist(SOUNDS)),
+    /** A fermata: a factor on the beat's length, or a wait for Go. */
+    hold: v.optional(
+      v.union([v.pipe(numberWithin(HOLD), v.multipleOf(HOLD_STEP)), v.literal('cue')]),
+    ),
+    kriya: v.optional(v.picklist(KRIYAS)),
+  }),
+  v.forward(
+    v.check(
+      (beat) => beat.subAccents.length === beat.subdivisions,
+      'Each subdivision needs one accent',
+    ),
+    ['subAccents'],
+  ),
+);
 
-export type Beat = z.infer<typeof beatSchema>;
+export type Beat = v.InferOutput<typeof beatSchema>;
 
-export function newBeat(mint: Mint, accent: Accent): Beat {
-  return { id: mint.id(), accent, subdivisions: 1, subAccents: [accent] };
+export function plainBeat(accent: Accent): Beat {
+  return { accent, subdivisions: 1, subAccents: [accent] };
 }
 
 export function accentAfter(accent: Accent): Accent {
@@ -66,7 +79,7 @@ export function withSubdivisions(beat: Beat, count: number): Beat {
   return { ...beat, subdivisions, subAccents: resize(beat.subAccents, subdivisions, () => 'none') };
 }
 
-export function withHold(beat: Beat, factor: number): Beat {
-  const hold = clamp(Math.round(factor / HOLD_STEP) * HOLD_STEP, HOLD);
+export function withHold(beat: Beat, wanted: number | 'cue'): Beat {
+  const hold = wanted === 'cue' ? wanted : clamp(Math.round(wanted / HOLD_STEP) * HOLD_STEP, HOLD);
   return { ...beat, hold: hold === 1 ? undefined : hold };
 }

@@ -7,27 +7,14 @@ import { sequenceName, type Sequence } from './sequence';
 const COPY_SUFFIX = ' copy';
 
 export function copyOfPattern(pattern: Pattern, mint: Mint): Pattern {
-  return {
-    ...pattern,
-    ...newRecord(mint, copyName(patternName(pattern))),
-    beats: withFreshIds(pattern.beats, mint),
-    layers: pattern.layers && withFreshIds(pattern.layers, mint),
-  };
+  return { ...pattern, ...newRecord(mint, copyName(patternName(pattern))) };
 }
 
-/** The copy plays the same patterns as the original. */
+/** The copy links the same patterns as the original. */
 export function copyOfSequence(sequence: Sequence, mint: Mint): Sequence {
-  return {
-    ...sequence,
-    ...newRecord(mint, copyName(sequenceName(sequence))),
-    steps: withFreshIds(sequence.steps, mint),
-  };
+  return { ...sequence, ...newRecord(mint, copyName(sequenceName(sequence))) };
 }
 
 function copyName(name: string): string {
   return fitName(name, MAX_NAME_LENGTH - COPY_SUFFIX.length).trimEnd() + COPY_SUFFIX;
-}
-
-function withFreshIds<T extends { id: string }>(parts: readonly T[], mint: Mint): T[] {
-  return parts.map((part) => ({ ...part, id: mint.id() }));
 }

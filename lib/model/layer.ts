@@ -1,32 +1,29 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { resize } from '@/lib/lists';
 import { clamp } from '@/lib/numbers';
 
-import { ACCENTS, SOUNDS, type Sound } from './beat';
-import { LAYER_PULSES } from './limits';
-import { idSchema, type Mint } from './record';
+import { accentSchema, SOUNDS, type Sound } from './beat';
+import { LAYER_HITS } from './limits';
+import { listOf } from './record';
 
 export const LAYER_KINDS = ['polyrhythm', 'polymetre'] as const;
 
-export const layerSchema = z.object({
-  id: idSchema,
-  kind: z.enum(LAYER_KINDS),
-  accents: z.array(z.enum(ACCENTS)).min(LAYER_PULSES.min).max(LAYER_PULSES.max),
-  sound: z.enum(SOUNDS),
-  muted: z.boolean(),
+export const layerSchema = v.object({
+  kind: v.picklist(LAYER_KINDS),
+  /** One for each hit. */
+  accents: listOf(accentSchema, LAYER_HITS),
+  sound: v.picklist(SOUNDS),
+  muted: v.boolean(),
 });
 
-export type Layer = z.infer<typeof layerSchema>;
+export type Layer = v.InferOutput<typeof layerSchema>;
 
-export function newLayer(mint: Mint, pulses: number, sound: Sound): Layer {
-  return withPulseCount(
-    { id: mint.id(), kind: 'polyrhythm', accents: ['strong'], sound, muted: false },
-    pulses,
-  );
+export function newLayer(hits: number, sound: Sound): Layer {
+  return withHitCount({ kind: 'polyrhythm', accents: ['strong'], sound, muted: false }, hits);
 }
 
-export function withPulseCount(layer: Layer, count: number): Layer {
-  const pulses = clamp(Math.round(count), LAYER_PULSES);
-  return { ...layer, accents: resize(layer.accents, pulses, () => 'normal') };
+export function withHitCount(layer: Layer, count: number): Layer {
+  const hits = clamp(Math.round(count), LAYER_HITS);
+  return { ...layer, accents: resize(layer.accents, hits, () => 'normal') };
 }

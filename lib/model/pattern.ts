@@ -1,62 +1,66 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { times } from '@/lib/lists';
-import { sum } from '@/lib/numbers';
-
-import { beatSchema, newBeat } from './beat';
-import { curveSchema, LINEAR } from './curve';
-import { layerSchema } from './layer';
-import { BEATS, BPM, MAX_LAYERS } from './limits';
+import { gridSchema, GROUPS_MUST_FIT, groupsFit, plainGrid, signatureOf } from './grid';
+import { BPM } from './limits';
 import { tidyName } from './name';
 import { newRecord, numberWithin, recordSchema, type Mint } from './record';
+import { curveSchema, LINEAR, pulseSchema } from './tempo';
 
-export const BEAT_UNITS = [2, 4, 8, 16] as const;
-/** The notes that BPM can count, as fractions of a whole note. */
-export const PULSES = ['1/16', '1/8', '3/16', '1/4', '3/8', '1/2', '3/4'] as const;
+export const PATTERN_VERSION = 2;
 
-export type BeatUnit = (typeof BEAT_UNITS)[number];
-export type Pulse = (typeof PULSES)[number];
+const FIRST_RAMP_CHANGE = 20;
 
-export const patternSchema = recordSchema.extend({
-  beatUnit: z.literal(BEAT_UNITS),
-  baseBpm: numberWithin(BPM),
-  rampEnabled: z.boolean(),
-  rampStartBpm: numberWithin(BPM),
-  rampEndBpm: numberWithin(BPM),
-  ...curveSchema.shape,
-  beats: z.array(beatSchema).min(BEATS.min).max(BEATS.max),
-  pulse: z.enum(PULSES).optional(),
-  groups: z.array(numberWithin(BEATS).int()).max(BEATS.max).optional(),
-  layers: z.array(layerSchema).max(MAX_LAYERS).optional(),
-});
+export const patternSchema = v.pipe(
+  v.object({
+    version: v.literal(PATTERN_VERSION),
+    ...recordSchema.entries,
+    ...gridSchema.entries,
+    baseBpm: numberWithin(BPM),
+    rampEnabled: v.boolean(),
+    rampStartBpm: numberWithin(BPM),
+    rampEndBpm: numberWithin(BPM),
+    ...curveSchema.entries,
+    /** Absent: BPM counts the beat. */
+    pulse: v.optional(pulseSchema),
+  }),
+  v.check((pattern) => groupsFit(pattern), GROUPS_MUST_FIT),
+);
 
-export type Pattern = z.infer<typeof patternSchema>;
+/** A grid in the Library, with a name and a tempo. */
+export type Pattern = v.InferOutput<typeof patternSchema>;
+
+export type FindPattern = (id: string) => Pattern | undefined;
 
 /** An unnamed bar of 4/4. */
 export function newPattern(mint: Mint, baseBpm: number): Pattern {
   return {
+    version: PATTERN_VERSION,
     ...newRecord(mint, ''),
-    beatUnit: 4,
+    ...plainGrid([4], 4),
     baseBpm,
     rampEnabled: false,
     rampStartBpm: baseBpm,
     rampEndBpm: baseBpm,
     ...LINEAR,
-    beats: times(4, (index) => newBeat(mint, index === 0 ? 'strong' : 'normal')),
   };
-}
-
-/** The sizes of the bar's groups. Without groups that add up to it, the bar is one group. */
-export function groupsOf({ groups, beats }: Pattern): readonly number[] {
-  return groups && sum(groups) === beats.length ? groups : [beats.length];
-}
-
-/** "7/8" */
-export function signatureOf({ beats, beatUnit }: Pattern): string {
-  return `${beats.length}/${beatUnit}`;
 }
 
 /** A pattern with a blank name goes by its time signature. */
 export function patternName(pattern: Pattern): string {
   return tidyName(pattern.name, signatureOf(pattern));
+}
+
+/** A ramp that was never shaped sets out from the base tempo; a shaped one comes back as it was. */
+export function withRampEnabled(pattern: Pattern, rampEnabled: boolean): Pattern {
+  const { baseBpm, rampStartBpm, rampEndBpm } = pattern;
+  const asOffered = rampStartBpm === baseBpm && rampEndBpm === firstRampEnd(baseBpm);
+  if (rampStartBpm !== rampEndBpm && !asOffered) return { ...pattern, rampEnabled };
+  const end = rampEnabled ? firstRampEnd(baseBpm) : baseBpm;
+  return { ...pattern, rampEnabled, rampStartBpm: baseBpm, rampEndBpm: end };
+}
+
+/** An end far enough from the start for a new curve to be seen and heard. */
+export function firstRampEnd(startBpm: number): number {
+  const faster = Math.round(startBpm) + FIRST_RAMP_CHANGE;
+  return faster <= BPM.max ? faster : Math.round(startBpm) - FIRST_RAMP_CHANGE;
 }

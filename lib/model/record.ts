@@ -1,11 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Limits } from '@/lib/numbers';
 
 import { MAX_NAME_LENGTH } from './limits';
 import { fitName } from './name';
-
-export const FORMAT_VERSION = 1;
 
 /** Where fresh ids and dates come from. Handing it in keeps `lib` pure. */
 export interface Mint {
@@ -16,24 +14,43 @@ export interface Mint {
 
 const LONGEST_ID = 200;
 
-export const idSchema = z.string().min(1).max(LONGEST_ID);
+export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LONGEST_ID));
 
-export function numberWithin({ min, max }: Limits): z.ZodNumber {
-  return z.number().min(min).max(max);
+export const nameSchema = v.pipe(
+  v.string(),
+  v.check((name) => fitName(name) === name, `A name holds up to ${MAX_NAME_LENGTH} characters`),
+);
+
+export function numberWithin({ min, max }: Limits): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-/** What patterns and sequences have in common. */
-export const recordSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+export function integerWithin(limits: Limits): v.GenericSchema<number> {
+  return v.pipe(numberWithin(limits), v.integer());
+}
+
+export function listOf<Item>(
+  item: v.GenericSchema<unknown, Item>,
+  { min = 0, max = Infinity }: Partial<Limits> = {},
+): v.GenericSchema<unknown[], readonly Item[]> {
+  return v.pipe(v.array(item), v.minLength(min), v.maxLength(max));
+}
+
+const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text)), 'This date does not exist'),
+);
+
+/** What patterns and sequences have in common. Each kind has a `version` of its own. */
+export const recordSchema = v.object({
   id: idSchema,
-  name: z
-    .string()
-    .refine((name) => fitName(name) === name, `A name holds up to ${MAX_NAME_LENGTH} characters`),
-  createdAt: z.iso.datetime({ offset: true }),
-  updatedAt: z.iso.datetime({ offset: true }),
+  name: nameSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
-export type LibraryRecord = z.infer<typeof recordSchema>;
+export type LibraryRecord = v.InferOutput<typeof recordSchema>;
 
 export type RecordKind = 'pattern' | 'sequence';
 
@@ -48,5 +65,5 @@ export function isSameRecord(one: RecordRef, other: RecordRef | undefined): bool
 
 export function newRecord(mint: Mint, name: string): LibraryRecord {
   const now = mint.timestamp();
-  return { version: FORMAT_VERSION, id: mint.id(), name, createdAt: now, updatedAt: now };
+  return { id: mint.id(), name, createdAt: now, updatedAt: now };
 }

@@ -1,74 +1,119 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { cached } from '@/lib/cached';
 import { sum } from '@/lib/numbers';
 
-import { curveSchema } from './curve';
-import { BPM, MAX_STEPS, REPEATS } from './limits';
+import { shortGrid } from './grid';
+import { MAX_STEPS, MAX_STORED_LENGTH, PASSES } from './limits';
 import { tidyName } from './name';
-import { idSchema, newRecord, numberWithin, recordSchema, type Mint } from './record';
+import {
+  idSchema,
+  integerWithin,
+  listOf,
+  nameSchema,
+  newRecord,
+  recordSchema,
+  type Mint,
+} from './record';
+import { isLink, linkedIds, stepSchema, type Step } from './step';
 
-const stepTempoSchema = curveSchema.extend({
-  /** Absent: the span starts where the step otherwise would. */
-  startBpm: numberWithin(BPM).optional(),
-  /** Absent: the span is flat. */
-  endBpm: numberWithin(BPM).optional(),
-  /** Counts stored steps: this one, and each part of a long bar. */
-  spanSteps: z.number().int().min(1),
-});
+export const SEQUENCE_VERSION = 2;
 
-const stepSchema = z.object({
+export const TOO_MANY_STEPS = `A sequence holds up to ${MAX_STEPS.toLocaleString('en')} steps.`;
+const TOO_MANY_SECTIONS = `A sequence holds up to ${MAX_STEPS.toLocaleString('en')} sections.`;
+const TOO_LARGE = 'That would make this sequence too large to save. Go on in a second one.';
+
+const sectionSchema = v.object({
   id: idSchema,
-  patternId: idSchema,
-  repeats: numberWithin(REPEATS).int(),
-  /** A later part of a bar too long for one grid. */
-  continues: z.boolean().optional(),
-  tempo: stepTempoSchema.optional(),
+  name: v.optional(nameSchema),
+  /** With `cue`, the section repeats until Go. */
+  plays: v.union([integerWithin(PASSES), v.literal('cue')]),
+  steps: listOf(stepSchema),
 });
 
-export const sequenceSchema = recordSchema.extend({
-  loop: z.boolean(),
-  carryTempo: z.boolean(),
-  steps: z
-    .array(stepSchema)
-    .max(MAX_STEPS)
-    .refine(
-      (steps) => new Set(steps.map((step) => step.id)).size === steps.length,
-      'Each step needs an id of its own',
-    ),
+export type Section = v.InferOutput<typeof sectionSchema>;
+
+export const sequenceSchema = v.object({
+  version: v.literal(SEQUENCE_VERSION),
+  ...recordSchema.entries,
+  loop: v.boolean(),
+  carryTempo: v.boolean(),
+  sections: v.pipe(
+    listOf(sectionSchema, { max: MAX_STEPS }),
+    v.check((sections) => stepsOf({ sections }).length <= MAX_STEPS, TOO_MANY_STEPS),
+    v.check((sections) => haveOwnIds(sections), 'Each section needs an id of its own'),
+    v.check((sections) => haveOwnIds(stepsOf({ sections })), 'Each step needs an id of its own'),
+  ),
 });
 
-export type StepTempo = z.infer<typeof stepTempoSchema>;
-export type Step = z.infer<typeof stepSchema>;
-export type Sequence = z.infer<typeof sequenceSchema>;
+export type Sequence = v.InferOutput<typeof sequenceSchema>;
 
-/**
- * A step with the parts that continue it. To the musician this is one step of one bar: it moves,
- * repeats and counts as a whole, under the id, repeats and tempo of its head.
- */
-export type WholeStep = readonly [head: Step, ...parts: Step[]];
+function haveOwnIds(items: readonly { readonly id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
+export function newSection(mint: Mint, steps: readonly Step[]): Section {
+  return { id: mint.id(), plays: 1, steps };
+}
 
 export function newSequence(mint: Mint): Sequence {
-  return { ...newRecord(mint, ''), loop: true, carryTempo: false, steps: [] };
-}
-
-export function newStep(mint: Mint, patternId: string): Step {
-  return { id: mint.id(), patternId, repeats: 1 };
-}
-
-export function wholeSteps(steps: readonly Step[]): WholeStep[] {
-  const wholes: [Step, ...Step[]][] = [];
-  for (const step of steps) {
-    const open = step.continues ? wholes.at(-1) : undefined;
-    if (open) open.push(step);
-    else wholes.push([step]);
-  }
-  return wholes;
-}
-
-export function barCount(steps: readonly Step[]): number {
-  return sum(wholeSteps(steps).map(([head]) => head.repeats));
+  return {
+    version: SEQUENCE_VERSION,
+    ...newRecord(mint, ''),
+    loop: true,
+    carryTempo: false,
+    sections: [newSection(mint, [])],
+  };
 }
 
 export function sequenceName(sequence: Sequence): string {
   return tidyName(sequence.name, 'Untitled sequence');
+}
+
+/** In the order of the list. */
+export function stepsOf({ sections }: { readonly sections: readonly Section[] }): Step[] {
+  return sections.flatMap(({ steps }) => steps);
+}
+
+export const linkedPatternIds = cached(
+  (sections: readonly Section[]): ReadonlySet<string> =>
+    new Set(stepsOf({ sections }).flatMap(linkedIds)),
+);
+
+export function usesPattern({ sections }: Sequence, patternId: string): boolean {
+  return linkedPatternIds(sections).has(patternId);
+}
+
+/** The number of a section's last pass. One that waits for a cue takes its last ending after Go. */
+export function lastPassOf({ plays, steps }: Section): number {
+  if (plays !== 'cue') return plays;
+  return steps.reduce((last, { onPasses = [] }) => Math.max(last, ...onPasses), 2);
+}
+
+const shortStep = cached((step: Step): object => ({
+  ...step,
+  bar: step.bar.map((part) => (isLink(part) ? part : shortGrid(part))),
+}));
+
+/** The form for storage and files, which `sequenceSchema` reads. */
+export function shortSequence(sequence: Sequence): object {
+  const sections = sequence.sections.map((section) => ({
+    ...section,
+    steps: section.steps.map(shortStep),
+  }));
+  return { ...sequence, sections };
+}
+
+const storedStepLength = cached((step: Step) => `${JSON.stringify(shortStep(step))},`.length);
+
+/** Says why a sequence could not be saved, if it is too large. */
+export function sizeProblem(sequence: Sequence): string | undefined {
+  const steps = stepsOf(sequence);
+  if (steps.length > MAX_STEPS) return TOO_MANY_STEPS;
+  if (sequence.sections.length > MAX_STEPS) return TOO_MANY_SECTIONS;
+  const sections = sequence.sections.map((section) => ({ ...section, steps: [] }));
+  const frame = JSON.stringify({ ...sequence, name: sequenceName(sequence), sections });
+  return frame.length + sum(steps.map(storedStepLength)) > MAX_STORED_LENGTH
+    ? TOO_LARGE
+    : undefined;
 }

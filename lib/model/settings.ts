@@ -1,31 +1,38 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { SOUNDS } from './beat';
-import { BPM, COUNT_IN_BARS, LIGHT_DELAY_MS, VOLUME } from './limits';
-import { FORMAT_VERSION, numberWithin } from './record';
+import { BPM, COUNT_IN_BARS, DEFAULT_BPM, LIGHT_DELAY_MS, VOLUME } from './limits';
+import { integerWithin, numberWithin } from './record';
 
-const sound = z.enum(SOUNDS);
+export const SETTINGS_VERSION = 1;
 
-export const settingsSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  defaultBpm: numberWithin(BPM).default(120),
-  countInBars: numberWithin(COUNT_IN_BARS).int().default(0),
-  keepAwake: z.boolean().default(true),
-  flash: z.boolean().default(false),
-  haptics: z.boolean().default(false),
-  volume: numberWithin(VOLUME).default(0.8),
-  soundByAccent: z
-    .object({
-      strong: sound.default('high'),
-      normal: sound.default('click'),
-      none: sound.default('click'),
-    })
-    .prefault({}),
+const sound = v.picklist(SOUNDS);
+
+export const settingsSchema = v.object({
+  version: v.literal(SETTINGS_VERSION),
+  defaultBpm: v.optional(numberWithin(BPM), DEFAULT_BPM),
+  /** Absent until it is changed: the quick click then follows the default. */
+  quickClickBpm: v.optional(numberWithin(BPM)),
+  countInBars: v.optional(integerWithin(COUNT_IN_BARS), 0),
+  keepAwake: v.optional(v.boolean(), true),
+  flash: v.optional(v.boolean(), false),
+  haptics: v.optional(v.boolean(), false),
+  /** Absent until it is chosen: the ball then shows unless the system asks for less motion. */
+  ball: v.optional(v.boolean()),
+  volume: v.optional(numberWithin(VOLUME), 0.8),
+  soundByAccent: v.optional(
+    v.object({
+      strong: v.optional(sound, 'high'),
+      normal: v.optional(sound, 'click'),
+      none: v.optional(sound, 'click'),
+    }),
+    {},
+  ),
   /** How long lights and haptics wait for sound that arrives late, as over Bluetooth. */
-  lightDelayMs: numberWithin(LIGHT_DELAY_MS).default(0),
-  mixWithOthers: z.boolean().default(false),
+  lightDelayMs: v.optional(numberWithin(LIGHT_DELAY_MS), 0),
+  mixWithOthers: v.optional(v.boolean(), false),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({ version: FORMAT_VERSION });
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, { version: SETTINGS_VERSION });

@@ -1,7 +1,7 @@
 import { resize } from '@/lib/lists';
 import type { Accent, Beat } from '@/lib/model/beat';
 import { newPattern, type Pattern } from '@/lib/model/pattern';
-import { accentsOfGroups } from '@/lib/model/patternEdits';
+import { accentsOfGroups } from '@/lib/model/gridEdits';
 import type { Mint } from '@/lib/model/record';
 import { newStep, type Step } from '@/lib/model/sequence';
 import { sum } from '@/lib/numbers';

@@ -1,6 +1,6 @@
 import { updateAt } from '@/lib/lists';
 import { newBeat } from '@/lib/model/beat';
-import { LINEAR } from '@/lib/model/curve';
+import { LINEAR } from '@/lib/model/tempo';
 import { MAX_NAME_LENGTH } from '@/lib/model/limits';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Mint } from '@/lib/model/record';

@@ -1,27 +1,41 @@
 import { BPM_DECIMALS } from '@/lib/model/limits';
-import { groupsOf, type Pattern, type Pulse } from '@/lib/model/pattern';
+import type { Grid } from '@/lib/model/grid';
+import type { Pattern } from '@/lib/model/pattern';
+import type { NoteValue, Pulse } from '@/lib/model/pulse';
 import { roundTo } from '@/lib/numbers';
 
 /** System fonts often have no glyph for the half note or the lone sixteenth, so those are words. */
-export const PULSE_SYMBOLS: Readonly<Record<Pulse, string>> = {
+export const PULSE_SYMBOLS: Readonly<Record<NoteValue, string>> = {
+  '1/32': '32nd',
   '1/16': '16th',
+  '3/32': 'dotted 16th',
   '1/8': '♪',
   '3/16': '♪.',
   '1/4': '♩',
   '3/8': '♩.',
   '1/2': 'half',
   '3/4': 'dotted half',
+  '1/1': 'whole',
 };
 
-export const PULSE_NAMES: Readonly<Record<Pulse, string>> = {
+export const PULSE_NAMES: Readonly<Record<NoteValue, string>> = {
+  '1/32': 'Thirty-second',
   '1/16': 'Sixteenth',
+  '3/32': 'Dotted sixteenth',
   '1/8': 'Eighth',
   '3/16': 'Dotted eighth',
   '1/4': 'Quarter',
   '3/8': 'Dotted quarter',
   '1/2': 'Half',
   '3/4': 'Dotted half',
+  '1/1': 'Whole',
 };
+
+/** A beat that no note shows, such as 1/6, stays a fraction. */
+export function pulseSymbol(pulse: Pulse): string {
+  const symbols: Partial<Record<Pulse, string>> = PULSE_SYMBOLS;
+  return symbols[pulse] ?? pulse;
+}
 
 /** "1 beat", "7 beats" */
 export function counted(count: number, noun: string): string {
@@ -37,7 +51,7 @@ export function bpmText(tempo: number): string {
 export function tempoLabel(from: number, to: number, pulse: Pulse | undefined): string {
   const [start, end] = [bpmText(from), bpmText(to)];
   const figures = start === end ? start : `${start} → ${end}`;
-  return pulse ? `${PULSE_SYMBOLS[pulse]} = ${figures}` : `${figures} BPM`;
+  return pulse ? `${pulseSymbol(pulse)} = ${figures}` : `${figures} BPM`;
 }
 
 export function patternTempoLabel(pattern: Pattern): string {
@@ -48,7 +62,7 @@ export function patternTempoLabel(pattern: Pattern): string {
 }
 
 /** Joins the parts that are there: "7/8 · 210 BPM". */
-export function dotted(...parts: readonly (string | false | undefined)[]): string {
+export function joinedByDots(...parts: readonly (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -57,8 +71,7 @@ export function capitalised(word: string): string {
 }
 
 /** "2+2+3", or nothing for a bar without groups. */
-export function groupsLabel(pattern: Pattern): string | undefined {
-  const groups = groupsOf(pattern);
+export function groupsLabel({ groups }: Grid): string | undefined {
   return groups.length > 1 ? groups.join('+') : undefined;
 }
 

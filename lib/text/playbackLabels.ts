@@ -1,66 +1,48 @@
-import { patternName } from '@/lib/model/pattern';
-import { sum } from '@/lib/numbers';
-import type { Bar } from '@/lib/timing/bar';
-import { numberOfBar, numbersOfRange } from '@/lib/timing/barRefs';
-import type { Practice, SpeedTrainer } from '@/lib/timing/performance';
-import { isLonePattern, stepById, type Program } from '@/lib/timing/program';
-import { countedNote } from '@/lib/timing/pulse';
-import { closingTempo, openingTempo, type PlayableStep } from '@/lib/timing/stepTempo';
+import type { Grid } from '@/lib/model/grid';
+import { numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
+import type { Position } from '@/lib/timing/position';
+import type { Practice } from '@/lib/timing/practice';
+import type { Program } from '@/lib/timing/program';
+import type { SpeedTrainer } from '@/lib/timing/trainers';
 
-import { bpmText, dotted, tempoLabel } from './labels';
+import { bpmText, joinedByDots } from './labels';
 
-export function stepName({ parts }: PlayableStep): string {
-  return patternName(parts[0]);
-}
-
-/** "7/8", or "22/16" for a long bar. */
-export function stepSignature({ parts }: PlayableStep): string {
-  const unit = Math.max(...parts.map(({ beatUnit }) => beatUnit));
-  return `${sum(parts.map(({ beats, beatUnit }) => (beats.length * unit) / beatUnit))}/${unit}`;
-}
-
-export function mixesBeatUnits({ steps }: Program): boolean {
-  return new Set(steps.map(({ parts }) => parts[0].beatUnit)).size > 1;
-}
-
-/** With `nameNote`, a pattern without a pulse shows the note that its BPM counts too. */
-export function stepTempoLabel(step: PlayableStep, nameNote: boolean): string {
-  const [pattern] = step.parts;
-  const note = nameNote ? countedNote(pattern) : pattern.pulse;
-  return tempoLabel(openingTempo(step), closingTempo(step), note);
+/** "7/8", "22/16" for a long bar, or "3/8+2/4". */
+export function barSignature(grids: readonly Grid[]): string {
+  const runs: { beats: number; readonly unit: number }[] = [];
+  for (const { beats, beatUnit } of grids) {
+    const open = runs.at(-1);
+    if (open?.unit === beatUnit) open.beats += beats.length;
+    else runs.push({ beats: beats.length, unit: beatUnit });
+  }
+  return runs.map(({ beats, unit }) => `${beats}/${unit}`).join('+');
 }
 
 /** "Rep 3/4" */
-export function repeatLabel({ cursor }: Bar): string {
-  return `Rep ${cursor.repeat + 1}/${cursor.step.repeats}`;
+export function repeatLabel({ repeat, repeats }: Position): string {
+  return `Rep ${repeat + 1}/${repeats}`;
 }
 
 /** "Step 2/5 · Rep 3/4" */
-export function counterLabel(bar: Bar, program: Program): string {
-  const { step, list } = listed(bar, program);
-  return dotted(`Step ${step.number}/${list.stepCount}`, repeatLabel(bar));
+export function counterLabel(position: Position): string {
+  return joinedByDots(`Step ${position.stepNumber}/${position.stepCount}`, repeatLabel(position));
 }
 
-/** "Bar 12/19", or "Bar 12" of a lone pattern. */
-export function barLabel(bar: Bar, program: Program): string {
-  const { step, list } = listed(bar, program);
-  const number = step.firstBar + Math.min(bar.cursor.repeat, step.repeats - 1);
-  return isLonePattern(list) ? `Bar ${number}` : `Bar ${number}/${list.barCount}`;
-}
-
-/** The bar's step in the list as it stands, or as it last stood if the step was removed. */
-function listed({ cursor }: Bar, list: Program): { step: PlayableStep; list: Program } {
-  const step = stepById(list, cursor.step.id);
-  return step ? { step, list } : cursor;
+/** "Bar 12", "Pickup" */
+export function barLabel({ barNumber }: Position): string {
+  return barNumber === undefined ? 'Pickup' : `Bar ${barNumber}`;
 }
 
 /** Names every aid that changes what is heard. Empty when the music plays as written. */
 export function aidsLabel(practice: Practice, program: Program): string {
   const { speedPercent, speedTrainer, gapTrainer, start, range } = practice;
-  return dotted(
-    speedTrainer ? trainerLabel(speedTrainer) : speedPercent !== 100 && `Speed ${speedPercent}%`,
-    start && `From bar ${numberOfBar(program, start)}`,
-    range && `Looping bars ${numbersOfRange(program, range)?.join('–')}`,
+  const numberOf = (bar: BarRef): string => String(numberOfBar(program, bar) ?? 'pickup');
+  return joinedByDots(
+    speedTrainer
+      ? trainerLabel(speedTrainer)
+      : speedPercent !== 100 && `Speed ${bpmText(speedPercent)}%`,
+    start && `From bar ${numberOf(start)}`,
+    range && `Looping bars ${numberOf(range.from)}–${numberOf(range.to)}`,
     gapTrainer && `${gapTrainer.heardBars} heard, ${gapTrainer.silentBars} silent`,
   );
 }

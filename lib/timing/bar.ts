@@ -1,47 +1,115 @@
-import type { NonEmpty } from '@/lib/lists';
-
-import type { Cursor } from './cursor';
-import type { GapTrainer, SpeedTrainer } from './performance';
+import { barsToCount, countInTo, type CountIn } from './countIn';
+import {
+  firstCursor,
+  nextCursor,
+  sameCursor,
+  setsOutFromTop,
+  skipFrom,
+  type Cursor,
+} from './cursor';
+import type { Plan, Practice } from './practice';
 import { stepById, type Program } from './program';
-import { gridsOf, withEdits, type Grid, type PlayableStep } from './stepTempo';
-
-/** Where a trainer was switched on. It counts from there. */
-export interface Training<Trainer> {
-  readonly trainer: Trainer;
-  readonly sinceBar: number;
-  readonly sincePass: number;
-}
+import { haveSameBar, haveSameTempo, withEdits } from './programStep';
+import { tempoOn, type Bars } from './tempo';
+import { isGap, trainGaps, trainSpeed, type GapTraining, type SpeedTraining } from './trainers';
 
 /** One bar as it will be heard. Once it has started, no edit changes it. */
 export interface Bar {
   readonly cursor: Cursor;
-  readonly grids: NonEmpty<Grid>;
-  /** Bars of music since Play. A count-in adds none. */
-  readonly elapsed: number;
-  /** Count-in bars left, this one included. Zero once the music has begun. */
-  readonly countIn: number;
-  /** A trainer's factor on every tempo, in place of the practice speed. */
-  readonly speed?: number;
-  readonly silent?: boolean;
-  readonly speedTraining?: Training<SpeedTrainer>;
-  readonly gapTraining?: Training<GapTrainer>;
+  /** Sounds in place of the cursor's bar, and leads into it. `barsLeft` includes this one. */
+  readonly countIn?: CountIn & { readonly barsLeft: number };
+  readonly speedTraining?: SpeedTraining;
+  readonly gapTraining?: GapTraining;
 }
 
-/** Whether `program` would play this bar differently. A new name or date is no difference. */
-export function isEdited({ cursor: { step, repeat } }: Bar, program: Program): boolean {
-  const edited = stepById(program, step.id);
-  if (!edited) return false;
-  return musicOf(step, repeat) !== musicOf(withEdits(step, edited), repeat);
+export function firstBar(plan: Plan): Bar | undefined {
+  return barAt(firstCursor(plan), { speedTraining: plan.speedTraining }, false, plan);
 }
 
-function musicOf(step: PlayableStep, repeat: number): string {
-  return JSON.stringify(
-    gridsOf(step, repeat).map(({ ramp, pattern: { beats, layers, pulse, beatUnit } }) => [
-      ramp,
-      step.span?.tempo.spanSteps,
-      beats,
-      layers,
-      pulse && [pulse, beatUnit],
-    ]),
-  );
+/** Undefined when the music is over. */
+export function nextBar(bar: Bar, plan: Plan): Bar | undefined {
+  if (!bar.countIn) return barAt(nextCursor(bar.cursor, plan), bar, true, plan);
+  const { barsLeft } = bar.countIn;
+  const awaited = sameBar(bar, plan);
+  if (!awaited) return undefined;
+  // Another bar that takes the place of the one counted in gets a count of its own.
+  if (awaited.cursor.visit !== bar.cursor.visit) return withCountIn(awaited, barsLeft, plan);
+  if (barsLeft === 1) return awaited;
+  return { ...awaited, countIn: { ...countInTo(awaited.cursor, plan), barsLeft: barsLeft - 1 } };
+}
+
+/** The music of `bar` as it now stands, or the bar that takes its place. */
+export function sameBar(bar: Bar, plan: Plan): Bar | undefined {
+  return barAt(sameCursor(bar.cursor, plan), bar, false, plan);
+}
+
+/** The bar that will follow once the step of `bar` is over. */
+export function barAfterStep(bar: Bar, plan: Plan): Bar | undefined {
+  const skip = skipFrom(bar.cursor, plan) ?? { visit: bar.cursor.visit, steps: 1 };
+  return sameBar(bar, { ...plan, skip });
+}
+
+export function withCountIn(bar: Bar, barsWanted: number, plan: Plan): Bar {
+  if (barsWanted === 0) return bar;
+  const countIn = countInTo(bar.cursor, plan);
+  return { ...bar, countIn: { ...countIn, barsLeft: barsToCount(countIn, barsWanted) } };
+}
+
+/** The grids and tempos that sound in this bar. */
+export function musicOf({ countIn, cursor }: Bar): Bars {
+  return countIn ?? cursor.step;
+}
+
+/** The beat at which the bar ends. A pickup cuts its count-in short. */
+export function endOf(bar: Bar): number {
+  return bar.countIn?.barsLeft === 1 ? bar.countIn.entry : musicOf(bar).beats;
+}
+
+export function isSilent({ countIn, gapTraining }: Bar): boolean {
+  return !countIn && gapTraining !== undefined && isGap(gapTraining);
+}
+
+/** The factor on every written tempo. A trainer takes the place of the practice speed. */
+export function speedOf({ speedTraining, cursor }: Bar, practice: Practice): number {
+  if (!speedTraining) return practice.speedPercent / 100;
+  const { trainer, level } = speedTraining;
+  return level / (trainer.unit === 'percent' ? 100 : tempoOn(cursor.step, cursor.repeat, 0).bpm);
+}
+
+/** Where the next Play takes the speed trainer up, now that the music has ended with `last`. */
+export function trainingAfterRun(last: Bar, plan: Plan): SpeedTraining | undefined {
+  const { speedTraining, cursor } = last;
+  if (speedTraining?.trainer.counting !== 'runs') return undefined;
+  const arrival = skipFrom(cursor, plan) ? 'skip' : 'wrap';
+  return trainSpeed(speedTraining.trainer, speedTraining, {
+    afterBar: true,
+    arrival,
+    fromTop: false,
+  });
+}
+
+/** Whether `program` would play this bar differently. */
+export function isEdited({ cursor: { step, pass } }: Bar, program: Program): boolean {
+  const listed = stepById(program, step.id);
+  if (!listed) return false;
+  const edited = withEdits(step, listed, pass.number);
+  return !haveSameBar(step, edited) || !haveSameTempo(step, edited);
+}
+
+function barAt(
+  cursor: Cursor | undefined,
+  before: Partial<Bar>,
+  afterBar: boolean,
+  plan: Plan,
+): Bar | undefined {
+  if (!cursor) return undefined;
+  const { speedTrainer, gapTrainer } = plan.practice;
+  const stayed = !afterBar && cursor.visit === before.cursor?.visit;
+  const arrival = stayed ? undefined : cursor.arrival;
+  const move = { afterBar, arrival, fromTop: setsOutFromTop(cursor, plan) };
+  return {
+    cursor,
+    speedTraining: speedTrainer && trainSpeed(speedTrainer, before.speedTraining, move),
+    gapTraining: gapTrainer && trainGaps(gapTrainer, before.gapTraining, move),
+  };
 }

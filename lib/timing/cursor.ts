@@ -1,109 +1,245 @@
-import { sum } from '@/lib/numbers';
+import { firstPassOf } from '@/lib/model/step';
 
-import { barNumbered, isInRange, numberOfBar, type BarRef } from './barRefs';
-import { indexBelow, indexToPlay, passFrom, playedThrough, type Played } from './order';
-import type { Cue, Plan } from './performance';
-import { stepById, type Program } from './program';
-import { following, withEdits, type PlayableStep } from './stepTempo';
+import { hasBar, isInRange, type BarRef } from './barNumbers';
+import { itemOf, nextItem, playedThrough, type Played } from './order';
+import {
+  dueOn,
+  entryFrom,
+  firstPass,
+  hasGo,
+  isLastPass,
+  rangeCutting,
+  type Entry,
+  type Pass,
+} from './pass';
+import type { Plan, Skip } from './practice';
+import { stepById, type Program, type ProgramSection } from './program';
+import { asPlayed, withEdits, type ProgramStep } from './programStep';
+import { closingTempo } from './tempo';
+import type { Arrival } from './trainers';
+import type { Bpm } from './units';
 
 /** Which bar is playing. It is immutable, so an edit can run forward again from any bar. */
 export interface Cursor {
-  /** The list as it stood at this bar line. */
-  readonly list: Program;
-  readonly played: Played;
-  readonly step: PlayableStep;
+  /** The music as it stood at this bar line. */
+  readonly program: Program;
+  readonly step: ProgramStep;
   readonly repeat: number;
   /** Beats since the step began, which is where a polymetre stands in its cycle. */
   readonly beatsBefore: number;
-  /** How many steps, and how many passes, have ended since Play. */
+  readonly pass: Pass;
+  readonly stepsPlayed: Played;
+  readonly sectionsPlayed: Played;
+  /** How many steps have ended since Play. */
   readonly visit: number;
-  readonly pass: number;
+  readonly arrival: Arrival;
+}
+
+/** Says where the music goes from a bar, or gives undefined to leave that to the next rule. */
+type Rule = (from: Cursor, plan: Plan) => Cursor | undefined;
+
+const AFTER_A_STEP: readonly Rule[] = [nextStepOfPass, nextPass, nextSection, backToTop];
+const AFTER_A_BAR: readonly Rule[] = [takeSkip, nextRepeat, afterStep];
+const IN_PLACE_OF_A_BAR: readonly Rule[] = [takeSkip, sameRepeat, afterStep];
+
+export function firstCursor(plan: Plan): Cursor | undefined {
+  const { start } = plan.practice;
+  return inRange(start && jump(plan.program, start, 0), plan) ?? top(plan, 0);
+}
+
+/** Undefined when the music is over. */
+export function nextCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
+  return firstThatApplies(AFTER_A_BAR, cursor, plan);
+}
+
+/** The same bar as the music now stands, or the one that takes its place. */
+export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
+  return firstThatApplies(IN_PLACE_OF_A_BAR, cursor, plan);
 }
 
 export function refOf({ step, repeat }: Cursor): BarRef {
   return { stepId: step.id, repeat };
 }
 
-export function firstCursor({ program, practice }: Plan): Cursor | undefined {
-  const { start, range } = practice;
-  const usable = start && (!range || isInRange(program, range, start));
-  return jump(program, usable ? start : range?.from, 0, 0);
+/** The skip out of this step. One whose bar is no longer part of the music is called off. */
+export function skipFrom({ visit }: Cursor, { skip, program }: Plan): Skip | undefined {
+  return skip?.visit === visit && (!skip.to || hasBar(program, skip.to)) ? skip : undefined;
 }
 
-export function nextCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
-  const { step, repeat, beatsBefore } = cursor;
-  const repeated = { ...cursor, repeat: repeat + 1, beatsBefore: beatsBefore + beatsIn(step) };
-  return headFor(repeated, cursor, plan);
+/** Whether the music set out from this bar, and the loop or the piece begins with it. */
+export function setsOutFromTop(cursor: Cursor, plan: Plan): boolean {
+  const first = cursor.arrival === 'onward' ? undefined : top(plan, 0);
+  return first?.step.id === cursor.step.id && first.repeat === cursor.repeat;
 }
 
-/** The same bar as the music now stands, or the one that takes its place. */
-export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
-  const { step, repeat } = cursor;
-  const unstarted = repeat === 0 ? stepById(plan.program, step.id) : undefined;
-  const { repeats } = unstarted ?? step;
-  return headFor({ ...cursor, step: { ...step, repeats } }, cursor, plan);
+function firstThatApplies(rules: readonly Rule[], from: Cursor, plan: Plan): Cursor | undefined {
+  for (const rule of rules) {
+    const next = inRange(rule(from, plan), plan);
+    if (next) return next;
+  }
+  return undefined;
 }
 
-/** The cue to leave this step. One whose bar is no longer part of the music is called off. */
-export function cueAt({ visit }: Cursor, { cue, program }: Plan): Cue | undefined {
-  return cue?.visit === visit && (!cue.to || numberOfBar(program, cue.to)) ? cue : undefined;
-}
-
-/** Goes to the `wanted` bar of the current step if it can be played, and otherwise moves on. */
-function headFor(wanted: Cursor, from: Cursor, plan: Plan): Cursor | undefined {
-  const { program, practice } = plan;
+function inRange(cursor: Cursor | undefined, { program, practice }: Plan): Cursor | undefined {
   const { range } = practice;
-  const { visit, pass } = from;
-  const cue = cueAt(from, plan);
-  const next = cue?.to
-    ? jump(program, cue.to, visit + 1, pass)
-    : ((cue ? undefined : stay(wanted, program)) ?? stepOn(from, plan));
-
-  if (!range) return next ?? (program.loop ? jump(program, undefined, visit + 1, pass + 1) : next);
-  if (next && isInRange(program, range, refOf(next))) return next;
-  const completed = !cue?.to && isInRange(program, range, refOf(from));
-  return jump(program, range.from, visit + 1, completed ? pass + 1 : pass);
+  return cursor && (!range || isInRange(program, range, refOf(cursor))) ? cursor : undefined;
 }
 
-function stay(wanted: Cursor, list: Program): Cursor | undefined {
-  const edited = stepById(list, wanted.step.id);
-  if (!edited || wanted.repeat >= wanted.step.repeats) return undefined;
-  return { ...wanted, list, step: withEdits(wanted.step, edited) };
+function takeSkip(from: Cursor, plan: Plan): Cursor | undefined {
+  const skip = skipFrom(from, plan);
+  if (!skip) return undefined;
+  const visit = from.visit + 1;
+  let cursor = skip.to
+    ? (inRange(jump(plan.program, skip.to, visit), plan) ?? top(plan, visit))
+    : from;
+  for (let left = skip.steps; cursor && left > 0; left--) cursor = leaveStep(cursor, plan);
+  return cursor && { ...cursor, arrival: 'skip' };
 }
 
-function stepOn(cursor: Cursor, { program: list, practice }: Plan): Cursor | undefined {
-  const top = (practice.range && list.indexById.get(practice.range.from.stepId)) ?? 0;
-  const below = indexBelow(list, cursor.step.id, cursor.list);
-  const index = indexToPlay(list, cursor.played, top, below);
-  const step = list.steps[index];
+function nextRepeat(from: Cursor, plan: Plan): Cursor | undefined {
+  const { repeat, beatsBefore, step } = from;
+  return stay(
+    { ...from, repeat: repeat + 1, beatsBefore: beatsBefore + step.beats, arrival: 'onward' },
+    plan,
+  );
+}
+
+/** Counts are read when a step or a section starts, so its first bar reads them again. */
+function sameRepeat(from: Cursor, plan: Plan): Cursor | undefined {
+  const { program } = plan;
+  const { step, pass, repeat, visit } = from;
+  if (repeat > 0) return stay(from, plan);
+  const { repeats } = stepById(program, step.id) ?? step;
+  const { plays } = (pass.sinceVisit === visit && itemOf(program.sections, pass.sectionId)) || pass;
+  return stay({ ...from, step: { ...step, repeats }, pass: { ...pass, plays } }, plan);
+}
+
+function stay(wanted: Cursor, plan: Plan): Cursor | undefined {
+  const { program } = plan;
+  const edited = stepById(program, wanted.step.id);
+  if (!edited || wanted.repeat >= wanted.step.repeats || skipFrom(wanted, plan)) return undefined;
+  return { ...wanted, program, step: withEdits(wanted.step, edited, wanted.pass.number) };
+}
+
+/** A skip that ran off the end of the piece ends it. */
+function afterStep(from: Cursor, plan: Plan): Cursor | undefined {
+  return skipFrom(from, plan) ? undefined : leaveStep(from, plan);
+}
+
+function leaveStep(from: Cursor, plan: Plan): Cursor | undefined {
+  return firstThatApplies(AFTER_A_STEP, withGo(whereItStands(from, plan), plan), plan);
+}
+
+/** A step that was dragged into another section goes on from there. A split or join keeps the pass. */
+function whereItStands(cursor: Cursor, plan: Plan): Cursor {
+  const program = stepById(plan.program, cursor.step.id) ? plan.program : cursor.program;
+  const { pass, sectionsPlayed, step, visit } = cursor;
+  const moved = stepById(program, step.id)?.sectionId !== pass.sectionId;
+  const there = moved && jump(program, refOf(cursor), visit);
+  if (!there) return cursor;
+  const { sectionId, plays } = there.pass;
+  const dragged =
+    sectionsPlayed.list.indexById.has(sectionId) && itemOf(program.sections, pass.sectionId);
+  return { ...there, step, pass: dragged ? there.pass : { ...pass, sectionId, plays } };
+}
+
+/** Go during an ending that leads back comes too late for this pass. */
+function withGo(cursor: Cursor, plan: Plan): Cursor {
+  const { pass, step } = cursor;
+  const leaving = pass.leaving || (hasGo(pass, plan) && !step.written.onPasses);
+  return { ...cursor, pass: { ...pass, leaving } };
+}
+
+function nextStepOfPass(from: Cursor, plan: Plan): Cursor | undefined {
+  const { pass, stepsPlayed: played } = from;
+  const section = itemOf(plan.program.sections, pass.sectionId);
+  if (!section) return undefined;
+  const lastSeenIn = itemOf(from.program.sections, pass.sectionId)?.steps ?? played.list;
+  const current = { id: from.step.id, played, lastSeenIn };
+  const step = nextItem(section.steps, current, dueOn(pass, section, plan));
   if (!step) return undefined;
+  const next = enter(section, { pass, step }, closingTempo(from.step).bpm, from, plan);
+  return { ...next, stepsPlayed: playedThrough(section.steps, step.id, played) };
+}
+
+/** Each pass sets out from the tempo that the first did, or a carried ramp would run away. */
+function nextPass(from: Cursor, plan: Plan): Cursor | undefined {
+  const { pass } = from;
+  const section = itemOf(plan.program.sections, pass.sectionId);
+  if (!section || isLastPass(pass) || rangeCutting(section, plan)) return undefined;
+  const again = { ...pass, number: pass.number + 1, leaving: hasGo(pass, plan) };
+  const entry = entryFrom(again, section, plan);
+  return entry && enter(section, entry, pass.reached, from, plan);
+}
+
+function nextSection(from: Cursor, plan: Plan): Cursor | undefined {
+  const { sections } = plan.program;
+  const { bpm } = closingTempo(from.step);
+  const entryOf = (section: ProgramSection): Entry | undefined =>
+    entryFrom(firstPass(section, from.visit + 1, bpm), section, plan);
+  const played = from.sectionsPlayed;
+  const current = { id: from.pass.sectionId, played, lastSeenIn: from.program.sections };
+  const section = nextItem(sections, current, (candidate) => entryOf(candidate) !== undefined);
+  const entry = section && entryOf(section);
+  if (!entry) return undefined;
+  const next = enter(section, entry, bpm, from, plan);
+  return { ...next, sectionsPlayed: playedThrough(sections, section.id, played) };
+}
+
+function backToTop(from: Cursor, plan: Plan): Cursor | undefined {
+  const loops = plan.program.written.loop || plan.practice.range;
+  const next = loops ? top(plan, from.visit + 1) : undefined;
+  return next && { ...next, arrival: inRange(from, plan) ? 'wrap' : 'skip' };
+}
+
+function enter(
+  section: ProgramSection,
+  { pass, step }: Entry,
+  reached: Bpm | undefined,
+  from: Cursor,
+  plan: Plan,
+): Cursor {
+  const number = rangeCutting(section, plan) ? firstPassOf(step.written) : pass.number;
   return {
-    list,
-    played: playedThrough(cursor.played, list, index),
-    step: following(cursor.step, step),
+    program: plan.program,
+    step: asPlayed(step, number, reached),
     repeat: 0,
     beatsBefore: 0,
-    visit: cursor.visit + 1,
-    pass: cursor.pass,
+    pass: { ...pass, number },
+    stepsPlayed: playedThrough(section.steps, step.id),
+    sectionsPlayed: from.sectionsPlayed,
+    visit: from.visit + 1,
+    arrival: 'onward',
   };
 }
 
-/** Arrives at a bar, the first unless told, just as a run from the top would. */
-function jump(
-  list: Program,
-  to: BarRef | undefined,
-  visit: number,
-  pass: number,
-): Cursor | undefined {
-  const bar = to ?? barNumbered(list, 1);
-  const index = (bar && list.indexById.get(bar.stepId)) ?? -1;
-  const step = list.steps[index];
-  if (!bar || !step) return undefined;
-  const { repeat } = bar;
-  const played = passFrom(list, index);
-  return { list, played, step, repeat, beatsBefore: repeat * beatsIn(step), visit, pass };
+/** The first bar of the looped range, or else the first that the piece plays. */
+function top(plan: Plan, visit: number): Cursor | undefined {
+  const { program, practice } = plan;
+  if (practice.range) return jump(program, practice.range.from, visit);
+  for (const section of program.sections.items) {
+    const entry = entryFrom(firstPass(section, visit), section, plan);
+    if (entry) return jump(program, { stepId: entry.step.id, repeat: 0 }, visit);
+  }
+  return undefined;
 }
 
-function beatsIn({ parts }: PlayableStep): number {
-  return sum(parts.map(({ beats }) => beats.length));
+/** Arrives at a bar's first playing, just as a run from the top would. */
+function jump(program: Program, { stepId, repeat }: BarRef, visit: number): Cursor | undefined {
+  const step = stepById(program, stepId);
+  const section = step && itemOf(program.sections, step.sectionId);
+  if (!section) return undefined;
+  const number = firstPassOf(step.written);
+  const pass = firstPass(section, visit, section.steps.items[0]?.reached);
+  return {
+    program,
+    step,
+    repeat,
+    beatsBefore: repeat * step.beats,
+    pass: { ...pass, number, leaving: number >= section.lastPass && pass.plays === 'cue' },
+    stepsPlayed: playedThrough(section.steps, stepId),
+    sectionsPlayed: playedThrough(program.sections, section.id),
+    visit,
+    arrival: 'skip',
+  };
 }

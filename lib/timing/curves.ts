@@ -1,4 +1,4 @@
-import type { Curve } from '@/lib/model/curve';
+import type { Curve } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
 import { clamp } from '@/lib/numbers';
 

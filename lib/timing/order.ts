@@ -1,46 +1,76 @@
-import type { Program } from './program';
+interface Item {
+  readonly id: string;
+}
+
+/** Steps or sections, in the order in which they stand. */
+export interface List<T extends Item = Item> {
+  readonly items: readonly T[];
+  readonly indexById: ReadonlyMap<string, number>;
+}
+
+export function indexed<T extends Item>(items: readonly T[]): List<T> {
+  const indexById = new Map<string, number>();
+  items.forEach(({ id }, index) => indexById.set(id, index));
+  return { items, indexById };
+}
+
+export function itemOf<T extends Item>({ items, indexById }: List<T>, id: string): T | undefined {
+  return items[indexById.get(id) ?? -1];
+}
 
 /**
- * The steps that have played in this pass: those of `list` down to `through`, and `others` that
- * played under an earlier order. So an unchanged list costs nothing to follow, however long.
+ * What has played so far: the items of `list` down to `through`, and `others` that played under an
+ * earlier order. So an unchanged list costs nothing to follow, however long.
  */
 export interface Played {
-  readonly list: Program;
+  readonly list: List;
   readonly through: number;
   readonly others: ReadonlySet<string>;
 }
 
-/** Steps above the point where a pass begins count as played. */
-export function passFrom(list: Program, index: number): Played {
-  return { list, through: index, others: new Set() };
+/** All that stands above an item counts as played once it plays. */
+export function playedThrough(list: List, id: string, before?: Played): Played {
+  const through = list.indexById.get(id) ?? -1;
+  if (list === before?.list) return { ...before, through };
+  const earlier = before?.list.items.slice(0, before.through + 1).map((item) => item.id) ?? [];
+  return { list, through, others: new Set([...(before?.others ?? []), ...earlier]) };
 }
 
-export function playedThrough(played: Played, list: Program, index: number): Played {
-  if (list === played.list) return { ...played, through: index };
-  const earlier = played.list.steps.slice(0, played.through + 1).map(({ id }) => id);
-  return { list, through: index, others: new Set([...played.others, ...earlier]) };
+interface Current {
+  readonly id: string;
+  readonly played: Played;
+  /** The list as it last stood, in case the item has since been removed. */
+  readonly lastSeenIn: List;
 }
 
 /**
- * The index of the step to play next. Playback walks down to `below`, unless a step that has not
- * played now stands higher, from `top` on: then the topmost such step comes first.
+ * Playback walks down the list as it stands, unless an item that has not played now stands higher:
+ * then the topmost such item comes first. Only items that are `due` count.
  */
-export function indexToPlay(list: Program, played: Played, top: number, below: number): number {
-  if (list === played.list) return below;
-  const overtaking = list.steps.slice(top, below).findIndex(({ id }) => !hasPlayed(played, id));
-  return overtaking < 0 ? below : top + overtaking;
+export function nextItem<T extends Item>(
+  list: List<T>,
+  current: Current,
+  due: (item: T) => boolean,
+): T | undefined {
+  const { played } = current;
+  const below = indexBelow(list, current);
+  for (let index = list === played.list ? below : 0; index < list.items.length; index++) {
+    const item = list.items[index];
+    if (item && (index >= below || !hasPlayed(played, item.id)) && due(item)) return item;
+  }
+  return undefined;
 }
 
 function hasPlayed({ list, through, others }: Played, id: string): boolean {
   return others.has(id) || (list.indexById.get(id) ?? Infinity) <= through;
 }
 
-/** The index just below a step. A removed step's place is marked by what stood below it `before`. */
-export function indexBelow(list: Program, stepId: string, before: Program): number {
-  const index = list.indexById.get(stepId);
+/** A removed item's place is marked by what stood below it. */
+function indexBelow(list: List, { id, lastSeenIn }: Current): number {
+  const index = list.indexById.get(id);
   if (index !== undefined) return index + 1;
-  const survivors = before.steps
-    .slice(before.indexById.get(stepId))
-    .flatMap(({ id }) => list.indexById.get(id) ?? []);
-  return survivors[0] ?? list.steps.length;
+  const survivors = lastSeenIn.items
+    .slice(lastSeenIn.indexById.get(id))
+    .flatMap((item) => list.indexById.get(item.id) ?? []);
+  return survivors[0] ?? list.items.length;
 }

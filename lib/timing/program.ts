@@ -1,77 +1,185 @@
-import { isComplete, mapEach, type NonEmpty } from '@/lib/lists';
-import type { Pattern } from '@/lib/model/pattern';
-import { wholeSteps, type Sequence, type WholeStep } from '@/lib/model/sequence';
+import { cached } from '@/lib/cached';
+import { isNonEmpty, mapEach, updateAt } from '@/lib/lists';
+import { withAccent } from '@/lib/model/beat';
+import type { Grid } from '@/lib/model/grid';
+import type { FindPattern, Pattern } from '@/lib/model/pattern';
+import { lastPassOf, linkedPatternIds, type Section, type Sequence } from '@/lib/model/sequence';
+import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
 
-import { pulsesIn } from './pulse';
-import { spansOver } from './spans';
-import { following, gridsOf, type PlayableStep } from './stepTempo';
+import { indexed, itemOf, type List } from './order';
+import { haveSameBar, haveSameTempo, isSameMusic, type ProgramStep } from './programStep';
+import { pulsesTo, type Bars } from './tempo';
+import { arePatterns, tempoMapOf } from './tempoMap';
 
-/** Music ready to play. Repeats are never unrolled, so its size does not depend on them. */
+/** All of a sequence that can be heard. */
+export type Piece = Pick<Sequence, 'sections' | 'loop' | 'carryTempo'>;
+
+export interface ProgramSection extends Omit<Section, 'steps'> {
+  readonly steps: List<ProgramStep>;
+  readonly lastPass: number;
+}
+
+/** Music ready to play. Repeats and passes are never unrolled, so they do not add to its size. */
 export interface Program {
-  /** Each as a run from the top reaches it. Steps whose pattern is missing are left out. */
-  readonly steps: readonly PlayableStep[];
-  readonly indexById: ReadonlyMap<string, number>;
+  readonly written: Piece;
+  readonly patterns: ReadonlyMap<string, Pattern | undefined>;
+  readonly sections: List<ProgramSection>;
+  /** Each at its first playing in a run from the top. One whose pattern is missing is left out. */
+  readonly steps: List<ProgramStep>;
   /** Both counts include the steps that were left out, so numbers match the editor's. */
   readonly stepCount: number;
   readonly barCount: number;
-  readonly loop: boolean;
 }
 
-export type FindPattern = (id: string) => Pattern | undefined;
-
-export const EMPTY_PROGRAM: Program = {
-  steps: [],
-  indexById: new Map(),
-  stepCount: 0,
-  barCount: 0,
-  loop: false,
-};
-
+/**
+ * `previous` is the program of the same sequence before an edit. It comes back as it is if nothing
+ * that is heard has changed.
+ */
 export function sequenceProgram(
-  { steps: stored, loop, carryTempo }: Pick<Sequence, 'steps' | 'loop' | 'carryTempo'>,
+  piece: Piece,
   findPattern: FindPattern,
+  previous?: Program,
 ): Program {
-  function partsOf(whole: WholeStep): NonEmpty<Pattern> | undefined {
-    const parts = mapEach(whole, ({ patternId }) => findPattern(patternId));
-    return isComplete(parts) ? parts : undefined;
+  if (previous && isProgramOf(piece, findPattern, previous)) return previous;
+  const { sections, loop, carryTempo } = piece;
+  const barOf = cached((step: Step) => heardGrids(step, findPattern));
+  const tempos = tempoMapOf(sections, barOf, carryTempo);
+  const steps: Revisable[] = [];
+  let [stepCount, barCount, nextBar] = [0, 0, 1];
+
+  function compile(written: Step, sectionId: string): void {
+    const { id, repeats, pickup, barNumber: firstBar = nextBar } = written;
+    stepCount += 1;
+    barCount += repeats;
+    nextBar = pickup ? firstBar : firstBar + repeats;
+    const [grids, tempo] = [barOf(written), tempos.get(written)];
+    if (!grids || !tempo || !isNonEmpty(tempo.spans)) return;
+    steps.push({
+      id,
+      written,
+      sectionId,
+      number: stepCount,
+      firstBar,
+      grids,
+      beats: beatsIn(grids),
+      repeats,
+      spans: tempo.spans,
+      reached: tempo.reached,
+      pulsesBeforePass: tempo.pulsesBeforePass,
+      atPatternTempo: written.tempo === 'pattern' && arePatterns(grids),
+      carryTempo,
+      revision: 0,
+    });
   }
 
-  const wholes = wholeSteps(stored);
-  const spans = spansOver(wholes, (whole) => whole[0].repeats * pulsesIn(partsOf(whole) ?? []));
-  const steps: PlayableStep[] = [];
-  const indexById = new Map<string, number>();
-  let barCount = 0;
-
-  wholes.forEach((whole, index) => {
-    const [{ id, repeats }] = whole;
-    const parts = partsOf(whole);
-    const firstBar = barCount + 1;
-    barCount += repeats;
-    if (!parts) return;
-    const span = spans.get(id);
-    const step = { id, number: index + 1, firstBar, parts, repeats, carryTempo, span };
-    const previous = steps.at(-1);
-    indexById.set(id, steps.length);
-    steps.push(previous ? following(previous, step) : step);
+  const compiled = sections.map((section) => {
+    const first = steps.length;
+    section.steps.forEach((step) => compile(step, section.id));
+    return { ...section, steps: indexed(steps.slice(first)), lastPass: lastPassOf(section) };
   });
-
-  return { steps, indexById, stepCount: wholes.length, barCount, loop };
+  const program = {
+    written: { sections, loop, carryTempo },
+    patterns: new Map([...linkedPatternIds(sections)].map((id) => [id, findPattern(id)])),
+    sections: indexed(compiled),
+    steps: indexed(steps),
+    stepCount,
+    barCount,
+  };
+  if (previous) countRevisions(steps, previous, hasSameForm(program, previous));
+  return program;
 }
 
+export const EMPTY_PROGRAM: Program = sequenceProgram(
+  { sections: [], loop: false, carryTempo: false },
+  () => undefined,
+);
+
 /** A lone pattern is a sequence of one endless step. */
-export function patternProgram(pattern: Pattern): Program {
-  const step = { id: pattern.id, patternId: pattern.id, repeats: Infinity };
-  return sequenceProgram({ steps: [step], loop: true, carryTempo: false }, () => pattern);
+export function patternProgram(pattern: Pattern, previous?: Program): Program {
+  const { id } = pattern;
+  const step: Step = { id, bar: [{ patternId: id }], repeats: Infinity, tempo: 'pattern' };
+  const piece = { sections: [{ id, plays: 1, steps: [step] }], loop: true, carryTempo: false };
+  return sequenceProgram(previous?.written ?? piece, () => pattern, previous);
 }
 
 export function isLonePattern(program: Program): boolean {
   return program.barCount === Infinity;
 }
 
-export function hasTempoCurve({ steps }: Program): boolean {
-  return steps.some((step) => gridsOf(step, 0).some(({ ramp }) => ramp.from !== ramp.to));
+export function stepById({ steps }: Program, id: string): ProgramStep | undefined {
+  return itemOf(steps, id);
 }
 
-export function stepById({ steps, indexById }: Program, id: string): PlayableStep | undefined {
-  return steps[indexById.get(id) ?? -1];
+export const hasTempoCurve = cached(({ steps }: Program): boolean =>
+  steps.items.some(({ spans }) => spans.some(({ stretch: { ramp } }) => ramp.from !== ramp.to)),
+);
+
+/** Whether anything in the piece waits for Go. */
+export const hasCue = cached(
+  ({ sections, steps }: Program): boolean =>
+    sections.items.some(({ plays }) => plays === 'cue') ||
+    steps.items.some(({ grids }) =>
+      grids.some(({ beats }) => beats.some(({ hold }) => hold === 'cue')),
+    ),
+);
+
+/** In whole notes. */
+export function barLength(bars: Bars): number {
+  return pulsesTo(bars.beats, bars, '1/1');
+}
+
+function heardGrids(step: Step, findPattern: FindPattern): Bars['grids'] | undefined {
+  const grids = gridsOf(step, findPattern);
+  if (!grids || !step.pickup) return grids;
+  return mapEach(grids, (grid, part) => (part === 0 ? withoutDownbeat(grid) : grid));
+}
+
+const withoutDownbeat = cached((grid: Grid | Pattern): Grid | Pattern => ({
+  ...grid,
+  beats: updateAt(grid.beats, 0, (beat) =>
+    beat.accent === 'strong' ? withAccent(beat, 'normal') : beat,
+  ),
+}));
+
+function isProgramOf(
+  piece: Piece,
+  findPattern: FindPattern,
+  { written, patterns }: Program,
+): boolean {
+  return (
+    piece.sections === written.sections &&
+    piece.loop === written.loop &&
+    piece.carryTempo === written.carryTempo &&
+    [...patterns].every(([id, pattern]) => isSameMusic(pattern, findPattern(id)))
+  );
+}
+
+type Revisable = Omit<ProgramStep, 'revision'> & { revision: number };
+
+/** Where the form stayed as it was, a step's tempo can differ only because it was edited. */
+function countRevisions(steps: readonly Revisable[], previous: Program, sameForm: boolean): void {
+  for (const step of steps) {
+    const before = stepById(previous, step.id);
+    if (!before) continue;
+    const tempoEdited = sameForm && !haveSameTempo(step, before);
+    step.revision = before.revision + Number(tempoEdited || !haveSameBar(step, before));
+  }
+}
+
+/** The same steps in the same order, each as long and played as often. */
+function hasSameForm(one: Program, other: Program): boolean {
+  return (
+    one.stepCount === other.stepCount &&
+    one.sections.items.every(({ plays }, at) => plays === other.sections.items[at]?.plays) &&
+    one.steps.items.every((step, at) => {
+      const twin = other.steps.items[at];
+      return (
+        step.id === twin?.id &&
+        step.sectionId === twin.sectionId &&
+        step.repeats === twin.repeats &&
+        step.written.onPasses === twin.written.onPasses &&
+        barLength(step) === barLength(twin)
+      );
+    })
+  );
 }

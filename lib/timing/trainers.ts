@@ -1,18 +1,60 @@
 import { BPM } from '@/lib/model/limits';
-import { clamp } from '@/lib/numbers';
+import { clamp, roundTo } from '@/lib/numbers';
 
-import type { Bar, Training } from './bar';
-import type { GapTrainer, SpeedTrainer } from './performance';
 import { isLonePattern, type Program } from './program';
-import { beatTempo, openingTempo } from './stepTempo';
+import { openingTempo } from './tempo';
+
+/** Moves from `start` to `target` by `step`, every so many bars or whole runs, and then holds. */
+export interface SpeedTrainer {
+  /** In BPM, the figures are the bar's starting tempo. */
+  readonly unit: 'percent' | 'bpm';
+  readonly start: number;
+  readonly target: number;
+  readonly step: number;
+  readonly every: number;
+  readonly counting: 'bars' | 'runs';
+}
+
+export interface SpeedTraining {
+  readonly trainer: SpeedTrainer;
+  readonly level: number;
+  /** Bars or runs played at this level. */
+  readonly counted: number;
+  /** The run under way began at the top, and nothing in it was skipped. */
+  readonly whole: boolean;
+}
+
+export interface GapTrainer {
+  readonly heardBars: number;
+  readonly silentBars: number;
+}
+
+export interface GapTraining {
+  readonly trainer: GapTrainer;
+  readonly barsPlayed: number;
+}
+
+/** How the music came to a bar: in its course, round the loop, or because it was sent there. */
+export type Arrival = 'onward' | 'wrap' | 'skip';
+
+/** The way from one bar to another. */
+export interface Move {
+  /** The first of the two was played. */
+  readonly afterBar: boolean;
+  /** Absent if both are the same bar. */
+  readonly arrival?: Arrival;
+  /** The second begins a run. */
+  readonly fromTop: boolean;
+}
 
 const FIRST_PERCENT = 70;
+const LEVEL_DECIMALS = 6;
 
 export const FIRST_GAP_TRAINER: GapTrainer = { heardBars: 3, silentBars: 1 };
 
 /** A trainer that works up to the written tempo. */
 export function firstSpeedTrainer(program: Program): SpeedTrainer {
-  const [step] = program.steps;
+  const [step] = program.steps.items;
   if (!step || !isLonePattern(program)) {
     return {
       unit: 'percent',
@@ -20,44 +62,48 @@ export function firstSpeedTrainer(program: Program): SpeedTrainer {
       target: 100,
       step: 5,
       every: 1,
-      counting: 'passes',
+      counting: 'runs',
     };
   }
-  const target = openingTempo(step);
+  const target = openingTempo(step).bpm;
   const start = clamp(Math.round((target * FIRST_PERCENT) / 100), BPM);
   return { unit: 'bpm', start, target, step: 5, every: 4, counting: 'bars' };
 }
 
-export function withSpeedTrainer(bar: Bar, trainer: SpeedTrainer | undefined): Bar {
-  if (!trainer) return bar;
-  const speedTraining = trainingOf(trainer, bar.speedTraining, bar);
-  const counted =
-    trainer.counting === 'bars'
-      ? bar.elapsed - speedTraining.sinceBar
-      : bar.cursor.pass - speedTraining.sincePass;
-  const written = trainer.unit === 'percent' ? 100 : beatTempo(bar.grids[0], 0);
-  return { ...bar, speedTraining, speed: levelAfter(trainer, counted) / written };
+/** A trainer with a new start begins again. With other new figures it goes on from where it is. */
+export function trainSpeed(
+  trainer: SpeedTrainer,
+  before: SpeedTraining | undefined,
+  { afterBar, arrival, fromTop }: Move,
+): SpeedTraining {
+  const { unit, start, target, step, every, counting } = trainer;
+  if (before?.trainer.unit !== unit || before.trainer.start !== start) {
+    return { trainer, level: start, counted: 0, whole: fromTop };
+  }
+  const completed = counting === 'bars' ? afterBar : arrival === 'wrap' && before.whole;
+  const counted = (counting === before.trainer.counting ? before.counted : 0) + Number(completed);
+  const moved = counted >= every ? Math.sign(target - start) * step : 0;
+  const reach = { min: Math.min(start, target), max: Math.max(start, target) };
+  return {
+    trainer,
+    level: clamp(roundTo(before.level + moved, LEVEL_DECIMALS), reach),
+    counted: counted >= every ? 0 : counted,
+    whole: fromTop || (before.whole && arrival !== 'skip'),
+  };
 }
 
-function levelAfter({ start, target, step, every }: SpeedTrainer, counted: number): number {
-  const moved = Math.floor(counted / every) * step;
-  return target < start ? Math.max(target, start - moved) : Math.min(target, start + moved);
+/** A trainer that is new, or was changed, begins with its heard bars. */
+export function trainGaps(
+  trainer: GapTrainer,
+  before: GapTraining | undefined,
+  { afterBar }: Move,
+): GapTraining {
+  return {
+    trainer,
+    barsPlayed: before?.trainer === trainer ? before.barsPlayed + Number(afterBar) : 0,
+  };
 }
 
-export function withGapTrainer(bar: Bar, trainer: GapTrainer | undefined): Bar {
-  if (!trainer) return bar;
-  const gapTraining = trainingOf(trainer, bar.gapTraining, bar);
-  const inCycle = (bar.elapsed - gapTraining.sinceBar) % (trainer.heardBars + trainer.silentBars);
-  return { ...bar, gapTraining, silent: inCycle >= trainer.heardBars };
-}
-
-/** A trainer that is new, or was changed, begins with this bar. */
-function trainingOf<Trainer>(
-  trainer: Trainer,
-  underWay: Training<Trainer> | undefined,
-  { elapsed, cursor }: Bar,
-): Training<Trainer> {
-  return underWay && underWay.trainer === trainer
-    ? underWay
-    : { trainer, sinceBar: elapsed, sincePass: cursor.pass };
+export function isGap({ trainer: { heardBars, silentBars }, barsPlayed }: GapTraining): boolean {
+  return barsPlayed % (heardBars + silentBars) >= heardBars;
 }

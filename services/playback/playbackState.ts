@@ -1,30 +1,42 @@
-import { isEdited, type Bar } from '@/lib/timing/bar';
-import { timeToBarLine, type Place } from '@/lib/timing/beats';
-import { cueAt } from '@/lib/timing/cursor';
-import { barAfterStep } from '@/lib/timing/nextBar';
-import type { Performance, Practice } from '@/lib/timing/performance';
+import { barAfterStep, isEdited, nextBar, type Bar } from '@/lib/timing/bar';
+import {
+  downbeatOf,
+  holdsForGo,
+  timeToBarLine,
+  type BarBeat,
+  type TimedBeat,
+} from '@/lib/timing/beat';
+import { skipFrom } from '@/lib/timing/cursor';
+import { hasGo, waitsForGo } from '@/lib/timing/pass';
+import { positionOf, type Position } from '@/lib/timing/position';
+import type { Plan, Practice } from '@/lib/timing/practice';
 import type { Program } from '@/lib/timing/program';
-import type { TimedBeat } from '@/lib/timing/timeBeat';
 import type { Seconds } from '@/lib/timing/units';
 
-/** An edit that takes longer than this to be heard is shown as waiting. */
+import type { Scheduler } from './scheduler';
+
+/** An edit that takes longer than this to be heard is shown as pending. */
 const NOTICEABLE_WAIT = 1;
+const BARS_AHEAD = 4;
 
-type PlaybackStatus = 'idle' | 'starting' | 'countIn' | 'playing' | 'paused';
+type RestingStatus = 'idle' | 'starting' | 'paused';
 
-export interface Outlook {
-  /** The grid that is heard, or where Play would begin. The playhead follows the beats in it. */
-  readonly place: Place | undefined;
-  /** The bar that comes after the current step. */
-  readonly next: Bar | undefined;
-  /** What waits for the next bar line. */
-  readonly waiting: 'edit' | 'skip' | undefined;
-}
-
-export interface PlaybackState extends Outlook {
-  readonly status: PlaybackStatus;
+export interface PlaybackState {
+  readonly status: RestingStatus | 'countIn' | 'playing';
   readonly program: Program;
   readonly practice: Practice;
+  /** The grid that is heard, or where Play would begin. The playhead follows the beats in it. */
+  readonly position: Position | undefined;
+  /** The bars that follow, as they will really be played. */
+  readonly barsAhead: readonly Position[];
+  /** The first bar of the step that comes next. */
+  readonly nextStep: Position | undefined;
+  /** What has been asked for, and waits for the bar line or the end of the pass. */
+  readonly pending: 'edit' | 'skip' | 'go' | undefined;
+  /** What lasts until Go. */
+  readonly cue: 'fermata' | 'section' | undefined;
+  /** The system stopped the music, and neither Play nor Stop has been pressed since. */
+  readonly interrupted: boolean;
 }
 
 export function isSounding({ status }: PlaybackState): boolean {
@@ -36,19 +48,72 @@ export function isRunning(state: PlaybackState): boolean {
   return state.status === 'starting' || isSounding(state);
 }
 
-export function restingOutlook(place: Place | undefined, performance: Performance): Outlook {
-  return { place, next: place && barAfterStep(place.bar, performance), waiting: undefined };
+export function cueAt(beat: BarBeat, plan: Plan): PlaybackState['cue'] {
+  if (holdsForGo(beat)) return 'fermata';
+  return waitsForGo(beat.bar.cursor.pass, plan) ? 'section' : undefined;
 }
 
-export function soundingOutlook(
-  { place, start }: TimedBeat,
-  next: Bar | undefined,
-  performance: Performance,
+export function restingState(
+  status: RestingStatus,
+  beat: BarBeat | undefined,
+  plan: Plan,
+  interrupted: boolean,
+): PlaybackState {
+  const future = {
+    barAfter: (bar: Bar) => nextBar(bar, plan),
+    stepAfter: (bar: Bar) => barAfterStep(bar, plan),
+  };
+  return {
+    ...positions(beat, future, plan),
+    status,
+    pending: undefined,
+    cue: undefined,
+    interrupted,
+  };
+}
+
+export function soundingState(
+  beat: TimedBeat,
+  scheduler: Scheduler,
+  plan: Plan,
   now: Seconds,
-): Outlook {
-  const { bar } = place;
-  if (cueAt(bar.cursor, performance)) return { place, next, waiting: 'skip' };
-  const wait = start + timeToBarLine(place, performance.practice) - now;
-  const editWaits = wait > NOTICEABLE_WAIT && isEdited(bar, performance.program);
-  return { place, next, waiting: editWaits ? 'edit' : undefined };
+): PlaybackState {
+  return {
+    ...positions(beat, scheduler, plan),
+    status: beat.bar.countIn ? 'countIn' : 'playing',
+    pending: pendingAt(beat, plan, now),
+    cue: cueAt(beat, plan),
+    interrupted: false,
+  };
+}
+
+function positions(
+  beat: BarBeat | undefined,
+  { barAfter, stepAfter }: Pick<Scheduler, 'barAfter' | 'stepAfter'>,
+  plan: Plan,
+): Pick<PlaybackState, 'program' | 'practice' | 'position' | 'barsAhead' | 'nextStep'> {
+  const positionAt = (at: BarBeat | undefined): Position | undefined => at && positionOf(at, plan);
+  const ahead: Bar[] = [];
+  for (let bar = beat?.bar; bar && ahead.length < BARS_AHEAD;) {
+    // A count-in already shows the bar that it leads into.
+    const counting = bar.countIn;
+    bar = barAfter(bar);
+    if (bar && !counting) ahead.push(bar);
+  }
+  return {
+    program: plan.program,
+    practice: plan.practice,
+    position: positionAt(beat),
+    barsAhead: ahead.flatMap((bar) => positionAt(downbeatOf(bar)) ?? []),
+    nextStep: positionAt(downbeatOf(beat && stepAfter(beat.bar))),
+  };
+}
+
+function pendingAt(beat: TimedBeat, plan: Plan, now: Seconds): PlaybackState['pending'] {
+  const { bar } = beat;
+  if (skipFrom(bar.cursor, plan)) return 'skip';
+  if (isEdited(bar, plan.program)) {
+    if (beat.start + timeToBarLine(beat, plan.practice) - now > NOTICEABLE_WAIT) return 'edit';
+  }
+  return hasGo(bar.cursor.pass, plan) ? 'go' : undefined;
 }

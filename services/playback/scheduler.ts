@@ -1,8 +1,13 @@
-import type { Bar } from '@/lib/timing/bar';
-import type { Place } from '@/lib/timing/beats';
-import { barAfterStep } from '@/lib/timing/nextBar';
-import type { Performance } from '@/lib/timing/performance';
-import { beatAfter, timeAtPhase, timeBeat, type TimedBeat } from '@/lib/timing/timeBeat';
+import { barAfterStep, nextBar, type Bar } from '@/lib/timing/bar';
+import {
+  beatAfter,
+  holdsForGo,
+  timeAtPhase,
+  timeBeat,
+  type BarBeat,
+  type TimedBeat,
+} from '@/lib/timing/beat';
+import type { Performance } from '@/lib/timing/practice';
 import { seconds, type Seconds } from '@/lib/timing/units';
 import type { AudioClock } from '@/services/ports';
 
@@ -16,7 +21,7 @@ const START_LEAD = 0.02;
 /** Beats are kept this long after they end, for lights that run behind the sound. */
 const HISTORY = 1;
 
-/** One unbroken run of music, from Play until it ends or is cut. */
+/** One unbroken run of music, from Play or Go until it ends, waits for Go or is cut. */
 export interface Scheduler {
   /** Plays `performance` from the first beat that is not yet committed. */
   replan(performance: Performance): void;
@@ -24,20 +29,21 @@ export interface Scheduler {
   beatAt(time: Seconds): TimedBeat;
   /** The last beat that no edit can reach any more. */
   lastCommitted(): TimedBeat;
-  /** The bar that will follow the step of `bar`. A change that came too late does not count. */
+  /** The bar that will follow `bar`, or its step. A change that came too late does not count. */
+  barAfter(bar: Bar): Bar | undefined;
   stepAfter(bar: Bar): Bar | undefined;
 }
 
 export function startScheduler(
   clock: AudioClock,
-  from: Place,
+  from: BarBeat,
   initial: Performance,
-  onEnd: () => void,
+  onEnd: (last: TimedBeat) => void,
 ): Scheduler {
   let performance = initial;
   let timeline: TimedBeat[];
   let last: TimedBeat;
-  let musicEnds: boolean;
+  let runEnds: boolean;
   /** Clicks before this time are with the output. */
   let handedOver: number;
 
@@ -45,7 +51,7 @@ export function startScheduler(
     const start = seconds(clock.now() + lead);
     last = timeBeat(from, start, performance);
     timeline = [last];
-    musicEnds = false;
+    runEnds = false;
     handedOver = start;
     handOver(start + COMMITTED);
     if (clock.now() < start) return refill();
@@ -55,10 +61,10 @@ export function startScheduler(
   }
 
   function planThrough(time: number): void {
-    while (!musicEnds && last.end <= time) {
-      const next = beatAfter(last, performance);
+    while (!runEnds && last.end <= time) {
+      const next = !holdsForGo(last) && beatAfter(last, performance);
       if (next) timeline.push((last = next));
-      else musicEnds = true;
+      else runEnds = true;
     }
   }
 
@@ -66,9 +72,10 @@ export function startScheduler(
     planThrough(until);
     for (const beat of timeline) {
       if (beat.end <= handedOver) continue;
-      for (const { phase, voice, gain } of beat.clicks) {
+      for (const { phase, click } of beat.events) {
         const time = timeAtPhase(beat, phase);
-        if (time >= handedOver && time < until) clock.playAt(voice, time, gain);
+        if (click && time >= handedOver && time < until)
+          clock.playAt(click.voice, time, click.gain);
       }
     }
     clock.flush();
@@ -81,7 +88,7 @@ export function startScheduler(
     handOver(now + RESERVE);
     timeline = timeline.filter((beat) => beat.end > now - HISTORY);
     const nextRefill = seconds(now + REFILL_EVERY);
-    if (musicEnds && last.end <= nextRefill) clock.wakeAt(last.end, onEnd);
+    if (runEnds && last.end <= nextRefill) clock.wakeAt(last.end, () => onEnd(last));
     else clock.wakeAt(nextRefill, refill);
   }
 
@@ -93,11 +100,13 @@ export function startScheduler(
   function replan(next: Performance): void {
     const committedUntil = clock.now() + COMMITTED;
     const committed = beatAt(committedUntil);
-    if (committed.end <= committedUntil) return;
+    const waits = holdsForGo(committed);
+    if (committed.end <= committedUntil && !waits) return;
     performance = next;
+    if (waits) return;
     last = committed;
     timeline.length = timeline.indexOf(committed) + 1;
-    musicEnds = false;
+    runEnds = false;
     clock.revokeFrom(committed.end);
     handedOver = Math.min(handedOver, committed.end);
     // The next clicks go out first, so that mixing the whole reserve cannot make them late.
@@ -110,8 +119,12 @@ export function startScheduler(
     replan,
     beatAt,
     lastCommitted: () => beatAt(clock.now() + COMMITTED),
+    barAfter(bar) {
+      const index = timeline.findLastIndex((beat) => beat.bar === bar);
+      return (index >= 0 && timeline[index + 1]?.bar) || nextBar(bar, performance);
+    },
     stepAfter: ({ cursor }) =>
-      timeline.find(({ place }) => place.bar.cursor.visit > cursor.visit)?.place.bar ??
-      barAfterStep(last.place.bar, performance),
+      timeline.find(({ bar }) => bar.cursor.visit > cursor.visit)?.bar ??
+      barAfterStep(last.bar, performance),
   };
 }

@@ -5,21 +5,21 @@ import type { Notices } from '@/services/notices';
 import type { Device, SessionEvent, Unsubscribe } from '@/services/ports';
 
 import { isRunning, isSounding } from './playbackState';
-import type { Stage } from './stage';
+import type { OpenMusic } from './openMusic';
 import type { Transport } from './transport';
 
 interface Dependencies extends Pick<Device, 'clock' | 'session' | 'wakeLock'> {
   readonly transport: Transport;
-  readonly stage: Stage;
+  readonly openMusic: OpenMusic;
   readonly settings: StoreApi<Settings>;
   readonly notices: Notices;
 }
 
 /** Calls, headphones and the lock screen. An interruption keeps the place and never resumes. */
-export function obeySystem({ clock, session, transport, stage, notices }: Dependencies): void {
+export function obeySystem({ clock, session, transport, openMusic, notices }: Dependencies): void {
   function interrupt(): void {
     if (!isRunning(transport.state.getState())) return;
-    transport.pause();
+    transport.interrupt();
     notices.post({ tone: 'error', message: 'Playback interrupted' });
   }
 
@@ -27,7 +27,7 @@ export function obeySystem({ clock, session, transport, stage, notices }: Depend
     interrupted: interrupt,
     headphonesPulled: transport.pause,
     remotePause: transport.pause,
-    remotePlay: () => void stage.play(),
+    remotePlay: () => void openMusic.play(),
   };
   session.subscribe((event) => reactions[event]());
   clock.onStall(interrupt);

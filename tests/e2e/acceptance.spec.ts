@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import {
   button,
   closeSheet,
@@ -44,7 +44,7 @@ const seven = aPattern({ name: 'Seven', beats: 7, bpm: 400 });
 const five = aPattern({ name: 'Five', beats: 5, bpm: 360 });
 const library = {
   patterns: [seven, five],
-  sequences: [aSequence([aStep(seven), aStep(five)])],
+  sequences: [aSequence([aLink(seven), aLink(five)])],
 };
 
 test('1. New pattern', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, open, sheet } from './support/app';
 import { downloaded, importFile, rowAction } from './support/libraryActions';
 import { readRawStorage, readStorage } from './support/storage';
@@ -6,7 +6,7 @@ import { expect, test } from './support/test';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const unused = aPattern({ name: 'Tāla 🥁' });
-const piece = aSequence([aStep(seven)], { name: 'Ръченица <7/8>' });
+const piece = aSequence([aLink(seven)], { name: 'Ръченица <7/8>' });
 const stored = { patterns: [seven, unused], sequences: [piece] };
 
 async function expectImport(page, contents, outcome) {

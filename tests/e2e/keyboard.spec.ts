@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, field, open, option, sheet, tab, toggle } from './support/app';
 import { numbered, row } from './support/libraryActions';
 import { readStorage } from './support/storage';
@@ -79,7 +79,7 @@ test('Space, Escape and the arrows drive the Player, unless a control has them',
   page,
 }) => {
   const pattern = aPattern({ beats: 2 });
-  const piece = aSequence([aStep(pattern, { repeats: 99 }), aStep(pattern, { repeats: 99 })]);
+  const piece = aSequence([aLink(pattern, { repeats: 99 }), aLink(pattern, { repeats: 99 })]);
   const press = (key) => page.keyboard.press(key);
   const speed = field(page, 'Practice speed');
   await open(page, `/player?sequence=${piece.id}`, { patterns: [pattern], sequences: [piece] });

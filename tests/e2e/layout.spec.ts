@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, open } from './support/app';
 import { controlsOf, hiddenControls, measure } from './support/controls';
 import { numbered, row } from './support/libraryActions';
@@ -19,7 +19,7 @@ for (const [part, tour] of Object.entries(TOURS)) {
 for (const [held, viewport] of Object.entries({ upright: PORTRAIT, sideways: LANDSCAPE })) {
   test(`a small phone held ${held} shows the whole Player, which stays put`, async ({ page }) => {
     const single = aPattern({ beats: 1 });
-    const piece = aSequence([aStep(densest), aStep(single)]);
+    const piece = aSequence([aLink(densest), aLink(single)]);
     await page.setViewportSize(viewport);
     await open(page, `/player?sequence=${piece.id}`, {
       patterns: [densest, single],

@@ -1,11 +1,11 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, field, open, openPlayer, sheet } from './support/app';
 import { answer, notice, openPattern, row } from './support/editors';
 import { readRawStorage, readStorage } from './support/storage';
 import { expect, test } from './support/test';
 
 const pattern = aPattern({ name: 'Old' });
-const sequence = aSequence([aStep(pattern)], { name: 'Old' });
+const sequence = aSequence([aLink(pattern)], { name: 'Old' });
 const library = { patterns: [pattern], sequences: [sequence] };
 
 const back = (page) => button(page, 'Back').tap();

@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, open, sheet, tab } from './support/app';
 import { controlsOf, measure } from './support/controls';
 import { longPress, mouseDrag, touchDrag } from './support/gestures';
@@ -7,7 +7,7 @@ import { readRawStorage, readStorage } from './support/storage';
 import { expect, test } from './support/test';
 
 const seven = aPattern({ name: 'Seven', beats: 7, bpm: 300, updatedAt: '2020-01-03T12:00:00Z' });
-const piece = aSequence([aStep(seven, { repeats: 3 })], { updatedAt: '2020-12-28T12:00:00Z' });
+const piece = aSequence([aLink(seven, { repeats: 3 })], { updatedAt: '2020-12-28T12:00:00Z' });
 const search = (page) => page.getByRole('searchbox', { name: 'Search' });
 
 test('both tabs describe their rows, and a swipe or a hold offers their actions', async ({

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { writeBackup } from '@/lib/backup/backupFile';
 import { readPattern, readSequence } from '@/lib/model/readRecord';
 
-import { aLayer, aPattern, aSequence, aStep } from '../builders';
+import { aLayer, aPattern, aSequence, aLink } from '../builders';
 import { open } from './support/app';
 import { canStop, controlsOf, measure } from './support/controls';
 import { tap, touchDrag } from './support/gestures';
@@ -28,7 +28,7 @@ const patterns = [
 ];
 const sequences = [true, false].map((loop) =>
   aSequence(
-    patterns.map((pattern) => aStep(pattern, { repeats: 2 })),
+    patterns.map((pattern) => aLink(pattern, { repeats: 2 })),
     { loop },
   ),
 );

@@ -1,9 +1,9 @@
-import { aPattern, aSequence, aStep } from '../builders';
+import { aPattern, aSequence, aLink } from '../builders';
 import { button, open, openPlayer, tab } from './support/app';
 import { expect, test } from './support/test';
 
 const seven = aPattern({ name: 'Seven <b>', beats: 7 });
-const piece = aSequence([aStep(seven)]);
+const piece = aSequence([aLink(seven)]);
 
 test('every route opens cold and idle, under its own title', async ({ page, ear }) => {
   await open(page, '/', { patterns: [seven], sequences: [piece] });

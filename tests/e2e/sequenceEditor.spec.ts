@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep, aStepTempo } from '../builders';
+import { aPattern, aSequence, aLink, aStepTempo } from '../builders';
 import { button, closeSheet, enter, field, open, sheet, tab, toggle } from './support/app';
 import {
   answer,
@@ -67,7 +67,7 @@ test("a step's pattern is edited while the sequence plays, and its draft is kept
 
 test('a step whose pattern cannot be read is marked, skipped and kept', async ({ page, ear }) => {
   const [good, damaged] = [aPattern({ beats: 2, bpm: 400 }), aPattern()];
-  const sequence = aSequence([good, damaged, good].map((pattern) => aStep(pattern)));
+  const sequence = aSequence([good, damaged, good].map((pattern) => aLink(pattern)));
   const raw = { [`pattern:${damaged.id}`]: '{"version":1,"na' };
   await open(page, `/sequence/${sequence.id}`, { patterns: [good], sequences: [sequence], raw });
   await expect(steps(page)).toHaveText([/Bar of 2/, /Unreadable pattern/, /Bar of 2/]);

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { ACCENTS, SOUNDS } from '@/lib/model/beat';
-import { CURVE_TYPES } from '@/lib/model/curve';
+import { CURVE_TYPES } from '@/lib/model/tempo';
 import { LAYER_KINDS } from '@/lib/model/layer';
 import { BEAT_UNITS, PULSES } from '@/lib/model/pattern';
-import { aLayer, aPattern, aSequence, aStep } from '@/tests/builders';
+import { aLayer, aPattern, aSequence, aLink } from '@/tests/builders';
 
 const PATTERN_IDS = ['A', 'B', 'C'];
 
@@ -74,7 +74,7 @@ export const anyStep = fc
     continues: oneTimeIn(6, fc.constant(true)),
     tempo: oneTimeIn(3, anyStepTempo),
   })
-  .map((fields) => aStep({}, fields));
+  .map((fields) => aLink({}, fields));
 
 /** A sequence that can use every field, with its patterns. */
 export const anyMusic = fc.record({

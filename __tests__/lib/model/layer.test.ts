@@ -1,4 +1,4 @@
-import { layerSchema, newLayer, withPulseCount } from '@/lib/model/layer';
+import { layerSchema, newLayer, withHitCount } from '@/lib/model/layer';
 import { aLayer, fakeMint } from '@/tests/builders';
 
 test('a new layer is an audible polyrhythm that opens on a strong pulse', () => {
@@ -11,10 +11,10 @@ test('a new layer is an audible polyrhythm that opens on a strong pulse', () => 
 
 test('a resized layer keeps its accents', () => {
   const layer = aLayer({ accents: ['muted', 'strong'] });
-  expect(withPulseCount(layer, 3).accents).toEqual(['muted', 'strong', 'normal']);
+  expect(withHitCount(layer, 3).accents).toEqual(['muted', 'strong', 'normal']);
 });
 
 test('a layer keeps from 1 to 20 pulses', () => {
-  expect(withPulseCount(aLayer(), 0).accents).toHaveLength(1);
-  expect(withPulseCount(aLayer(), 21).accents).toHaveLength(20);
+  expect(withHitCount(aLayer(), 0).accents).toHaveLength(1);
+  expect(withHitCount(aLayer(), 21).accents).toHaveLength(20);
 });

@@ -14,7 +14,7 @@ test('a new pattern is a steady 4/4, strong and then normal', () => {
 });
 
 test('a pattern at every limit is valid', () => {
-  const layers = [aLayer({ pulses: 1 }), aLayer(), aLayer({ pulses: 20 })];
+  const layers = [aLayer({ hits: 1 }), aLayer(), aLayer({ hits: 20 })];
   const fields = { name: '🥁'.repeat(40), beats: 20, subdivisions: 9, ramp: [20, 400], layers };
   expect(patternSchema.safeParse(aPattern(fields)).error).toBeUndefined();
 });

@@ -7,10 +7,10 @@ import {
   sequenceSchema,
   wholeSteps,
 } from '@/lib/model/sequence';
-import { aPattern, aSequence, aStep, aStepTempo, fakeMint } from '@/tests/builders';
+import { aPattern, aSequence, aLink, aStepTempo, fakeMint } from '@/tests/builders';
 
 const pattern = aPattern();
-const step = (fields) => aStep(pattern, fields);
+const step = (fields) => aLink(pattern, fields);
 
 test('a new sequence is empty and untitled, and loops without carrying tempo', () => {
   const sequence = sequenceSchema.parse(newSequence(fakeMint()));

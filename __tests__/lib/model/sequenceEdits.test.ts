@@ -9,9 +9,9 @@ import {
   withStepsAdded,
   withStepTempo,
 } from '@/lib/model/sequenceEdits';
-import { aSequence, aStep, aStepTempo } from '@/tests/builders';
+import { aSequence, aLink, aStepTempo } from '@/tests/builders';
 
-const step = (id, fields) => aStep({ id: `pattern ${id}` }, { id, ...fields });
+const step = (id, fields) => aLink({ id: `pattern ${id}` }, { id, ...fields });
 const orderOf = ({ steps }) => steps.map(({ id }) => id).join(' ');
 const tempo = aStepTempo({ startBpm: 90 });
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { BEAT_UNITS, patternSchema } from '@/lib/model/pattern';
-import { withGroups } from '@/lib/model/patternEdits';
+import { withGroups } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
 import { sum } from '@/lib/numbers';
 import { aPattern, fakeMint } from '@/tests/builders';

@@ -64,7 +64,7 @@ test('every aid is named while it is on', () => {
   expect(aids()).toBe('');
   player.practice.trainSpeed({ start: 60 });
   expect(aids()).toBe('Trainer 60 → 100%');
-  player.stage.open({ kind: 'pattern', id: A.id });
+  player.openMusic.open({ kind: 'pattern', id: A.id });
   player.practice.trainSpeed({});
   expect(aids()).toBe('Trainer 84 → 120 BPM');
 });

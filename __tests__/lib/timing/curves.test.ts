@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { CURVE_TYPES } from '@/lib/model/curve';
+import { CURVE_TYPES } from '@/lib/model/tempo';
 import { ease, rampOf, tempoAt, tensionThrough } from '@/lib/timing/curves';
 
 const tension = fc.double({ min: -1, max: 1, noNaN: true });

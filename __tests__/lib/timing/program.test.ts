@@ -1,10 +1,10 @@
 import { sequenceProgram } from '@/lib/timing/program';
 import { closingTempo, openingTempo } from '@/lib/timing/stepTempo';
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 
 const accelerando = aPattern({ ramp: [60, 100] });
 const steps = [accelerando, { id: 'unreadable' }, accelerando].map((pattern) =>
-  aStep(pattern, { repeats: 2 }),
+  aLink(pattern, { repeats: 2 }),
 );
 const program = sequenceProgram(aSequence(steps, { carryTempo: true }), (id) =>
   id === accelerando.id ? accelerando : undefined,

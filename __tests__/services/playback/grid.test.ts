@@ -86,13 +86,13 @@ describe('tempo', () => {
 
 describe('layers', () => {
   test('five against four spreads evenly over the bar', async () => {
-    const player = await heardFor(2.1, aPattern({ layers: [aLayer({ pulses: 5 })] }));
+    const player = await heardFor(2.1, aPattern({ layers: [aLayer({ hits: 5 })] }));
     expect(timesOf(player, 'wood')).toEqual([0, 0.4, 0.8, 1.2, 1.6, 2]);
     expect(timesOf(player, 'woodStrong')).toEqual([0, 2]);
   });
 
   test('a polyrhythm follows the tempo curve and holds', async () => {
-    const layers = [aLayer({ pulses: 3 })];
+    const layers = [aLayer({ hits: 3 })];
     const pattern = aPattern({ beats: [{ hold: 3 }, {}], ramp: [60, 180], layers });
     expect(timesOf(await heardFor(3.6, pattern), 'wood')).toEqual([0, 2, 3.166667, 3.5]);
   });
@@ -114,7 +114,7 @@ describe('layers', () => {
   });
 
   test('each layer has a light of its own', async () => {
-    const layers = [aLayer({ pulses: 5 }), aLayer({ kind: 'polymetre' })];
+    const layers = [aLayer({ hits: 5 }), aLayer({ kind: 'polymetre' })];
     const player = await heardFor(1.57, aPattern({ layers }));
     expect(player.playhead.getState().light.pulses).toEqual([3, 0]);
     player.advance(0.1);

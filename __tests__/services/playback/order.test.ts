@@ -1,5 +1,5 @@
 import { withoutStep, withRepeats, withStepsAdded } from '@/lib/model/sequenceEdits';
-import { aPattern, aStep } from '@/tests/builders';
+import { aPattern, aLink } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 /** Bars of one second each. */
@@ -131,7 +131,7 @@ describe('other changes in play', () => {
   test('a step added during the last bar is played', async () => {
     const player = await playing(sequenceOf([A, B]));
     player.advance(1.8);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aStep(A)]).value);
+    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(A)]).value);
     expect(heardToEnd(player)).toBe('ABA');
   });
 

@@ -1,5 +1,5 @@
 import { withoutStep, withStepsAdded } from '@/lib/model/sequenceEdits';
-import { aPattern, aStep } from '@/tests/builders';
+import { aPattern, aLink } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 /** Bars of one second each. */
@@ -110,8 +110,8 @@ describe('a looped range', () => {
     player.loopBars(2, 3);
     await player.play();
     player.advance(1.2);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aStep(D)], 2).value);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aStep(A)], 0).value);
+    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(D)], 2).value);
+    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(A)], 0).value);
     player.advance(3);
     expect(player.gridsHeard().join('')).toBe('BCDCB');
   });

@@ -201,8 +201,8 @@ test('the gap trainer hides sound, light and touch, and returns exactly on time'
 
 test('opening something else stops the sound and resets the aids', async () => {
   const player = await playing(sequenceOf([A, B]), { practice: { speedPercent: 60 } });
-  player.stage.open(player.ref);
+  player.openMusic.open(player.ref);
   expect(player.state()).toMatchObject({ status: 'playing', practice: { speedPercent: 60 } });
-  player.stage.open({ kind: 'pattern', id: A.id });
+  player.openMusic.open({ kind: 'pattern', id: A.id });
   expect(player.state()).toMatchObject({ status: 'idle', practice: { speedPercent: 100 } });
 });

@@ -39,7 +39,7 @@ describe('keeping time', () => {
   });
 
   test('the shortest beat plays on with every layer', async () => {
-    const layers = [aLayer({ pulses: 20 }), aLayer({ pulses: 19 }), aLayer({ pulses: 17 })];
+    const layers = [aLayer({ hits: 20 }), aLayer({ hits: 19 }), aLayer({ hits: 17 })];
     const fields = { beats: 1, subdivisions: 9, bpm: 400, beatUnit: 16, pulse: '3/4', layers };
     const player = await playing(aPattern(fields));
     player.clock.advance(2);

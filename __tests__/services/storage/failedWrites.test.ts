@@ -2,16 +2,16 @@ import * as fc from 'fast-check';
 
 import { writeBackup } from '@/lib/backup/backupFile';
 import { times } from '@/lib/lists';
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';
 import { bundled, keyFor, launchOn, musicOf, storageWith } from '@/tests/storedLibrary';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const five = aPattern({ name: 'Five', beats: 5 });
 const nine = aPattern({ name: 'Nine', beats: 9 });
-const piece = aSequence([aStep(seven), aStep(five)]);
-const solo = aSequence([aStep(seven)], { name: 'Solo' });
-const study = aSequence([aStep(nine), aStep(five)], { name: 'Study' });
+const piece = aSequence([aLink(seven), aLink(five)]);
+const solo = aSequence([aLink(seven)], { name: 'Solo' });
+const study = aSequence([aLink(nine), aLink(five)], { name: 'Study' });
 const backup = writeBackup(bundled(seven, { ...five, baseBpm: 60 }, nine, piece, study));
 const launch = () => launchOn(storageWith(seven, five, piece, solo));
 

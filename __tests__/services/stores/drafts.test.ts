@@ -62,7 +62,7 @@ test('deleting what is playing stops it', async () => {
   await player.drafts.save(player.ref);
   await player.library.remove(player.ref);
   expect([player.state().status, player.clock.isQuiet()]).toEqual(['idle', true]);
-  expect(player.stage.state.getState().subject).toBeUndefined();
+  expect(player.openMusic.state.getState().subject).toBeUndefined();
 });
 
 test('a deleted pattern leaves the open draft that uses it, which plays on', async () => {

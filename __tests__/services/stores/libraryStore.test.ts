@@ -3,12 +3,12 @@ import * as fc from 'fast-check';
 import { times } from '@/lib/lists';
 import { bundleOf, sequencesUsing } from '@/lib/model/libraryEdits';
 import { anyLibrary } from '@/tests/arbitraries';
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { keyFor, launchOn, musicOf, storageWith } from '@/tests/storedLibrary';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const five = aPattern({ name: 'Five', beats: 5 });
-const piece = aSequence([aStep(seven), aStep(five)]);
+const piece = aSequence([aLink(seven), aLink(five)]);
 const launch = () => launchOn(storageWith(seven, five, piece));
 
 describe('saving', () => {
@@ -64,7 +64,7 @@ describe('saving', () => {
 
   test.each([
     { ...seven, baseBpm: NaN },
-    { ...piece, steps: [aStep(seven, { repeats: 0 })] },
+    { ...piece, steps: [aLink(seven, { repeats: 0 })] },
   ])('$name is not replaced by a version that could not be read back', async (invalid) => {
     const app = await launch();
     expect(await app.save(invalid)).toBe(false);
@@ -180,7 +180,7 @@ describe('what cannot be read', () => {
   });
 
   test('a sequence that was unreadable during a delete loses those steps later', async () => {
-    const storage = storageWith(seven, five, piece, aSequence([aStep(seven)], { name: 'Solo' }));
+    const storage = storageWith(seven, five, piece, aSequence([aLink(seven)], { name: 'Solo' }));
     storage.failReads(keyFor(piece));
     const app = await launchOn(storage);
     await app.remove(seven);

@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '../../builders';
+import { aPattern, aSequence, aLink } from '../../builders';
 import { button, field, open, sheet } from './app';
 import { mouseDrag, touchDrag } from './gestures';
 import { expect } from './test';
@@ -40,7 +40,7 @@ export async function openSequence(page, parts, { player, settings, ...fields } 
   const pairs = parts.map((part) => [part].flat());
   const patterns = [...new Set(pairs.map(([pattern]) => pattern))];
   const sequence = aSequence(
-    pairs.map((pair) => aStep(...pair)),
+    pairs.map((pair) => aLink(...pair)),
     fields,
   );
   const stored = { patterns, sequences: [sequence], settings };

@@ -1,4 +1,4 @@
-import { aLayer, aPattern, aSequence, aStep, aStepTempo } from '../../builders';
+import { aLayer, aPattern, aSequence, aLink, aStepTempo } from '../../builders';
 import { button, closeSheet, enter, field, open, openPlayer, sheet, tab, toggle } from './app';
 import { importFile, row, rowAction } from './libraryActions';
 
@@ -8,11 +8,11 @@ export const densest = aPattern({
   beats: 20,
   subdivisions: 9,
   ramp: [133.75, 397],
-  layers: [aLayer({ pulses: 20 }), aLayer({ pulses: 7, kind: 'polymetre' }), aLayer()],
+  layers: [aLayer({ hits: 20 }), aLayer({ hits: 7, kind: 'polymetre' }), aLayer()],
 });
 const short = aPattern({ name: 'Short', beats: 3, bpm: 400 });
 const contrasting = aSequence(
-  [aStep(densest, { repeats: 99 }), aStep(short, { tempo: aStepTempo({ endBpm: 60 }) })],
+  [aLink(densest, { repeats: 99 }), aLink(short, { tempo: aStepTempo({ endBpm: 60 }) })],
   { name: 'A sequence whose name fills every letter', loop: true },
 );
 

@@ -1,4 +1,4 @@
-import { aPattern, aSequence, aStep } from '@/tests/builders';
+import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 const [A, B] = [...'AB'].map((name) => aPattern({ name, beats: 2 }));
@@ -8,16 +8,16 @@ describe('what is open', () => {
   test('gives way to whatever is played, on the lock screen too', async () => {
     const player = await playing(sequenceOf([A, B]));
     expect(player.session.request.title).toBe('Piece');
-    await player.stage.play(refTo(B));
+    await player.openMusic.play(refTo(B));
     player.advance(0.5);
     expect([player.session.request.title, player.gridsHeard()]).toEqual(['B', ['B']]);
   });
 
   test('stops when it is closed, and not when one of its patterns is', async () => {
     const player = await playing(sequenceOf([A, B]));
-    player.stage.close(refTo(A));
+    player.openMusic.close(refTo(A));
     expect(player.state().status).toBe('playing');
-    player.stage.close(player.ref);
+    player.openMusic.close(player.ref);
     expect(player.state().status).toBe('idle');
   });
 
@@ -59,7 +59,7 @@ describe('drafts side by side', () => {
 
   test('saving a sequence leaves the edits to a saved pattern unsaved', async () => {
     const { drafts, library, changePattern } = opened(A);
-    const sequence = aSequence([aStep(A)]);
+    const sequence = aSequence([aLink(A)]);
     const ref = { kind: 'sequence', id: sequence.id };
     await drafts.save(refTo(A));
     changePattern(A, { baseBpm: 90 });

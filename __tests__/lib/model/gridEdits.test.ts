@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { withHold, withSubAccent, withSubdivisions } from '@/lib/model/beat';
-import { withPulseCount } from '@/lib/model/layer';
+import { withHitCount } from '@/lib/model/layer';
 import { patternSchema } from '@/lib/model/pattern';
 import {
   withBeat,
@@ -12,7 +12,7 @@ import {
   withoutLayer,
   withRampEnabled,
   withSubdivisionEverywhere,
-} from '@/lib/model/patternEdits';
+} from '@/lib/model/gridEdits';
 import { sum } from '@/lib/numbers';
 import { aBeat, aLayer, aPattern, fakeMint } from '@/tests/builders';
 
@@ -132,7 +132,7 @@ test('any run of edits leaves a valid pattern whose groups add up', () => {
     (pattern, given) => withGroups(pattern, given.groups, mint),
     (pattern, given) => withBeat(pattern, given.at, (beat) => withSubdivisions(beat, given.amount)),
     (pattern, given) => withBeat(pattern, given.at, (beat) => withHold(beat, given.amount)),
-    (pattern, given) => withLayer(pattern, given.at, (one) => withPulseCount(one, given.amount)),
+    (pattern, given) => withLayer(pattern, given.at, (one) => withHitCount(one, given.amount)),
     (pattern, given) => withoutLayer(pattern, given.at),
     (pattern) => withSubdivisionEverywhere(pattern, pattern.beats[0]),
     (pattern) => withNewLayer(pattern, mint),

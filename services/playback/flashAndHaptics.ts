@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '@/lib/model/settings';
-import type { TimedBeat } from '@/lib/timing/timeBeat';
+import { isSilent } from '@/lib/timing/bar';
+import type { TimedBeat } from '@/lib/timing/beat';
 import type { Seconds } from '@/lib/timing/units';
 import type { Haptics } from '@/services/ports';
 
@@ -24,7 +25,7 @@ export interface Flash {
 }
 
 /** Turns beats into flashes and haptic pulses. */
-export interface Senses {
+export interface FlashAndHaptics {
   readonly flashes: StoreApi<Flash>;
   onBeat(beat: TimedBeat, time: Seconds): void;
 }
@@ -34,14 +35,14 @@ interface Dependencies {
   readonly settings: StoreApi<Settings>;
 }
 
-export function createSenses({ haptics, settings }: Dependencies): Senses {
+export function createFlashAndHaptics({ haptics, settings }: Dependencies): FlashAndHaptics {
   const flashes = createStore<Flash>(() => ({ strong: false }));
   const mayFlash = limitTo(FLASH_RATE);
   const mayPulse = limitTo(HAPTIC_RATE);
 
   function onBeat(beat: TimedBeat, time: Seconds): void {
-    const { accent } = beat.place.beat;
-    if (beat.place.bar.silent || accent === 'muted' || time - beat.start > TOO_LATE) return;
+    const accent = beat.grid.beats[beat.index]?.accent;
+    if (isSilent(beat.bar) || accent === 'muted' || time - beat.start > TOO_LATE) return;
     const wanted = settings.getState();
     const strong = accent === 'strong';
     if (wanted.flash && mayFlash(beat, time)) flashes.setState({ strong });
@@ -57,12 +58,12 @@ export function createSenses({ haptics, settings }: Dependencies): Senses {
 function limitTo({ atMost, withinSeconds }: Rate): (beat: TimedBeat, time: Seconds) => boolean {
   let recent: { readonly time: Seconds; readonly start: Seconds }[] = [];
 
-  return ({ place, start, end }, time) => {
+  return ({ grid, index, start, end }, time) => {
     // A new audio context counts from zero again, so earlier times can lie ahead.
     recent = recent.filter((passed) => Math.abs(time - passed.time) < withinSeconds);
     const crowded = (end - start) * atMost < withinSeconds + FRAME_JITTER;
     const tooSoon = recent.some((passed) => start - passed.start < withinSeconds / atMost);
-    if ((crowded && place.beat.accent !== 'strong') || tooSoon || recent.length >= atMost) {
+    if ((crowded && grid.beats[index]?.accent !== 'strong') || tooSoon || recent.length >= atMost) {
       return false;
     }
     recent.push({ time, start });

@@ -1,0 +1,60 @@
+import { cached } from '@/lib/cached';
+import { times } from '@/lib/lists';
+import { sum } from '@/lib/numbers';
+
+import { lengthFactor } from './events';
+import type { Program, ProgramSection } from './program';
+import { asPlayed, type ProgramStep } from './programStep';
+import { isSteady, writtenLength } from './tempo';
+import { seconds, type Seconds } from './units';
+
+/** Past this many bars, hours of music, a ramp over repeats is timed by its middle one. */
+const MOST_BARS_TIMED = 10_000;
+
+/** One bar of a step, as written. */
+export function barDuration(step: ProgramStep, repeat: number): Seconds {
+  let [total, inBar] = [0, 0];
+  for (const grid of step.grids) {
+    for (let index = 0; index < grid.beats.length; index++) {
+      total += writtenLength(step, repeat, inBar++) * lengthFactor(grid, index);
+    }
+  }
+  return seconds(total);
+}
+
+/** One run of a sequence as written, if nothing had to wait for Go. */
+export const pieceDuration = cached(({ sections }: Program): Seconds => {
+  const playings = sections.items.flatMap(playingsIn);
+  const bars = sum(playings.map(({ step, passes }) => step.repeats * passes.length));
+
+  function total(count: number, alike: boolean, lengthOf: (index: number) => number): number {
+    const exact = !alike && bars <= MOST_BARS_TIMED;
+    return exact ? sum(times(count, lengthOf)) : count * lengthOf(Math.floor(count / 2));
+  }
+
+  const lengths = playings.map(({ step, passes }) =>
+    total(passes.length, !step.pulsesBeforePass, (index) => {
+      const played = step.pulsesBeforePass
+        ? asPlayed(step, passes[index] ?? 1, step.reached)
+        : step;
+      return total(step.repeats, repeatsAlike(step), (repeat) => barDuration(played, repeat));
+    }),
+  );
+  return seconds(sum(lengths));
+});
+
+function playingsIn({
+  steps,
+  plays,
+  lastPass,
+}: ProgramSection): { step: ProgramStep; passes: readonly number[] }[] {
+  const every = plays === 'cue' ? [lastPass] : times(plays, (index) => index + 1);
+  return steps.items.map((step) => ({
+    step,
+    passes: step.written.onPasses?.filter((pass) => every.includes(pass)) ?? every,
+  }));
+}
+
+function repeatsAlike({ atPatternTempo, spans }: ProgramStep): boolean {
+  return atPatternTempo || (spans.length === 1 && isSteady(spans[0].stretch));
+}
