@@ -13,11 +13,11 @@ import { isRunning } from '@/services/playback/playbackState';
 export function Controls({ subject }: { readonly subject: RecordRef }): ReactNode {
   const { openMusic, transport, practice } = useServices();
   const running = usePlayback(isRunning);
-  const playable = usePlayback(({ place }) => place !== undefined);
-  const canSkip = usePlayback(({ next }) => next !== undefined);
+  const playable = usePlayback(({ position }) => position !== undefined);
+  const canSkip = usePlayback(({ nextStep }) => nextStep !== undefined);
 
   useTransportKeys(subject);
-  useShortcuts({ ArrowRight: practice.nextStep, ArrowLeft: practice.previousStep });
+  useShortcuts({ ArrowRight: practice.goOrSkip, ArrowLeft: practice.previousStep });
 
   return (
     <View style={styles.controls}>

@@ -6,16 +6,15 @@ import { SPACE } from '@/components/theme/tokens';
 import { aidsText, counterText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';
 import { joinedByDots } from '@/lib/text/labels';
-import { barLabel, stepName, stepSignature } from '@/lib/text/playbackLabels';
+import { barLabel, barSignature } from '@/lib/text/playbackLabels';
 
 export function Counter(): ReactNode {
   const state = usePlayback((playback) => playback);
-  const { place, program, next } = state;
-  if (!place) return null;
-  const { bar } = place;
+  const { position, nextStep } = state;
+  if (!position) return null;
   const counter = counterText(state);
-  const barNumber = barLabel(bar, program);
-  const status = statusText(state) ?? (bar.silent ? 'Silent bar' : undefined);
+  const barNumber = barLabel(position);
+  const status = statusText(state) ?? (position.silent ? 'Silent bar' : undefined);
   const aids = aidsText(state);
 
   return (
@@ -24,13 +23,13 @@ export function Counter(): ReactNode {
         <Text variant="strong">{counter ?? barNumber}</Text>
         {counter && (
           <Text variant="caption" numberOfLines={1} style={styles.aside}>
-            {next ? `Next: ${stepName(next.cursor.step)}` : 'Last step'}
+            {nextStep ? `Next: ${barSignature(nextStep.step.grids)}` : 'Last step'}
           </Text>
         )}
       </View>
       <View style={styles.line}>
         <Text variant="caption">
-          {joinedByDots(counter && barNumber, stepSignature(bar.cursor.step))}
+          {joinedByDots(counter && barNumber, barSignature(position.step.grids))}
         </Text>
         <Text variant="caption" tone="action" numberOfLines={1} style={styles.aside}>
           {status}

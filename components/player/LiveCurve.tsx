@@ -9,10 +9,9 @@ import type { Plot } from '@/components/tempo/plot';
 import { TempoGraph } from '@/components/tempo/TempoGraph';
 import { themed } from '@/components/theme/theme';
 import { RADIUS } from '@/components/theme/tokens';
-import { speedOf, type Place } from '@/lib/timing/beats';
 import { rampOf } from '@/lib/timing/curves';
 import { hasTempoCurve } from '@/lib/timing/program';
-import { progressAt } from '@/lib/timing/stepTempo';
+import { tempoOn } from '@/lib/timing/tempo';
 
 const MARKER_RADIUS = 8;
 
@@ -21,25 +20,24 @@ export function LiveCurve(): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const curved = hasTempoCurve(usePlayback(({ program }) => program));
-  const grid = usePlayback(({ place }) => (curved ? place?.grid : undefined));
-  const speed = usePlayback(({ place, practice }) => (place ? speedOf(place.bar, practice) : 1));
-  if (!grid) return null;
+  const position = usePlayback((state) => (curved ? state.position : undefined));
+  if (!position) return null;
 
-  const { from, to, curve } = grid.ramp;
-  const dots = grid.pattern.beats.map((_, beat) => progressAt(grid, beat));
+  const { step, repeat, grid, speed } = position;
+  const { from, to, curve } = tempoOn(step, repeat, 0).stretch.ramp;
+  const dots = grid.beats.map((_, beat) => tempoOn(step, repeat, beat).progress);
   return (
     <TempoGraph
       ramp={rampOf(from * speed, to * speed, curve)}
       dots={dots}
       height={Math.max(44, (height - 300) / 8)}
     >
-      {(plot) => <Spot style={styles.marker} at={({ place }) => markerAt(plot, place)} />}
+      {(plot) => <Spot style={styles.marker} at={({ cell }) => markerAt(plot, dots[cell] ?? 0)} />}
     </TempoGraph>
   );
 }
 
-function markerAt(plot: Plot, { grid, index }: Place): Rect {
-  const progress = progressAt(grid, index);
+function markerAt(plot: Plot, progress: number): Rect {
   return grown({ x: plot.x(progress), y: plot.y(progress), width: 0, height: 0 }, MARKER_RADIUS);
 }
 

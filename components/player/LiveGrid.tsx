@@ -8,12 +8,12 @@ import { usePlayback } from '@/components/hooks/services';
 import { useSize, type Size } from '@/components/hooks/useSize';
 import { SPACE } from '@/components/theme/tokens';
 import { Message } from '@/components/ui/Message';
-import { signatureOf, type Pattern } from '@/lib/model/pattern';
+import { signatureOf, type Grid as Rhythm } from '@/lib/model/grid';
 import { clamp } from '@/lib/numbers';
 
 /** The grid that is heard. Its room never depends on the bar, so nothing round it moves. */
 export function LiveGrid(): ReactNode {
-  const pattern = usePlayback(({ place }) => place?.grid.pattern);
+  const pattern = usePlayback(({ position }) => position?.grid);
   const hasSteps = usePlayback(({ program }) => program.stepCount > 0);
   const [size, measured] = useSize();
 
@@ -25,7 +25,7 @@ export function LiveGrid(): ReactNode {
   );
 }
 
-function Lanes({ pattern, size }: { readonly pattern: Pattern; readonly size: Size }): ReactNode {
+function Lanes({ pattern, size }: { readonly pattern: Rhythm; readonly size: Size }): ReactNode {
   const { layers = [] } = pattern;
   const lane = beatLane(pattern);
   const stripHeight = clamp(size.height / 12, { min: 12, max: 48 });
@@ -40,7 +40,7 @@ function Lanes({ pattern, size }: { readonly pattern: Pattern; readonly size: Si
     >
       <Grid lane={lane} layout={fittedLayout(lane.groups, room, captionLines(lane))} />
       {layers.map((layer, index) => (
-        <View key={layer.id} style={layer.muted && styles.muted}>
+        <View key={index} style={layer.muted && styles.muted}>
           <Grid
             lane={layerLane(layer, index)}
             layout={stripLayout([layer.accents.length], size.width, stripHeight)}

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { usePlayback, useServices } from '@/components/hooks/services';
+import { useServices } from '@/components/hooks/services';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { SPACE } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
-import { bpmText, PULSE_SYMBOLS } from '@/lib/text/labels';
+import { bpmText, pulseSymbol } from '@/lib/text/labels';
 
 export function LiveTempo(): ReactNode {
-  const tempo = useStore(useServices().playhead, (playhead) => playhead.tempo);
-  const pulse = usePlayback(({ place }) => place?.grid.pattern.pulse);
+  const tempo = useStore(useServices().playhead, (playhead) => playhead.tempo?.bpm);
+  const pulse = useStore(useServices().playhead, (playhead) => playhead.tempo?.pulse);
   const { width, height } = useWindowDimensions();
   const landscape = useIsLandscape();
   const fontSize = landscape ? Math.min(width / 14, height / 7) : Math.min(width / 6, height / 11);
@@ -18,7 +18,7 @@ export function LiveTempo(): ReactNode {
 
   return (
     <View accessible style={styles.tempo}>
-      {pulse && <Text tone="secondary">{`${PULSE_SYMBOLS[pulse]} =`}</Text>}
+      {pulse && <Text tone="secondary">{`${pulseSymbol(pulse)} =`}</Text>}
       <Text
         testID="live-bpm"
         variant="title"

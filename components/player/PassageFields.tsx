@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { usePlayback, useServices } from '@/components/hooks/services';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { barNumbered, numberOfBar, numbersOfRange, rangeBetween } from '@/lib/timing/barNumbers';
+import { barNumbered, numberOfBar, rangeBetween } from '@/lib/timing/barNumbers';
 import { stepById } from '@/lib/timing/program';
 
 /** Where to start, and which bars to loop. */
@@ -15,18 +15,20 @@ export function PassageFields(): ReactNode {
   const [fromLeads, setFromLeads] = useState(false);
   const { steps, stepCount, barCount } = program;
   const startBar = (start && numberOfBar(program, start)) ?? 1;
-  const [low, high] = (range && numbersOfRange(program, range)) ?? [startBar, barCount];
+  const [low, high] = range
+    ? [numberOfBar(program, range.from) ?? 1, numberOfBar(program, range.to) ?? 1]
+    : [startBar, barCount];
   const [from, to] = fromLeads ? [high, low] : [low, high];
   const bars = { limits: { min: 1, max: barCount }, tooHigh: `The last bar is ${barCount}` };
 
   function startAtStep(number: number): void {
-    const step = steps.find((each) => each.number >= number);
+    const step = steps.items.find((each) => each.number >= number);
     practice.startFrom(step && { stepId: step.id, repeat: 0 });
   }
 
   function loop(first: number, last: number, keepOrder: boolean): void {
     setFromLeads(keepOrder && first > last);
-    practice.change({ range: rangeBetween(program, first, last) });
+    practice.loop(rangeBetween(program, first, last));
   }
 
   return (

@@ -9,6 +9,7 @@ import { Header } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { SPACE } from '@/components/theme/tokens';
+import { GoButton } from '@/components/transport/GoButton';
 import { useOpenMusic } from '@/components/transport/useOpenMusic';
 import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
@@ -37,7 +38,9 @@ export function PlayerScreen(subject: RecordRef): ReactNode {
 
 function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
   const title = useStore(useServices().openMusic.state, (openMusic) => openMusic.title);
-  const heard = usePlayback(({ place }) => place && patternName(place.grid.pattern));
+  const patternId = usePlayback(({ position }) => position?.patternId);
+  const linked = useDrafts((drafts) => drafts.pattern.find(patternId ?? ''));
+  const heard = linked && patternName(linked);
   const cramped = useIsCramped();
   const landscape = useIsLandscape();
   const [practising, setPractising] = useState(false);
@@ -54,6 +57,7 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
         <Counter />
         <LiveTempo />
         {!landscape && music}
+        <GoButton />
         <PracticeSpeed />
         <Volume />
       </Form>

@@ -13,7 +13,9 @@ import { GapTrainerFields, SpeedTrainerFields } from './TrainerFields';
 
 export function PracticeSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { practice } = useServices();
-  const hasBars = usePlayback(({ program }) => program.steps.length > 0 && !isLonePattern(program));
+  const hasBars = usePlayback(
+    ({ program }) => program.steps.items.length > 0 && !isLonePattern(program),
+  );
   const anyAid = usePlayback((state) => aidsText(state) !== '');
 
   return (

@@ -12,7 +12,7 @@ import { PERCENT_STEP, PercentRow } from './PercentRow';
 export function PracticeSpeed(): ReactNode {
   const { practice } = useServices();
   const percent = usePlayback((state) => state.practice.speedPercent);
-  const trained = usePlayback((state) => state.practice.speedTrainer && state.place?.bar.speed);
+  const trained = usePlayback((state) => state.practice.speedTrainer && state.position?.speed);
 
   function setSpeed(wanted: number): void {
     if (!trained) practice.change({ speedPercent: clamp(wanted, SPEED_PERCENT) });

@@ -55,7 +55,7 @@ export function SpeedTrainerFields(): ReactNode {
           {!inBpm && (
             <ChoiceRow
               label="Counting"
-              options={['bars', 'passes'] as const}
+              options={['bars', 'runs'] as const}
               value={trainer.counting}
               textOf={capitalised}
               onChange={(counting) => trainSpeed({ counting })}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { RecordRef } from '@/lib/model/record';
 
+import { GoButton } from './GoButton';
 import { aidsText, statusText } from './status';
 import { useTransportKeys } from './useTransportKeys';
 
@@ -48,6 +49,7 @@ export function TransportBar({ subject, title, detail, disabled, quiet }: Props)
           </Text>
         )}
       </View>
+      {isOpen && <GoButton />}
       {paused && <IconButton label="Stop" icon="square" onPress={transport.stop} />}
       <IconButton label="Open Player" icon="expand" onPress={() => openPlayer(subject)} />
       <IconButton

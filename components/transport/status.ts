@@ -10,16 +10,20 @@ const STATUS = {
   paused: 'Paused',
 };
 
-const WAITING = { edit: 'Edit waiting for the next bar', skip: 'Skipping at the next bar' };
+const PENDING = {
+  edit: 'Edit waiting for the next bar',
+  skip: 'Skipping at the next bar',
+  go: 'Going on after this pass',
+};
 
 /** Nothing, while the music simply plays or rests. */
-export function statusText({ status, waiting }: PlaybackState): string | undefined {
-  return STATUS[status] ?? (waiting && WAITING[waiting]);
+export function statusText({ status, pending }: PlaybackState): string | undefined {
+  return STATUS[status] ?? (pending && PENDING[pending]);
 }
 
 /** Nothing for a lone pattern, which has no steps to count. */
-export function counterText({ place, program }: PlaybackState): string | undefined {
-  return place && !isLonePattern(program) ? counterLabel(place.bar, program) : undefined;
+export function counterText({ position, program }: PlaybackState): string | undefined {
+  return position && !isLonePattern(program) ? counterLabel(position) : undefined;
 }
 
 export function aidsText({ practice, program }: PlaybackState): string {
