@@ -1,14 +1,16 @@
-import { BEATS } from '@/lib/model/limits';
-import { BEAT_UNITS, type BeatUnit } from '@/lib/model/pattern';
-import { sum } from '@/lib/numbers';
+import type { NonEmpty } from '@/lib/lists';
+import type { Grid } from '@/lib/model/grid';
+import { BEAT_UNIT, BEATS } from '@/lib/model/limits';
+import { clamp, sum } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 
 import { compact, quoted, tidyLine } from './spelling';
+import { barGrids } from './splitBar';
 
 /** A time signature. One without grouping, such as 7/8, is a single group. */
 export interface Metre {
   readonly groups: readonly number[];
-  readonly unit: BeatUnit;
+  readonly unit: number;
 }
 
 const METRE = /^(?:([\d+]+)|\(([\d+]+)\))(?:\/(\d*))?$/;
@@ -18,7 +20,7 @@ const LONGEST_METRE = 200;
 const ADVICE = 'write 7/8 or 2+2+3/8';
 
 /** Reads the metre of one grid. A bare `7` or `2+2+3` keeps `currentUnit`. */
-export function readMetre(text: string, currentUnit: BeatUnit): Result<Metre> {
+export function readMetre(text: string, currentUnit: number): Result<Metre> {
   if (text.length > LONGEST_METRE) return failure(`That is too long for a metre; ${ADVICE}.`);
   const entry = tidyLine(text);
   if (entry === '') return failure(`The metre is blank; ${ADVICE}.`);
@@ -34,8 +36,16 @@ export function readMetre(text: string, currentUnit: BeatUnit): Result<Metre> {
   return metre;
 }
 
+/** Reads one bar of any length. A bare `7` or `2+2+3` keeps `currentUnit`. */
+export function readBar(text: string, currentUnit: number): Result<NonEmpty<Grid>> {
+  const entry = tidyLine(text);
+  const metre = parseMetre(compact(entry), currentUnit);
+  if (!metre.ok) return failure(`${quoted(entry)} ${metre.problem}.`);
+  return success(barGrids(metre.value.groups, metre.value.unit));
+}
+
 /** Takes compact text of any number of beats. A problem is worded to follow a quotation of it. */
-export function parseMetre(text: string, impliedUnit?: BeatUnit): Result<Metre> {
+export function parseMetre(text: string, impliedUnit?: number): Result<Metre> {
   const [, beats, overUnit = '', grouping] = GROUPED_AFTERWARDS.exec(text) ?? [];
   if (grouping === undefined) return parseSignature(text, impliedUnit);
   const metre = parseSignature(grouping + overUnit, impliedUnit);
@@ -44,7 +54,7 @@ export function parseMetre(text: string, impliedUnit?: BeatUnit): Result<Metre> 
     : metre;
 }
 
-function parseSignature(text: string, impliedUnit?: BeatUnit): Result<Metre> {
+function parseSignature(text: string, impliedUnit?: number): Result<Metre> {
   const [, bare, bracketed, writtenUnit] = METRE.exec(text) ?? [];
   const terms = (bare ?? bracketed)?.split('+');
   if (!terms) return failure(`is not a metre; ${ADVICE}`);
@@ -54,8 +64,9 @@ function parseSignature(text: string, impliedUnit?: BeatUnit): Result<Metre> {
   if (groups.includes(0)) {
     return failure('counts 0 beats; a bar or group needs at least 1, as in 1/4 or 2+1/8');
   }
-  const unit = BEAT_UNITS.find((known) => known === Number(writtenUnit ?? impliedUnit));
-  if (!unit) return failure('needs a beat unit of 2, 4, 8 or 16, as in 7/8');
+  const unit = Number(writtenUnit ?? impliedUnit);
+  if (unit !== clamp(unit, BEAT_UNIT)) return failure('needs a beat unit from 1 to 64, as in 7/8');
+  if (groups.some((size) => size > 128)) return failure('has too many beats; write 2+2+3/8');
   return success({ groups, unit });
 }
 

@@ -1,20 +1,17 @@
-import { BEATS, MAX_STEPS } from '@/lib/model/limits';
-import type { Pulse } from '@/lib/model/pattern';
-import { TOO_MANY_STEPS } from '@/lib/model/sequenceEdits';
-import { sum } from '@/lib/numbers';
+import { MAX_STEPS } from '@/lib/model/limits';
+import type { Pulse } from '@/lib/model/pulse';
+import { TOO_MANY_STEPS } from '@/lib/model/sequence';
 import { failure, success, type Result } from '@/lib/result';
 import { counted } from '@/lib/text/labels';
+import type { Program } from '@/lib/timing/program';
 
 import { entriesOf, type Entry } from './entries';
-import type { Metre } from './metre';
 import { compact, quoted } from './spelling';
-import { splitBar } from './splitBar';
 import { isMeantAsTempo, parseTempoMark, type TempoMark } from './tempoMark';
 import { parseBar, type WrittenBar } from './writtenBar';
 
 export interface PassageBar extends WrittenBar {
-  /** The note that BPM counts: the last one named, or a quarter. */
-  readonly pulse: Pulse;
+  readonly pulse?: Pulse;
   /** The tempo mark that stands straight before this bar. */
   readonly mark?: TempoMark;
 }
@@ -27,6 +24,12 @@ export interface Passage {
   readonly stepCount: number;
 }
 
+/** Where in which piece a passage is to go. */
+export interface Destination {
+  readonly program: Program;
+  readonly place: 'end' | { readonly before: string } | { readonly after: string };
+}
+
 const LONGEST_PASSAGE = 100 * MAX_STEPS;
 const NO_BAR_AFTER = 'has no bar after it; put a tempo before its bars, as in q=120 4/4.';
 
@@ -34,14 +37,15 @@ const NO_BAR_AFTER = 'has no bar after it; put a tempo before its bars, as in q=
  * Reads bars and tempo marks, such as `q=126 3/16 2/8x2 2+2+3/8 q=120>88 4/4x8`, for a sequence
  * that can take `room` more steps. Blank text is a passage of no bars.
  */
-export function readPassage(text: string, room: number): Result<Passage> {
+export function readPassage(text: string, destination?: Destination): Result<Passage> {
+  const room = MAX_STEPS - (destination?.program.stepCount ?? 0);
   if (text.length > LONGEST_PASSAGE) {
     return failure(`A passage holds up to ${counted(LONGEST_PASSAGE, 'character')}.`);
   }
   const bars: PassageBar[] = [];
   let barCount = 0;
   let stepCount = 0;
-  let pulse: Pulse = '1/4';
+  let pulse: Pulse | undefined;
   let waiting: { entry: Entry; mark: TempoMark } | undefined;
 
   function refuse(entry: Entry, problem: string): Result<never> {
@@ -55,12 +59,12 @@ export function readPassage(text: string, room: number): Result<Passage> {
       const tempo = parseTempoMark(written);
       if (!tempo.ok) return refuse(entry, `${tempo.problem}.`);
       if (waiting) return refuse(waiting.entry, NO_BAR_AFTER);
-      pulse = tempo.value.pulse ?? pulse;
+      pulse = tempo.value.pulse;
       waiting = { entry, mark: tempo.value.mark };
     } else {
       const bar = parseBar(written);
       if (!bar.ok) return refuse(entry, `${bar.problem}.`);
-      stepCount += stepsFor(bar.value.metre);
+      stepCount += 1;
       if (stepCount > room) return refuse(entry, `does not fit. ${TOO_MANY_STEPS}`);
       bars.push({ ...bar.value, pulse, mark: waiting?.mark });
       barCount += bar.value.repeats;
@@ -68,9 +72,4 @@ export function readPassage(text: string, room: number): Result<Passage> {
     }
   }
   return waiting ? refuse(waiting.entry, NO_BAR_AFTER) : success({ bars, barCount, stepCount });
-}
-
-/** A few digits can ask for millions of grids, so a bar that no sequence holds is never split. */
-function stepsFor({ groups }: Metre): number {
-  return sum(groups) > MAX_STEPS * BEATS.max ? Infinity : splitBar(groups).length;
 }

@@ -1,9 +1,21 @@
-import { times } from '@/lib/lists';
+import { mapEach, times, type NonEmpty } from '@/lib/lists';
+import { plainGrid, type Grid } from '@/lib/model/grid';
 import { BEATS } from '@/lib/model/limits';
 import { sum } from '@/lib/numbers';
 
 /** The groups of each grid that one bar takes. */
-export type BarParts = readonly (readonly number[])[];
+export type BarParts = NonEmpty<readonly number[]>;
+
+/** A bar of any length, with one downbeat and no stress where a group had to be cut. */
+export function barGrids(groups: readonly number[], beatUnit: number): NonEmpty<Grid> {
+  const { beats } = plainGrid(groups, beatUnit);
+  let end = 0;
+  return mapEach(splitBar(groups), (part) => {
+    const start = end;
+    end += sum(part);
+    return { beatUnit, groups: part, beats: beats.slice(start, end) };
+  });
+}
 
 /**
  * Shares a bar's groups among as few grids as hold them, as evenly as their boundaries allow.
@@ -25,11 +37,11 @@ function cutToFit(group: number): number[] {
 }
 
 function pack(pieces: readonly number[], size: number): BarParts {
-  const parts: number[][] = [];
+  let open: number[] = [];
+  const parts: [number[], ...number[][]] = [open];
   for (const piece of pieces) {
-    const open = parts.at(-1);
-    if (open && sum(open) + piece <= size) open.push(piece);
-    else parts.push([piece]);
+    if (open.length > 0 && sum(open) + piece > size) parts.push((open = []));
+    open.push(piece);
   }
   return parts;
 }

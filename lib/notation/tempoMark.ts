@@ -1,5 +1,5 @@
 import { BPM, BPM_DECIMALS } from '@/lib/model/limits';
-import { PULSES, type Pulse } from '@/lib/model/pattern';
+import { PULSES, type NoteValue, type Pulse } from '@/lib/model/pulse';
 import { clamp, roundTo } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 import { readNumber } from '@/lib/text/readNumber';
@@ -28,7 +28,10 @@ const EIGHTH = `${QUARTER}\u{1d16e}`;
 const SIXTEENTH = `${QUARTER}\u{1d16f}`;
 const AUGMENTATION_DOT = '\u{1d16d}';
 
-const SPELLINGS: Readonly<Record<Pulse, readonly string[]>> = {
+const SPELLINGS: Readonly<Record<NoteValue, readonly string[]>> = {
+  '1/32': ['t', '32nd', '1/32'],
+  '3/32': ['s.', '3/32'],
+  '1/1': ['w', 'whole', '1/1'],
   '1/16': ['s', '16th', '1/16', '16', '♬', SIXTEENTH],
   '1/8': ['e', 'eighth', '8th', '1/8', '8', '♪', EIGHTH],
   '3/16': ['e.', 'dottedeighth', '3/16', '1/8.', '8.', '♪.', `${EIGHTH}.`],
