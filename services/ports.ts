@@ -54,7 +54,7 @@ export type HapticStrength = 'firm' | 'light';
 
 export interface Haptics {
   /** Does nothing on a device without haptics. */
-  pulse(strength: HapticStrength): void;
+  vibrate(strength: HapticStrength): void;
 }
 
 export interface WakeLock {

@@ -9,7 +9,7 @@ const STYLES: Readonly<Record<HapticStrength, ImpactFeedbackStyle>> = {
 
 export function createHaptics(): Haptics {
   return {
-    pulse(strength) {
+    vibrate(strength) {
       // It rejects on a device without haptics.
       impactAsync(STYLES[strength]).catch(() => {});
     },

@@ -14,7 +14,7 @@ interface Rate {
 /** WCAG 2.3.1: faster flashing can cause seizures. */
 const FLASH_RATE: Rate = { atMost: 3, withinSeconds: 1 };
 const HAPTIC_RATE: Rate = { atMost: 1, withinSeconds: 0.1 };
-/** A pulse this far behind its click would mislead. */
+/** A vibration this far behind its click would mislead. */
 const TOO_LATE = 0.05;
 /** How much closer than their beats two frames can fall. */
 const FRAME_JITTER = 0.03;
@@ -24,7 +24,7 @@ export interface Flash {
   readonly strong: boolean;
 }
 
-/** Turns beats into flashes and haptic pulses. */
+/** Turns beats into flashes and vibrations. */
 export interface FlashAndHaptics {
   readonly flashes: StoreApi<Flash>;
   onBeat(beat: TimedBeat, time: Seconds): void;
@@ -38,7 +38,7 @@ interface Dependencies {
 export function createFlashAndHaptics({ haptics, settings }: Dependencies): FlashAndHaptics {
   const flashes = createStore<Flash>(() => ({ strong: false }));
   const mayFlash = limitTo(FLASH_RATE);
-  const mayPulse = limitTo(HAPTIC_RATE);
+  const mayVibrate = limitTo(HAPTIC_RATE);
 
   function onBeat(beat: TimedBeat, time: Seconds): void {
     const accent = beat.grid.beats[beat.index]?.accent;
@@ -46,8 +46,8 @@ export function createFlashAndHaptics({ haptics, settings }: Dependencies): Flas
     const wanted = settings.getState();
     const strong = accent === 'strong';
     if (wanted.flash && mayFlash(beat, time)) flashes.setState({ strong });
-    if (wanted.haptics && accent !== 'none' && mayPulse(beat, time)) {
-      haptics.pulse(strong ? 'firm' : 'light');
+    if (wanted.haptics && accent !== 'none' && mayVibrate(beat, time)) {
+      haptics.vibrate(strong ? 'firm' : 'light');
     }
   }
 

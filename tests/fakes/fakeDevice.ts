@@ -9,7 +9,7 @@ import { fakeStorage } from './fakeStorage';
 export function fakeDevice({ clock = fakeClock(), ...parts } = {}) {
   const haptics = {
     felt: [],
-    pulse: (strength) => haptics.felt.push({ strength, time: clock.now() }),
+    vibrate: (strength) => haptics.felt.push({ strength, time: clock.now() }),
   };
   const wakeLock = {
     holds: 0,

@@ -11,8 +11,8 @@ jest.mock('expo-haptics', () => ({
 test('asks for a heavy or a light impact, and puts up with a device that has none', async () => {
   impactAsync.mockRejectedValue(new Error('Haptics are not available'));
   const haptics = createHaptics();
-  haptics.pulse('firm');
-  haptics.pulse('light');
+  haptics.vibrate('firm');
+  haptics.vibrate('light');
   await settle();
   expect(impactAsync.mock.calls).toEqual([['heavy'], ['light']]);
 });
