@@ -66,8 +66,9 @@ function captionBox({ x, y, width, height }: Rect, lines: number): Rect {
   };
 }
 
-function caption(index: number, { mark, hold }: Cell, width: number): string {
-  const gesture = width >= ROOM_FOR_A_WORD * (hold ? 2 : 1) ? mark : mark?.charAt(0).toUpperCase();
+function caption(index: number, { kriya, hold }: Cell, width: number): string {
+  const gesture =
+    width >= ROOM_FOR_A_WORD * (hold ? 2 : 1) ? kriya : kriya?.charAt(0).toUpperCase();
   return `${index + 1}\n${gesture ?? ''}${hold ? `×${hold}` : ''}`.trim();
 }
 

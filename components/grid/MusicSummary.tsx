@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { SPACE } from '@/components/theme/tokens';
 import { Text, type Tone } from '@/components/ui/Text';
-import type { Pattern } from '@/lib/model/pattern';
+import type { Grid } from '@/lib/model/grid';
 
 import { Thumbnail } from './Thumbnail';
 
 export const SUMMARY_HEIGHT = 68;
 
 interface Props {
-  /** The pattern to picture. */
-  readonly pattern: Pattern | undefined;
+  /** The grid to picture. */
+  readonly grid: Grid | undefined;
   readonly title: string;
   readonly detail: string;
   readonly tone?: Tone;
@@ -21,11 +21,11 @@ interface Props {
 }
 
 /** How a pattern, sequence, step or preset reads in a list. */
-export function MusicSummary({ pattern, title, detail, tone, clipped }: Props): ReactNode {
+export function MusicSummary({ grid, title, detail, tone, clipped }: Props): ReactNode {
   const cramped = useIsCramped();
   return (
     <View style={styles.summary}>
-      {!cramped && <Thumbnail beats={pattern?.beats} />}
+      {!cramped && <Thumbnail beats={grid?.beats} />}
       <View style={[styles.text, !clipped && styles.padded]}>
         <Text variant="strong" tone={tone} numberOfLines={clipped ? 1 : undefined}>
           {title}

@@ -2,10 +2,20 @@ import { useState, type ReactNode } from 'react';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
-import { useDrafts, useIsOpen, usePlayback, useServices } from '@/components/hooks/services';
+import { BeatForm } from '@/components/gridControls/BeatForm';
+import { Beats } from '@/components/gridControls/Beats';
+import { LayersForm } from '@/components/gridControls/LayersForm';
+import {
+  useDrafts,
+  useIsOpen,
+  usePlayback,
+  useProgram,
+  useServices,
+} from '@/components/hooks/services';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
+import { Sheet } from '@/components/shell/Sheet';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { TransportBar } from '@/components/transport/TransportBar';
 import { useOpenMusic } from '@/components/transport/useOpenMusic';
@@ -14,11 +24,8 @@ import { Form } from '@/components/ui/Form';
 import { patternName } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
 import { secondsLabel } from '@/lib/text/labels';
-import { patternLength } from '@/lib/timing/beats';
+import { barDuration } from '@/lib/timing/length';
 
-import { Beats } from './Beats';
-import { BeatSheet } from './BeatSheet';
-import { LayersSheet } from './LayersSheet';
 import { MetreSheet } from './MetreSheet';
 import { PatternOptions, type OptionSheet } from './PatternOptions';
 import type { PatternProps } from './patternProps';
@@ -34,6 +41,7 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const { drafts } = useServices();
   const subject: RecordRef = { kind: 'pattern', id };
   const pattern = useDrafts((all) => all.pattern.find(id));
+  const [step] = useProgram(subject).steps.items;
   const isOpen = useIsOpen(subject);
   const sequenceUnderWay = usePlayback(({ status }) => !isOpen && status !== 'idle');
   const edit: PatternProps['edit'] = (change) => drafts.pattern.edit(id, change);
@@ -43,13 +51,14 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const [touched, setTouched] = useState(0);
   useOpenMusic(subject, pattern !== undefined && !withinSequence);
 
-  if (!pattern) return <NotFoundScreen kind="pattern" />;
+  if (!pattern || !step) return <NotFoundScreen kind="pattern" />;
   const title = patternName(pattern);
   const beat = { index: Math.min(touched, pattern.beats.length - 1), onIndex: setTouched };
   const sheetProps = { pattern, edit, onClose: () => setSheet(undefined) };
-  const beats = <Beats pattern={pattern} edit={edit} {...beat} onOpen={() => setSheet('beat')} />;
+  const gridProps = { grid: pattern, onEdit: edit, stepId: id, part: 0 };
+  const beats = <Beats {...gridProps} {...beat} onOpen={() => setSheet('beat')} />;
   const options = <PatternOptions pattern={pattern} edit={edit} onOpen={setSheet} />;
-  const barLength = `${secondsLabel(patternLength(pattern))} a bar`;
+  const barLength = `${secondsLabel(barDuration(step, 0))} a bar`;
   const transport = sequenceUnderWay ? (
     <NowPlaying />
   ) : (
@@ -78,10 +87,18 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
           {transport}
         </>
       )}
-      {sheet === 'beat' && <BeatSheet {...sheetProps} {...beat} />}
+      {sheet === 'beat' && (
+        <Sheet title={`Beat ${beat.index + 1}`} height={590} onClose={sheetProps.onClose}>
+          <BeatForm {...gridProps} {...beat} />
+        </Sheet>
+      )}
       {sheet === 'ramp' && <RampSheet {...sheetProps} />}
       {sheet === 'metre' && <MetreSheet {...sheetProps} />}
-      {sheet === 'layers' && <LayersSheet {...sheetProps} />}
+      {sheet === 'layers' && (
+        <Sheet title="Layers" onClose={sheetProps.onClose}>
+          <LayersForm {...gridProps} />
+        </Sheet>
+      )}
       <LeaveGuard {...subject} />
     </Screen>
   );

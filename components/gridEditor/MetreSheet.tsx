@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/components/hooks/services';
 import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { Choice } from '@/components/ui/Choice';
 import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { groupsOf, PULSES } from '@/lib/model/pattern';
+import { PULSES } from '@/lib/model/pulse';
 import { withGroups } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
 import { PULSE_NAMES } from '@/lib/text/labels';
@@ -16,8 +15,7 @@ import { PULSE_NAMES } from '@/lib/text/labels';
 import type { PatternSheetProps } from './patternProps';
 
 export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): ReactNode {
-  const { mint } = useServices();
-  const current = metreText({ groups: groupsOf(pattern), unit: pattern.beatUnit });
+  const current = metreText({ groups: pattern.groups, unit: pattern.beatUnit });
   const [typed, setTyped] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const unreadable = typed !== undefined && !readMetre(typed, pattern.beatUnit).ok;
@@ -29,7 +27,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
     const { groups, unit: beatUnit } = metre.value;
     setTyped(undefined);
     if (metreText(metre.value) === current) return;
-    edit((draft) => withGroups({ ...draft, beatUnit }, groups, mint));
+    edit((draft) => withGroups({ ...draft, beatUnit }, groups));
   }
 
   function type(text: string): void {
@@ -63,7 +61,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
       <Choice
         label="Pulse"
         options={[undefined, ...PULSES]}
-        value={pattern.pulse}
+        value={PULSES.find((pulse) => pulse === pattern.pulse)}
         textOf={(pulse) => (pulse ? PULSE_NAMES[pulse] : 'Each beat')}
         onChange={(pulse) => edit((draft) => ({ ...draft, pulse }))}
       />

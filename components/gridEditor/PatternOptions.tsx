@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { layersLabel } from '@/components/gridControls/LayersForm';
 import { BpmRow } from '@/components/tempo/BpmRow';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { BEAT_UNITS, type Pattern } from '@/lib/model/pattern';
-import { joinedByDots, groupsLabel, patternTempoLabel, PULSE_SYMBOLS } from '@/lib/text/labels';
+import { joinedByDots, groupsLabel, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
 import { TapTempo } from './TapTempo';
+
+const BEAT_UNITS = [2, 4, 8, 16];
 
 export type OptionSheet = 'ramp' | 'metre' | 'layers';
 
@@ -44,23 +46,10 @@ export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
       />
       <LinkRow
         label="Metre and pulse"
-        value={joinedByDots(groupsLabel(pattern), pulse && PULSE_SYMBOLS[pulse]) || 'Plain'}
+        value={joinedByDots(groupsLabel(pattern), pulse && pulseSymbol(pulse)) || 'Plain'}
         onPress={() => onOpen('metre')}
       />
-      <LinkRow
-        label="Layers"
-        value={layersLabel(pattern) || 'None'}
-        onPress={() => onOpen('layers')}
-      />
+      <LinkRow label="Layers" value={layersLabel(pattern)} onPress={() => onOpen('layers')} />
     </Card>
   );
-}
-
-/** "5:4, cycle of 3" */
-function layersLabel({ beats, layers = [] }: Pattern): string {
-  return layers
-    .map(({ kind, accents }) =>
-      kind === 'polyrhythm' ? `${accents.length}:${beats.length}` : `cycle of ${accents.length}`,
-    )
-    .join(', ');
 }

@@ -4,9 +4,8 @@ import { Sheet } from '@/components/shell/Sheet';
 import { RampFields } from '@/components/tempo/RampFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import type { Pattern } from '@/lib/model/pattern';
-import { withRampEnabled } from '@/lib/model/gridEdits';
-import { patternRamp } from '@/lib/timing/stepTempo';
+import { withRampEnabled, type Pattern } from '@/lib/model/pattern';
+import { patternRamp } from '@/lib/timing/tempo';
 
 import type { PatternSheetProps } from './patternProps';
 

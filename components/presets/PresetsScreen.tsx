@@ -18,7 +18,7 @@ import { LongList } from '@/components/ui/LongList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { Bundle } from '@/lib/model/library';
 import type { Mint, RecordRef } from '@/lib/model/record';
-import { buildPreset } from '@/lib/presets/buildPreset';
+import { buildPreset, gridsOfPreset } from '@/lib/presets/buildPreset';
 import { PRESETS_BY_TRADITION } from '@/lib/presets/catalogue';
 import type { Preset } from '@/lib/presets/preset';
 
@@ -59,7 +59,7 @@ export function PresetsScreen(): ReactNode {
               <View style={[styles.row, inset]}>
                 <View style={styles.summary}>
                   <MusicSummary
-                    pattern={bundle.patterns[0]}
+                    grid={gridsOfPreset(preset)[0]}
                     title={preset.name}
                     detail={preset.summary}
                   />
@@ -68,7 +68,7 @@ export function PresetsScreen(): ReactNode {
                   <PlayRowButton
                     subject={subject}
                     name={preset.name}
-                    onPlay={() => preview(bundle, subject)}
+                    onPlay={() => [...bundle.patterns, ...bundle.sequences].forEach(preview)}
                   />
                   <IconButton
                     label={`Add ${preset.name}`}

@@ -1,49 +1,67 @@
-import { ACCENTS, MARKS, newBeat, type Beat } from '@/lib/model/beat';
+import { isNonEmpty } from '@/lib/lists';
+import { ACCENTS, KRIYAS, plainBeat, type Beat } from '@/lib/model/beat';
+import { accentsOfGroups, type Grid } from '@/lib/model/grid';
 import { newLayer } from '@/lib/model/layer';
 import type { Bundle } from '@/lib/model/library';
-import type { Pattern } from '@/lib/model/pattern';
+import { newPattern } from '@/lib/model/pattern';
+import { beatPulse } from '@/lib/model/pulse';
 import type { Mint, RecordRef } from '@/lib/model/record';
-import { newSequence } from '@/lib/model/sequence';
-import { barAccents, barPatterns, barSteps } from '@/lib/notation/buildBar';
+import { newSection, newSequence } from '@/lib/model/sequence';
+import { newStep } from '@/lib/model/step';
+import { STEP_START } from '@/lib/model/tempo';
+import { sum } from '@/lib/numbers';
 
 import type { BeatsBy, Preset, PresetBar } from './preset';
 
-/** Makes ordinary records: a pattern where one grid holds the preset, and otherwise a sequence. */
+/** Makes one ordinary record: a pattern where a grid holds the preset, and otherwise a sequence. */
 export function buildPreset(preset: Preset, mint: Mint): { bundle: Bundle; ref: RecordRef } {
-  const bars = preset.bars.map((bar) => ({ ...bar, grids: patternsOf(bar, preset, mint) }));
-  const patterns = bars.flatMap(({ grids }) => grids);
-  const [first, second] = patterns;
-  if (first && !second) {
-    return { bundle: { patterns, sequences: [] }, ref: { kind: 'pattern', id: first.id } };
+  const { name, pace } = preset;
+  const [first, second] = gridsOfPreset(preset);
+  if (!second) {
+    const pattern = { ...newPattern(mint, pace.baseBpm), ...first, ...pace, name };
+    return {
+      bundle: { patterns: [pattern], sequences: [] },
+      ref: { kind: 'pattern', id: pattern.id },
+    };
   }
-  const steps = bars.flatMap(({ grids, repeats = 1 }) => barSteps(grids, repeats, mint));
-  const sequence = { ...newSequence(mint), name: preset.name, steps };
+  const mark = {
+    at: STEP_START,
+    start: pace.baseBpm,
+    pulse: pace.pulse ?? beatPulse(pace.beatUnit),
+  };
+  const steps = preset.bars.flatMap((bar, index) => {
+    const grids = gridsOfBar(bar, pace.beatUnit);
+    const tempo = index === 0 ? [mark] : undefined;
+    return isNonEmpty(grids) ? { ...newStep(mint, grids), repeats: bar.repeats ?? 1, tempo } : [];
+  });
+  const sequence = { ...newSequence(mint), name, sections: [newSection(mint, steps)] };
   return {
-    bundle: { patterns, sequences: [sequence] },
+    bundle: { patterns: [], sequences: [sequence] },
     ref: { kind: 'sequence', id: sequence.id },
   };
 }
 
-function patternsOf(bar: PresetBar, { name, pace, bars }: Preset, mint: Mint): Pattern[] {
-  const { parts, crossPulses } = bar;
-  return barPatterns(
-    {
-      ...pace,
-      name: bars.length > 1 ? `${name} (${parts.flat().join('+')})` : name,
-      parts,
-      beats: beatsOf(bar, mint),
-      layers: crossPulses ? [newLayer(mint, crossPulses, 'wood')] : undefined,
-    },
-    mint,
-  );
+export function gridsOfPreset({ bars, pace }: Preset): Grid[] {
+  return bars.flatMap((bar) => gridsOfBar(bar, pace.beatUnit));
 }
 
-function beatsOf({ parts, accents, marks = {} }: PresetBar, mint: Mint): Beat[] {
-  return barAccents(parts.flat()).map((byGroup, index) => {
+function gridsOfBar(bar: PresetBar, beatUnit: number): Grid[] {
+  const beats = beatsOf(bar);
+  const layers = bar.crossPulses ? [newLayer(bar.crossPulses, 'wood')] : undefined;
+  return bar.parts.map((groups) => ({
+    beatUnit,
+    groups,
+    beats: beats.splice(0, sum(groups)),
+    layers,
+  }));
+}
+
+function beatsOf({ parts, accents, kriyas = {} }: PresetBar): Beat[] {
+  return accentsOfGroups(parts.flat()).map((byGroup, index) => {
     const accent = accents ? (kindOn(index + 1, ACCENTS, accents) ?? 'none') : byGroup;
-    const mark = kindOn(index + 1, MARKS, marks);
+    const kriya = kindOn(index + 1, KRIYAS, kriyas);
     // A wave is unstressed, yet players find their place by it, so it has a sound of its own.
-    return { ...newBeat(mint, accent), mark, sound: mark === 'wave' ? 'wood' : undefined };
+    return { ...plainBeat(accent), kriya, sound: kriya === 'wave' ? 'wood' : undefined };
   });
 }
 

@@ -1,5 +1,5 @@
 import { times } from '@/lib/lists';
-import type { Mark } from '@/lib/model/beat';
+import type { Kriya } from '@/lib/model/beat';
 import { splitBar, type BarParts } from '@/lib/notation/splitBar';
 import { sum } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
@@ -134,18 +134,18 @@ export const PRESETS_BY_TRADITION: readonly Tradition[] = [
 function tala(
   name: string,
   groups: readonly number[],
-  marks: BeatsBy<Mark>,
+  kriyas: BeatsBy<Kriya>,
   baseBpm: number = 80,
 ): Preset {
   const accents = {
-    strong: marks.clap?.filter((beat) => beat === 1),
-    normal: marks.clap?.filter((beat) => beat > 1),
+    strong: kriyas.clap?.filter((beat) => beat === 1),
+    normal: kriyas.clap?.filter((beat) => beat > 1),
   };
   return {
     name,
     summary: `${counted(sum(groups), 'beat')} · ${groups.join('+')}`,
     pace: { beatUnit: 4, baseBpm },
-    bars: [{ parts: splitBar(groups), accents, marks }],
+    bars: [{ parts: splitBar(groups), accents, kriyas }],
   };
 }
 

@@ -1,8 +1,8 @@
-import type { Accent, Mark } from '@/lib/model/beat';
+import type { Accent, Kriya } from '@/lib/model/beat';
 import type { Pattern } from '@/lib/model/pattern';
 import type { BarParts } from '@/lib/notation/splitBar';
 
-/** The beats that carry each accent or mark, counted from 1 through the whole bar. */
+/** The beats that carry each accent or kriya, counted from 1 through the whole bar. */
 export type BeatsBy<Kind extends string> = Readonly<Partial<Record<Kind, readonly number[]>>>;
 
 export type Pace = Pick<Pattern, 'beatUnit' | 'baseBpm' | 'pulse'>;
@@ -11,7 +11,7 @@ export interface PresetBar {
   readonly parts: BarParts;
   /** Other beats are unaccented. Absent: each group opens on a stress. */
   readonly accents?: BeatsBy<Accent>;
-  readonly marks?: BeatsBy<Mark>;
+  readonly kriyas?: BeatsBy<Kriya>;
   /** The pulses of a polyrhythm laid over the bar. */
   readonly crossPulses?: number;
   readonly repeats?: number;

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { subdivisionLane } from '@/components/grid/cells';
 import { EditableGrid } from '@/components/grid/EditableGrid';
 import { useServices } from '@/components/hooks/services';
-import { Sheet } from '@/components/shell/Sheet';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { StepperRow } from '@/components/ui/StepperRow';
 import {
   accentAfter,
   ACCENTS,
-  MARKS,
+  KRIYAS,
   SOUNDS,
   withAccent,
   withHold,
@@ -22,34 +21,35 @@ import { HOLD, HOLD_STEP, SUBDIVISIONS } from '@/lib/model/limits';
 import { withBeat, withSubdivisionEverywhere } from '@/lib/model/gridEdits';
 import { capitalised } from '@/lib/text/labels';
 
-import type { PatternSheetProps } from './patternProps';
+import type { GridProps } from './gridProps';
 
-interface Props extends PatternSheetProps {
+interface Props extends GridProps {
   readonly index: number;
   readonly onIndex: (index: number) => void;
 }
 
-export function BeatSheet({ pattern, edit, index, onIndex, onClose }: Props): ReactNode {
+export function BeatForm(props: Props): ReactNode {
+  const { grid, onEdit, index, onIndex } = props;
   const { notices } = useServices();
-  const beat = pattern.beats[index];
+  const beat = grid.beats[index];
   if (!beat) return null;
 
   function change(update: (beat: Beat) => Beat): void {
-    edit((draft) => withBeat(draft, index, update));
+    onEdit((draft) => withBeat(draft, index, update));
   }
 
   const applyToAll = (): void => {
-    edit((draft) => withSubdivisionEverywhere(draft, draft.beats[index] ?? beat));
+    onEdit((draft) => withSubdivisionEverywhere(draft, draft.beats[index] ?? beat));
     notices.post({ tone: 'done', message: 'Applied to all beats' });
   };
 
   return (
-    <Sheet title={`Beat ${index + 1}`} height={590} onClose={onClose}>
+    <>
       <StepperRow
         label="Beat"
         buttonLabels={['Previous beat', 'Next beat']}
         value={index + 1}
-        limits={{ min: 1, max: pattern.beats.length }}
+        limits={{ min: 1, max: grid.beats.length }}
         onChange={(number) => onIndex(number - 1)}
       />
       <ChoiceRow
@@ -67,7 +67,7 @@ export function BeatSheet({ pattern, edit, index, onIndex, onClose }: Props): Re
         onChange={(count) => change((old) => withSubdivisions(old, count))}
       />
       <EditableGrid
-        lane={subdivisionLane(beat)}
+        lane={subdivisionLane(beat, index, props)}
         captionLines={0}
         onTap={(sub) =>
           change((old) => withSubAccent(old, sub, accentAfter(old.subAccents[sub] ?? 'muted')))
@@ -83,21 +83,21 @@ export function BeatSheet({ pattern, edit, index, onIndex, onClose }: Props): Re
       />
       <ChoiceRow
         label="Tāla mark"
-        options={[undefined, ...MARKS]}
-        value={beat.mark}
-        textOf={(mark) => capitalised(mark ?? 'off')}
-        onChange={(mark) => change((old) => ({ ...old, mark }))}
+        options={[undefined, ...KRIYAS]}
+        value={beat.kriya}
+        textOf={(kriya) => capitalised(kriya ?? 'off')}
+        onChange={(kriya) => change((old) => ({ ...old, kriya }))}
       />
       <StepperRow
         label="Fermata"
         hint="Holds the beat longer"
-        value={beat.hold ?? 1}
+        value={typeof beat.hold === 'number' ? beat.hold : 1}
         limits={HOLD}
         step={HOLD_STEP}
         decimals={1}
         format={(hold) => `×${hold}`}
         onChange={(hold) => change((old) => withHold(old, hold))}
       />
-    </Sheet>
+    </>
   );
 }

@@ -10,27 +10,28 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { accentAfter, withAccent } from '@/lib/model/beat';
 import { BEATS } from '@/lib/model/limits';
-import { signatureOf } from '@/lib/model/pattern';
+import { signatureOf } from '@/lib/model/grid';
 import { withBeat, withBeatCount } from '@/lib/model/gridEdits';
 import { groupsLabel } from '@/lib/text/labels';
 
-import type { PatternProps } from './patternProps';
+import type { GridProps } from './gridProps';
 
-interface Props extends PatternProps {
+interface Props extends GridProps {
   /** The beat that was touched last. */
   readonly index: number;
   readonly onIndex: (index: number) => void;
   readonly onOpen: () => void;
 }
 
-export function Beats({ pattern, edit, index: current, onIndex, onOpen }: Props): ReactNode {
-  const { mint, notices } = useServices();
-  const lane = beatLane(pattern);
+export function Beats(props: Props): ReactNode {
+  const { grid, onEdit, index: current, onIndex, onOpen } = props;
+  const { notices } = useServices();
+  const lane = beatLane(grid, props);
   const say = (message: string): void => notices.post({ tone: 'info', message });
 
   function cycleAccent(index: number): void {
     onIndex(index);
-    edit((draft) => withBeat(draft, index, (beat) => withAccent(beat, accentAfter(beat.accent))));
+    onEdit((draft) => withBeat(draft, index, (beat) => withAccent(beat, accentAfter(beat.accent))));
   }
 
   function openSheet(index: number): void {
@@ -41,16 +42,16 @@ export function Beats({ pattern, edit, index: current, onIndex, onOpen }: Props)
   return (
     <>
       <View style={styles.line}>
-        <Text variant="title">{signatureOf(pattern)}</Text>
+        <Text variant="title">{signatureOf(grid)}</Text>
         <Text variant="caption" numberOfLines={2} style={styles.fill}>
-          {groupsLabel(pattern)}
+          {groupsLabel(grid)}
         </Text>
         <Stepper
           label="Beats"
           buttonLabels={['Remove beat', 'Add beat']}
-          value={pattern.beats.length}
+          value={grid.beats.length}
           limits={BEATS}
-          onChange={(count) => edit((draft) => withBeatCount(draft, count, mint))}
+          onChange={(count) => onEdit((draft) => withBeatCount(draft, count))}
           onRefused={() => say('A grid needs at least one beat.')}
           onClamped={() => say(`A grid holds up to ${BEATS.max} beats.`)}
         />

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { layerLane } from '@/components/grid/cells';
 import { EditableGrid } from '@/components/grid/EditableGrid';
-import { useServices } from '@/components/hooks/services';
-import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Choice, ChoiceRow } from '@/components/ui/Choice';
@@ -16,48 +14,57 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { updateAt } from '@/lib/lists';
 import { accentAfter, SOUNDS } from '@/lib/model/beat';
+import type { Grid } from '@/lib/model/grid';
 import { LAYER_KINDS, withHitCount, type Layer } from '@/lib/model/layer';
 import { LAYER_HITS, MAX_LAYERS } from '@/lib/model/limits';
 import { withLayer, withNewLayer, withoutLayer } from '@/lib/model/gridEdits';
 import { capitalised } from '@/lib/text/labels';
 
-import type { PatternProps, PatternSheetProps } from './patternProps';
+import type { GridProps } from './gridProps';
 
-export function LayersSheet({ pattern, edit, onClose }: PatternSheetProps): ReactNode {
-  const { mint } = useServices();
-  const { layers = [] } = pattern;
+export function LayersForm(props: GridProps): ReactNode {
+  const { layers = [] } = props.grid;
 
   return (
-    <Sheet title="Layers" onClose={onClose}>
+    <>
       <Text variant="caption">
-        A polyrhythm spreads its pulses evenly over the bar. A polymetre puts one on each beat, and
+        A polyrhythm spreads its hits evenly over the bar. A polymetre puts one on each beat, and
         its cycle runs on across bar lines.
       </Text>
       {layers.map((layer, index) => (
-        <LayerFields key={layer.id} layer={layer} index={index} edit={edit} />
+        <LayerFields key={index} {...props} layer={layer} index={index} />
       ))}
       {layers.length < MAX_LAYERS && (
         <Button
           label="Add layer"
           icon="add"
           style={styles.add}
-          onPress={() => edit((draft) => withNewLayer(draft, mint))}
+          onPress={() => props.onEdit(withNewLayer)}
         />
       )}
-    </Sheet>
+    </>
   );
 }
 
-interface LayerProps extends Pick<PatternProps, 'edit'> {
+/** "5:4, cycle of 3" */
+export function layersLabel({ beats, layers = [] }: Grid): string {
+  const labels = layers.map(({ kind, accents }) =>
+    kind === 'polyrhythm' ? `${accents.length}:${beats.length}` : `cycle of ${accents.length}`,
+  );
+  return labels.join(', ') || 'None';
+}
+
+interface LayerProps extends GridProps {
   readonly layer: Layer;
   readonly index: number;
 }
 
-function LayerFields({ layer, index, edit }: LayerProps): ReactNode {
+function LayerFields(props: LayerProps): ReactNode {
+  const { layer, index, onEdit } = props;
   const name = `Layer ${index + 1}`;
 
   function change(update: (layer: Layer) => Layer): void {
-    edit((draft) => withLayer(draft, index, update));
+    onEdit((draft) => withLayer(draft, index, update));
   }
 
   return (
@@ -73,18 +80,18 @@ function LayerFields({ layer, index, edit }: LayerProps): ReactNode {
         <IconButton
           label={`Remove layer ${index + 1}`}
           icon="trash-outline"
-          onPress={() => edit((draft) => withoutLayer(draft, index))}
+          onPress={() => onEdit((draft) => withoutLayer(draft, index))}
         />
       </Row>
       <StepperRow
-        label="Pulses"
+        label="Hits"
         hint="Tap one for its accent"
         value={layer.accents.length}
         limits={LAYER_HITS}
         onChange={(count) => change((old) => withHitCount(old, count))}
       />
       <EditableGrid
-        lane={layerLane(layer, index)}
+        lane={layerLane(layer, index, props)}
         captionLines={0}
         onTap={(at) =>
           change((old) => ({ ...old, accents: updateAt(old.accents, at, accentAfter) }))
