@@ -8,26 +8,33 @@ import { usePlayback } from '@/components/hooks/services';
 import { useSize, type Size } from '@/components/hooks/useSize';
 import { SPACE } from '@/components/theme/tokens';
 import { Message } from '@/components/ui/Message';
-import { signatureOf, type Grid as Rhythm } from '@/lib/model/grid';
+import { signatureOf } from '@/lib/model/grid';
 import { clamp } from '@/lib/numbers';
+import type { Position } from '@/lib/timing/position';
 
 /** The grid that is heard. Its room never depends on the bar, so nothing round it moves. */
 export function LiveGrid(): ReactNode {
-  const pattern = usePlayback(({ position }) => position?.grid);
+  const position = usePlayback((state) => state.position);
   const hasSteps = usePlayback(({ program }) => program.stepCount > 0);
   const [size, measured] = useSize();
 
-  if (!pattern) return <Message text={hasSteps ? 'No step can be played' : 'Empty sequence'} />;
+  if (!position) return <Message text={hasSteps ? 'No step can be played' : 'Empty sequence'} />;
   return (
     <View style={styles.room} {...measured}>
-      {size && <Lanes pattern={pattern} size={size} />}
+      {size && <Lanes position={position} size={size} />}
     </View>
   );
 }
 
-function Lanes({ pattern, size }: { readonly pattern: Rhythm; readonly size: Size }): ReactNode {
-  const { layers = [] } = pattern;
-  const lane = beatLane(pattern);
+function Lanes({
+  position,
+  size,
+}: {
+  readonly position: Position;
+  readonly size: Size;
+}): ReactNode {
+  const { layers = [] } = position.grid;
+  const lane = beatLane(position.grid, position);
   const stripHeight = clamp(size.height / 12, { min: 12, max: 48 });
   const room = { ...size, height: size.height - layers.length * (stripHeight + SPACE.xs) };
 
@@ -35,14 +42,14 @@ function Lanes({ pattern, size }: { readonly pattern: Rhythm; readonly size: Siz
     <View
       accessible
       role="img"
-      aria-label={`Beat grid, ${signatureOf(pattern)}`}
+      aria-label={`Beat grid, ${signatureOf(position.grid)}`}
       style={[StyleSheet.absoluteFill, styles.lanes]}
     >
       <Grid lane={lane} layout={fittedLayout(lane.groups, room, captionLines(lane))} />
       {layers.map((layer, index) => (
         <View key={index} style={layer.muted && styles.muted}>
           <Grid
-            lane={layerLane(layer, index)}
+            lane={layerLane(layer, index, position)}
             layout={stripLayout([layer.accents.length], size.width, stripHeight)}
           />
         </View>
