@@ -1,21 +1,26 @@
-import { BPM_DECIMALS } from '@/lib/model/limits';
 import type { Grid } from '@/lib/model/grid';
+import { BPM_DECIMALS } from '@/lib/model/limits';
 import type { Pattern } from '@/lib/model/pattern';
-import type { NoteValue, Pulse } from '@/lib/model/pulse';
+import { PULSES, type NoteValue, type Pulse } from '@/lib/model/pulse';
+import { TUPLETS, type Note, type TempoMark } from '@/lib/model/tempo';
 import { roundTo } from '@/lib/numbers';
 
-/** System fonts often have no glyph for the half note or the lone sixteenth, so those are words. */
+type Tuplet = (typeof TUPLETS)[number];
+
+export const FERMATA = '\u{1D110}';
+
+/** The escaped notes are those that few fonts have. The app bundles one that has them all. */
 export const PULSE_SYMBOLS: Readonly<Record<NoteValue, string>> = {
-  '1/32': '32nd',
-  '1/16': '16th',
-  '3/32': 'dotted 16th',
+  '1/32': '\u{1D162}',
+  '1/16': '\u{1D161}',
+  '3/32': '\u{1D161}.',
   '1/8': '♪',
   '3/16': '♪.',
   '1/4': '♩',
   '3/8': '♩.',
-  '1/2': 'half',
-  '3/4': 'dotted half',
-  '1/1': 'whole',
+  '1/2': '\u{1D15E}',
+  '3/4': '\u{1D15E}.',
+  '1/1': '\u{1D15D}',
 };
 
 export const PULSE_NAMES: Readonly<Record<NoteValue, string>> = {
@@ -30,6 +35,48 @@ export const PULSE_NAMES: Readonly<Record<NoteValue, string>> = {
   '3/4': 'Dotted half',
   '1/1': 'Whole',
 };
+
+export const TUPLET_SYMBOLS: Readonly<Record<Tuplet, string>> = {
+  2: '²',
+  3: '³',
+  4: '⁴',
+  5: '⁵',
+  6: '⁶',
+  7: '⁷',
+  8: '⁸',
+  9: '⁹',
+};
+
+const TUPLET_NAMES: Readonly<Record<Tuplet, string>> = {
+  2: 'duplet',
+  3: 'triplet',
+  4: 'quadruplet',
+  5: 'quintuplet',
+  6: 'sextuplet',
+  7: 'septuplet',
+  8: 'octuplet',
+  9: 'nonuplet',
+};
+
+const NOTES = PULSES.flatMap((value) =>
+  [undefined, ...TUPLETS].map((tuplet): Note => ({ value, tuplet })),
+);
+
+/** Every symbol that a label can hold, with the words that a screen reader says for it. */
+export const SPOKEN_SYMBOLS: ReadonlyMap<string, string> = new Map([
+  ...NOTES.map((note) => [noteSymbol(note), noteName(note)] as const),
+  [FERMATA, 'fermata'],
+]);
+
+/** "♩.", "♪³" */
+function noteSymbol({ value, tuplet }: Note): string {
+  return PULSE_SYMBOLS[value] + (tuplet ? TUPLET_SYMBOLS[tuplet] : '');
+}
+
+function noteName({ value, tuplet }: Note): string {
+  const name = `${PULSE_NAMES[value].toLowerCase()} note`;
+  return tuplet ? `${TUPLET_NAMES[tuplet]} ${name}` : name;
+}
 
 /** A beat that no note shows, such as 1/6, stays a fraction. */
 export function pulseSymbol(pulse: Pulse): string {
@@ -52,6 +99,14 @@ export function tempoLabel(from: number, to: number, pulse: Pulse | undefined): 
   const [start, end] = [bpmText(from), bpmText(to)];
   const figures = start === end ? start : `${start} → ${end}`;
   return pulse ? `${pulseSymbol(pulse)} = ${figures}` : `${figures} BPM`;
+}
+
+/** "a tempo", "Tempo I", "♩. = ♩". Nothing for a mark that starts at a figure or at the tempo reached. */
+export function relativeStartLabel({ start }: Pick<TempoMark, 'start'>): string | undefined {
+  if (typeof start === 'object') return `${noteSymbol(start.old)} = ${noteSymbol(start.new)}`;
+  return typeof start === 'string'
+    ? { aTempo: 'a tempo', tempoPrimo: 'Tempo I' }[start]
+    : undefined;
 }
 
 export function patternTempoLabel(pattern: Pattern): string {
@@ -78,4 +133,12 @@ export function groupsLabel({ groups }: Grid): string | undefined {
 /** "2.0 s", "0.05 s" */
 export function secondsLabel(length: number): string {
   return `${length < 1 ? roundTo(length, 2) : length.toFixed(1)} s`;
+}
+
+/** "0:07", "1:04", "1:02:30" */
+export function durationLabel(length: number): string {
+  const whole = Math.round(length);
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60];
+  const [first, ...rest] = hours > 0 ? [hours, minutes, whole % 60] : [minutes, whole % 60];
+  return [first, ...rest.map((figure) => String(figure).padStart(2, '0'))].join(':');
 }

@@ -1,4 +1,14 @@
-import { bpmText, counted, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
+import {
+  bpmText,
+  counted,
+  durationLabel,
+  FERMATA,
+  patternTempoLabel,
+  PULSE_SYMBOLS,
+  relativeStartLabel,
+  SPOKEN_SYMBOLS,
+  tempoLabel,
+} from '@/lib/text/labels';
 import { aPattern } from '@/tests/builders';
 
 test('a count takes the plural unless it is one, and groups its thousands', () => {
@@ -24,4 +34,33 @@ test('a pattern shows its ramp only while that is on', () => {
   const pattern = aPattern({ bpm: 100, ramp: [60, 120] });
   expect(patternTempoLabel(pattern)).toBe('60 → 120 BPM');
   expect(patternTempoLabel({ ...pattern, rampEnabled: false })).toBe('100 BPM');
+});
+
+test('a relative tempo reads as in a score', () => {
+  const starts = [
+    'aTempo',
+    'tempoPrimo',
+    { old: { value: '1/8', tuplet: 3 }, new: { value: '3/8' } },
+    96,
+  ];
+  expect(starts.map((start) => relativeStartLabel({ start }))).toEqual([
+    'a tempo',
+    'Tempo I',
+    '♪³ = ♩.',
+    undefined,
+  ]);
+});
+
+test('each symbol has words for a screen reader', () => {
+  const symbols = ['♩.', '♪³', PULSE_SYMBOLS['1/2'], FERMATA];
+  expect(symbols.map((symbol) => SPOKEN_SYMBOLS.get(symbol))).toEqual([
+    'dotted quarter note',
+    'triplet eighth note',
+    'half note',
+    'fermata',
+  ]);
+});
+
+test('a duration shows hours only when it has them, and never 60 seconds', () => {
+  expect([7, 64, 59.6, 3750].map(durationLabel)).toEqual(['0:07', '1:04', '1:00', '1:02:30']);
 });
