@@ -12,6 +12,7 @@ import { importSummary } from '@/lib/backup/importSummary';
 import type { Bundle } from '@/lib/model/library';
 import { bundleOf } from '@/lib/model/libraryEdits';
 import type { Mint, RecordRef } from '@/lib/model/record';
+import { linkedPatternIds } from '@/lib/model/sequence';
 import { failure, success, type Result } from '@/lib/result';
 
 import type { Notices } from './notices';
@@ -71,8 +72,10 @@ export function createBackups({ library, files, mint, notices }: Needs): Backups
       if (pattern) return share(pattern.name, { patterns: [pattern], sequences: [] });
       const sequence = kind === 'sequence' && sequences.get(id);
       if (!sequence) return report(NOT_EXPORTED);
-      const used = new Set(sequence.steps.flatMap((step) => patterns.get(step.patternId) ?? []));
-      return share(sequence.name, { patterns: [...used], sequences: [sequence] });
+      const used = [...linkedPatternIds(sequence.sections)].flatMap(
+        (linked) => patterns.get(linked) ?? [],
+      );
+      return share(sequence.name, { patterns: used, sequences: [sequence] });
     },
 
     async importFile(onPicked) {

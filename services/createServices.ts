@@ -37,7 +37,7 @@ export function createServices(device: Device): Services {
   const settings = createSettingsStore({ ...device, notices });
   const base = { ...device, notices, settings: settings.state };
   const library = createLibraryStore(base);
-  const drafts = createDrafts(library);
+  const drafts = createDrafts({ library, notices });
   const transport = createTransport({ ...base, output: createOutput(base) });
   const programOf = createPrograms(drafts);
   const openMusic = createOpenMusic({ transport, drafts, programOf, notices });

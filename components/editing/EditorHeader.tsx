@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useDrafts, useServices } from '@/components/hooks/services';
+import { useDrafts, useLibrary, useServices } from '@/components/hooks/services';
 import { Header } from '@/components/shell/Header';
 import { themed } from '@/components/theme/theme';
 import { SPACE, TYPE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { fitName } from '@/lib/model/name';
 import type { RecordRef } from '@/lib/model/record';
@@ -15,13 +16,18 @@ interface Props {
   /** As typed, so it may be blank. */
   readonly name: string;
   readonly onRename: (name: string) => void;
+  /** Further actions, such as Share. */
+  readonly children?: ReactNode;
 }
 
-export function EditorHeader({ subject, title, name, onRename }: Props): ReactNode {
+export function EditorHeader({ subject, title, name, onRename, children }: Props): ReactNode {
   const { drafts, notices } = useServices();
   const styles = useStyles();
   const { kind, id } = subject;
-  const unsaved = useDrafts((all) => all[kind].isFresh(id) || all[kind].hasChanges(id));
+  const isNew = useLibrary((library) => !library[`${kind}s`].has(id));
+  const unsaved = useDrafts((all) => isNew || all[kind].hasChanges(id));
+  const canUndo = useDrafts((all) => all[kind].canUndo(id));
+  const canRedo = useDrafts((all) => all[kind].canRedo(id));
 
   async function save(): Promise<void> {
     if (await drafts.save(subject)) notices.post({ tone: 'done', message: 'Saved' });
@@ -40,6 +46,21 @@ export function EditorHeader({ subject, title, name, onRename }: Props): ReactNo
 
   return (
     <Header title={title} field={field} tab={kind}>
+      <IconButton
+        label="Undo"
+        icon="arrow-undo-outline"
+        variant="plain"
+        disabled={!canUndo}
+        onPress={() => drafts[kind].undo(id)}
+      />
+      <IconButton
+        label="Redo"
+        icon="arrow-redo-outline"
+        variant="plain"
+        disabled={!canRedo}
+        onPress={() => drafts[kind].redo(id)}
+      />
+      {children}
       <Button
         label="Save"
         variant={unsaved ? 'plain' : 'quiet'}

@@ -11,14 +11,14 @@ import type { RecordRef } from '@/lib/model/record';
 export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
   const { drafts, openMusic } = useServices();
   const navigation = useNavigation();
-  const changed = useDrafts((all) => all[kind].hasChanges(id));
+  const changed = useDrafts((all) => all.hasChanges({ kind, id }));
   const typing = useIsEntryPending();
   const [blocked, setBlocked] = useState<{ repeat(): void }>();
   const cancel = (): void => setBlocked(undefined);
 
   usePreventRemove(changed || typing, (leaving) => {
     commitEntry();
-    if (drafts[kind].hasChanges(id)) setBlocked(leaving);
+    if (drafts.hasChanges({ kind, id })) setBlocked(leaving);
     else leaving.repeat();
   });
 
@@ -26,7 +26,7 @@ export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
   useEffect(() => {
     const unsubscribe = navigation.addListener('removed', () => {
       openMusic.close({ kind, id });
-      drafts.discard({ kind, id });
+      drafts.close({ kind, id });
     });
     // The router sends the event after this clean-up.
     return () => queueMicrotask(unsubscribe);
@@ -36,7 +36,7 @@ export function LeaveGuard({ kind, id }: RecordRef): ReactNode {
 
   function discard(): void {
     cancel();
-    drafts[kind].revert(id);
+    drafts.revert({ kind, id });
     blocked?.repeat();
   }
 

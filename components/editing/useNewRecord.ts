@@ -10,11 +10,11 @@ export function useNewRecord(): (kind: RecordKind) => RecordRef {
   return (kind) => {
     if (kind === 'pattern') {
       const pattern = newPattern(mint, settings.state.getState().defaultBpm);
-      drafts.pattern.add([pattern], pattern.id);
+      drafts.pattern.add(pattern);
       return { kind, id: pattern.id };
     }
     const sequence = newSequence(mint);
-    drafts.sequence.add([sequence], sequence.id);
+    drafts.sequence.add(sequence);
     return { kind, id: sequence.id };
   };
 }

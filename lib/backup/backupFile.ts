@@ -1,13 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Bundle } from '@/lib/model/library';
 import { isNewer, parseJson, readPattern, readSequence } from '@/lib/model/readRecord';
-import { FORMAT_VERSION, type LibraryRecord, type RecordKind } from '@/lib/model/record';
+import type { LibraryRecord, RecordKind } from '@/lib/model/record';
+import { shortSequence } from '@/lib/model/sequence';
 import { failure, success, type Result } from '@/lib/result';
 
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
+const BACKUP_VERSION = 2;
 const FORMAT = 'aksak';
 const OPENING = `{"format":"${FORMAT}"`;
 /** Recognises what is left of a backup, whatever the order of its keys. */
@@ -22,15 +24,20 @@ const CUT_SHORT = 'This backup is cut short or garbled. Export or send it again.
 const NOT_UTF8 = 'This backup was saved in another text encoding. Save it as UTF-8.';
 const NEWER = 'This backup is from a newer version of Aksak. Update the app to import it.';
 
-const markSchema = z.object({ format: z.literal(FORMAT) });
-const envelopeSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  patterns: z.array(z.unknown()),
-  sequences: z.array(z.unknown()),
+const markSchema = v.object({ format: v.literal(FORMAT) });
+const envelopeSchema = v.object({
+  version: v.literal(BACKUP_VERSION),
+  patterns: v.array(v.unknown()),
+  sequences: v.array(v.unknown()),
 });
 
 export function writeBackup({ patterns, sequences }: Bundle): string {
-  const text = JSON.stringify({ format: FORMAT, version: FORMAT_VERSION, patterns, sequences });
+  const text = JSON.stringify({
+    format: FORMAT,
+    version: BACKUP_VERSION,
+    patterns,
+    sequences: sequences.map(shortSequence),
+  });
   // Escaped, a name that really holds this character is not taken for damage.
   return text.replaceAll(LOST_LETTER, '\\ufffd');
 }
@@ -41,12 +48,14 @@ export function readBackup(fileText: string): Result<Bundle> {
   const text = fileText.trim();
   const json = parseJson(text);
   if (json === undefined) return failure(whyNotJson(text));
-  if (!markSchema.safeParse(json).success) return failure(NOT_OURS);
-  if (isNewer(json)) return failure(NEWER);
+  if (!v.is(markSchema, json)) return failure(NOT_OURS);
+  if (isNewer(json, BACKUP_VERSION)) return failure(NEWER);
   if (text.includes(LOST_LETTER)) return failure(NOT_UTF8);
 
-  const { data, error } = envelopeSchema.safeParse(json);
-  if (error) return damaged(`"${error.issues[0]?.path.join()}" is missing or wrong`);
+  const envelope = v.safeParse(envelopeSchema, json);
+  if (!envelope.success)
+    return damaged(`"${v.getDotPath(envelope.issues[0])}" is missing or wrong`);
+  const data = envelope.output;
   const patterns = readRecords('pattern', data.patterns, readPattern);
   if (!patterns.ok) return patterns;
   const sequences = readRecords('sequence', data.sequences, readSequence);
@@ -70,7 +79,9 @@ function readRecords<T extends LibraryRecord>(
     const place = `${kind} ${records.size + 1}`;
     const record = read(value);
     if (!record.ok) {
-      return isNewer(value) ? failure(NEWER) : damaged(`${place} is invalid (${record.problem})`);
+      return isNewer(value, 2)
+        ? failure(NEWER)
+        : damaged(`${place} is invalid (${record.problem})`);
     }
     if (records.has(record.value.id)) return damaged(`${place} has the id of an earlier one`);
     records.set(record.value.id, record.value);

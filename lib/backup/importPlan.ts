@@ -1,3 +1,5 @@
+import { mapEach } from '@/lib/lists';
+import { isLink, type BarPart } from '@/lib/model/step';
 import { copyOfPattern, copyOfSequence } from '@/lib/model/copies';
 import type { Bundle, Library } from '@/lib/model/library';
 import type { LibraryRecord, Mint, RecordRef } from '@/lib/model/record';
@@ -96,11 +98,13 @@ function contentOf(value: unknown): string {
 }
 
 function relinked(sequence: Sequence, copyIds: ReadonlyMap<string, string>): Sequence {
-  const steps = sequence.steps.map((step) => ({
-    ...step,
-    patternId: copyIds.get(step.patternId) ?? step.patternId,
+  const relink = (part: BarPart): BarPart =>
+    isLink(part) ? { patternId: copyIds.get(part.patternId) ?? part.patternId } : part;
+  const sections = sequence.sections.map((section) => ({
+    ...section,
+    steps: section.steps.map((step) => ({ ...step, bar: mapEach(step.bar, relink) })),
   }));
-  return { ...sequence, steps };
+  return { ...sequence, sections };
 }
 
 function sizeOf({ patterns, sequences }: Bundle): number {

@@ -1,7 +1,10 @@
+import { cached } from '@/lib/cached';
+import { withoutPattern } from '@/lib/editing/remove';
+
+import type { FindPattern, Pattern } from './pattern';
 import type { Bundle, Library } from './library';
 import type { LibraryRecord, RecordRef } from './record';
-import type { Sequence } from './sequence';
-import { usesPattern, withoutPattern } from './sequenceEdits';
+import { usesPattern, type Sequence } from './sequence';
 
 export const EMPTY_LIBRARY: Library = { patterns: new Map(), sequences: new Map() };
 
@@ -9,7 +12,14 @@ export function bundleOf({ patterns, sequences }: Library): Bundle {
   return { patterns: [...patterns.values()], sequences: [...sequences.values()] };
 }
 
-export function recordAt(library: Library, { kind, id }: RecordRef): LibraryRecord | undefined {
+export function refTo(record: Pattern | Sequence): RecordRef {
+  return { kind: 'sections' in record ? 'sequence' : 'pattern', id: record.id };
+}
+
+export function recordAt(
+  library: Library,
+  { kind, id }: RecordRef,
+): Pattern | Sequence | undefined {
   return library[`${kind}s`].get(id);
 }
 
@@ -31,16 +41,16 @@ export function withoutRecord(library: Library, { kind, id }: RecordRef): Librar
   return { ...library, [`${kind}s`]: remaining };
 }
 
-/** A sequence that uses none of the patterns comes back as it is. */
-export function withoutPatterns(sequence: Sequence, patternIds: readonly string[]): Sequence {
-  return patternIds.filter((id) => usesPattern(sequence, id)).reduce(withoutPattern, sequence);
-}
+/** Takes deleted patterns out of a sequence. One that uses none of them comes back as it is. */
+export type Trim = (sequence: Sequence) => Sequence;
 
-/** The sequences that lose steps along with these patterns, as they will then be. */
-export function trimmedSequences(library: Library, patternIds: readonly string[]): Bundle {
-  const affected = new Set(patternIds.flatMap((id) => sequencesUsing(library, id)));
-  const sequences = [...affected].map((sequence) => withoutPatterns(sequence, patternIds));
-  return { patterns: [], sequences };
+export function trimmer(deleted: Library, library: Library): Trim {
+  const findPattern: FindPattern = (id) => deleted.patterns.get(id) ?? library.patterns.get(id);
+  return cached((sequence) =>
+    [...deleted.patterns.keys()]
+      .filter((id) => usesPattern(sequence, id))
+      .reduce((trimmed, id) => withoutPattern(trimmed, id, { findPattern }), sequence),
+  );
 }
 
 function mapWith<T extends LibraryRecord>(

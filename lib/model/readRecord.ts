@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { failure, success, type Result } from '@/lib/result';
 
 import { patternName, patternSchema, type Pattern } from './pattern';
-import { FORMAT_VERSION, type LibraryRecord } from './record';
+import type { LibraryRecord } from './record';
 import { sequenceName, sequenceSchema, type Sequence } from './sequence';
 
-const newerSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
+const versionedSchema = v.object({ version: v.number() });
 
 /** Text that is not JSON gives nothing. */
 export function parseJson(text: string): unknown {
@@ -18,8 +18,8 @@ export function parseJson(text: string): unknown {
 }
 
 /** Whether a later release wrote this, in a format that we must not guess at. */
-export function isNewer(value: unknown): boolean {
-  return newerSchema.safeParse(value).success;
+export function isNewer(value: unknown, known: number): boolean {
+  return v.is(versionedSchema, value) && value.version > known;
 }
 
 export function readPattern(value: unknown): Result<Pattern> {
@@ -33,14 +33,16 @@ export function readSequence(value: unknown): Result<Sequence> {
 /** The problem names the first field that is wrong. */
 function readRecord<T extends LibraryRecord>(
   value: unknown,
-  schema: z.ZodType<T>,
+  schema: v.GenericSchema<unknown, T>,
   nameOf: (record: T) => string,
 ): Result<T> {
-  const { data: record, error } = schema.safeParse(value);
-  if (error) return failure(error.issues.slice(0, 1).map(issueText).join());
+  const reading = v.safeParse(schema, value, { abortEarly: true });
+  if (!reading.success) return failure(issueText(reading.issues[0]));
+  const record = reading.output;
   return success(record.name.trim() ? record : { ...record, name: nameOf(record) });
 }
 
-function issueText({ path, message }: z.core.$ZodIssue): string {
-  return path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message;
+function issueText(issue: v.GenericIssue): string {
+  const path = v.getDotPath(issue);
+  return path ? `${path}: ${issue.message}` : issue.message;
 }

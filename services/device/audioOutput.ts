@@ -1,7 +1,7 @@
 import { AudioContext, type AudioBuffer, type AudioBufferSourceNode } from 'react-native-audio-api';
 
 import { seconds, type Seconds } from '@/lib/timing/units';
-import { createTurns } from '@/services/turns';
+import { createQueue } from '@/services/queue';
 
 /** The engine renders this many frames at a time. */
 export const QUANTUM = 128;
@@ -51,7 +51,7 @@ export function openAudioOutput(): AudioOutput {
   master.connect(context.destination);
   const silentFrame = context.createBuffer(1, 1, sampleRate);
   // Phones run suspend() and resume() on a pool of threads, in either order.
-  const inTurn = createTurns();
+  const enqueue = createQueue();
 
   let awake = false;
   /** Held here, since a phone drops the listener of a node that was collected. */
@@ -122,7 +122,7 @@ export function openAudioOutput(): AudioOutput {
     async wake() {
       awake = false;
       clearAlarm();
-      const restedAt = await inTurn(resume);
+      const restedAt = await enqueue(resume);
       if (context.currentTime === restedAt)
         await new Promise<void>((ring) => setAlarm(restedAt, ring));
       awake = true;
@@ -130,7 +130,7 @@ export function openAudioOutput(): AudioOutput {
     rest() {
       awake = false;
       // An output that cannot be suspended or closed has stopped by itself.
-      inTurn(() => context.suspend()).catch(() => {});
+      enqueue(() => context.suspend()).catch(() => {});
     },
     close() {
       awake = false;

@@ -6,7 +6,7 @@ import {
 } from 'react-native-audio-api';
 
 import type { AudioSession, SessionEvent, SessionRequest, Unsubscribe } from '@/services/ports';
-import { createTurns } from '@/services/turns';
+import { createQueue } from '@/services/queue';
 
 import { LINGER_SECONDS } from './audioOutput';
 
@@ -26,13 +26,13 @@ const CONTROLS = [
 
 export function createAudioSession(): AudioSession {
   // iOS would run these calls side by side.
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   let active = false;
   let deactivation: ReturnType<typeof setTimeout> | undefined;
 
   /** For the lock screen and for tidying up: neither is a reason to delay or stop the music. */
   function attempt(call: () => Promise<void>): void {
-    inTurn(call).catch(() => {});
+    enqueue(call).catch(() => {});
   }
 
   function deactivate(): void {
@@ -53,7 +53,7 @@ export function createAudioSession(): AudioSession {
       active = true;
       clearTimeout(deactivation);
       claimAudio(request);
-      const activation = inTurn(() => AudioManager.setAudioSessionActivity(true));
+      const activation = enqueue(() => AudioManager.setAudioSessionActivity(true));
       attempt(() => activation.then(() => showPlaying(request.title)));
       await activation;
     },

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
 import type { WakeLock } from '@/services/ports';
-import { createTurns } from '@/services/turns';
+import { createQueue } from '@/services/queue';
 
 export function createWakeLock(): WakeLock {
   let holds = 0;
@@ -10,11 +10,11 @@ export function createWakeLock(): WakeLock {
   return {
     hold() {
       const tag = `playback-${++holds}`;
-      const inTurn = createTurns();
+      const enqueue = createQueue();
 
       // A browser may refuse the lock, and cannot release one that it has yet to grant.
       function request(change: (tag: string) => Promise<void>): void {
-        inTurn(() => change(tag)).catch(() => {});
+        enqueue(() => change(tag)).catch(() => {});
       }
 
       request(activateKeepAwakeAsync);

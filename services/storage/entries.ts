@@ -1,12 +1,14 @@
 import type { Bundle } from '@/lib/model/library';
-import { FORMAT_VERSION, type RecordKind, type RecordRef } from '@/lib/model/record';
+import type { Pattern } from '@/lib/model/pattern';
+import type { RecordKind, RecordRef } from '@/lib/model/record';
+import { shortSequence, type Sequence } from '@/lib/model/sequence';
 import type { StoredEntry } from '@/services/ports';
 
 /** Patterns come first, so that a write cut short leaves no step without its pattern. */
 const KINDS: readonly RecordKind[] = ['pattern', 'sequence'];
 
 /** Stands in a deleted pattern's place until no stored sequence uses it. */
-export const TOMBSTONE = JSON.stringify({ version: FORMAT_VERSION, deleted: true });
+export const TOMBSTONE = JSON.stringify({ version: 1, deleted: true });
 
 export function keyOf({ kind, id }: RecordRef): string {
   return `${kind}:${id}`;
@@ -18,11 +20,15 @@ export function refOf(key: string): RecordRef | undefined {
   return kind && { kind, id: key.slice(kind.length + 1) };
 }
 
+export function textOf(record: Pattern | Sequence): string {
+  return JSON.stringify('sections' in record ? shortSequence(record) : record);
+}
+
 export function entriesOf(bundle: Bundle): StoredEntry[] {
   return KINDS.flatMap((kind) =>
     bundle[`${kind}s`].map((record): StoredEntry => [
       keyOf({ kind, id: record.id }),
-      JSON.stringify(record),
+      textOf(record),
     ]),
   );
 }

@@ -37,7 +37,7 @@ export async function readLibrary(storage: KeyValueStore, known: Library): Promi
       const record = read(json);
       if (record.ok && record.value.id === ref.id) records.push(record.value);
       else if (kind === 'pattern' && text === TOMBSTONE) tombstones.push(ref.id);
-      else unreadable.set(keyOf(ref), isNewer(json) ? 'newer' : 'damaged');
+      else unreadable.set(keyOf(ref), isNewer(json, 2) ? 'newer' : 'damaged');
     }
     return records;
   }

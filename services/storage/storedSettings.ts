@@ -1,5 +1,12 @@
+import * as v from 'valibot';
+
 import { isNewer, parseJson } from '@/lib/model/readRecord';
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/lib/model/settings';
+import {
+  DEFAULT_SETTINGS,
+  SETTINGS_VERSION,
+  settingsSchema,
+  type Settings,
+} from '@/lib/model/settings';
 import type { KeyValueStore } from '@/services/ports';
 
 const KEY = 'settings';
@@ -18,8 +25,8 @@ export async function readSettings(storage: KeyValueStore): Promise<StoredSettin
   if (text === undefined) return { condition: 'intact', settings: DEFAULT_SETTINGS };
 
   const json = parseJson(text);
-  if (isNewer(json)) return { condition: 'newer', settings: DEFAULT_SETTINGS };
-  const { data: settings } = settingsSchema.safeParse(json);
+  if (isNewer(json, SETTINGS_VERSION)) return { condition: 'newer', settings: DEFAULT_SETTINGS };
+  const settings = validated(json);
   if (settings) return { condition: 'intact', settings };
   return { condition: 'damaged', settings: salvaged(json), text };
 }
@@ -36,11 +43,16 @@ export async function writeSettings(
   return { condition: 'intact', settings };
 }
 
+function validated(json: unknown): Settings | undefined {
+  const reading = v.safeParse(settingsSchema, json);
+  return reading.success ? reading.output : undefined;
+}
+
 /** One bad field does not cost the others. */
 function salvaged(json: unknown): Settings {
   const fields = typeof json === 'object' ? Object.entries(json ?? {}) : [];
   return fields.reduce(
-    (kept, [name, value]) => settingsSchema.safeParse({ ...kept, [name]: value }).data ?? kept,
+    (kept, [name, value]) => validated({ ...kept, [name]: value }) ?? kept,
     DEFAULT_SETTINGS,
   );
 }

@@ -1,77 +1,146 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { historyOf, redone, undone, withEdit, type History } from '@/lib/history';
 import type { LibraryRecord } from '@/lib/model/record';
 
-interface DraftState<Item> {
-  /** Records that the library does not hold yet, each with the draft that brought it. */
-  readonly fresh: ReadonlyMap<string, { readonly item: Item; readonly ownerId: string }>;
-  readonly edited: ReadonlyMap<string, Item>;
+interface Draft<Item> {
+  readonly history: History<Item>;
+  /** How a new record began. It stands in for the saved one until there is one. */
+  readonly original?: Item;
+  /** A draft that waits for its editor does not hide the saved record. */
+  readonly waiting?: boolean;
+  readonly lastEdit?: LastEdit<Item>;
+}
+
+/** What the next edit needs in order to join this one. */
+interface LastEdit<Item> {
+  readonly amends: string | undefined;
+  readonly gesture: symbol | undefined;
+  readonly given: Item;
+  readonly before: History<Item>;
 }
 
 /** Unsaved work on one kind of record, laid over what is saved. */
 export interface DraftStore<Item> {
-  readonly state: StoreApi<DraftState<Item>>;
+  readonly state: StoreApi<ReadonlyMap<string, Draft<Item>>>;
   /** The record as it stands, with its edits. */
   find(id: string): Item | undefined;
-  isFresh(id: string): boolean;
+  /** Brings in a record that is not saved, or replaces one. It has no changes until it is edited. */
+  add(item: Item): void;
+  /**
+   * False, with a notice, if the result is refused. If the previous edit had the same `amends` key,
+   * `change` is given the record as it was before that edit, and the two are one Undo.
+   */
+  edit(id: string, change: (item: Item) => Item, amends?: string): boolean;
+  undo(id: string): void;
+  redo(id: string): void;
+  canUndo(id: string): boolean;
+  canRedo(id: string): boolean;
   hasChanges(id: string): boolean;
-  add(items: readonly Item[], ownerId: string): void;
-  edit(id: string, change: (item: Item) => Item): void;
-  /** Lets go of records that are now saved, but not of edits made since. */
-  settle(items: readonly Item[]): void;
-  /** Drops the edits to a record. */
+  /** Every draft as it stands, those that wait included. */
+  all(): Item[];
+  isWaiting(id: string): boolean;
+  /** Sets unsaved work aside, without its history, until `resume`. */
+  setAside(item: Item): void;
+  resume(id: string): void;
+  /** Goes on from the record that `sent` was saved as, unless it has been edited since. */
+  settle(sent: Item): void;
+  /** Drops the edits. A new record goes back to how it began. */
   revert(id: string): void;
-  /** Drops the fresh records that a draft brought. */
-  release(ownerId: string): void;
+  drop(id: string): void;
 }
 
-export function createDraftStore<Item extends LibraryRecord>(
-  findSaved: (id: string) => Item | undefined,
-): DraftStore<Item> {
-  const state = createStore<DraftState<Item>>(() => ({ fresh: new Map(), edited: new Map() }));
-  const { getState, setState } = state;
+interface Rules<Item> {
+  findSaved(id: string): Item | undefined;
+  /** What deletes in the library have left of a draft. */
+  remainsOf(item: Item): Item | undefined;
+  /** The result of an edit as it is to be kept, or undefined to refuse it. */
+  accept(edited: Item, given: Item): Item | undefined;
+  isSame(one: Item, other: Item): boolean;
+  /** The drag or held button that is under way, if any. */
+  gesture(): symbol | undefined;
+}
 
-  function original(id: string): Item | undefined {
-    return findSaved(id) ?? getState().fresh.get(id)?.item;
+export function createDraftStore<Item extends LibraryRecord>(rules: Rules<Item>): DraftStore<Item> {
+  const state = createStore<ReadonlyMap<string, Draft<Item>>>(() => new Map());
+  const draftAt = (id: string): Draft<Item> | undefined => state.getState().get(id);
+
+  function put(id: string, draft: Draft<Item> | undefined): void {
+    const drafts = new Map(state.getState());
+    if (draft) drafts.set(id, draft);
+    else drafts.delete(id);
+    state.setState(drafts, true);
+  }
+
+  function edited(id: string): Item | undefined {
+    const draft = draftAt(id);
+    return draft && rules.remainsOf(draft.history.present);
   }
 
   function find(id: string): Item | undefined {
-    return getState().edited.get(id) ?? original(id);
+    const saved = rules.findSaved(id);
+    return draftAt(id)?.waiting ? (saved ?? edited(id)) : (edited(id) ?? saved);
+  }
+
+  function edit(id: string, change: (item: Item) => Item, amends?: string): boolean {
+    const present = edited(id) ?? rules.findSaved(id);
+    if (!present) return false;
+    const { history = historyOf(present), original, lastEdit } = draftAt(id) ?? {};
+    const gesture = rules.gesture();
+    const amended = amends !== undefined && amends === lastEdit?.amends;
+    const joined = amended || (gesture !== undefined && gesture === lastEdit?.gesture);
+    const given = amended ? lastEdit.given : present;
+    const before = joined ? lastEdit.before : history;
+
+    const result = rules.accept(change(given), given);
+    if (!result) return false;
+    put(id, {
+      history: rules.isSame(result, before.present) ? before : withEdit(before, result),
+      original,
+      lastEdit: { amends, gesture, given, before },
+    });
+    return true;
+  }
+
+  function changeHistory(id: string, change: (history: History<Item>) => History<Item>): void {
+    const draft = draftAt(id);
+    if (draft) put(id, { history: change(draft.history), original: draft.original });
+  }
+
+  function add(item: Item): void {
+    put(item.id, { history: historyOf(item), original: item });
   }
 
   return {
     state,
     find,
-    isFresh: (id) => getState().fresh.has(id),
-    hasChanges: (id) =>
-      getState().edited.has(id) && JSON.stringify(find(id)) !== JSON.stringify(original(id)),
-    add(items, ownerId) {
-      const added = items.map((item) => [item.id, { item, ownerId }] as const);
-      setState(({ fresh }) => ({ fresh: new Map([...fresh, ...added]) }));
+    add,
+    edit,
+    undo: (id) => changeHistory(id, undone),
+    redo: (id) => changeHistory(id, redone),
+    canUndo: (id) => Boolean(draftAt(id)?.history.past.length),
+    canRedo: (id) => Boolean(draftAt(id)?.history.future.length),
+    hasChanges(id) {
+      const item = edited(id);
+      const original = rules.findSaved(id) ?? draftAt(id)?.original;
+      return item !== undefined && !(original && rules.isSame(item, original));
     },
-    edit(id, change) {
-      const item = find(id);
-      if (item) setState(({ edited }) => ({ edited: new Map(edited).set(id, change(item)) }));
+    all: () => [...state.getState().keys()].flatMap((id) => edited(id) ?? []),
+    isWaiting: (id) => Boolean(draftAt(id)?.waiting),
+    setAside: (item) => put(item.id, { history: historyOf(item), waiting: true }),
+    resume(id) {
+      const draft = draftAt(id);
+      if (draft?.waiting) put(id, { history: draft.history });
     },
-    settle(items) {
-      const saved = new Map(items.map((item) => [item.id, item]));
-      setState(({ fresh, edited }) => ({
-        fresh: without(fresh, (id) => saved.has(id)),
-        edited: without(edited, (id, item) => saved.get(id) === item),
-      }));
+    settle(sent) {
+      const present = rules.findSaved(sent.id);
+      if (!present || edited(sent.id) !== sent) return;
+      changeHistory(sent.id, (history) => ({ ...history, present }));
     },
     revert(id) {
-      setState(({ edited }) => ({ edited: without(edited, (key) => key === id) }));
+      const original = rules.findSaved(id) ?? draftAt(id)?.original ?? edited(id);
+      if (original) add(original);
     },
-    release(ownerId) {
-      setState(({ fresh }) => ({ fresh: without(fresh, (_, entry) => entry.ownerId === ownerId) }));
-    },
+    drop: (id) => put(id, undefined),
   };
-}
-
-function without<Value>(
-  map: ReadonlyMap<string, Value>,
-  isDropped: (key: string, value: Value) => boolean,
-): Map<string, Value> {
-  return new Map([...map].filter(([key, value]) => !isDropped(key, value)));
 }

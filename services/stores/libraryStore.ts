@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planImport, type ImportPlan } from '@/lib/backup/importPlan';
@@ -6,23 +7,28 @@ import type { Bundle, Library } from '@/lib/model/library';
 import {
   EMPTY_LIBRARY,
   recordAt,
-  trimmedSequences,
-  withoutPatterns,
+  trimmer,
+  type Trim,
   withoutRecord,
   withRecords,
 } from '@/lib/model/libraryEdits';
 import { patternName, patternSchema } from '@/lib/model/pattern';
 import type { Mint, RecordRef } from '@/lib/model/record';
-import { sequenceName, sequenceSchema } from '@/lib/model/sequence';
+import { sequenceName, sequenceSchema, usesPattern, type Sequence } from '@/lib/model/sequence';
 import type { Notices } from '@/services/notices';
 import type { KeyValueStore } from '@/services/ports';
-import { entriesOf, keyOf, refOf, TOMBSTONE } from '@/services/storage/entries';
+import { entriesOf, keyOf, refOf, textOf, TOMBSTONE } from '@/services/storage/entries';
 import { readLibrary, type Reading } from '@/services/storage/readLibrary';
-import { createTurns } from '@/services/turns';
+import { createQueue } from '@/services/queue';
 import { unreadableMessage } from '@/services/storage/unreadableMessage';
 import { createWriter } from '@/services/storage/writer';
 
-type LibraryState = Library & { readonly loaded: boolean };
+interface LibraryState extends Library {
+  readonly loaded: boolean;
+  /** The records deleted since launch. */
+  readonly deleted: Library;
+  readonly trim: Trim;
+}
 
 /**
  * Actions take turns, and change the state only once storage has the change. One that resolves to
@@ -35,6 +41,8 @@ export interface LibraryStore {
   duplicate(ref: RecordRef): Promise<boolean>;
   /** A pattern takes the steps that play it along. */
   remove(ref: RecordRef): Promise<boolean>;
+  /** Undoes a `remove`, and puts back the steps that went with it. */
+  restore(ref: RecordRef): Promise<boolean>;
   /** Adds a backup's records beside those that are there. Rejects if storage fails. */
   merge(file: Bundle): Promise<ImportPlan>;
 }
@@ -46,23 +54,30 @@ interface Needs {
 }
 
 export function createLibraryStore({ storage, mint, notices }: Needs): LibraryStore {
-  const state = createStore<LibraryState>(() => ({ ...EMPTY_LIBRARY, loaded: false }));
-  const inTurn = createTurns();
+  const state = createStore<LibraryState>(() => ({
+    ...EMPTY_LIBRARY,
+    loaded: false,
+    deleted: EMPTY_LIBRARY,
+    trim: (sequence) => sequence,
+  }));
+  const enqueue = createQueue();
   const writer = createWriter(storage, (key) => {
     const ref = refOf(key);
     const record = ref && recordAt(state.getState(), ref);
-    return record && JSON.stringify(record);
+    return record && textOf(record);
   });
-  /** A draft may still hold steps for these patterns, and saving it must not bring them back. */
-  const deletedPatterns = new Set<string>();
+  const untrimmed = new WeakMap<Sequence, Sequence>();
   let unreadable: Reading['unreadable'] = new Map();
 
   async function put(bundle: Bundle): Promise<void> {
     const entries = entriesOf(bundle);
     if (entries.some(([key]) => unreadable.has(key))) throw new Error('The id is taken');
     await writer.write(entries);
-    bundle.patterns.forEach(({ id }) => deletedPatterns.delete(id));
-    state.setState(withRecords(state.getState(), bundle));
+    const library = withRecords(state.getState(), bundle);
+    const deleted = entries
+      .flatMap(([key]) => refOf(key) ?? [])
+      .reduce(withoutRecord, state.getState().deleted);
+    state.setState({ ...library, deleted, trim: trimmer(deleted, library) });
   }
 
   /** Takes in the stored records that the state lacks, and finishes deletes that were cut short. */
@@ -70,10 +85,8 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     await writer.repair();
     const reading = await readLibrary(storage, state.getState());
     const found = withRecords(state.getState(), reading);
-    const trimmed = trimmedSequences(found, reading.tombstones);
     unreadable = reading.unreadable;
-    state.setState({ ...withRecords(found, trimmed), loaded: true });
-    await writer.write(entriesOf(trimmed)).then(() => clearTombstones(reading.tombstones), later);
+    state.setState({ ...found, loaded: true });
   }
 
   async function clearTombstones(ids: readonly string[]): Promise<void> {
@@ -100,15 +113,14 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
       name: patternName(pattern),
       updatedAt,
     }));
-    const gone = [...deletedPatterns].filter((id) => !patterns.some((saved) => saved.id === id));
     const sequences = bundle.sequences.map((sequence) => ({
-      ...withoutPatterns(sequence, gone),
+      ...state.getState().trim(sequence),
       name: sequenceName(sequence),
       updatedAt,
     }));
     // A record that the next launch would refuse must never replace a good one.
-    patterns.forEach((pattern) => patternSchema.parse(pattern));
-    sequences.forEach((sequence) => sequenceSchema.parse(sequence));
+    patterns.forEach((pattern) => v.parse(patternSchema, pattern));
+    sequences.forEach((sequence) => v.parse(sequenceSchema, sequence));
     return put({ patterns, sequences });
   }
 
@@ -125,15 +137,43 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     const library = state.getState();
     if (!recordAt(library, ref)) return;
     const patternIds = ref.kind === 'pattern' ? [ref.id] : [];
-    const trimmed = trimmedSequences(library, patternIds);
+    const kinds = `${ref.kind}s` as const;
+    const deleted = {
+      ...library.deleted,
+      [kinds]: new Map<string, unknown>(library.deleted[kinds]).set(ref.id, recordAt(library, ref)),
+    };
+    const trim = trimmer(deleted, library);
+    const affected = [...library.sequences.values()].filter(
+      (sequence) => trim(sequence) !== sequence,
+    );
+    affected.forEach((sequence) =>
+      untrimmed.set(trim(sequence), untrimmed.get(sequence) ?? sequence),
+    );
+    const trimmed = { patterns: [], sequences: affected.map(trim) };
     if (trimmed.sequences.length > 0) {
       await writer.write([[keyOf(ref), TOMBSTONE], ...entriesOf(trimmed)]);
       await clearTombstones(patternIds);
     } else {
       await writer.remove(keyOf(ref));
     }
-    patternIds.forEach((id) => deletedPatterns.add(id));
-    state.setState(withRecords(withoutRecord(library, ref), trimmed));
+    state.setState({ ...withRecords(withoutRecord(library, ref), trimmed), deleted, trim });
+  }
+
+  function restore(ref: RecordRef): Promise<void> {
+    const library = state.getState();
+    const sequence = ref.kind === 'sequence' && library.deleted.sequences.get(ref.id);
+    if (sequence) return put({ patterns: [], sequences: [library.trim(sequence)] });
+    const pattern = library.deleted.patterns.get(ref.id);
+    const patterns = pattern ? [pattern] : [];
+    const trim = trimmer(
+      withoutRecord(library.deleted, ref),
+      withRecords(library, { patterns, sequences: [] }),
+    );
+    const sequences = [...library.sequences.values()]
+      .flatMap((held) => untrimmed.get(held) ?? [])
+      .filter((whole) => usesPattern(whole, ref.id))
+      .map(trim);
+    return put({ patterns, sequences });
   }
 
   async function merge(file: Bundle): Promise<ImportPlan> {
@@ -146,7 +186,7 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
 
   async function attempt(verb: string, action: () => Promise<void>): Promise<boolean> {
     try {
-      await inTurn(action);
+      await enqueue(action);
       return true;
     } catch {
       report(`Couldn't ${verb}. Try again`);
@@ -160,11 +200,12 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
 
   return {
     state,
-    load: () => inTurn(load),
+    load: () => enqueue(load),
     save: (bundle) => attempt('save', () => save(bundle)),
     duplicate: (ref) => attempt('save', () => duplicate(ref)),
     remove: (ref) => attempt('delete', () => remove(ref)),
-    merge: (file) => inTurn(() => merge(file)),
+    restore: (ref) => attempt('undo', () => restore(ref)),
+    merge: (file) => enqueue(() => merge(file)),
   };
 }
 

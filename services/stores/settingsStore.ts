@@ -8,7 +8,7 @@ import {
   writeSettings,
   type StoredSettings,
 } from '@/services/storage/storedSettings';
-import { createTurns } from '@/services/turns';
+import { createQueue } from '@/services/queue';
 
 const NOT_LOADED = {
   damaged: "Couldn't read some settings, so they are back to their defaults",
@@ -32,7 +32,7 @@ interface Needs {
 
 export function createSettingsStore({ storage, notices }: Needs): SettingsStore {
   const state = createStore<Settings>(() => DEFAULT_SETTINGS);
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   let stored: StoredSettings = { condition: 'unread', settings: DEFAULT_SETTINGS };
   /** What the user chose since launch wins over a read that succeeds later. */
   let chosen: Partial<Settings> = {};
@@ -66,13 +66,13 @@ export function createSettingsStore({ storage, notices }: Needs): SettingsStore 
 
   return {
     state,
-    load: () => inTurn(load),
+    load: () => enqueue(load),
     change(patch) {
       chosen = { ...chosen, ...patch };
       state.setState(patch);
       if (writeIsWaiting) return;
       writeIsWaiting = true;
-      void inTurn(() => write(Object.keys(patch).join()));
+      void enqueue(() => write(Object.keys(patch).join()));
     },
   };
 }

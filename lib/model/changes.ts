@@ -1,0 +1,43 @@
+import { isEqual } from '@/lib/equality';
+
+import { signatureOf } from './grid';
+import type { Pattern } from './pattern';
+import type { Section, Sequence } from './sequence';
+
+/** The time of the last save makes no difference. */
+export function isSamePattern(one: Pattern, other: Pattern): boolean {
+  return one === other || isEqual({ ...one, updatedAt: '' }, { ...other, updatedAt: '' });
+}
+
+/** Goes step by step, since two versions of a long piece share nearly all their steps. */
+export function isSameSequence(one: Sequence, other: Sequence): boolean {
+  const ignored = { updatedAt: '', sections: [] };
+  return (
+    isEqual({ ...one, ...ignored }, { ...other, ...ignored }) &&
+    areSame(one.sections, other.sections, isSameSection)
+  );
+}
+
+function isSameSection(one: Section, other: Section): boolean {
+  return (
+    isEqual({ ...one, steps: [] }, { ...other, steps: [] }) &&
+    areSame(one.steps, other.steps, isEqual)
+  );
+}
+
+function areSame<T>(
+  ones: readonly T[],
+  others: readonly T[],
+  isSame: (one: T, other: T) => boolean,
+): boolean {
+  if (ones.length !== others.length) return false;
+  return (
+    ones === others || ones.every((one, at) => one === others[at] || isSame(one, others[at] as T))
+  );
+}
+
+/** A pattern that is named after its time signature takes its new signature as its name. */
+export function withNameFollowing(edited: Pattern, before: Pattern): Pattern {
+  const follows = edited.name === before.name && before.name === signatureOf(before);
+  return follows ? { ...edited, name: signatureOf(edited) } : edited;
+}
