@@ -5,8 +5,8 @@ import { useLibrary } from '@/components/hooks/services';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
+import { accentsOfGroups } from '@/lib/model/grid';
 import type { Pattern } from '@/lib/model/pattern';
-import { accentsOfGroups } from '@/lib/model/gridEdits';
 import type { RecordKind } from '@/lib/model/record';
 import type { Sequence } from '@/lib/model/sequence';
 

@@ -4,14 +4,16 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
 import { useLibrary } from '@/components/hooks/services';
+import type { Grid } from '@/lib/model/grid';
 import type { Library } from '@/lib/model/library';
 import { EMPTY_LIBRARY } from '@/lib/model/libraryEdits';
 import { patternName, type Pattern } from '@/lib/model/pattern';
+import { beatPulse } from '@/lib/model/pulse';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
 import { counted, joinedByDots, patternTempoLabel, tempoLabel } from '@/lib/text/labels';
 import { sequenceProgram } from '@/lib/timing/program';
-import { openingTempo } from '@/lib/timing/stepTempo';
+import { openingTempo, type Bars } from '@/lib/timing/tempo';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
@@ -21,7 +23,7 @@ export interface Entry {
   readonly name: string;
   readonly title: string;
   readonly detail: string;
-  readonly pictured: Pattern | undefined;
+  readonly pictured: Grid | undefined;
 }
 
 export function useEntry(record: Pattern | Sequence): Entry {
@@ -42,18 +44,22 @@ function patternEntry(pattern: Pattern): Entry {
 
 function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry {
   const { steps, barCount } = sequenceProgram(sequence, (id) => patterns.get(id));
-  const [first] = steps;
-  const tempo = first && tempoLabel(openingTempo(first), openingTempo(first), first.parts[0].pulse);
+  const [first] = steps.items;
   return {
     subject: { kind: 'sequence', id: sequence.id },
     name: sequenceName(sequence),
     title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
     detail: joinedByDots(
-      barCount === 0 ? 'Empty sequence' : tempo,
+      barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first),
       editedLabel(sequence.updatedAt),
     ),
-    pictured: first?.parts[0],
+    pictured: first?.grids[0],
   };
+}
+
+function startingTempoLabel(bars: Bars): string {
+  const { bpm, pulse } = openingTempo(bars);
+  return tempoLabel(bpm, bpm, pulse === beatPulse(bars.grids[0].beatUnit) ? undefined : pulse);
 }
 
 /** An Arabic or Hebrew name is isolated, or it would turn "10 beats" into "beats 10". */

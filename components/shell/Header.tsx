@@ -21,13 +21,7 @@ interface Props {
 export function Header({ title, field, tab, children }: Props): ReactNode {
   return (
     <View style={styles.header}>
-      <IconButton
-        label="Back"
-        icon="chevron-back"
-        variant="plain"
-        style={styles.back}
-        onPress={() => goBack(tab)}
-      />
+      <BackButton onPress={() => goBack(tab)} />
       <Text
         role="heading"
         variant="heading"
@@ -39,6 +33,18 @@ export function Header({ title, field, tab, children }: Props): ReactNode {
       {field}
       {children}
     </View>
+  );
+}
+
+export function BackButton({ onPress }: { readonly onPress: () => void }): ReactNode {
+  return (
+    <IconButton
+      label="Back"
+      icon="chevron-back"
+      variant="plain"
+      style={styles.back}
+      onPress={onPress}
+    />
   );
 }
 

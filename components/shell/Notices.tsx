@@ -8,37 +8,49 @@ import type { Unsubscribe } from '@/services/ports';
 
 import { ToastHost } from './ToastHost';
 
-const SHOWN_MS = { done: 1200, info: 6000, error: 6000 };
+const BRIEFLY_MS = 1200;
+const TO_READ_MS = 6000;
 
 /** Shows notices as toasts. One posted in the background, as during a call, waits to be seen. */
 export function Notices(): ReactNode {
   const { notices } = useServices();
   const onScreen = useSyncExternalStore(onAppStateChange, isOnScreen);
-  const [notice, setNotice] = useState<Notice>();
-  /** Notices that arrive together, as at launch, share a toast so that none hides another. */
-  const unshown = useRef<string[]>([]);
+  const [toast, setToast] = useState<readonly Notice[]>([]);
+  const seen = useRef(true);
 
   useEffect(() => {
     if (!onScreen) return undefined;
-    return notices.showWith((posted) => {
-      unshown.current.push(posted.message);
-      setNotice(posted);
-    });
+
+    // Notices that arrive together, as at launch, share a toast so that none hides another.
+    function show(notice: Notice): void {
+      const alone = seen.current;
+      seen.current = false;
+      setToast((others) => (alone ? [notice] : [...others, notice]));
+    }
+
+    function hide(topic: string): void {
+      const stays = (notice: Notice): boolean => notice.topic !== topic;
+      setToast((shown) => (shown.every(stays) ? shown : shown.filter(stays)));
+    }
+
+    return notices.showWith(show, hide);
   }, [notices, onScreen]);
 
   // Waiting for the render means that a sheet closing with the notice cannot take it along.
   useEffect(() => {
-    if (!notice || unshown.current.length === 0) return;
-    const message = [...new Set(unshown.current.splice(0))].join('\n');
-    const position = notice.action ? 'bottom' : 'top';
+    seen.current = true;
+    const last = toast.at(-1);
+    if (!last) return Toast.hide();
+    const message = [...new Set(toast.map((notice) => notice.message))].join('\n');
     Toast.show({
       type: 'notice',
-      props: { ...notice, message },
-      position,
-      visibilityTime: SHOWN_MS[notice.tone],
+      props: { ...last, message },
+      position: last.action ? 'bottom' : 'top',
+      visibilityTime: last.tone === 'done' && !last.action ? BRIEFLY_MS : TO_READ_MS,
+      onHide: () => setToast((shown) => (shown === toast ? [] : shown)),
     });
     AccessibilityInfo.announceForAccessibility(message);
-  }, [notice]);
+  }, [toast]);
 
   return <ToastHost />;
 }

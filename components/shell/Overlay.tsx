@@ -11,11 +11,13 @@ interface Props {
   readonly label: string;
   /** Called for a tap outside, Escape, Android's back button, or another screen coming on top. */
   readonly onDismiss: () => void;
+  /** Takes Escape and Android's back button over from `onDismiss`. */
+  readonly onBack?: () => void;
   readonly children: ReactNode;
 }
 
 /** Dims the screen and keeps focus within its children. */
-export function Overlay({ label, onDismiss, children }: Props): ReactNode {
+export function Overlay({ label, onDismiss, onBack, children }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -34,7 +36,7 @@ export function Overlay({ label, onDismiss, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
+      onRequestClose={onBack ?? onDismiss}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>

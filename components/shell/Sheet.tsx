@@ -15,6 +15,7 @@ import { InputContext } from '@/components/ui/Input';
 import { commitEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 
+import { BackButton } from './Header';
 import { Overlay } from './Overlay';
 
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -31,20 +32,20 @@ interface Props {
   readonly height?: number;
   /** For content that scrolls by itself. */
   readonly isList?: boolean;
+  /** Makes this a page of the sheet, with a way back to the page before. */
+  readonly onBack?: () => void;
+  /** Stays in view below the content, as for the sheet's main action. */
+  readonly footer?: ReactNode;
+  readonly doneLabel?: 'Done' | 'Cancel';
   /** Takes the place of closing when Done is pressed. */
   readonly onDone?: () => void;
   readonly onClose: () => void;
   readonly children: ReactNode;
 }
 
-export function Sheet({
-  title,
-  height = 640,
-  isList,
-  onDone,
-  onClose,
-  children,
-}: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  const { title, height = 640, isList, footer, doneLabel = 'Done', children } = props;
+  const { onBack, onDone, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -70,7 +71,7 @@ export function Sheet({
   });
 
   return (
-    <Overlay label={title} onDismiss={close}>
+    <Overlay label={title} onDismiss={close} onBack={onBack}>
       {/* A mouse can drag the sheet right out of the window, which it does not report. */}
       <View style={styles.room} onPointerUp={() => rise.get() <= -1 && close()}>
         <BottomSheet
@@ -96,6 +97,7 @@ export function Sheet({
           onClose={onClose}
         >
           <View style={[styles.header, cramped && styles.tight]}>
+            {onBack && <BackButton onPress={onBack} />}
             <GestureDetector gesture={pullOnTitle}>
               <View style={styles.title}>
                 <Text role="heading" variant="heading" numberOfLines={2}>
@@ -104,11 +106,18 @@ export function Sheet({
               </View>
             </GestureDetector>
             <StopWhileRunning />
-            <Button label="Done" variant="plain" onPress={onDone ?? close} />
+            <Button label={doneLabel} variant="plain" onPress={onDone ?? close} />
           </View>
           <View style={[styles.body, cramped && styles.tight, { paddingBottom: insets.bottom }]}>
             <InputContext value={SheetInput}>
-              {isList ? children : <Form contentContainerStyle={styles.form}>{children}</Form>}
+              {isList ? (
+                children
+              ) : (
+                <Form key={onBack && title} contentContainerStyle={styles.form}>
+                  {children}
+                </Form>
+              )}
+              {footer && <View style={styles.footer}>{footer}</View>}
             </InputContext>
           </View>
         </BottomSheet>
@@ -141,5 +150,6 @@ const useStyles = themed((palette) => ({
   title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   body: { flex: 1, paddingHorizontal: SPACE.l },
   tight: { gap: SPACE.xs, paddingHorizontal: SPACE.m },
+  footer: { paddingTop: SPACE.s, paddingBottom: SPACE.l },
   form: { gap: SPACE.xs, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
 }));
