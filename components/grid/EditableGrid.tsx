@@ -56,6 +56,7 @@ function Cells(props: Props & { readonly width: number }): ReactNode {
             target && (
               <Touch
                 key={index}
+                rapid
                 aria-label={cellName(lane.noun, index, cell)}
                 style={placed(target)}
                 onPress={() => held || onTap(index)}

@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useLayoutEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Library } from '@/lib/model/library';
@@ -32,6 +32,12 @@ export function useLibrary<T>(select: (library: Library) => T): T {
 export function useDrafts<T>(select: (drafts: Drafts) => T): T {
   const { drafts } = useServices();
   return useSyncExternalStore(drafts.subscribe, () => select(drafts));
+}
+
+/** All edits made while a control is `held` are one Undo. */
+export function useOneEdit(held: boolean): void {
+  const { drafts } = useServices();
+  useLayoutEffect(() => (held ? drafts.asOneEdit() : undefined), [drafts, held]);
 }
 
 /** The record as it would play from the top. It is the very program that the sound plays. */

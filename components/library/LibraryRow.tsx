@@ -109,7 +109,7 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
             onTouchEnd={(event) => held.current && event.preventDefault()}
             {...screenReaderProps(actions)}
           >
-            <MusicSummary pattern={entry.pictured} title={entry.title} detail={entry.detail} />
+            <MusicSummary grid={entry.pictured} title={entry.title} detail={entry.detail} />
           </Touch>
           <PlayRowButton
             subject={subject}

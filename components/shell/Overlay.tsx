@@ -4,6 +4,7 @@ import { Modal, StyleSheet, View, type GestureResponderEvent } from 'react-nativ
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { themed } from '@/components/theme/theme';
+import { SecondTapCover, takeTap } from '@/components/ui/secondTap';
 
 import { ToastHost } from './ToastHost';
 
@@ -26,7 +27,7 @@ export function Overlay({ label, onDismiss, onBack, children }: Props): ReactNod
   function tapOutside(event: GestureResponderEvent): void {
     // A browser would follow the touch with a click on whatever the scrim had covered.
     event.preventDefault();
-    onDismiss();
+    if (takeTap(event)) onDismiss();
   }
 
   return (
@@ -47,6 +48,7 @@ export function Overlay({ label, onDismiss, onBack, children }: Props): ReactNod
         />
         {children}
         <ToastHost />
+        <SecondTapCover />
       </GestureHandlerRootView>
     </Modal>
   );

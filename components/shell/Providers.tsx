@@ -6,6 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ServicesContext } from '@/components/hooks/services';
 import { PaletteContext } from '@/components/theme/theme';
 import { DARK, LIGHT } from '@/components/theme/tokens';
+import { useCommitOnKeyboardHide } from '@/components/ui/pendingEntry';
+import { SecondTapCover } from '@/components/ui/secondTap';
 import { TouchScrollRule } from '@/components/ui/touchScroll';
 import type { Services } from '@/services/createServices';
 
@@ -17,12 +19,14 @@ interface Props {
 /** Stands above the router, so that sound and drafts outlive a screen that crashes. */
 export function Providers({ services, children }: Props): ReactNode {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  useCommitOnKeyboardHide();
   return (
     <ServicesContext value={services}>
       <PaletteContext value={palette}>
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
           <TouchScrollRule />
           <Head.Provider>{children}</Head.Provider>
+          <SecondTapCover />
         </GestureHandlerRootView>
       </PaletteContext>
     </ServicesContext>

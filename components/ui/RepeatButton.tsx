@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
+import { useOneEdit } from '@/components/hooks/services';
+
 import { IconButton, type IconButtonProps } from './IconButton';
+import { commitEntry } from './pendingEntry';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 70;
@@ -12,6 +15,7 @@ export function RepeatButton(props: IconButtonProps): ReactNode {
   // A button that is disabled under the finger never hears of its release.
   if (held && props.disabled) setHeld(false);
 
+  useOneEdit(held);
   useEffect(() => {
     if (!held) return undefined;
     repeat();
@@ -19,10 +23,16 @@ export function RepeatButton(props: IconButtonProps): ReactNode {
     return () => clearInterval(timer);
   }, [held]);
 
+  function hold(): void {
+    commitEntry();
+    setHeld(true);
+  }
+
   return (
     <IconButton
+      rapid
       delayLongPress={HOLD_MS}
-      onLongPress={() => setHeld(true)}
+      onLongPress={hold}
       onPressOut={() => setHeld(false)}
       {...props}
     />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
   GestureDetector,
@@ -7,6 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { useOneEdit } from '@/components/hooks/services';
 import { useSize } from '@/components/hooks/useSize';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, TOUCH } from '@/components/theme/tokens';
@@ -30,6 +31,8 @@ export function Slider(props: Props): ReactNode {
   const { value, limits, onChange } = props;
   const styles = useStyles();
   const [size, measured] = useSize();
+  const [dragging, setDragging] = useState(false);
+  useOneEdit(dragging);
   const range = limits.max - limits.min;
   const filled = `${(100 * (value - limits.min)) / range}%` as const;
 
@@ -37,7 +40,13 @@ export function Slider(props: Props): ReactNode {
     if (size) onChange(fit(limits.min + (range * (x - THUMB / 2)) / (size.width - THUMB), limits));
   }
 
-  const pan = usePanGesture({ disableReanimated: true, activeOffsetX: [-4, 4], onUpdate: slideTo });
+  const pan = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-4, 4],
+    onBegin: () => setDragging(true),
+    onUpdate: slideTo,
+    onFinalize: () => setDragging(false),
+  });
   const tap = useTapGesture({ disableReanimated: true, onActivate: slideTo });
 
   return (
@@ -60,7 +69,8 @@ export function sliderProps({ label, value, limits, onChange }: Props): ViewProp
   return {
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // Not `role`, whose 'slider' gives VoiceOver nothing to adjust.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     // Phones take whole numbers only.
     'aria-valuemin': limits.min * 100,

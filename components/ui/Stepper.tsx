@@ -40,9 +40,9 @@ export function Stepper(props: StepperProps): ReactNode {
   const [typed, setTyped] = useState<string>();
   const [fading, flash] = useBlink(FLASH_MS);
   const read = decimals > 0 ? readNumber : readCount;
-  const shown = clamp(read(typed ?? '') ?? value, limits);
+  const shown = read(typed ?? '') ?? value;
 
-  useEffect(() => commitEntry, []);
+  useEffect(() => () => void commitEntry(), []);
 
   function offer(wanted: number): void {
     if (wanted < limits.min && onRefused) onRefused();
@@ -68,8 +68,8 @@ export function Stepper(props: StepperProps): ReactNode {
       <RepeatButton
         icon="remove"
         label={less}
-        disabled={value <= limits.min && !onRefused}
-        onPress={() => offer(shown - step)}
+        disabled={shown <= limits.min && !onRefused}
+        onPress={() => offer(value - step)}
       />
       <View style={[styles.slot, { width: FIELD_WIDTH * fontScale }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />
@@ -88,8 +88,8 @@ export function Stepper(props: StepperProps): ReactNode {
       <RepeatButton
         icon="add"
         label={more}
-        disabled={value >= limits.max}
-        onPress={() => offer(shown + step)}
+        disabled={shown >= limits.max}
+        onPress={() => offer(value + step)}
       />
     </View>
   );

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { clamp } from '@/lib/numbers';
+
 import { Row } from './Row';
 import { Stepper, type StepperProps } from './Stepper';
 
@@ -15,22 +17,29 @@ export interface StepperRowProps extends Omit<StepperProps, 'onRefused' | 'onCla
 
 export function StepperRow(props: StepperRowProps): ReactNode {
   const { hint, tooHigh, refusal, children, onChange, ...stepper } = props;
-  const { min, max } = stepper.limits;
-  const [problem, setProblem] = useState<string>();
+  const { value, limits } = stepper;
+  /** Holds for the value that it left in the field, and goes once that has changed. */
+  const [problem, setProblem] = useState<{ readonly text: string; readonly value: number }>();
+  if (problem && problem.value !== value) setProblem(undefined);
 
-  function change(value: number): void {
+  function change(changed: number): void {
     setProblem(undefined);
-    onChange(value);
+    onChange(changed);
+  }
+
+  function explainLimits(entered: number): void {
+    const text = (entered > limits.max && tooHigh) || `${limits.min} to ${limits.max}`;
+    setProblem({ text, value: clamp(entered, limits) });
   }
 
   return (
-    <Row label={stepper.label} hint={hint} problem={problem}>
+    <Row label={stepper.label} hint={hint} problem={problem?.text}>
       {children}
       <Stepper
         {...stepper}
         onChange={change}
-        onClamped={(entered) => setProblem((entered > max && tooHigh) || `${min} to ${max}`)}
-        onRefused={refusal === undefined ? undefined : () => setProblem(refusal)}
+        onClamped={explainLimits}
+        onRefused={refusal === undefined ? undefined : () => setProblem({ text: refusal, value })}
       />
     </Row>
   );

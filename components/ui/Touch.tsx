@@ -1,29 +1,54 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type HostInstance,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
 
 import { keyProps } from './access';
 import { commitEntry } from './pendingEntry';
+import { takeTap } from './secondTap';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly style?: ViewProps['style'];
+  /** Takes a second tap at once, as a stepper does. Switches, options and tabs do so by default. */
+  readonly rapid?: boolean;
   readonly onPress: () => void;
 }
 
 /** Anything that can be pressed. It is a button unless given another role. */
-export function Touch({ role = 'button', style, onPress, ...props }: TouchProps): ReactNode {
+export function Touch(props: TouchProps): ReactNode {
+  const { role = 'button', rapid = role !== 'button', style, onPress, ...rest } = props;
+  const view = useRef<HostInstance>(null);
+
+  // A press that commits an entry waits for the next render, so that it acts on what was typed.
+  const [waited, setWaited] = useState(0);
+  const pressNow = useEffectEvent(() => props.disabled || onPress());
+  useLayoutEffect(() => {
+    if (waited > 0) pressNow();
+  }, [waited]);
+
   function press(): void {
-    commitEntry();
-    onPress();
+    if (commitEntry()) setWaited(waited + 1);
+    else onPress();
+  }
+
+  function tap(event: GestureResponderEvent): void {
+    if (takeTap(event, rapid ? view.current : undefined)) press();
   }
 
   return (
     <Pressable
+      ref={view}
       role={role}
-      onPress={press}
+      onPress={tap}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       // A browser gives the space bar to buttons only.
       {...(role === 'button' ? undefined : keyProps({ ' ': press }))}
-      {...props}
+      {...rest}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /**
@@ -10,10 +12,20 @@ export function holdEntry(commit: () => void): void {
   usePending.setState({ commit });
 }
 
-export function commitEntry(): void {
+/** Returns whether there was an entry to commit. */
+export function commitEntry(): boolean {
   const { commit } = usePending.getState();
   usePending.setState({ commit: undefined });
   commit?.();
+  return commit !== undefined;
+}
+
+/** Android's Back hides the keyboard, and the field neither submits nor loses the focus. */
+export function useCommitOnKeyboardHide(): void {
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', commitEntry);
+    return () => subscription.remove();
+  }, []);
 }
 
 export function useIsEntryPending(): boolean {

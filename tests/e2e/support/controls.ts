@@ -28,7 +28,9 @@ export function measure(controls, { scroll = false } = {}) {
       scroller?.scrollBy(0, middleOf(element) - middleOf(scroller));
       const { left, right, width, height } = element.getBoundingClientRect();
       const [x, y] = [left + width / 2, middleOf(element)];
-      const hit = document.elementsFromPoint(x, y);
+      const hit = document
+        .elementsFromPoint(x, y)
+        .filter(({ dataset }) => dataset.testid !== 'second-tap-cover');
       if (scroller) scroller.scrollTop = scrolledTo;
       return {
         name: element.ariaLabel ?? element.textContent.replace(icons, ''),

@@ -2,20 +2,31 @@
  * Gestures as a hand makes them. A place is a locator, for its centre, or `{ x, y }`. Along a
  * path it can also be `{ dx, dy }` from the place before. Places are measured before the press.
  */
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const LONG_PRESS_MS = 800;
 const MOVES_PER_LEG = 12;
 
 export async function tap(page, place) {
-  const { x, y } = await startOf(place);
+  const { x, y } = await startOf(page, place);
   // Sends the press and the release together, so a busy machine cannot make it a long press.
   await page.touchscreen.tap(x, y);
+}
+
+/** Two taps on one spot, whatever is there by the second. */
+export async function doubleTap(page, place, gapMs = 60) {
+  const point = await startOf(page, place);
+  const finger = await fingerOn(page);
+  // Nothing waits for the page to answer, so a busy one gets the taps as a hand would give them.
+  const first = [finger.down(point), finger.lift()];
+  await sleep(gapMs);
+  await Promise.all([...first, finger.down(point), finger.up()]);
 }
 
 /** Give `until`, such as a wait for a sheet, and the finger stays down for as long as that takes. */
 export async function longPress(page, place, { until = () => rest(page, LONG_PRESS_MS) } = {}) {
   const finger = await fingerOn(page);
-  await finger.down(await startOf(place));
+  await finger.down(await startOf(page, place));
   await until();
   await finger.up();
 }
@@ -30,7 +41,7 @@ export async function mouseDrag(page, path, options = {}) {
 }
 
 async function drag(page, pointer, [first, ...places], { holdMs = 0, midDrag }) {
-  const points = [await startOf(first)];
+  const points = [await startOf(page, first)];
   for (const place of places) points.push(await pointOf(place, points.at(-1)));
 
   await pointer.down(points[0]);
@@ -52,6 +63,7 @@ async function fingerOn(page) {
   return {
     down: (point) => send('touchStart', [point]),
     move: (point) => send('touchMove', [point]),
+    lift: () => send('touchEnd', []),
     up: () => send('touchEnd', []).then(() => session.detach()),
   };
 }
@@ -72,10 +84,15 @@ function rest(page, ms) {
   );
 }
 
-async function startOf(place) {
+async function startOf(page, place) {
   // This also waits for the element to stand still, as after a sheet has slid in.
   await place.scrollIntoViewIfNeeded?.();
-  return pointOf(place);
+  const point = await pointOf(place);
+  await page.waitForFunction(
+    ({ x, y }) => document.elementFromPoint(x, y)?.dataset.testid !== 'second-tap-cover',
+    point,
+  );
+  return point;
 }
 
 async function pointOf(place, previous) {
