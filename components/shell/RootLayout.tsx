@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/components/hooks/services';
 import { usePalette } from '@/components/theme/theme';
 import { ICON_FONT } from '@/components/ui/Icon';
+import { MUSIC_FONT } from '@/components/ui/musicSymbols';
 
 import { CrashScreen } from './CrashScreen';
 import { Notices } from './Notices';
@@ -14,8 +15,8 @@ import { Notices } from './Notices';
 export function RootLayout(): ReactNode {
   const { background } = usePalette();
   const loaded = useStore(useServices().library.state, (library) => library.loaded);
-  const [iconsLoaded, iconsFailed] = useFonts(ICON_FONT);
-  if (!loaded || !(iconsLoaded || iconsFailed)) return null;
+  const [fontsLoaded, fontsFailed] = useFonts({ ...ICON_FONT, ...MUSIC_FONT });
+  if (!loaded || !(fontsLoaded || fontsFailed)) return null;
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

@@ -4,6 +4,8 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { themed } from '@/components/theme/theme';
 import { TYPE } from '@/components/theme/tokens';
 
+import { withMusicSymbols } from './musicSymbols';
+
 export type Tone = 'text' | 'secondary' | 'action' | 'onAction' | 'danger' | 'background';
 
 interface Props extends TextProps {
@@ -14,7 +16,12 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone, style, ...props }: Props): ReactNode {
   const tones = useTones();
   const colour = tones[tone ?? (variant === 'caption' ? 'secondary' : 'text')];
-  return <NativeText style={[styles.figures, styles[variant], colour, style]} {...props} />;
+  return (
+    <NativeText
+      style={[styles.figures, styles[variant], colour, style]}
+      {...withMusicSymbols(props)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ ...TYPE, figures: { fontVariant: ['tabular-nums'] } });
