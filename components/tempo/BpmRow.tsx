@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { StepperRow, type StepperRowProps } from '@/components/ui/StepperRow';
 import { BPM, BPM_DECIMALS } from '@/lib/model/limits';
-import type { Pulse } from '@/lib/model/pattern';
+import type { Pulse } from '@/lib/model/pulse';
 import { bpmText, tempoLabel } from '@/lib/text/labels';
 
 interface Props extends Omit<StepperRowProps, 'limits'> {

@@ -8,7 +8,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { CURVE_TYPES, type Curve, type CurveType } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
-import type { Pulse } from '@/lib/model/pattern';
+import type { Pulse } from '@/lib/model/pulse';
 import { bpmText } from '@/lib/text/labels';
 import { tempoAt, type Ramp } from '@/lib/timing/curves';
 

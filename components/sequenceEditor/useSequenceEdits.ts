@@ -1,0 +1,73 @@
+import { useServices } from '@/components/hooks/services';
+import type { EditContext } from '@/lib/editing/context';
+import { withInserted, type Place } from '@/lib/editing/insert';
+import { withSectionMoved, withStepMoved, type Destination } from '@/lib/editing/move';
+import { withoutSection, withoutStep } from '@/lib/editing/remove';
+import { newSection, stepsOf, type Section, type Sequence } from '@/lib/model/sequence';
+import { newLinkStep } from '@/lib/model/step';
+
+type Change = (sequence: Sequence, context: EditContext) => Sequence;
+
+/** Those that can be refused, as too large to save, say whether they were made. */
+export interface SequenceEdits {
+  /** Consecutive edits with the same `amends` are one, worked out from the piece before the first. */
+  edit(change: Change, amends?: string): boolean;
+  insert(sections: readonly Section[], place?: Place): boolean;
+  insertPattern(patternId: string, place?: Place): boolean;
+  moveStep(stepId: string, to: Destination): void;
+  moveSection(sectionId: string, index: number): void;
+  /** Both removals offer to undo. */
+  removeStep(stepId: string): void;
+  removeSection(sectionId: string): void;
+}
+
+export function useSequenceEdits(id: string): SequenceEdits {
+  const { drafts, mint, notices, settings } = useServices();
+  const sectionsNow = (): readonly Section[] => drafts.sequence.find(id)?.sections ?? [];
+
+  function edit(change: Change, amends?: string): boolean {
+    const { defaultBpm } = settings.state.getState();
+    const context = { findPattern: drafts.pattern.find, mint, defaultBpm };
+    return drafts.sequence.edit(id, (sequence) => change(sequence, context), amends);
+  }
+
+  function insert(sections: readonly Section[], place: Place = 'end'): boolean {
+    return edit((sequence, context) => withInserted(sequence, sections, place, context));
+  }
+
+  function remove(what: string, change: Change): void {
+    if (!edit(change)) return;
+    const left = sectionsNow();
+    // The notice can outlast later edits, which are not its to undo.
+    const run = (): void => void (sectionsNow() === left && drafts.sequence.undo(id));
+    notices.post({ tone: 'info', message: `${what} removed`, action: { label: 'Undo', run } });
+  }
+
+  return {
+    edit,
+    insert,
+    insertPattern: (patternId, place) =>
+      insert([newSection(mint, [newLinkStep(mint, patternId)])], place),
+    moveStep(stepId, to) {
+      edit((sequence, context) => withStepMoved(sequence, stepId, to, context), `move ${stepId}`);
+    },
+    moveSection(sectionId, index) {
+      edit(
+        (sequence, context) => withSectionMoved(sequence, sectionId, index, context),
+        `move section ${sectionId}`,
+      );
+    },
+    removeStep(stepId) {
+      const index = stepsOf({ sections: sectionsNow() }).findIndex((step) => step.id === stepId);
+      if (index < 0) return;
+      remove(`Step ${index + 1}`, (sequence, context) => withoutStep(sequence, stepId, context));
+    },
+    removeSection(sectionId) {
+      const section = sectionsNow().find((one) => one.id === sectionId);
+      if (!section) return;
+      remove(section.name ?? 'Section', (sequence, context) =>
+        withoutSection(sequence, sectionId, context),
+      );
+    },
+  };
+}

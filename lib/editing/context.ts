@@ -1,0 +1,53 @@
+import { DEFAULT_BPM } from '@/lib/model/limits';
+import { newPattern, type FindPattern } from '@/lib/model/pattern';
+import type { Mint } from '@/lib/model/record';
+import { lastPassOf, type Section } from '@/lib/model/sequence';
+import { gridsOf, playsOn } from '@/lib/model/step';
+import { sequenceProgram, type Piece, type Program } from '@/lib/timing/program';
+
+import { mapSteps } from './steps';
+
+/** All that most edits need besides the piece. */
+export interface Patterns {
+  readonly findPattern: FindPattern;
+}
+
+export interface EditContext extends Patterns {
+  readonly mint: Mint;
+  /** For a new piece whose first bar states no tempo. */
+  readonly defaultBpm: number;
+}
+
+const STAND_IN = newPattern({ id: () => '', timestamp: () => '' }, DEFAULT_BPM);
+
+/** The program that edits read. A step whose pattern is missing keeps its place under a mark. */
+export function programToEdit(piece: Piece, context: Patterns): Program {
+  const sections = withoutSilentLinks(piece.sections, context);
+  return sequenceProgram({ ...piece, sections }, (id) => context.findPattern(id) ?? STAND_IN);
+}
+
+/** By id, the step whose tempo each goes on from. An ending that leads back hands nothing on. */
+export function precedingSteps(
+  sections: readonly Section[],
+  context: Patterns,
+): Map<string, string> {
+  const preceding = new Map<string, string>();
+  let onward: string | undefined;
+  for (const section of withoutSilentLinks(sections, context)) {
+    const lastPass = lastPassOf(section);
+    section.steps.forEach((step, index) => {
+      const above = section.steps[index - 1];
+      const before = String(above?.onPasses) === step.onPasses?.join() ? above?.id : onward;
+      if (before) preceding.set(step.id, before);
+      if (playsOn(step, lastPass)) onward = step.id;
+    });
+  }
+  return preceding;
+}
+
+/** A link at the tempo of a missing pattern has no bearing on any bar. */
+function withoutSilentLinks(sections: readonly Section[], { findPattern }: Patterns): Section[] {
+  return mapSteps(sections, (step) =>
+    step.tempo === 'pattern' && !gridsOf(step, findPattern) ? [] : step,
+  );
+}

@@ -1,0 +1,80 @@
+import type { Sequence } from '@/lib/model/sequence';
+import { compareAt, STEP_START, type TempoMark } from '@/lib/model/tempo';
+import { stepById, type Program } from '@/lib/timing/program';
+import { tempoOn, type Stretch } from '@/lib/timing/tempo';
+
+import { programToEdit, type Patterns } from './context';
+import { portionsOf, type Portions } from './portions';
+import { runsOf, startOf, type Run } from './runs';
+import { mapSteps, withMarks } from './steps';
+
+/** Writes the marks of an edited piece anew, so that each step stays in the stretch that it had. */
+export function keepingTempos(before: Sequence, edited: Sequence, context: Patterns): Sequence {
+  return withPortions(edited, portionsOf(programToEdit(before, context)), context);
+}
+
+/**
+ * Writes the marks that give each step its portions. A step without any stays as it is written.
+ * The result is compiled, and the old tempo stated wherever it would sound otherwise.
+ */
+export function withPortions(edited: Sequence, portions: Portions, context: Patterns): Sequence {
+  const runs = runsOf(edited.sections, portions, context);
+  for (;;) {
+    const marked = withMarksOfRuns(edited, runs, portions);
+    const corrections = firstCorrections(runs, programToEdit(marked, context));
+    if (corrections.length === 0) return marked;
+    for (const { run, mark } of corrections) run.mark = mark;
+  }
+}
+
+function withMarksOfRuns(sequence: Sequence, runs: readonly Run[], portions: Portions): Sequence {
+  const marks = new Map<string, TempoMark[]>();
+  for (const { stepId, mark } of runs) {
+    if (mark) marks.set(stepId, [...(marks.get(stepId) ?? []), mark]);
+  }
+  const sections = mapSteps(sequence.sections, (step) =>
+    portions.has(step.id) ? withMarks(step, marks.get(step.id) ?? []) : step,
+  );
+  return { ...sequence, sections };
+}
+
+interface Correction {
+  readonly run: Run;
+  readonly mark: TempoMark;
+}
+
+/** One correction can put later runs right, so these are only the ones that cannot wait. */
+function firstCorrections(runs: readonly Run[], program: Program): Correction[] {
+  const newMarks = new Map<Stretch, Correction>();
+  const changedMarks: Correction[] = [];
+  for (const run of runs) {
+    const step = stepById(program, run.stepId);
+    if (!step) continue;
+    const heard = tempoOn(step, run.at.bar, run.at.beat).stretch;
+    const opensPiece = step.reached === undefined && compareAt(run.at, STEP_START) === 0;
+    const mark = correctedMark(run, heard, opensPiece);
+    if (mark && run.mark) changedMarks.push({ run, mark });
+    else if (mark && !newMarks.has(heard)) newMarks.set(heard, { run, mark });
+  }
+  return newMarks.size > 0 ? [...newMarks.values()] : changedMarks.slice(0, 1);
+}
+
+/** Undefined if the run sounds as it should. */
+function correctedMark(run: Run, heard: Stretch, opensPiece: boolean): TempoMark | undefined {
+  const { at, pulse, mark } = run;
+  const samePulse = heard.pulse === pulse;
+  if (typeof mark?.start === 'number') return samePulse ? undefined : { ...mark, pulse };
+
+  const stated = { ...mark, at, start: startOf(run), pulse };
+  if (opensPiece) return stated;
+  if (mark && isRelative(mark) && !run.fixed) {
+    // `a tempo` and `Tempo I` bring their pulse along.
+    return samePulse || typeof mark.start === 'string' ? undefined : { ...mark, pulse };
+  }
+  const sameTempo = heard.ramp.from === stated.start && heard.mark?.ramp === mark?.ramp;
+  return sameTempo && samePulse ? undefined : stated;
+}
+
+function isRelative({ start, ramp }: TempoMark): boolean {
+  return start === undefined ? ramp !== undefined : typeof start !== 'number';
+}

@@ -1,0 +1,91 @@
+import { stepsOf, type Section } from '@/lib/model/sequence';
+import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
+import { compareAt, type TempoMark } from '@/lib/model/tempo';
+import { tempoAt } from '@/lib/timing/curves';
+import type { Stretch } from '@/lib/timing/tempo';
+
+import { precedingSteps, type Patterns } from './context';
+import type { Portion, Portions } from './portions';
+
+/** Portions of one stretch that follow each other after an edit, so that one mark serves them. */
+export interface Run extends Portion {
+  /** The step in which it begins. */
+  readonly stepId: string;
+  from: number;
+  to: number;
+  fixed?: boolean;
+  /** Absent while the tempo in force may do. */
+  mark?: TempoMark;
+}
+
+/** In the order of the piece, each with the mark that it inherits from its stretch. */
+export function runsOf(sections: readonly Section[], portions: Portions, context: Patterns): Run[] {
+  const preceding = precedingSteps(sections, context);
+  const closing = new Map<string | undefined, Run>();
+  const runs: Run[] = [];
+  for (const step of stepsOf({ sections })) {
+    let run = closing.get(preceding.get(step.id));
+    for (const portion of fitted(portions.get(step.id) ?? [], step, context)) {
+      if (!run || !continues(run, portion)) {
+        run = { ...portion, stepId: step.id };
+        runs.push(run);
+      }
+      run.from = Math.min(run.from, portion.from);
+      run.to = Math.max(run.to, portion.to);
+      run.fixed ||= portion.fixed;
+      closing.set(step.id, run);
+    }
+  }
+  return reachingBothEnds(runs).map((run) => ({ ...run, mark: inheritedMark(run) }));
+}
+
+/** The tempo at which a run set out before the edit. */
+export function startOf({ stretch, from }: Portion): number {
+  return tempoAt(stretch.ramp, from);
+}
+
+function continues(run: Run, { stretch, pulse, fixed }: Portion): boolean {
+  const isRamp = stretch.mark?.ramp !== undefined;
+  return run.stretch === stretch && run.pulse === pulse && (!isRamp || run.fixed === fixed);
+}
+
+/** A mark whose beat is cut away moves to the next beat that exists, unless a mark stands there. */
+function fitted(portions: readonly Portion[], step: Step, context: Patterns): readonly Portion[] {
+  if (portions.length < 2) return portions;
+  const grids = gridsOf(step, context.findPattern);
+  const beats = grids ? beatsIn(grids) : Infinity;
+  return portions
+    .map((portion) => {
+      const { bar, beat } = portion.at;
+      return beat < beats ? portion : { ...portion, at: { bar: bar + 1, beat: 0 } };
+    })
+    .filter(({ at }, index, all) => {
+      const next = all[index + 1];
+      return at.bar < step.repeats && (!next || compareAt(at, next.at) < 0);
+    });
+}
+
+/** What is left of a stretch spreads over the place of the bars that it lost at either end. */
+function reachingBothEnds(runs: readonly Run[]): Run[] {
+  const [earliest, latest] = [new Map<Stretch, number>(), new Map<Stretch, number>()];
+  for (const { stretch, from, to } of runs) {
+    earliest.set(stretch, Math.min(from, earliest.get(stretch) ?? from));
+    latest.set(stretch, Math.max(to, latest.get(stretch) ?? to));
+  }
+  return runs.map((run) => ({
+    ...run,
+    from: run.from === earliest.get(run.stretch) ? 0 : run.from,
+    to: run.to === latest.get(run.stretch) ? 1 : run.to,
+  }));
+}
+
+/** The opening run takes the stretch's own mark. A ramp in several runs is cut where they part. */
+function inheritedMark(run: Run): TempoMark | undefined {
+  const { at, stretch, from, to } = run;
+  if (!stretch.mark || (from > 0 && !stretch.mark.ramp)) return undefined;
+  const mark = compareAt(at, stretch.mark.at) === 0 ? stretch.mark : { ...stretch.mark, at };
+  if (!mark.ramp || (from === 0 && to === 1)) return mark;
+  const toBpm = to === 1 ? mark.ramp.toBpm : tempoAt(stretch.ramp, to);
+  const ramp = from < to ? { ...mark.ramp, toBpm } : undefined;
+  return from === 0 ? { ...mark, ramp } : { at, start: startOf(run), pulse: run.pulse, ramp };
+}
