@@ -8,7 +8,7 @@ import { createPracticeAids, type PracticeAids } from './playback/practiceAids';
 import { createFlashAndHaptics, type Flash } from './playback/flashAndHaptics';
 import { createOpenMusic, type OpenMusic } from './playback/openMusic';
 import { createPrograms, type ProgramOf } from './playback/programs';
-import { keepAwakeWhileSounding, obeySystem } from './playback/systemEvents';
+import { keepAwakeWhileSounding, keepSessionCurrent, obeySystem } from './playback/systemEvents';
 import { createTransport, type Transport } from './playback/transport';
 import type { Device } from './ports';
 import { createDrafts, type Drafts } from './stores/drafts';
@@ -42,9 +42,11 @@ export function createServices(device: Device): Services {
   const programOf = createPrograms(drafts);
   const openMusic = createOpenMusic({ transport, drafts, programOf, notices });
   const { flashes, onBeat } = createFlashAndHaptics(base);
-  const playback = { ...base, transport, openMusic };
+  const practice = createPracticeAids(transport);
+  const playback = { ...base, transport, openMusic, practice };
 
   obeySystem(playback);
+  keepSessionCurrent(playback);
   keepAwakeWhileSounding(playback);
 
   return {
@@ -58,7 +60,7 @@ export function createServices(device: Device): Services {
     backups: createBackups({ ...base, library }),
     openMusic,
     transport,
-    practice: createPracticeAids(transport),
+    practice,
     playhead: createPlayhead({ ...playback, onBeat }),
     flashes,
     async load() {

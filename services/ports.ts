@@ -26,7 +26,8 @@ export interface AudioClock {
   onStall(listener: () => void): Unsubscribe;
 }
 
-export type SessionEvent = 'interrupted' | 'headphonesPulled' | 'remotePlay' | 'remotePause';
+export type SessionEvent =
+  'interrupted' | 'headphonesPulled' | 'remotePlay' | 'remotePause' | 'remoteNext';
 
 export interface SessionRequest {
   /** Shown on the lock screen. */
@@ -38,6 +39,10 @@ export interface SessionRequest {
 export interface AudioSession {
   /** Called at each Play, before the clock starts. Rejects if the system refuses. */
   activate(request: SessionRequest): Promise<void>;
+  /** Changes `mixWithOthers` for music that is already playing. */
+  setMixing(mixWithOthers: boolean): void;
+  /** Sets whether the lock screen and a headset have Next, now and at each Play to come. */
+  offerNext(offered: boolean): void;
   /** Leaves the lock screen offering Play. */
   pause(): void;
   /** Gives up focus and the lock-screen controls. */

@@ -1,5 +1,5 @@
 import Head from 'expo-router/head';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -20,6 +20,8 @@ interface Props {
 export function Providers({ services, children }: Props): ReactNode {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   useCommitOnKeyboardHide();
+  // Swiped out of Android's Recents, the app loses its screens while its JavaScript runs on.
+  useEffect(() => services.transport.stop, [services]);
   return (
     <ServicesContext value={services}>
       <PaletteContext value={palette}>

@@ -5,7 +5,7 @@ import {
   type AudioEventSubscription,
 } from 'react-native-audio-api';
 
-import type { AudioSession, SessionEvent, SessionRequest, Unsubscribe } from '@/services/ports';
+import type { AudioSession, SessionEvent, Unsubscribe } from '@/services/ports';
 import { createQueue } from '@/services/queue';
 
 import { LINGER_SECONDS } from './audioOutput';
@@ -13,21 +13,17 @@ import { LINGER_SECONDS } from './audioOutput';
 /** iOS stops a running output along with its session, so the output goes to rest first. */
 const IOS_DEACTIVATION_DELAY_MS = (LINGER_SECONDS + 0.5) * 1000;
 
-/** Android starts with no control, again after each hide(). iOS starts with all of these. */
-const CONTROLS = [
-  ['play', true],
-  ['pause', true],
-  ['nextTrack', false],
-  ['previousTrack', false],
-  ['skipForward', false],
-  ['skipBackward', false],
-  ['seekTo', false],
-] as const;
+/** iOS starts with these switched on. */
+const UNUSED_CONTROLS = ['previousTrack', 'skipForward', 'skipBackward', 'seekTo'] as const;
+
+/** From Android 13 on, the system draws the buttons. The library's own, before it, do nothing. */
+const FIRST_ANDROID_API_WITH_CONTROLS = 33;
 
 export function createAudioSession(): AudioSession {
   // iOS would run these calls side by side.
   const enqueue = createQueue();
   let active = false;
+  let offersNext = false;
   let deactivation: ReturnType<typeof setTimeout> | undefined;
 
   /** For the lock screen and for tidying up: neither is a reason to delay or stop the music. */
@@ -49,13 +45,19 @@ export function createAudioSession(): AudioSession {
   }
 
   return {
-    async activate(request) {
+    async activate({ title, mixWithOthers }) {
       active = true;
       clearTimeout(deactivation);
-      claimAudio(request);
+      claimAudio(mixWithOthers);
       const activation = enqueue(() => AudioManager.setAudioSessionActivity(true));
-      attempt(() => activation.then(() => showPlaying(request.title)));
+      attempt(() => activation.then(() => showPlaying(title, offersNext)));
       await activation;
+    },
+    setMixing: claimAudio,
+    offerNext(offered) {
+      if (offered === offersNext) return;
+      offersNext = offered;
+      if (active) attempt(() => showControls(offered));
     },
     pause() {
       // iOS ignores `state` and goes by the speed.
@@ -67,7 +69,7 @@ export function createAudioSession(): AudioSession {
   };
 }
 
-function claimAudio({ mixWithOthers }: SessionRequest): void {
+function claimAudio(mixWithOthers: boolean): void {
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playback',
     iosMode: 'default',
@@ -78,9 +80,18 @@ function claimAudio({ mixWithOthers }: SessionRequest): void {
 }
 
 /** Also starts Android's foreground service, which keeps the app alive behind a locked screen. */
-async function showPlaying(title: string): Promise<void> {
+async function showPlaying(title: string, offersNext: boolean): Promise<void> {
   await LockScreen.show({ title, state: 'playing', speed: 1 });
-  for (const [control, enabled] of CONTROLS) await LockScreen.enableControl(control, enabled);
+  await showControls(offersNext);
+}
+
+/** Android starts with no control, and again after each hide(). */
+async function showControls(offersNext: boolean): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version < FIRST_ANDROID_API_WITH_CONTROLS) return;
+  await LockScreen.enableControl('play', true);
+  await LockScreen.enableControl('pause', true);
+  await LockScreen.enableControl('nextTrack', offersNext);
+  for (const control of UNUSED_CONTROLS) await LockScreen.enableControl(control, false);
 }
 
 function listen(report: (event: SessionEvent) => void): Unsubscribe {
@@ -94,6 +105,7 @@ function listen(report: (event: SessionEvent) => void): Unsubscribe {
     }),
     LockScreen.addEventListener('playbackNotificationPlay', () => report('remotePlay')),
     LockScreen.addEventListener('playbackNotificationPause', () => report('remotePause')),
+    LockScreen.addEventListener('playbackNotificationNextTrack', () => report('remoteNext')),
   ];
   return () => subscriptions.forEach((subscription) => subscription?.remove());
 }

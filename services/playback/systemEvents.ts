@@ -1,22 +1,27 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '@/lib/model/settings';
+import { hasCue, isLonePattern } from '@/lib/timing/program';
 import type { Notices } from '@/services/notices';
 import type { Device, SessionEvent, Unsubscribe } from '@/services/ports';
 
 import { isRunning, isSounding } from './playbackState';
 import type { OpenMusic } from './openMusic';
+import type { PracticeAids } from './practiceAids';
 import type { Transport } from './transport';
 
 interface Dependencies extends Pick<Device, 'clock' | 'session' | 'wakeLock'> {
   readonly transport: Transport;
   readonly openMusic: OpenMusic;
+  readonly practice: PracticeAids;
   readonly settings: StoreApi<Settings>;
   readonly notices: Notices;
 }
 
 /** Calls, headphones and the lock screen. An interruption keeps the place and never resumes. */
-export function obeySystem({ clock, session, transport, openMusic, notices }: Dependencies): void {
+export function obeySystem(dependencies: Dependencies): void {
+  const { clock, session, transport, openMusic, practice, notices } = dependencies;
+
   function interrupt(): void {
     if (!isRunning(transport.state.getState())) return;
     transport.interrupt();
@@ -28,9 +33,22 @@ export function obeySystem({ clock, session, transport, openMusic, notices }: De
     headphonesPulled: transport.pause,
     remotePause: transport.pause,
     remotePlay: () => void openMusic.play(),
+    remoteNext: practice.goOrSkip,
   };
   session.subscribe((event) => reactions[event]());
   clock.onStall(interrupt);
+}
+
+export function keepSessionCurrent({ session, transport, settings }: Dependencies): void {
+  transport.state.subscribe(({ program }) =>
+    session.offerNext(!isLonePattern(program) || hasCue(program)),
+  );
+  settings.subscribe(({ mixWithOthers }, before) => {
+    // At rest the setting waits for Play, since only Play may stop another app's music.
+    if (mixWithOthers !== before.mixWithOthers && isRunning(transport.state.getState())) {
+      session.setMixing(mixWithOthers);
+    }
+  });
 }
 
 export function keepAwakeWhileSounding({ wakeLock, transport, settings }: Dependencies): void {

@@ -5,8 +5,9 @@ export function fakeSession() {
   const session = {
     /** 'inactive', 'playing' or 'paused'. */
     state: 'inactive',
-    /** What the last successful `activate` asked for. */
+    /** What the music that played last asked for. */
     request: undefined,
+    offersNext: false,
     /** Set it to have the system refuse `activate`. */
     refuses: false,
 
@@ -15,6 +16,8 @@ export function fakeSession() {
       session.state = 'playing';
       session.request = request;
     },
+    setMixing: (mixWithOthers) => void (session.request = { ...session.request, mixWithOthers }),
+    offerNext: (offered) => void (session.offersNext = offered),
     pause() {
       if (session.state !== 'inactive') session.state = 'paused';
     },
