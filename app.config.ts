@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 import { description, version } from './package.json';
 
@@ -63,6 +68,8 @@ const config: ExpoConfig = {
       'react-native-audio-api',
       {
         iosBackgroundMode: true,
+        // The library links Apple's request for the microphone, and Apple wants a text for that.
+        iosMicrophonePermission: 'Aksak never records and does not need the microphone.',
         androidForegroundService: true,
         androidFSTypes: ['mediaPlayback'],
         // These codecs would be downloaded during the build, and WAV needs none of them.
@@ -84,6 +91,17 @@ function withLargeDatabase(app: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Android would mirror the layout for Arabic or Urdu, but not transforms, drawings or touches. */
+function withLeftToRightLayout(app: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(app, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    // Otherwise a library that says "true" would fail the merging of manifests.
+    application.$['tools:replace'] = 'android:supportsRtl';
+    return manifest;
+  });
+}
+
 /** expo-dev-client adds these keys to every build, to look for Metro. */
 function withoutLocalNetwork(app: ExpoConfig): ExpoConfig {
   return withInfoPlist(app, (plist) => {
@@ -93,4 +111,6 @@ function withoutLocalNetwork(app: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargeDatabase(isDevelopmentBuild ? config : withoutLocalNetwork(config));
+export default withLeftToRightLayout(
+  withLargeDatabase(isDevelopmentBuild ? config : withoutLocalNetwork(config)),
+);

@@ -53,8 +53,10 @@ describe('a production build', () => {
     ]);
   });
 
-  test('asks iOS for no permission or entitlement', () => {
-    expect(Object.keys(infoPlist).filter((key) => /Usage|Bonjour/.test(key))).toEqual([]);
+  test('has no entitlement, and only the purpose text that the App Store demands', () => {
+    expect(Object.entries(infoPlist).filter(([key]) => /Usage|Bonjour/.test(key))).toEqual([
+      ['NSMicrophoneUsageDescription', expect.stringContaining('never records')],
+    ]);
     expect(production.ios.entitlements).toEqual({});
   });
 
@@ -74,6 +76,12 @@ describe('a production build', () => {
     const { gradleProperties } = production.android;
     const cap = gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
     expect(Number(cap.value)).toBeGreaterThan(10 * 20);
+  });
+
+  test('is laid out from left to right in every language', () => {
+    expect(application.$['android:supportsRtl']).toBe('false');
+    // iOS mirrors only an app that lists such a language.
+    expect(infoPlist.CFBundleLocalizations).toBeUndefined();
   });
 
   test('turns to every orientation', () => {
