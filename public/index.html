@@ -30,6 +30,11 @@
       #root {
         display: flex;
       }
+
+      /* The search field has a button of its own for this. */
+      ::-webkit-search-cancel-button {
+        display: none;
+      }
     </style>
   </head>
   <body>

@@ -1,34 +1,41 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
+import { cached } from '@/lib/cached';
 import type { LibraryRecord } from '@/lib/model/record';
-import { searchKey } from '@/lib/text/search';
-
-/** A list that is any longer no longer fits on a small phone. */
-const SHORT_LIST = 7;
+import { matcherFor } from '@/lib/text/search';
 
 interface Search<Item> {
   readonly found: readonly Item[];
-  /** Props for a search field, if the list is long enough to need one. */
-  readonly field: { readonly value: string; onChangeText(text: string): void } | undefined;
+  readonly query: string;
+  setQuery(text: string): void;
+  /** Changes whenever the list should start from the top, to show what was just saved. */
+  readonly startKey: number;
 }
 
-/** Records by date edited, newest first, narrowed to the names that match. */
+const editedAt = cached(({ updatedAt }: LibraryRecord) => Date.parse(updatedAt));
+
+/** Records by date edited, newest first. A search ends rather than hide one that was just saved. */
 export function useSearch<Item extends LibraryRecord>(
   records: ReadonlyMap<string, Item>,
 ): Search<Item> {
   const [query, setQuery] = useState('');
-  const entries = useMemo(
-    () =>
-      [...records.values()]
-        .map((item) => ({ item, key: searchKey(item.name), edited: Date.parse(item.updatedAt) }))
-        .sort((a, b) => b.edited - a.edited),
+  const [startKey, setStartKey] = useState(0);
+  const [known, setKnown] = useState(records);
+  const inFront = useIsFocused();
+
+  if (records !== known) {
+    const saved = [...records.values()].filter((record) => record !== known.get(record.id));
+    const hidden = !saved.every(matcherFor(query));
+    if (hidden) setQuery('');
+    if (hidden || (!inFront && records.size > known.size)) setStartKey(startKey + 1);
+    setKnown(records);
+  }
+
+  const sorted = useMemo(
+    () => [...records.values()].sort((a, b) => editedAt(b) - editedAt(a)),
     [records],
   );
-  const wanted = searchKey(query);
-  const searchable = records.size > SHORT_LIST || query !== '';
-
-  return {
-    found: entries.filter(({ key }) => key.includes(wanted)).map(({ item }) => item),
-    field: searchable ? { value: query, onChangeText: setQuery } : undefined,
-  };
+  const found = useMemo(() => sorted.filter(matcherFor(query)), [sorted, query]);
+  return { found, query, setQuery, startKey };
 }

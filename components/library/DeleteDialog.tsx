@@ -4,9 +4,12 @@ import { useLibrary, useServices } from '@/components/hooks/services';
 import { Dialog } from '@/components/shell/Dialog';
 import { Button } from '@/components/ui/Button';
 import { sequencesUsing } from '@/lib/model/libraryEdits';
+import type { Sequence } from '@/lib/model/sequence';
 import { counted } from '@/lib/text/labels';
 
 import type { Entry } from './entries';
+
+const MOST_NAMED = 5;
 
 interface Props {
   readonly entry: Entry;
@@ -14,25 +17,29 @@ interface Props {
 }
 
 export function DeleteDialog({ entry: { subject, name }, onClose }: Props): ReactNode {
-  const { library } = useServices();
-  const uses = useLibrary((all) =>
-    subject.kind === 'pattern' ? sequencesUsing(all, subject.id).length : 0,
+  const { library, notices } = useServices();
+  const warning = useLibrary((all) =>
+    warningOf(subject.kind === 'pattern' ? sequencesUsing(all, subject.id) : []),
   );
-  const warning = `Used in ${counted(uses, 'sequence')}. The steps that play it will be removed.`;
 
-  function confirm(): void {
+  async function confirm(): Promise<void> {
     onClose();
-    void library.remove(subject);
+    if (!(await library.remove(subject))) return;
+    const action = { label: 'Undo', run: () => void library.restore(subject) };
+    notices.post({ tone: 'done', message: `Deleted “${name}”`, action });
   }
 
   return (
-    <Dialog
-      title={`Delete “${name}”?`}
-      message={uses > 0 ? warning : 'This cannot be undone.'}
-      onDismiss={onClose}
-    >
+    <Dialog title={`Delete “${name}”?`} message={warning} onDismiss={onClose}>
       <Button label="Cancel" onPress={onClose} />
-      <Button label="Delete" variant="danger" onPress={confirm} />
+      <Button label="Delete" variant="danger" onPress={() => void confirm()} />
     </Dialog>
   );
+}
+
+function warningOf(users: readonly Sequence[]): string {
+  if (users.length === 0) return 'It will be removed from your library.';
+  const names = users.slice(0, MOST_NAMED).map(({ name }) => `“${name}”`);
+  const more = users.length > MOST_NAMED ? ` and ${users.length - MOST_NAMED} more` : '';
+  return `Used in ${counted(users.length, 'sequence')}: ${names.join(', ')}${more}. The steps that play it will be removed.`;
 }

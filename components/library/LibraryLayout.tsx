@@ -3,17 +3,20 @@ import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/u
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useNewRecord } from '@/components/editing/useNewRecord';
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
+import { openEditor } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { themed } from '@/components/theme/theme';
 import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-
-import { LibraryActions } from './LibraryActions';
 
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
@@ -43,13 +46,27 @@ export function LibraryLayout(): ReactNode {
         </TabList>
         <View style={[styles.listLast, styles.body, landscape && styles.sideBySide]}>
           <View style={landscape && styles.beside}>
+            <WaysToBegin />
             <NowPlaying />
-            <LibraryActions />
           </View>
           <TabSlot style={styles.fill} />
         </View>
       </Tabs>
     </Screen>
+  );
+}
+
+function WaysToBegin(): ReactNode {
+  const { trigger: sequences } = useTabTrigger({ name: 'sequences' });
+  const newRecord = useNewRecord();
+  const create = (): void => openEditor(newRecord(sequences?.isFocused ? 'sequence' : 'pattern'));
+  const cramped = useIsCramped();
+
+  return (
+    <ButtonRow>
+      <Button label="Presets" onPress={() => router.navigate('/presets')} />
+      <Button label="New" icon={cramped ? undefined : 'add'} variant="primary" onPress={create} />
+    </ButtonRow>
   );
 }
 

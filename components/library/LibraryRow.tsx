@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
@@ -15,13 +15,15 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Sequence } from '@/lib/model/sequence';
+import { joinedByDots } from '@/lib/text/labels';
 
-import { useEntry, type Entry } from './entries';
+import { editedLabel, useEntry, type Entry } from './entries';
 
 const ACTION_WIDTH = 76;
 
 interface Props {
   readonly record: Pattern | Sequence;
+  readonly today: number;
   /** Whether this is the one row whose actions show. */
   readonly swiped: boolean;
   readonly onSwiped: (id: string | undefined) => void;
@@ -33,15 +35,12 @@ interface RowAction extends NamedAction {
   readonly danger?: boolean;
 }
 
-export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): ReactNode {
+export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props): ReactNode {
   const { library, backups, openMusic, notices } = useServices();
   const styles = useStyles();
   const inset = useInset();
   const labelled = !useIsNarrow();
   const actionWidth = labelled ? ACTION_WIDTH : TOUCH;
-  // Once the keyboard has reached a row, Tab goes on into its actions, which uncovers them.
-  const [reachedId, setReachedId] = useState<string>();
-  const reached = reachedId === record.id;
   const held = useRef(false);
   const entry = useEntry(record);
   const { subject, name } = entry;
@@ -69,10 +68,8 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
       key={label}
       aria-label={label}
       style={[styles.action, { width: actionWidth }, danger && styles.danger]}
-      onFocus={() => show(true)}
-      onBlur={() => show(false)}
       onPress={() => {
-        if (!reached) show(false);
+        show(false);
         run();
       }}
     >
@@ -90,16 +87,12 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
       itemId={record.id}
       restsAt={swiped ? width : 0}
       behind={buttons}
-      keepBehind={reached}
       onRelease={(distance) =>
         show(distance > (swiped ? width - ACTION_WIDTH / 2 : ACTION_WIDTH / 2))
       }
     >
       {(swiping) => (
-        <View
-          style={[styles.row, inset]}
-          onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Tab' && setReachedId(record.id)}
-        >
+        <View style={[inset, styles.row]}>
           <Touch
             style={styles.summary}
             onPress={() => swiping || (swiped ? show(false) : openEditor(subject))}
@@ -109,13 +102,26 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
             onTouchEnd={(event) => held.current && event.preventDefault()}
             {...screenReaderProps(actions)}
           >
-            <MusicSummary grid={entry.pictured} title={entry.title} detail={entry.detail} />
+            <MusicSummary
+              grid={entry.pictured}
+              title={entry.title}
+              detail={joinedByDots(entry.tempo, editedLabel(record.updatedAt, today))}
+            />
           </Touch>
           <PlayRowButton
             subject={subject}
             name={name}
+            disabled={!entry.pictured}
             onPlay={() => swiping || void openMusic.play(subject)}
           />
+          <Touch
+            aria-label={`Actions for ${name}`}
+            aria-expanded={swiped}
+            style={styles.more}
+            onPress={() => swiping || show(!swiped)}
+          >
+            <Icon name="ellipsis-vertical" size={18} tone="secondary" />
+          </Touch>
         </View>
       )}
     </Swipeable>
@@ -123,8 +129,9 @@ export function LibraryRow({ record, swiped, onSwiped, onDelete }: Props): React
 }
 
 const useStyles = themed((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  summary: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 0 },
+  summary: { flex: 1, marginRight: SPACE.xs },
+  more: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   action: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   danger: { backgroundColor: palette.danger },
 }));

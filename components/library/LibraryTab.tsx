@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { useNewRecord } from '@/components/editing/useNewRecord';
 import { Thumbnail } from '@/components/grid/Thumbnail';
 import { useLibrary } from '@/components/hooks/services';
+import { useToday } from '@/components/hooks/useToday';
+import { openEditor } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
@@ -13,7 +16,7 @@ import type { Sequence } from '@/lib/model/sequence';
 import { DeleteDialog } from './DeleteDialog';
 import type { Entry } from './entries';
 import { LibraryRow } from './LibraryRow';
-import { useCreate } from './useCreate';
+import { UnsavedWork } from './UnsavedWork';
 
 const WHEN_EMPTY = {
   pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a grid' },
@@ -23,32 +26,32 @@ const EMBLEM = accentsOfGroups([2, 2, 3]).map((accent) => ({ accent }));
 
 export function LibraryTab({ kind }: { readonly kind: RecordKind }): ReactNode {
   const records = useLibrary<ReadonlyMap<string, Pattern | Sequence>>((all) => all[`${kind}s`]);
-  const create = useCreate(kind);
+  const newRecord = useNewRecord();
   const [doomed, setDoomed] = useState<Entry>();
   const [swipedId, setSwipedId] = useState<string>();
-
-  if (records.size === 0) {
-    return (
-      <Message picture={<Thumbnail beats={EMBLEM} scale={3} />} text={WHEN_EMPTY[kind].text}>
-        <Button label={WHEN_EMPTY[kind].action} onPress={create} />
-      </Message>
-    );
-  }
+  const today = useToday();
 
   return (
     <>
-      <RecordList
-        records={records}
-        footnote="Swipe a row to export, duplicate or delete it."
-        renderRow={(record) => (
-          <LibraryRow
-            record={record}
-            swiped={record.id === swipedId}
-            onSwiped={setSwipedId}
-            onDelete={setDoomed}
-          />
-        )}
-      />
+      <UnsavedWork />
+      {records.size === 0 ? (
+        <Message picture={<Thumbnail beats={EMBLEM} scale={3} />} text={WHEN_EMPTY[kind].text}>
+          <Button label={WHEN_EMPTY[kind].action} onPress={() => openEditor(newRecord(kind))} />
+        </Message>
+      ) : (
+        <RecordList
+          records={records}
+          renderRow={(record) => (
+            <LibraryRow
+              record={record}
+              today={today}
+              swiped={record.id === swipedId}
+              onSwiped={setSwipedId}
+              onDelete={setDoomed}
+            />
+          )}
+        />
+      )}
       {doomed && <DeleteDialog entry={doomed} onClose={() => setDoomed(undefined)} />}
     </>
   );

@@ -1,7 +1,7 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { isSameYear } from 'date-fns/isSameYear';
+import { useMemo } from 'react';
 
 import { useLibrary } from '@/components/hooks/services';
 import type { Grid } from '@/lib/model/grid';
@@ -22,14 +22,18 @@ export interface Entry {
   readonly subject: RecordRef;
   readonly name: string;
   readonly title: string;
-  readonly detail: string;
+  readonly tempo: string | undefined;
+  /** The first grid that is heard. Without one there is nothing to play. */
   readonly pictured: Grid | undefined;
 }
 
 export function useEntry(record: Pattern | Sequence): Entry {
   // Only a sequence's row has to change when some pattern is saved.
   const patterns = useLibrary((library) => ('beats' in record ? EMPTY_LIBRARY : library).patterns);
-  return 'beats' in record ? patternEntry(record) : sequenceEntry(record, patterns);
+  return useMemo(
+    () => ('beats' in record ? patternEntry(record) : sequenceEntry(record, patterns)),
+    [record, patterns],
+  );
 }
 
 function patternEntry(pattern: Pattern): Entry {
@@ -37,7 +41,7 @@ function patternEntry(pattern: Pattern): Entry {
     subject: { kind: 'pattern', id: pattern.id },
     name: patternName(pattern),
     title: titleOf(patternName(pattern), counted(pattern.beats.length, 'beat')),
-    detail: joinedByDots(patternTempoLabel(pattern), editedLabel(pattern.updatedAt)),
+    tempo: patternTempoLabel(pattern),
     pictured: pattern,
   };
 }
@@ -49,10 +53,7 @@ function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry
     subject: { kind: 'sequence', id: sequence.id },
     name: sequenceName(sequence),
     title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
-    detail: joinedByDots(
-      barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first),
-      editedLabel(sequence.updatedAt),
-    ),
+    tempo: barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first),
     pictured: first?.grids[0],
   };
 }
@@ -67,8 +68,7 @@ function titleOf(name: string, size: string): string {
   return joinedByDots(RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name, size);
 }
 
-function editedLabel(date: string): string {
-  if (isToday(date)) return 'Edited today';
-  if (isYesterday(date)) return 'Yesterday';
-  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+export function editedLabel(date: string, today: number): string {
+  const day = ['today', 'yesterday'][differenceInCalendarDays(today, date)];
+  return `Edited ${day ?? format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy')}`;
 }

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/components/hooks/services';
@@ -12,6 +13,12 @@ import { MUSIC_FONT } from '@/components/ui/musicSymbols';
 import { CrashScreen } from './CrashScreen';
 import { Notices } from './Notices';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, so a drag that just missed a slider would leave.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootLayout(): ReactNode {
   const { background } = usePalette();
   const loaded = useStore(useServices().library.state, (library) => library.loaded);
@@ -21,8 +28,11 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
-      <Notices />
+      {/* The router's own provider gives a browser no insets. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashScreen} />
+        <Notices />
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }

@@ -1,6 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { NavigationAwareActivity } from 'expo-router';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 const TWO_ROWS = 140;
 
@@ -22,9 +30,24 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
 
   return (
     <View ref={frame} style={styles.frame}>
-      <FlashList drawDistance={TWO_ROWS} {...props} />
+      {/* On a hidden screen every row measures nothing, so a list left at work would draw them all. */}
+      <NavigationAwareActivity hideWhenNestedAtLevel={1}>
+        <FlashList drawDistance={TWO_ROWS} CellRendererComponent={Cell} {...props} />
+      </NavigationAwareActivity>
     </View>
   );
+}
+
+/** A size can be reported after a search has taken its row away, and FlashList would throw at it. */
+function Cell({ index, onLayout, ...props }: ViewProps & { readonly index: number }): ReactNode {
+  const shown = useRef<number>(undefined);
+
+  useLayoutEffect(() => {
+    shown.current = index;
+    return () => (shown.current = undefined);
+  }, [index]);
+
+  return <View {...props} onLayout={(event) => shown.current === index && onLayout?.(event)} />;
 }
 
 /** Recycled rows stand in the document in any order, so a browser's own Tab would skip some. */

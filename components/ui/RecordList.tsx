@@ -9,33 +9,32 @@ import type { LibraryRecord } from '@/lib/model/record';
 
 import { ListCell } from './ListCell';
 import { LongList } from './LongList';
+import { SearchField } from './SearchField';
 import { Text } from './Text';
-import { TextField } from './TextField';
+
+/** Any more rows than this do not fit on a small phone. */
+const SHORT_LIST = 7;
 
 interface Props<Item> {
   readonly records: ReadonlyMap<string, Item>;
   readonly renderRow: (item: Item) => ReactElement;
-  readonly footnote?: string;
 }
 
 /** Patterns or sequences, newest first, with a search field once the list is long. */
 export function RecordList<Item extends LibraryRecord>(props: Props<Item>): ReactNode {
-  const { records, renderRow, footnote } = props;
-  const { found, field } = useSearch(records);
-  const note = found.length > 0 ? footnote : 'No name matches your search.';
+  const { records, renderRow } = props;
+  const { found, query, setQuery, startKey } = useSearch(records);
   const list = useRef<FlashListRef<Item>>(null);
   // The field then scrolls away with the rows, or it would leave them no room.
   const cramped = useIsCramped();
 
-  const search = field && (
-    <View style={styles.search}>
-      <TextField
-        label="Search"
-        inputMode="search"
-        onChange={() => list.current?.scrollToTop()}
-        {...field}
-      />
-    </View>
+  function find(text: string): void {
+    setQuery(text);
+    list.current?.scrollToTop();
+  }
+
+  const search = (records.size > SHORT_LIST || query !== '') && (
+    <SearchField query={query} onChange={find} />
   );
 
   return (
@@ -43,6 +42,7 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
       {!cramped && search}
       <View style={styles.list}>
         <LongList
+          key={startKey}
           ref={list}
           data={found}
           keyExtractor={({ id }) => id}
@@ -56,10 +56,10 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
           keyboardShouldPersistTaps="handled"
           // A browser takes any scrolling for a drag, even that of a list which a search shortens.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          ListHeaderComponent={cramped ? search : undefined}
-          ListFooterComponent={
+          ListHeaderComponent={(cramped && search) || undefined}
+          ListEmptyComponent={
             <Text variant="caption" style={styles.note}>
-              {note}
+              No name matches your search.
             </Text>
           }
         />
@@ -70,7 +70,6 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  search: { paddingBottom: SPACE.m },
   list: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card },
   note: { padding: SPACE.m, textAlign: 'center' },
 });

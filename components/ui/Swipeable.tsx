@@ -17,16 +17,15 @@ interface Props {
   /** How far to the left the row rests. */
   readonly restsAt: number;
   readonly onRelease: (distance: number) => void;
-  /** What the row uncovers. It is drawn only while in view, unless `keepBehind`. */
+  /** What the row uncovers. It is drawn only while in view. */
   readonly behind: ReactNode;
-  readonly keepBehind?: boolean;
   /** A browser ends a mouse drag with a click, which the row must not take while `swiping`. */
   readonly children: (swiping: boolean) => ReactNode;
 }
 
 /** A row that slides to the left, and leaves vertical drags to its list. */
 export function Swipeable(props: Props): ReactNode {
-  const { itemId, restsAt, onRelease, behind, keepBehind, children } = props;
+  const { itemId, restsAt, onRelease, behind, children } = props;
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const translateX = useSharedValue(0);
@@ -57,7 +56,7 @@ export function Swipeable(props: Props): ReactNode {
           {children(swiping)}
         </Animated.View>
       </GestureDetector>
-      {(swiping || restsAt > 0 || keepBehind) && (
+      {(swiping || restsAt > 0) && (
         <View style={[StyleSheet.absoluteFill, styles.behind]}>{behind}</View>
       )}
     </View>

@@ -2,6 +2,12 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_NAME_LENGTH } from './limits';
 
+const KEPT_END = 10;
+
+export interface Named {
+  readonly name: string;
+}
+
 /** Cuts between characters as a reader sees them, so no emoji or accent is split. */
 export function fitName(text: string, length: number = MAX_NAME_LENGTH): string {
   if (text.length <= length) return text;
@@ -15,4 +21,23 @@ export function fitName(text: string, length: number = MAX_NAME_LENGTH): string 
 /** A name as it is saved: on one line, without stray spaces, and never blank. */
 export function tidyName(text: string, fallback: string): string {
   return fitName(text.replace(/\s+/g, ' ').trim() || fallback).trimEnd();
+}
+
+/** A name that none of `others` has: "Seven copy", or else "Seven copy 2" and so on. */
+export function nameApart(name: string, word: string, others: Iterable<Named>): string {
+  const taken = new Set(Array.from(others, (other) => other.name));
+  const stem = name.replace(new RegExp(` ${word}( \\d+)?$`), '');
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? ` ${word}` : ` ${word} ${number}`;
+    const candidate = abridged(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
+    if (candidate !== name && !taken.has(candidate)) return candidate;
+  }
+}
+
+/** Leaves out the middle, since long names often differ only in a number at the end. */
+function abridged(name: string, length: number): string {
+  const characters = [...splitGraphemes(name)];
+  if (characters.length <= length) return name;
+  const [start, end] = [characters.slice(0, length - KEPT_END - 1), characters.slice(-KEPT_END)];
+  return `${start.join('').trimEnd()}…${end.join('').trimStart()}`;
 }

@@ -1,3 +1,6 @@
+import { cached } from '@/lib/cached';
+import type { Named } from '@/lib/model/name';
+
 /**
  * Accents, and the optional vowel points of Hebrew and Arabic. Other combining marks stay: in
  * Devanagari or Tamil they are the vowels.
@@ -21,13 +24,18 @@ const PLAIN_FORMS: Readonly<Record<string, string>> = {
 };
 const WITH_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
-/** A name matches a query when its key includes the query's: "tala" finds "Tāla". */
-export function searchKey(text: string): string {
+const keyOfName = cached(({ name }: Named) => searchKey(name));
+
+/** Finds the names that hold every word of a query, in any order: "tala adi" finds "Ādi Tāla". */
+export function matcherFor(query: string): (item: Named) => boolean {
+  const words = searchKey(query).match(/\S+/g) ?? [];
+  return (item) => words.every((word) => keyOfName(item).includes(word));
+}
+
+function searchKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
-    .replace(WITH_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(WITH_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
 }

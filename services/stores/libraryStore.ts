@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planImport, type ImportPlan } from '@/lib/backup/importPlan';
-import { copyOfPattern, copyOfSequence } from '@/lib/model/copies';
+import { copyOf } from '@/lib/model/copies';
 import type { Bundle, Library } from '@/lib/model/library';
 import {
   EMPTY_LIBRARY,
@@ -127,9 +127,11 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
   function duplicate({ kind, id }: RecordRef): Promise<void> {
     const { patterns, sequences } = state.getState();
     const pattern = kind === 'pattern' && patterns.get(id);
-    if (pattern) return put({ patterns: [copyOfPattern(pattern, mint)], sequences: [] });
+    if (pattern)
+      return put({ patterns: [copyOf(pattern, patterns.values(), mint)], sequences: [] });
     const sequence = kind === 'sequence' && sequences.get(id);
-    if (sequence) return put({ patterns: [], sequences: [copyOfSequence(sequence, mint)] });
+    if (sequence)
+      return put({ patterns: [], sequences: [copyOf(sequence, sequences.values(), mint)] });
     throw new Error('The original is gone');
   }
 

@@ -1,4 +1,6 @@
-import { searchKey } from '@/lib/text/search';
+import { matcherFor } from '@/lib/text/search';
+
+const finds = (query, name) => matcherFor(query)({ name });
 
 test.each([
   ['tala', 'Ādi Tāla'],
@@ -13,11 +15,17 @@ test.each([
   ['ताल', 'रूपक ताल'],
   [" o'neill  jig ", 'O’Neill jig'],
   ['７/８', '7/8'],
+  ['set wedding', 'Wedding set'],
+  ['2 quart ii', 'Quartet No. 2, II'],
+  ['  ', 'Anything'],
 ])('%j finds %j', (query, name) => {
-  expect(searchKey(name)).toContain(searchKey(query));
+  expect(finds(query, name)).toBe(true);
 });
 
-test('the vowel signs of Devanagari are kept', () => {
-  expect(searchKey('तीन ताल')).toBe('तीन ताल');
-  expect(searchKey('ताल')).not.toContain(searchKey('तिल'));
+test('every word must be there', () => {
+  expect(finds('wedding waltz', 'Wedding set')).toBe(false);
+});
+
+test('the vowel signs of Devanagari count', () => {
+  expect(finds('तिल', 'ताल')).toBe(false);
 });

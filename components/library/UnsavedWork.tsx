@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useDrafts, useServices } from '@/components/hooks/services';
+import { Dialog } from '@/components/shell/Dialog';
+import { openEditor } from '@/components/shell/navigation';
+import { SPACE } from '@/components/theme/tokens';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Form } from '@/components/ui/Form';
+import { Row } from '@/components/ui/Row';
+import { refTo } from '@/lib/model/libraryEdits';
+import { patternName, type Pattern } from '@/lib/model/pattern';
+import { sequenceName, type Sequence } from '@/lib/model/sequence';
+
+/** Offers to continue or discard each draft that was left behind, as when the app was ended. */
+export function UnsavedWork(): ReactNode {
+  const inFront = useIsFocused();
+  const waiting = useDrafts(useShallow((drafts) => (inFront ? drafts.waiting() : [])));
+  if (waiting.length === 0) return null;
+
+  return (
+    <View role="group" aria-label="Unsaved work" style={styles.work}>
+      <Form>
+        <Card>
+          {waiting.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} />
+          ))}
+        </Card>
+      </Form>
+    </View>
+  );
+}
+
+function DraftRow({ draft }: { readonly draft: Pattern | Sequence }): ReactNode {
+  const { drafts } = useServices();
+  const [asking, setAsking] = useState(false);
+  const subject = refTo(draft);
+  const name = 'beats' in draft ? patternName(draft) : sequenceName(draft);
+  const cancel = (): void => setAsking(false);
+
+  return (
+    <Row label={name} hint={`Unsaved ${subject.kind}`}>
+      <Button
+        label="Discard"
+        aria-label={`Discard ${name}`}
+        variant="quiet"
+        onPress={() => setAsking(true)}
+      />
+      <Button
+        label="Continue"
+        aria-label={`Continue ${name}`}
+        variant="plain"
+        onPress={() => openEditor(subject)}
+      />
+      {asking && (
+        <Dialog
+          title="Discard unsaved work?"
+          message={`What you have not saved of “${name}” will be lost.`}
+          onDismiss={cancel}
+        >
+          <Button label="Cancel" onPress={cancel} />
+          <Button label="Discard" variant="danger" onPress={() => drafts.discard(subject)} />
+        </Dialog>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ work: { maxHeight: '35%', marginBottom: SPACE.m } });
