@@ -1,8 +1,11 @@
+import { withInserted } from '@/lib/editing/insert';
+import { withSectionMoved, withStepMoved } from '@/lib/editing/move';
+import { withoutStep } from '@/lib/editing/remove';
 import { stepsOf } from '@/lib/model/sequence';
 import { barNumbered, rangeBetween } from '@/lib/timing/barNumbers';
 import { createServices } from '@/services/createServices';
 
-import { aLink, aSequence } from './builders';
+import { aLink, aSection, aSequence } from './builders';
 import { fakeDevice } from './fakes/fakeDevice';
 
 const FRAME = 1 / 60;
@@ -40,6 +43,7 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
   const ref = music.beats
     ? { kind: 'pattern', id: music.id }
     : { kind: 'sequence', id: bundle.sequences[0].id };
+  const context = { findPattern: drafts.pattern.find, mint: device.mint, defaultBpm: 120 };
   const messages = [];
   const seen = [];
 
@@ -78,7 +82,20 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
 
     sequence: () => drafts.sequence.find(ref.id),
     stepId: (index) => stepsOf(player.sequence())[index].id,
-    editSequence: (edit) => drafts.sequence.edit(ref.id, edit),
+    /** Takes an edit from lib/editing, and the values that stand between sequence and context. */
+    editSequence: (edit, ...values) =>
+      drafts.sequence.edit(ref.id, (old) => edit(old, ...values, context)),
+    removeStep: (index) => player.editSequence(withoutStep, player.stepId(index)),
+    moveStep(from, index, section = 0) {
+      const sectionId = player.sequence().sections[section].id;
+      player.editSequence(withStepMoved, player.stepId(from), { sectionId, index });
+    },
+    moveSection: (from, to) =>
+      player.editSequence(withSectionMoved, player.sequence().sections[from].id, to),
+    addStep(step, before) {
+      const place = before === undefined ? 'end' : { before: player.stepId(before) };
+      player.editSequence(withInserted, [aSection([step])], place);
+    },
     changeSequence: (fields) => player.editSequence((sequence) => ({ ...sequence, ...fields })),
     /** Both set fields as they are given, with none of the editor's rules. */
     changeStep(index, fields) {

@@ -117,7 +117,8 @@ export function phaseAtTime({ start, end }: TimedBeat, time: Seconds): number {
 
 function durationOf({ bar, part, index, inBar }: BarBeat, practice: Practice): number {
   const written = writtenLength(musicOf(bar), bar.cursor.repeat, inBar);
-  return (written * lengthFactor(writtenGrid(bar, part), index)) / speedOf(bar, practice);
+  const share = Math.min(1, endOf(bar) - inBar);
+  return (written * share * lengthFactor(writtenGrid(bar, part), index)) / speedOf(bar, practice);
 }
 
 function writtenGrid(bar: Bar, part: number): Grid {

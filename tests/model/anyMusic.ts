@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { ACCENTS, SOUNDS } from '@/lib/model/beat';
 import { CURVE_TYPES } from '@/lib/model/tempo';
 import { LAYER_KINDS } from '@/lib/model/layer';
-import { BEAT_UNITS, PULSES } from '@/lib/model/pattern';
-import { aLayer, aPattern, aSequence, aLink } from '@/tests/builders';
+import { PULSES } from '@/lib/model/pulse';
+import { aLayer, aLink, aMark, aPattern, aSection, aSequence } from '@/tests/builders';
 
 const PATTERN_IDS = ['A', 'B', 'C'];
 
@@ -30,7 +30,7 @@ const beat = fc
     accent,
     subAccents: mostly(listOf(accent, 1, 3), listOf(accent, 4, 9)),
     sound: oneTimeIn(3, oneOf(SOUNDS)),
-    hold: oneTimeIn(8, oneOf([1.5, 2, 3.5, 8])),
+    hold: oneTimeIn(8, oneOf([1.5, 2, 3.5, 8, 'cue'])),
   })
   .map((fields) => ({ ...fields, subdivisions: fields.subAccents.length }));
 
@@ -52,38 +52,46 @@ const patternWith = (id) =>
       bpm,
       ramp: oneTimeIn(2, fc.tuple(bpm, bpm)),
       ...curve,
-      beatUnit: oneOf(BEAT_UNITS),
+      beatUnit: oneOf([2, 4, 6, 8, 16]),
       pulse: oneTimeIn(3, oneOf(PULSES)),
       layers: oneTimeIn(3, listOf(layer, 1, 3)),
     })
     .map(aPattern);
 
-export const anyGrid = patternWith(oneOf(PATTERN_IDS));
+export const anyPattern = patternWith(oneOf(PATTERN_IDS));
 
-export const anyStepTempo = fc.record({
-  startBpm: oneTimeIn(2, bpm),
-  endBpm: fc.option(bpm, { nil: undefined }),
-  ...curve,
-  spanSteps: between(1, 5),
-});
+/** Each step has a tempo of its own, so that the model need not read marks. */
+export const anyTempo = fc.oneof(
+  { arbitrary: fc.constant('pattern'), weight: 2 },
+  { arbitrary: bpm.map((start) => [aMark({ start, pulse: '1/4' })]), weight: 1 },
+);
+
+export const anyPasses = oneTimeIn(4, fc.subarray([1, 2, 3], { minLength: 1 }));
+export const anyPlays = oneOf([1, 1, 2, 3, 'cue']);
+
+const anyLinked = mostly(oneOf(PATTERN_IDS), fc.constant('missing')).map((id) => ({ id }));
 
 export const anyStep = fc
   .record({
-    patternId: mostly(oneOf(PATTERN_IDS), fc.constant('missing')),
+    patterns: mostly(anyLinked, listOf(anyLinked, 2, 3)),
     repeats: mostly(between(1, 2), between(3, 5)),
-    continues: oneTimeIn(6, fc.constant(true)),
-    tempo: oneTimeIn(3, anyStepTempo),
+    tempo: anyTempo,
+    onPasses: anyPasses,
   })
-  .map((fields) => aLink({}, fields));
+  .map(({ patterns, ...fields }) => aLink(patterns, fields));
 
-/** A sequence that can use every field, with its patterns. */
+const anySection = fc
+  .tuple(listOf(anyStep, 0, 4), anyPlays)
+  .map(([steps, plays]) => aSection(steps, { plays }));
+
+/** A sequence of any form, with its patterns. */
 export const anyMusic = fc.record({
   patterns: fc.tuple(...PATTERN_IDS.map((id) => patternWith(fc.constant(id)))),
   sequence: fc
     .record({
-      steps: listOf(anyStep, 1, 7),
+      sections: listOf(anySection, 1, 4),
       loop: mostly(fc.boolean(), fc.constant(true)),
       carryTempo: fc.boolean(),
     })
-    .map(({ steps, ...fields }) => aSequence(steps, fields)),
+    .map(({ sections, ...fields }) => aSequence(sections, fields)),
 });

@@ -1,18 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { barAfter, reread, stepAfter, topBar } from './bars';
 import { beatsOf, countInBeatsOf } from './beats';
-import { stepsOf } from './steps';
-import { temposOf } from './tempo';
+import { barAfter, reread, stepAfter, topBar, waitsForGo } from './order';
+import { sectionsOf, stepsOf, withId } from './steps';
 
 const START_LEAD = 0.02;
 const COMMITTED = 0.1;
+const DOUBLE_PRESS = 0.35;
 /** A click is lit in the frame nearest to it, which can be this much early. */
 const HALF_FRAME = 1 / 120;
 
 const beatsIn = (bar) => (!bar ? [] : bar.countIn ? countInBeatsOf(bar) : beatsOf(bar));
-const shapeOf = (bar) =>
-  bar && [bar.visit, bar.grids, temposOf(bar).ramps, bar.span?.tempo.spanSteps];
+const shapeOf = (bar) => bar && [bar.visit, bar.grids, bar.stated];
 
 /**
  * A second metronome, to hold the real one against. It shares no code with the app, and keeps no
@@ -27,21 +26,34 @@ export function modelMetronome(music, { countInBars = 0 } = {}) {
   let restOfBar = [];
   let musicEnds = false;
   let pausedAt;
-  let skippedVisit;
+  let skip;
+  let lastGo = -Infinity;
   let clicks = [];
 
   /** A bar begun anew, after a pause or a count-in. */
   function afresh(bar) {
-    const step = stepsOf(music).find(({ id }) => id === bar.stepId);
-    const repeats = bar.repeat === 0 && step ? step.repeats : bar.repeats;
-    const again = bar.visit !== skippedVisit && reread(music, { ...bar, repeats, countIn: 0 });
-    return again || stepAfter(music, bar);
+    if (bar.visit === skip?.visit) return skipped(bar);
+    const unstarted = bar.repeat === 0;
+    const { repeats } = (unstarted && withId(stepsOf(music), bar.stepId)) || bar;
+    const opensSection = unstarted && bar.pass.token === bar.visit;
+    const { plays } = (opensSection && withId(sectionsOf(music), bar.pass.sectionId)) || bar.pass;
+    const again = { ...bar, repeats, pass: { ...bar.pass, plays }, countIn: 0 };
+    return reread(music, again) ?? stepAfter(music, bar);
   }
 
+  function skipped(from) {
+    let bar = from;
+    for (let left = skip.steps; bar && left > 0; left--) bar = stepAfter(music, bar);
+    return bar;
+  }
+
+  const countedIn = (bar, bars) => ({ ...bar, countIn: beatsOf(bar).length === 1 ? 2 : bars });
+
   function following(bar) {
-    if (!bar.countIn) return (bar.visit === skippedVisit ? stepAfter : barAfter)(music, bar);
+    if (!bar.countIn) return bar.visit === skip?.visit ? skipped(bar) : barAfter(music, bar);
     const next = afresh(bar);
-    return next && { ...next, countIn: bar.countIn - 1 };
+    if (next?.visit === bar.visit) return { ...next, countIn: bar.countIn - 1 };
+    return next && countedIn(next, bar.countIn);
   }
 
   function settle(start) {
@@ -56,20 +68,23 @@ export function modelMetronome(music, { countInBars = 0 } = {}) {
 
   function advance(duration) {
     now += duration;
-    while (settled.length > 0 && !musicEnds && settled.at(-1).end <= now + COMMITTED) {
+    while (
+      isSounding() &&
+      !musicEnds &&
+      !settled.at(-1).waits &&
+      settled.at(-1).end <= now + COMMITTED
+    ) {
       if (restOfBar.length === 0) restOfBar = beatsIn(following(settled.at(-1).bar));
       musicEnds = restOfBar.length === 0;
       if (!musicEnds) settle(settled.at(-1).end);
     }
-    settled = settled.filter(({ end }) => end > now);
+    settled = settled.filter(({ end, waits }) => waits || end > now);
   }
 
   function beatsToResume() {
     const bar = pausedAt ? afresh(pausedAt.bar) : topBar(music);
     const beats = beatsIn(bar);
-    if (bar && countInBars > 0) {
-      return beatsIn({ ...bar, countIn: beats.length === 1 ? 2 : countInBars });
-    }
+    if (bar && countInBars > 0) return beatsIn(countedIn(bar, countInBars));
     if (!pausedAt || !isDeepStrictEqual(shapeOf(bar), shapeOf(pausedAt.bar))) return beats;
     const { part, index } = pausedAt;
     return beats.slice(beats.findIndex((beat) => beat.part === part && beat.index === index));
@@ -81,14 +96,21 @@ export function modelMetronome(music, { countInBars = 0 } = {}) {
     rewindIfNothingIsLeft();
   }
 
+  function run(beats) {
+    restOfBar = beats;
+    rest(undefined);
+    if (restOfBar.length > 0) settle(now + START_LEAD);
+    advance(0);
+  }
+
   function rewindIfNothingIsLeft() {
-    if (!place()) pausedAt = undefined;
+    if (!shownBeat()) pausedAt = undefined;
   }
 
   const isSounding = () => settled.length > 0;
 
   /** The beat that is shown as playing, or where Play would begin. */
-  function place() {
+  function shownBeat() {
     if (!isSounding()) return beatsToResume()[0];
     return settled.find(({ end }) => now + HALF_FRAME < end) ?? settled.at(-1);
   }
@@ -97,39 +119,49 @@ export function modelMetronome(music, { countInBars = 0 } = {}) {
     advance,
     play() {
       if (isSounding()) return;
-      restOfBar = beatsToResume();
-      rest(undefined);
-      if (restOfBar.length > 0) settle(now + START_LEAD);
-      advance(0);
+      lastGo = -Infinity;
+      run(beatsToResume());
     },
     pause: () => rest(settled[0] ?? pausedAt),
     stop: () => rest(undefined),
     skip() {
-      pausedAt &&= place();
-      skippedVisit = place()?.bar.visit;
-      rewindIfNothingIsLeft();
+      pausedAt &&= shownBeat();
+      const heard = shownBeat();
+      if (!isSounding() && !pausedAt) return;
+      const { visit, countIn } = heard.bar;
+      skip = { visit, steps: skip?.visit === visit ? skip.steps + 1 : 1 };
+      if (!isSounding() || !countIn) return rewindIfNothingIsLeft();
+      pausedAt = heard;
+      run(beatsToResume());
+    },
+    go() {
+      const heard = isSounding() && now - lastGo >= DOUBLE_PRESS && shownBeat();
+      if (!heard || !(heard.waits || waitsForGo(music, heard.bar))) return;
+      lastGo = now;
+      if (heard.waits) run(restOfBar.length > 0 ? restOfBar : beatsIn(following(heard.bar)));
+      else music = { ...music, go: heard.bar.pass.token };
     },
     setMusic(edited) {
-      music = edited;
+      music = { ...edited, go: music.go };
       rewindIfNothingIsLeft();
     },
     setSpeed: (percent) => void (speed = percent / 100),
 
-    place,
+    shownBeat,
     clicksHeard: () => clicks.filter(({ time }) => time <= now),
     status() {
       if (!isSounding()) return pausedAt ? 'paused' : 'idle';
-      return place().bar.countIn ? 'countIn' : 'playing';
+      return shownBeat().bar.countIn ? 'countIn' : 'playing';
     },
     light() {
       if (!isSounding()) return undefined;
-      const beat = place();
+      const beat = shownBeat();
       const phase = (now + HALF_FRAME - beat.start) / (beat.end - beat.start);
       return phase >= 0 && phase < 1 ? { ...beat, ...beat.lightsAt(phase) } : undefined;
     },
     /** Plays on in thought until another step begins. */
     nextStepId() {
-      const heard = place();
+      const heard = shownBeat();
       const ahead = isSounding() ? settled.slice(settled.indexOf(heard)) : [heard];
       let bar = (ahead.find((beat) => beat?.bar.visit !== heard?.bar.visit) ?? ahead.at(-1))?.bar;
       while (bar && bar.visit === heard.bar.visit) {

@@ -1,44 +1,34 @@
 export const total = (values) => values.reduce((sum, value) => sum + value, 0);
 
-/** The list as a musician sees it: a long bar and its later parts are one step. */
-export function stepsOf({ sequence, patterns }) {
-  const steps = [];
-  sequence.steps.forEach((stored, storedAt) => {
-    const pattern = patterns.find(({ id }) => id === stored.patternId);
-    if (stored.continues && storedAt > 0) steps.at(-1).grids.push(pattern);
-    else steps.push({ ...stored, storedAt, grids: [pattern] });
-  });
-  return steps;
+/** Each section with the steps that can be played, and each step with its grids. */
+export function sectionsOf({ sequence, patterns }) {
+  const gridOf = (part) =>
+    part.patternId ? patterns.find(({ id }) => id === part.patternId) : part;
+  return sequence.sections.map(({ id, plays, steps }) => ({
+    id,
+    plays,
+    lastPass:
+      plays === 'cue' ? Math.max(2, ...steps.flatMap((step) => step.onPasses ?? [])) : plays,
+    steps: steps
+      .map((step) => ({ ...step, sectionId: id, grids: step.bar.map(gridOf) }))
+      .filter(({ grids }) => grids.every(Boolean)),
+  }));
 }
 
-export const isPlayable = (step) => Boolean(step?.grids.every(Boolean));
+export const stepsOf = (music) => sectionsOf(music).flatMap(({ steps }) => steps);
 
-export function pulsesPerBeat({ beatUnit, pulse }) {
-  if (!pulse) return 1;
-  const [top, bottom] = pulse.split('/');
-  return 1 / beatUnit / (top / bottom);
-}
+export const withId = (items, id) => items.find((item) => item.id === id);
 
-export const pulsesPerBar = (grids) =>
-  total(grids.map((grid) => grid.beats.length * pulsesPerBeat(grid)));
+/** Every written bar, from the top. */
+export const barsOf = (steps) =>
+  steps.flatMap(({ id, repeats }) =>
+    Array.from({ length: repeats }, (_, repeat) => ({ stepId: id, repeat })),
+  );
 
-/** The step whose tempo covers this one: the nearest with a tempo, if its span reaches so far. */
-function spanOwnerOf(steps, step) {
-  const owner = steps.findLast((other) => other.tempo && other.storedAt <= step.storedAt);
-  return owner && step.storedAt < owner.storedAt + owner.tempo.spanSteps ? owner : undefined;
-}
-
-/** Where a step lies in its span, in pulses of the other steps. */
-export function placeInSpan(steps, step) {
-  const owner = spanOwnerOf(steps, step);
-  if (!owner) return undefined;
-  const members = steps.filter((other) => isPlayable(other) && spanOwnerOf(steps, other) === owner);
-  const lengths = members.map(({ grids, repeats }) => pulsesPerBar(grids) * repeats);
-  const at = members.indexOf(step);
-  return {
-    ownerId: owner.id,
-    tempo: owner.tempo,
-    before: total(lengths.slice(0, at)),
-    after: total(lengths.slice(at + 1)),
-  };
+export function isLooped(music, { stepId, repeat }) {
+  if (!music.range) return true;
+  const ids = stepsOf(music).map(({ id }) => id);
+  const rank = (bar) => 100 * ids.indexOf(bar.stepId) + bar.repeat;
+  const here = rank({ stepId, repeat });
+  return rank(music.range.from) <= here && here <= rank(music.range.to);
 }

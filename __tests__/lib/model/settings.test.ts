@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/model/settings';
 
 test('a fresh install is at 120 BPM, with no count-in, flash or haptics', () => {
@@ -12,7 +14,9 @@ test('a fresh install is at 120 BPM, with no count-in, flash or haptics', () => 
 });
 
 test('settings that are missing take their defaults, and the rest are kept', () => {
-  expect(settingsSchema.parse({ version: 1, volume: 0, soundByAccent: { none: 'wood' } })).toEqual({
+  expect(
+    v.parse(settingsSchema, { version: 1, volume: 0, soundByAccent: { none: 'wood' } }),
+  ).toEqual({
     ...DEFAULT_SETTINGS,
     volume: 0,
     soundByAccent: { strong: 'high', normal: 'click', none: 'wood' },
@@ -22,6 +26,6 @@ test('settings that are missing take their defaults, and the rest are kept', () 
 test.each([{ defaultBpm: 401 }, { countInBars: 3 }, { countInBars: 0.5 }, { volume: 1.1 }])(
   '%j is invalid',
   (fields) => {
-    expect(settingsSchema.safeParse({ version: 1, ...fields }).success).toBe(false);
+    expect(v.is(settingsSchema, { version: 1, ...fields })).toBe(false);
   },
 );

@@ -97,7 +97,7 @@ describe('layers', () => {
     expect(timesOf(await heardFor(3.6, pattern), 'wood')).toEqual([0, 2, 3.166667, 3.5]);
   });
 
-  test('a muted layer, and a muted pulse, are silent', async () => {
+  test('a muted layer, and a muted hit, are silent', async () => {
     const layers = [aLayer({ muted: true }), aLayer({ accents: ['muted', 'normal'] })];
     expect(timesOf(await heardFor(2, aPattern({ layers })), 'wood')).toEqual([1]);
   });
@@ -116,8 +116,8 @@ describe('layers', () => {
   test('each layer has a light of its own', async () => {
     const layers = [aLayer({ hits: 5 }), aLayer({ kind: 'polymetre' })];
     const player = await heardFor(1.57, aPattern({ layers }));
-    expect(player.playhead.getState().light.pulses).toEqual([3, 0]);
+    expect(player.playhead.getState().light.hits).toEqual([3, 0]);
     player.advance(0.1);
-    expect(player.playhead.getState().light.pulses).toEqual([4, 0]);
+    expect(player.playhead.getState().light.hits).toEqual([4, 0]);
   });
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { action, anyEdit, perform, weighted } from '@/tests/model/anyAction';
 import { anyMusic, between } from '@/tests/model/anyMusic';
-import { duetOf, expectSameClicks } from '@/tests/model/duet';
+import { appAndModel, expectSameClicks } from '@/tests/model/appAndModel';
 
 const anyDelay = weighted(
   [3, action('wait', between(0, 100))],
@@ -15,39 +15,41 @@ const anyAction = weighted(
   [8, action('play')],
   [3, action('pause')],
   [1, action('stop')],
-  [2, action('skip')],
+  [3, action('skip')],
+  [5, action('go')],
+  [2, action('loop', fc.option(fc.tuple(between(1, 12), between(1, 12)), { freq: 3 }))],
   [1, action('setSpeed', between(25, 200))],
 );
 
 const anyScript = fc.array(fc.tuple(anyDelay, anyAction), { maxLength: 80, size: 'max' });
 
 function expectSameState({ player, model }) {
-  const { status, place, next } = player.state();
-  const { step, repeat } = place?.bar.cursor ?? {};
-  const bar = model.place()?.bar;
-  expect([status, step?.id, repeat, step?.repeats]).toEqual([
+  const { status, position, nextStep } = player.state();
+  const { stepId, repeat, repeats, pass } = position ?? {};
+  const bar = model.shownBeat()?.bar;
+  expect([status, stepId, repeat, repeats, pass]).toEqual([
     model.status(),
     bar?.stepId,
     bar?.repeat,
     bar?.repeats,
+    bar?.pass.number,
   ]);
-  expect(next?.cursor.step.id).toBe(model.nextStepId());
+  expect(nextStep?.stepId).toBe(model.nextStepId());
 }
 
 function expectSameLight({ player, model }) {
   const lit = model.light();
   if (!lit) return;
   const { light, tempo } = player.playhead.getState();
-  const { bar, part, index } = light.place;
-  expect([bar.cursor.step.id, part, index, light.subdivision, light.pulses, tempo]).toEqual([
+  expect([light.stepId, light.part, light.cell, light.subdivision, light.hits, tempo.bpm]).toEqual([
     lit.bar.stepId,
     lit.part,
     lit.index,
     lit.subdivision,
-    lit.layerPulses,
+    lit.hits,
     expect.closeTo(lit.bpm, 8),
   ]);
-  const written = Number((tempo / lit.speed).toFixed(8));
+  const written = Number((tempo.bpm / lit.speed).toFixed(8));
   expect(written >= 20 && written <= 400).toBe(true);
 }
 
@@ -58,17 +60,17 @@ test('under any edits, pauses and freezes, what is heard and shown is what the m
       fc.constantFrom(0, 0, 0, 1, 2),
       anyScript,
       async (music, countInBars, script) => {
-        const duet = duetOf(music, { countInBars });
-        await duet.play();
+        const both = appAndModel(music, { countInBars });
+        await both.play();
         for (const [delay, then] of script) {
-          perform(duet, delay);
-          expectSameState(duet);
-          expectSameLight(duet);
-          await perform(duet, then);
-          expectSameState(duet);
+          perform(both, delay);
+          expectSameState(both);
+          expectSameLight(both);
+          await perform(both, then);
+          expectSameState(both);
         }
-        duet.wait(4000);
-        expectSameClicks(duet.player.clock.heard, duet.model.clicksHeard());
+        both.wait(4000);
+        expectSameClicks(both.player.clock.heard, both.model.clicksHeard());
       },
     ),
   ));

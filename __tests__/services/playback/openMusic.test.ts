@@ -5,6 +5,23 @@ const [A, B] = [...'AB'].map((name) => aPattern({ name, beats: 2 }));
 const refTo = ({ id }) => ({ kind: 'pattern', id });
 
 describe('what is open', () => {
+  test('is compiled once, for the editor and the sound alike', async () => {
+    const player = await playing(sequenceOf([A, B]));
+    player.changeStep(1, { repeats: 2 });
+    expect(player.programOf(player.ref)).toBe(player.state().program);
+  });
+
+  test('is not planned again for a new name or a Save', async () => {
+    const player = await playing(sequenceOf([A, B]));
+    const change = jest.spyOn(player.transport, 'change');
+    player.changeSequence({ name: 'Suite' });
+    player.changePattern(A, { name: 'Prelude' });
+    await player.drafts.save(refTo(A));
+    await player.drafts.save(player.ref);
+    expect(change).not.toHaveBeenCalled();
+    expect(player.openMusic.state.getState().title).toBe('Suite');
+  });
+
   test('gives way to whatever is played, on the lock screen too', async () => {
     const player = await playing(sequenceOf([A, B]));
     expect(player.session.request.title).toBe('Piece');
@@ -30,8 +47,9 @@ describe('what is open', () => {
 });
 
 describe('drafts side by side', () => {
-  test('discarding one leaves the others as they are', () => {
+  test('discarding one leaves the others as they are', async () => {
     const { drafts, changePattern } = opened(sequenceOf([A, B]));
+    await drafts.save(refTo(A));
     [A, B].forEach((pattern) => changePattern(pattern, { baseBpm: 90 }));
     drafts.discard(refTo(A));
     expect([A, B].map(({ id }) => drafts.pattern.find(id).baseBpm)).toEqual([120, 90]);
@@ -39,7 +57,7 @@ describe('drafts side by side', () => {
 
   test('a new one joins those that are there', () => {
     const { drafts } = opened(A);
-    drafts.add({ patterns: [B] }, refTo(B));
+    drafts.pattern.add(B);
     expect([A, B].map(({ id }) => drafts.pattern.find(id))).toEqual([A, B]);
   });
 
@@ -63,7 +81,7 @@ describe('drafts side by side', () => {
     const ref = { kind: 'sequence', id: sequence.id };
     await drafts.save(refTo(A));
     changePattern(A, { baseBpm: 90 });
-    drafts.add({ sequences: [sequence] }, ref);
+    drafts.sequence.add(sequence);
     await drafts.save(ref);
     expect(library.state.getState().patterns.get(A.id).baseBpm).toBe(120);
     expect(drafts.pattern.hasChanges(A.id)).toBe(true);

@@ -1,14 +1,11 @@
-import { withoutStep, withRepeats, withStepsAdded } from '@/lib/model/sequenceEdits';
 import { aPattern, aLink } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 /** Bars of one second each. */
 const [A, B, C, D] = [...'ABCD'].map((name) => aPattern({ name, beats: 2 }));
-const missing = [A, { patternId: 'unreadable' }];
+const missing = [A, { bar: [{ patternId: 'unreadable' }] }];
 
 const heardToEnd = (player) => player.gridsHeardToEnd().join('');
-const removeStep = (player, index) =>
-  player.editSequence((sequence) => withoutStep(sequence, player.stepId(index)));
 
 describe('walking the list', () => {
   test('steps repeat, and a loop goes back to the top', async () => {
@@ -27,14 +24,14 @@ describe('walking the list', () => {
   });
 
   test('the parts of a long bar repeat whole, and count as one bar', async () => {
-    const player = await playing(sequenceOf([[A, { repeats: 2 }], [B, { continues: true }], C]));
+    const player = await playing(sequenceOf([[[A, B], { repeats: 2 }], C]));
     expect(player.state().program).toMatchObject({ stepCount: 2, barCount: 3 });
     expect(heardToEnd(player)).toBe('ABABC');
   });
 
   test('a step whose pattern is missing is skipped, and keeps its number', async () => {
     const player = await playing(sequenceOf([A, missing, C]));
-    expect(player.state().next.cursor.step).toMatchObject({ number: 3, firstBar: 3 });
+    expect(player.state().nextStep).toMatchObject({ stepNumber: 3, barNumber: 3 });
     expect(heardToEnd(player)).toBe('AC');
   });
 
@@ -106,7 +103,7 @@ describe('other changes in play', () => {
   test('a removed step plays to the end of its bar', async () => {
     const player = await playing(sequenceOf([A, [B, { repeats: 9 }], C]));
     player.advance(1.2);
-    removeStep(player, 1);
+    player.removeStep(1);
     expect(heardToEnd(player)).toBe('ABC');
     expect(player.gaps()).toEqual([0.5, 0.5, 0.5, 0.5, 0.5]);
   });
@@ -114,7 +111,7 @@ describe('other changes in play', () => {
   test('removing the only step ends a loop at its bar line', async () => {
     const player = await playing(sequenceOf([[A, { repeats: 9 }]], { loop: true }));
     player.advance(0.2);
-    removeStep(player, 0);
+    player.removeStep(0);
     player.advanceToEnd();
     expect(player.times()).toEqual([0, 0.5]);
   });
@@ -122,8 +119,8 @@ describe('other changes in play', () => {
   test('repeats are read when a step starts', async () => {
     const player = await playing(sequenceOf([[A, { repeats: 2 }], B], { loop: true }));
     player.advance(0.5);
-    player.editSequence((sequence) => withRepeats(sequence, player.stepId(0), 1));
-    player.editSequence((sequence) => withRepeats(sequence, player.stepId(1), 2));
+    player.changeStep(0, { repeats: 1 });
+    player.changeStep(1, { repeats: 2 });
     player.advance(5);
     expect(player.gridsHeard().join('')).toBe('AABBAB');
   });
@@ -131,7 +128,7 @@ describe('other changes in play', () => {
   test('a step added during the last bar is played', async () => {
     const player = await playing(sequenceOf([A, B]));
     player.advance(1.8);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(A)]).value);
+    player.addStep(aLink(A));
     expect(heardToEnd(player)).toBe('ABA');
   });
 

@@ -1,4 +1,3 @@
-import { withoutStep, withStepsAdded } from '@/lib/model/sequenceEdits';
 import { aPattern, aLink } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
@@ -10,29 +9,24 @@ const eachPass = {
   target: 200,
   step: 10,
   every: 1,
-  counting: 'passes',
+  counting: 'runs',
 };
 
-function barShown(player) {
-  const { step, repeat } = player.state().place.bar.cursor;
-  return step.firstBar + repeat;
-}
+const barShown = (player) => player.state().position.barNumber;
 
 describe('the starting bar', () => {
-  test.each([
-    [1, 3],
-    [4, 4],
-    [6, 3],
-  ])('set to %d, with bars 3 to 5 looped, is bar %d', (start, bar) => {
+  test('can lie inside the looped bars', () => {
     const player = opened(sequenceOf([[A, { repeats: 8 }]]));
     player.loopBars(3, 5);
-    player.startFromBar(start);
-    expect(barShown(player)).toBe(bar);
+    player.startFromBar(4);
+    expect([barShown(player), player.state().practice.range.from.repeat]).toEqual([4, 2]);
   });
 
-  test('moves past a step that cannot be played', () => {
-    const player = opened(sequenceOf([A, [B, { patternId: 'unreadable', repeats: 2 }], C]));
-    player.startFromBar(2);
+  test('in a step that cannot be played is the nearest that can', () => {
+    const player = opened(
+      sequenceOf([A, [B, { bar: [{ patternId: 'unreadable' }], repeats: 2 }], C]),
+    );
+    player.startFromBar(3);
     expect(barShown(player)).toBe(4);
   });
 
@@ -81,7 +75,7 @@ test('a removed step gives way to the one that stood below it, wherever that is 
   await player.play();
   player.moveStep(3, 0);
   player.advance(1.2);
-  player.editSequence((sequence) => withoutStep(sequence, player.stepId(0)));
+  player.removeStep(0);
   player.moveStep(0, 2);
   expect(player.gridsHeardToEnd().join('')).toBe('CDA');
 });
@@ -110,8 +104,8 @@ describe('a looped range', () => {
     player.loopBars(2, 3);
     await player.play();
     player.advance(1.2);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(D)], 2).value);
-    player.editSequence((sequence) => withStepsAdded(sequence, [aLink(A)], 0).value);
+    player.addStep(aLink(D), 2);
+    player.addStep(aLink(A), 0);
     player.advance(3);
     expect(player.gridsHeard().join('')).toBe('BCDCB');
   });
@@ -152,12 +146,12 @@ test('a step that is moved, and removed a bar later, gives way at its new place'
   await player.play();
   player.moveStep(2, 1);
   player.advance(1.2);
-  player.editSequence((sequence) => withoutStep(sequence, player.stepId(1)));
+  player.removeStep(1);
   expect(player.gridsHeardToEnd().join('')).toBe('CCBD');
 });
 
 test('a long bar is counted in once, though its first part has one beat', async () => {
-  const music = sequenceOf([aPattern({ beats: 1 }), [B, { continues: true }]]);
+  const music = sequenceOf([[[aPattern({ beats: 1 }), B]]]);
   const player = await playing(music, { settings: { countInBars: 1 } });
   player.advance(1.7);
   expect(player.voices()).toEqual(['countInStrong', 'countIn', 'countIn', 'highStrong']);

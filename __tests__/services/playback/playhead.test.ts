@@ -1,4 +1,3 @@
-import { withoutStep } from '@/lib/model/sequenceEdits';
 import { aPattern } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
@@ -7,7 +6,7 @@ const [A, B] = [...'AB'].map((name) => aPattern({ name, beats: 2 }));
 
 test('before Play nothing is lit, and the tempo is the one that Play would begin at', () => {
   const { playhead } = opened(aPattern({ ramp: [80, 160] }), { practice: { speedPercent: 50 } });
-  expect(playhead.getState()).toEqual({ light: undefined, tempo: 40 });
+  expect(playhead.getState()).toMatchObject({ light: undefined, tempo: { bpm: 40 } });
 });
 
 test('delayed lights show every beat, however short', async () => {
@@ -25,15 +24,15 @@ test('a silent bar is drawn once a beat, not once a frame', async () => {
 });
 
 test('the grid on show moves on to each part of a long bar', async () => {
-  const player = await playing(sequenceOf([A, [B, { continues: true }]]));
+  const player = await playing(sequenceOf([[[A, B]]]));
   player.advance(1.2);
-  expect(player.state().place.grid.pattern).toBe(B);
+  expect(player.state().position.grid).toBe(B);
 });
 
 test('a removed step is not shown as waiting for an edit', async () => {
   const player = await playing(sequenceOf([aPattern({ beats: 8 }), B]));
-  player.editSequence((sequence) => withoutStep(sequence, player.stepId(0)));
-  expect(player.state().waiting).toBeUndefined();
+  player.removeStep(0);
+  expect(player.state().pending).toBeUndefined();
 });
 
 test('the last frame lights nothing beyond the last beat', async () => {

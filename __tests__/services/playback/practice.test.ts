@@ -1,10 +1,9 @@
-import { withoutStep, withRepeats } from '@/lib/model/sequenceEdits';
-import { aPattern, aStepTempo } from '@/tests/builders';
+import { aPattern, aMark } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 /** Bars of one second each. */
 const [A, B, C, D] = [...'ABCD'].map((name) => aPattern({ name, beats: 2 }));
-const ritardando = [A, { repeats: 4, tempo: aStepTempo({ startBpm: 120, endBpm: 80 }) }];
+const ritardando = [A, { repeats: 4, tempo: [aMark({ start: 120, to: 80 })] }];
 const trainer = (fields) => ({ unit: 'bpm', every: 1, counting: 'bars', ...fields });
 
 describe('practice speed', () => {
@@ -52,7 +51,7 @@ describe('starting anywhere', () => {
   test('goes back to the top when its step is removed', async () => {
     const player = opened(sequenceOf([A, B, C]));
     player.startFromBar(2);
-    player.editSequence((sequence) => withoutStep(sequence, player.stepId(1)));
+    player.removeStep(1);
     await player.play();
     expect(player.gridsHeardToEnd().join('')).toBe('AC');
   });
@@ -63,7 +62,7 @@ describe('stepping', () => {
     const player = await playing(sequenceOf([ritardando, B], { carryTempo: true }));
     player.advance(0.2);
     player.practice.nextStep();
-    expect(player.state().waiting).toBe('skip');
+    expect(player.state().pending).toBe('skip');
     player.advanceToEnd();
     expect(player.tempos()).toEqual([120, 115, 80, 80]);
   });
@@ -128,8 +127,8 @@ describe('a looped range', () => {
 
   test.each([
     ['its ends change places', (player) => player.moveStep(2, 0)],
-    ['an end is removed', (player) => player.editSequence((s) => withoutStep(s, player.stepId(1)))],
-    ['its last bar is gone', (p) => p.editSequence((s) => withRepeats(s, p.stepId(2), 1))],
+    ['an end is removed', (player) => player.removeStep(1)],
+    ['its last bar is gone', (p) => p.changeStep(2, { repeats: 1 })],
   ])('is cleared with a notice when %s', (_, edit) => {
     const player = opened(sequenceOf([A, B, [C, { repeats: 2 }]]));
     player.loopBars(2, 4);
@@ -157,7 +156,7 @@ describe('the speed trainer', () => {
   });
 
   test('counts passes of a range, in percent', async () => {
-    const fields = { unit: 'percent', start: 70, target: 100, step: 10, counting: 'passes' };
+    const fields = { unit: 'percent', start: 70, target: 100, step: 10, counting: 'runs' };
     const player = opened(sequenceOf([A, B, C]), { practice: { speedTrainer: trainer(fields) } });
     player.loopBars(2, 3);
     await player.play();

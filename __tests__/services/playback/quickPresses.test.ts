@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 
 import { action, anyEdit, perform, weighted } from '@/tests/model/anyAction';
 import { anyMusic, between } from '@/tests/model/anyMusic';
-import { duetOf, expectSameClicks } from '@/tests/model/duet';
+import { appAndModel, expectSameClicks } from '@/tests/model/appAndModel';
 
 /** The session and the clock answer only when told to, in any order, and either can refuse. */
-function withSlowOutput(duet) {
-  const { player, model } = duet;
+function withSlowOutput(both) {
+  const { player, model } = both;
   const requests = [];
   /** The press of Play that still counts, and the one whose request is being made. */
   let wanted, asking;
@@ -24,20 +24,20 @@ function withSlowOutput(duet) {
     press();
   };
 
-  const slowDuet = {
-    ...duet,
+  const slowed = {
+    ...both,
     refusals: 0,
     status: () => (wanted ? 'starting' : model.status()),
-    pause: callingOff(duet.pause),
-    stop: callingOff(duet.stop),
+    pause: callingOff(both.pause),
+    stop: callingOff(both.stop),
     play() {
-      const canStart = ['idle', 'paused'].includes(slowDuet.status()) && model.place();
+      const canStart = ['idle', 'paused'].includes(slowed.status()) && model.shownBeat();
       if (canStart) wanted = asking = { answersDue: 2 };
       void player.play();
     },
     editSequence(edit) {
       const before = model.status();
-      duet.editSequence(edit);
+      both.editSequence(edit);
       if (model.status() !== before) wanted = undefined;
     },
     async answer(which, agrees) {
@@ -49,10 +49,10 @@ function withSlowOutput(duet) {
       if (asking !== wanted || (agrees && --wanted.answersDue > 0)) return;
       wanted = undefined;
       if (agrees) model.play();
-      else slowDuet.refusals++;
+      else slowed.refusals++;
     },
   };
-  return slowDuet;
+  return slowed;
 }
 
 const anyPress = weighted(
@@ -74,16 +74,16 @@ function expectNothingLeftRunning({ clock, session, frames, wakeLock }) {
 test('any quick mix of Play, Pause, Stop and edits gives one stream and leaves none behind', () =>
   fc.assert(
     fc.asyncProperty(anyMusic, between(0, 1), anyScript, async (music, countInBars, script) => {
-      const duet = withSlowOutput(duetOf(music, { countInBars }));
-      const { player, model } = duet;
+      const both = withSlowOutput(appAndModel(music, { countInBars }));
+      const { player, model } = both;
       for (const [delay, press] of [...script, [500, ['stop']]]) {
-        duet.wait(delay);
-        await perform(duet, press);
-        expect(player.state().status).toBe(duet.status());
-        if (['idle', 'paused'].includes(duet.status())) expectNothingLeftRunning(player);
+        both.wait(delay);
+        await perform(both, press);
+        expect(player.state().status).toBe(both.status());
+        if (['idle', 'paused'].includes(both.status())) expectNothingLeftRunning(player);
       }
-      duet.wait(5000);
+      both.wait(5000);
       expectSameClicks(player.clock.heard, model.clicksHeard());
-      expect(player.messages).toHaveLength(duet.refusals);
+      expect(player.messages).toHaveLength(both.refusals);
     }),
   ));

@@ -1,8 +1,7 @@
-import { withoutStep } from '@/lib/model/sequenceEdits';
 import { aLayer, aPattern } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
-const beatShown = (player) => player.state().place.index + 1;
+const beatShown = (player) => player.playhead.getState().light.cell + 1;
 
 async function pausedOnThree(pattern = aPattern(), options) {
   const player = await playing(pattern, options);
@@ -50,7 +49,7 @@ describe('while the output starts', () => {
   test('removing the only step gives the output up again', async () => {
     const player = opened(sequenceOf([aPattern()]));
     const starting = player.play();
-    player.editSequence((sequence) => withoutStep(sequence, player.stepId(0)));
+    player.removeStep(0);
     await starting;
     expect([player.state().status, player.clock.running]).toEqual(['idle', false]);
   });

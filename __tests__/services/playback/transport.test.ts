@@ -1,9 +1,9 @@
-import { withoutStep, withRepeats } from '@/lib/model/sequenceEdits';
 import { aLayer, aPattern } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';
 
 const [A, B] = [...'AB'].map((name) => aPattern({ name, beats: 2 }));
 const countIn = (countInBars) => ({ settings: { countInBars } });
+const beatLit = (player) => player.playhead.getState().light.cell + 1;
 
 async function pausedAfter(duration, music, options) {
   const player = await playing(music, options);
@@ -17,7 +17,7 @@ describe('pause and stop', () => {
   test('Pause cuts the sound at once, and Play resumes at the beat that was heard', async () => {
     const player = await pausedAfter(1.48, aPattern());
     expect(player.times()).toEqual([0, 0.5, 1]);
-    expect(player.playhead.getState().light.place.index).toBe(2);
+    expect(player.playhead.getState().light.cell).toBe(2);
     await player.play();
     player.advance(1.2);
     expect(player.beatsLit()).toEqual([1, 2, 3, 3, 4, 1]);
@@ -37,9 +37,9 @@ describe('pause and stop', () => {
 
   test('a step removed during the pause gives way to the next, and the last to nothing', async () => {
     const player = await pausedAfter(0.7, sequenceOf([A, B]));
-    player.editSequence((sequence) => withoutStep(sequence, player.stepId(0)));
-    expect(player.state().place).toMatchObject({ index: 0, grid: { pattern: B } });
-    player.editSequence((sequence) => withoutStep(sequence, player.stepId(0)));
+    player.removeStep(0);
+    expect([player.state().position.grid, beatLit(player)]).toEqual([B, 1]);
+    player.removeStep(0);
     expect([player.state().status, player.session.state]).toEqual(['idle', 'inactive']);
   });
 
@@ -176,7 +176,7 @@ describe('the count-in', () => {
 
   test('leaves time to change the repeats of the first step', async () => {
     const player = await playing(sequenceOf([A, B]), countIn(1));
-    player.editSequence((sequence) => withRepeats(sequence, player.stepId(0), 2));
+    player.changeStep(0, { repeats: 2 });
     expect(player.gridsHeardToEnd()).toEqual(['A', 'A', 'B']);
   });
 });
@@ -192,7 +192,7 @@ describe('the system', () => {
     interrupt(player);
     player.advance(5);
     expect(player.messages).toEqual(['Playback interrupted']);
-    expect(player.state()).toMatchObject({ status: 'paused', place: { index: 1 } });
+    expect([player.state().status, beatLit(player)]).toEqual(['paused', 2]);
     expect(player.times()).toEqual([0, 0.5]);
   });
 
@@ -209,7 +209,7 @@ describe('the system', () => {
     const player = await playing(sequenceOf([[A, { repeats: 9 }]]));
     player.clock.advance(6.7);
     player.session.emit('remotePause');
-    expect(player.state().place).toMatchObject({ index: 1, bar: { cursor: { repeat: 6 } } });
+    expect([player.state().position.barNumber, beatLit(player)]).toEqual([7, 2]);
   });
 });
 

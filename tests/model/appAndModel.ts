@@ -9,7 +9,7 @@ export const playerOf = ({ patterns, sequence }, options) =>
   opened({ patterns, sequences: [sequence] }, options);
 
 /** The app and the model side by side. Whatever is done to one is done to the other. */
-export function duetOf(written, settings) {
+export function appAndModel(written, settings) {
   const player = playerOf(written, { settings });
   const model = modelMetronome(written, settings);
   let music = written;
@@ -23,7 +23,7 @@ export function duetOf(written, settings) {
   }
 
   function rewrite(changes) {
-    music = { ...music, ...changes };
+    music = { ...music, ...changes, range: player.state().practice.range };
     model.setMusic(music);
   }
 
@@ -45,20 +45,31 @@ export function duetOf(written, settings) {
       model.stop();
     },
     skip() {
-      player.transport.cue();
+      player.transport.skip();
       model.skip();
+    },
+    go() {
+      player.transport.go();
+      model.go();
+    },
+    /** Loops the bars between two numbers, or none. */
+    loop(bars) {
+      if (bars) player.loopBars(...bars);
+      else player.practice.loop(undefined);
+      rewrite({});
     },
     setSpeed(speedPercent) {
       player.practice.change({ speedPercent });
       model.setSpeed(speedPercent);
     },
     editSequence(edit) {
-      rewrite({ sequence: edit(music.sequence) });
-      player.editSequence(() => music.sequence);
+      const sequence = edit(music.sequence);
+      player.editSequence(() => sequence);
+      rewrite({ sequence });
     },
     replacePattern(pattern) {
-      rewrite({ patterns: music.patterns.map((old) => (old.id === pattern.id ? pattern : old)) });
       player.drafts.pattern.edit(pattern.id, () => pattern);
+      rewrite({ patterns: music.patterns.map((old) => (old.id === pattern.id ? pattern : old)) });
     },
   };
 }
