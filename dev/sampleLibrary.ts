@@ -1,13 +1,16 @@
 import { withAccent, withSubdivisions } from '@/lib/model/beat';
 import type { Bundle } from '@/lib/model/library';
 import { newPattern, type Pattern } from '@/lib/model/pattern';
-import { withBeat, withGroups } from '@/lib/model/gridEdits';
+import { withBeat, withMetre } from '@/lib/model/gridEdits';
 import type { Mint } from '@/lib/model/record';
 import { newSequence, newStep, type Step } from '@/lib/model/sequence';
 
 export function sampleLibrary(mint: Mint): Bundle {
   function bar(name: string, groups: number[], fields: Partial<Pattern>): Pattern {
-    return withGroups({ ...newPattern(mint, 120), name, ...fields }, groups, mint);
+    return withMetre(
+      { ...newPattern(mint, 120), name, ...fields },
+      { groups, unit: fields.beatUnit ?? 4 },
+    );
   }
 
   function step({ id }: Pattern, repeats: number): Step {

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
 import { useSize } from '@/components/hooks/useSize';
+import { COLUMN_WIDTH, SPACE } from '@/components/theme/tokens';
 import { screenReaderProps } from '@/components/ui/access';
 import { Touch } from '@/components/ui/Touch';
 import { LETS_SCROLL } from '@/components/ui/touchScroll';
@@ -16,21 +17,27 @@ const HOLD_MS = 400;
 
 interface Props {
   readonly lane: Lane;
-  readonly captionLines: number;
+  /** Both are given the index of the cell's first beat. */
   readonly onTap: (index: number) => void;
   readonly onHold?: (index: number) => void;
 }
 
 export function EditableGrid(props: Props): ReactNode {
   const [size, measured] = useSize();
-  return <View {...measured}>{size && <Cells {...props} width={size.width} />}</View>;
+  // This is right on an upright phone, which so draws the cells once and not after measuring.
+  const expected = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.l;
+  return (
+    <View {...measured}>
+      <Cells {...props} width={size?.width ?? expected} />
+    </View>
+  );
 }
 
 function Cells(props: Props & { readonly width: number }): ReactNode {
-  const { lane, captionLines, width, onTap, onHold } = props;
+  const { lane, width, onTap, onHold } = props;
   // A browser follows a hold with a click, which must neither count as a tap nor hit what opened.
   const [held, setHeld] = useState(false);
-  const layout = touchLayout(lane.groups, width, captionLines);
+  const layout = touchLayout(lane, width);
   const targets = layout.cells.map((frame) => grown(frame, CELL_GAP / 2));
 
   const hold = useLongPressGesture({
@@ -38,9 +45,9 @@ function Cells(props: Props & { readonly width: number }): ReactNode {
     enabled: onHold !== undefined,
     minDuration: HOLD_MS,
     onActivate({ x, y }) {
-      const index = targets.findIndex((target) => contains(target, x, y));
+      const cell = lane.cells[targets.findIndex((target) => contains(target, x, y))];
       setHeld(true);
-      if (index >= 0) onHold?.(index);
+      if (cell) onHold?.(cell.first);
     },
     onFinalize: () => requestAnimationFrame(() => setHeld(false)),
   });
@@ -51,15 +58,15 @@ function Cells(props: Props & { readonly width: number }): ReactNode {
         <Grid lane={lane} layout={layout} />
         {lane.cells.map((cell, index) => {
           const target = targets[index];
-          const edit = onHold ? [{ label: 'Edit beat', run: () => onHold(index) }] : [];
+          const edit = onHold ? [{ label: 'Edit beat', run: () => onHold(cell.first) }] : [];
           return (
             target && (
               <Touch
                 key={index}
                 rapid
-                aria-label={cellName(lane.noun, index, cell)}
+                aria-label={cellName(lane, cell)}
                 style={placed(target)}
-                onPress={() => held || onTap(index)}
+                onPress={() => held || onTap(cell.first)}
                 {...screenReaderProps(edit)}
               />
             )

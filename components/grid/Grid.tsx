@@ -2,16 +2,13 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themed, usePalette } from '@/components/theme/theme';
-import { Text } from '@/components/ui/Text';
 
-import { accentColour, type Cell, type Lane } from './cells';
+import { Captions } from './Captions';
+import { accentColour, type Lane } from './cells';
 import { Highlight } from './Highlight';
-import { CAPTION_LINE, CELL_GAP, type GridLayout, type Rect } from './layout';
+import type { GridLayout } from './layout';
 import { placed, shapesOf } from './shapes';
 import { Ticks } from './Ticks';
-
-const ROOM_FOR_A_WORD = 31;
-const CAPTION_OVERHANG = 7;
 
 interface Props {
   readonly lane: Lane;
@@ -23,7 +20,7 @@ export function Grid({ lane, layout }: Props): ReactNode {
   const palette = usePalette();
   const styles = useStyles();
   const shapes = shapesOf(lane, layout);
-  const well = layout.captionLines > 0 ? styles.well : styles.outline;
+  const well = layout.captioned ? styles.well : styles.outline;
 
   return (
     <View aria-hidden style={[styles.grid, { width: layout.width, height: layout.height }]}>
@@ -39,17 +36,9 @@ export function Grid({ lane, layout }: Props): ReactNode {
                 : { backgroundColor: accentColour(cell.accent, palette) },
             ]}
           />
-          {layout.captionLines > 0 && (
-            <Text
-              variant="caption"
-              allowFontScaling={false}
-              style={[styles.caption, placed(captionBox(frame, layout.captionLines))]}
-            >
-              {caption(index, cell, frame.width)}
-            </Text>
-          )}
         </Fragment>
       ))}
+      {layout.captioned && <Captions lane={lane} shapes={shapes} layout={layout} />}
       <Highlight lane={lane} shapes={shapes}>
         <Ticks shapes={shapes} layout={layout} />
       </Highlight>
@@ -57,25 +46,9 @@ export function Grid({ lane, layout }: Props): ReactNode {
   );
 }
 
-function captionBox({ x, y, width, height }: Rect, lines: number): Rect {
-  return {
-    x: x - CAPTION_OVERHANG,
-    y: y + height + CELL_GAP,
-    width: width + 2 * CAPTION_OVERHANG,
-    height: lines * CAPTION_LINE,
-  };
-}
-
-function caption(index: number, { kriya, hold }: Cell, width: number): string {
-  const gesture =
-    width >= ROOM_FOR_A_WORD * (hold ? 2 : 1) ? kriya : kriya?.charAt(0).toUpperCase();
-  return `${index + 1}\n${gesture ?? ''}${hold ? `×${hold}` : ''}`.trim();
-}
-
 const useStyles = themed((palette) => ({
   grid: { pointerEvents: 'none' },
   well: { backgroundColor: palette.surface },
   outline: { borderWidth: 1, borderColor: palette.line },
   muted: { borderWidth: 2, borderStyle: 'dashed', borderColor: palette.softBeat },
-  caption: { fontSize: 12, lineHeight: CAPTION_LINE, textAlign: 'center' },
 }));

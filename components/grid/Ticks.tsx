@@ -1,40 +1,81 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/components/theme/theme';
+import { Text } from '@/components/ui/Text';
+import { clamp } from '@/lib/numbers';
 
+import { tupletRatio } from './cells';
 import type { GridLayout, Rect } from './layout';
-import type { CellShape } from './shapes';
+import { placed, type CellShape } from './shapes';
 
 interface Props {
   readonly shapes: readonly CellShape[];
   readonly layout: GridLayout;
 }
 
-/** Up to 180 ticks, drawn as three paths. */
+/** Up to 180 ticks, drawn as three paths, and the figures of their tuplets. */
 export function Ticks({ shapes, layout }: Props): ReactNode {
   const palette = usePalette();
   const paths = { sounding: '', resting: '', inMutedCell: '' };
   for (const { cell, ticks } of shapes) {
     ticks.forEach((tick, index) => {
-      const rests = cell.subAccents[index] === 'muted';
-      paths[cell.accent === 'muted' ? 'inMutedCell' : rests ? 'resting' : 'sounding'] += line(tick);
+      const rests = cell.ticks[index]?.accent === 'muted';
+      paths[cell.accent === 'muted' ? 'inMutedCell' : rests ? 'resting' : 'sounding'] += pill(tick);
     });
   }
-  const pen = { strokeWidth: shapes[0]?.ticks[0]?.width, strokeLinecap: 'round' } as const;
-  if (!pen.strokeWidth) return null;
+  if (shapes.every(({ ticks }) => ticks.length === 0)) return null;
 
   return (
-    <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
-      <Path d={paths.sounding} stroke={palette.background} {...pen} />
-      <Path d={paths.resting} stroke={palette.background} strokeOpacity={0.45} {...pen} />
-      <Path d={paths.inMutedCell} stroke={palette.softBeat} {...pen} />
-    </Svg>
+    <>
+      <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
+        <Path d={paths.sounding} fill={palette.background} />
+        <Path d={paths.resting} fill={palette.background} fillOpacity={0.45} />
+        <Path d={paths.inMutedCell} fill={palette.softBeat} />
+      </Svg>
+      {shapes.map((shape, index) => (
+        <Fragment key={index}>
+          {figuresOf(shape).map(({ text, box }, at) => (
+            <Text
+              key={at}
+              variant="label"
+              tone={
+                box.y < shape.bar.y - 1 || shape.cell.accent === 'muted' ? 'text' : 'background'
+              }
+              allowFontScaling={false}
+              style={[styles.figure, placed(box), { fontSize: box.height, lineHeight: box.height }]}
+            >
+              {text}
+            </Text>
+          ))}
+        </Fragment>
+      ))}
+    </>
   );
 }
 
-/** The round caps add half the width at each end. Some renderers skip a line of no length. */
-function line({ x, y, width, height }: Rect): string {
-  return `M${x + width / 2} ${y + width / 2}v${Math.max(0.01, height - width)}`;
+function pill({ x, y, width, height }: Rect): string {
+  const cap = `a${width / 2} ${width / 2} 0 0 1`;
+  return `M${x} ${y + width / 2}${cap} ${width} 0v${height - width}${cap} ${-width} 0z`;
 }
+
+/** "5:3" at the top of a wide cell, and "3" over each tick that is divided again. */
+function figuresOf({ cell, frame, ticks }: CellShape): { text: string; box: Rect }[] {
+  const size = clamp(frame.height / 8, { min: 12, max: 28 });
+  const small = size * 0.75;
+  const figures = ticks.flatMap(({ x, width }, index) => {
+    const notes = cell.ticks[index]?.notes ?? 1;
+    if (notes === 1) return [];
+    const top = Math.min(...ticks.map(({ y }) => y)) - small - 1;
+    const box = { x: x + (width - small) / 2, y: top, width: small, height: small };
+    return { text: String(notes), box };
+  });
+  // Where the figures would run into each other, the first stands for them all.
+  const legible = cell.ticks.length * small * 0.6 > frame.width ? figures.slice(0, 1) : figures;
+  const ratio = tupletRatio(cell);
+  const ratioBox = { ...frame, y: frame.y + size / 3, height: size };
+  return ratio ? [{ text: ratio, box: ratioBox }, ...legible] : legible;
+}
+
+const styles = StyleSheet.create({ figure: { textAlign: 'center' } });

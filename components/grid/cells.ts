@@ -1,16 +1,39 @@
 import type { Palette } from '@/components/theme/tokens';
-import type { Accent, Beat } from '@/lib/model/beat';
+import { times } from '@/lib/lists';
+import { splitsOf, subAccentsOf, type Accent, type Beat } from '@/lib/model/beat';
+import { cellIndexAt, cellsOf, type BeatCell } from '@/lib/model/cells';
 import type { Grid } from '@/lib/model/grid';
 import type { Layer } from '@/lib/model/layer';
+import { sum } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
+import { feltLength, swungLength } from '@/lib/timing/feel';
 import type { Light } from '@/services/playback/playhead';
 
-export type Cell = Pick<Beat, 'accent' | 'subAccents' | 'kriya' | 'hold'>;
+/** One subdivision of a cell. */
+export interface Tick {
+  readonly accent: Accent;
+  /** Against an even one. */
+  readonly length: number;
+  /** More than one where it is divided again. */
+  readonly notes: number;
+}
+
+export interface Cell {
+  readonly accent: Accent;
+  readonly ticks: readonly Tick[];
+  /** The first of the lane's beats that it takes up, and how many. Only a tuplet takes several. */
+  readonly first: number;
+  readonly span: number;
+  /** How long it lasts, against an even beat. */
+  readonly length: number;
+}
 
 /** A line of cells to draw: a grid's beats, a beat's subdivisions, or a layer's hits. */
 export interface Lane {
   readonly cells: readonly Cell[];
   readonly groups: readonly number[];
+  /** The beats to caption. A lane of subdivisions or hits has none. */
+  readonly beats: readonly Beat[];
   /** What a screen reader calls a cell. */
   readonly noun: string;
   litCell(light: Light): number | undefined;
@@ -33,22 +56,31 @@ export function accentColour(accent: Accent, palette: Palette): string {
 }
 
 export function beatLane(grid: Grid, address: GridAddress): Lane {
+  const cells = cellsOf(grid).map((cell) => ({
+    accent: cell.beat.accent,
+    ticks: ticksOf(grid, cell),
+    first: cell.first,
+    span: cell.span,
+    length: sum(times(cell.span, (beat) => feltLength(grid, cell.first + beat))),
+  }));
   return {
-    cells: grid.beats,
+    cells,
     groups: grid.groups,
+    beats: grid.beats,
     noun: 'Beat',
     litCell: (light) => (fallsOn(light, address) ? light.cell : undefined),
   };
 }
 
-export function subdivisionLane(beat: Beat, index: number, address: GridAddress): Lane {
-  return plainLane(beat.subAccents, 'Subdivision', (light) =>
+export function subdivisionLane(grid: Grid, cell: BeatCell, address: GridAddress): Lane {
+  const index = cellIndexAt(grid, cell.first);
+  return laneOfTicks(ticksOf(grid, cell), 'Subdivision', (light) =>
     fallsOn(light, address) && light.cell === index ? light.subdivision : undefined,
   );
 }
 
 export function layerLane(layer: Layer, index: number, address: GridAddress): Lane {
-  return plainLane(layer.accents, `Layer ${index + 1} hit`, (light) =>
+  return laneOfTicks(layer.accents.map(evenTick), `Layer ${index + 1} hit`, (light) =>
     fallsOn(light, address) ? light.hits[index] : undefined,
   );
 }
@@ -57,21 +89,47 @@ function fallsOn(light: Light, { stepId, part }: GridAddress): boolean {
   return light.stepId === stepId && light.part === part;
 }
 
-function plainLane(accents: readonly Accent[], noun: string, litCell: Lane['litCell']): Lane {
-  const cells = accents.map((accent) => ({ accent, subAccents: [] }));
-  return { cells, groups: [cells.length], noun, litCell };
+function ticksOf(grid: Grid, cell: BeatCell): Tick[] {
+  const splits = splitsOf(cell.beat);
+  return subAccentsOf(cell.beat).map((accent, index) => ({
+    accent,
+    length: swungLength(grid, cell, index),
+    notes: splits[index] ?? 1,
+  }));
+}
+
+function evenTick(accent: Accent): Tick {
+  return { accent, length: 1, notes: 1 };
+}
+
+/** Gives each tick a cell, whose own ticks are the notes that it is divided into. */
+function laneOfTicks(ticks: readonly Tick[], noun: string, litCell: Lane['litCell']): Lane {
+  const cells = ticks.map(({ accent, length, notes }, first) => ({
+    accent,
+    ticks: notes > 1 ? times(notes, (note) => evenTick(note === 0 ? accent : 'none')) : [],
+    first,
+    span: 1,
+    length,
+  }));
+  return { cells, groups: [cells.length], beats: [], noun, litCell };
+}
+
+/** "5:3", for five notes in the time of three beats. */
+export function tupletRatio({ ticks, span }: Cell): string | undefined {
+  return span > 1 ? `${ticks.length}:${span}` : undefined;
 }
 
 /** "Beat 3, muted, 2 subdivisions" */
-export function cellName(noun: string, index: number, cell: Cell): string {
-  const { accent, subAccents, kriya, hold } = cell;
-  const subdivisions = subAccents.length > 0 && counted(subAccents.length, 'subdivision');
-  return [`${noun} ${index + 1}`, accent, subdivisions, kriya, hold && `held ${hold} times`]
-    .filter(Boolean)
-    .join(', ');
-}
-
-/** What stands under a cell: its number, then its kriya and hold if the lane has any. */
-export function captionLines({ cells }: Lane): number {
-  return cells.some(({ kriya, hold }) => kriya ?? hold) ? 2 : 1;
+export function cellName({ noun, beats }: Lane, { accent, ticks, first, span }: Cell): string {
+  const { kriya, hold } = beats[first] ?? {};
+  const parts = [
+    `${noun} ${first + 1}`,
+    accent,
+    ticks.length > 0 && counted(ticks.length, 'subdivision'),
+    span > 1 && `over ${span} beats`,
+    ticks.some(({ notes }) => notes > 1) && 'divided again',
+    kriya,
+    hold && (hold === 'cue' ? 'held until Go' : `held ${hold} times`),
+  ];
+  return parts.filter(Boolean).join(', ');
 }

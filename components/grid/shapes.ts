@@ -21,7 +21,7 @@ export interface CellShape {
   readonly frame: Rect;
   readonly bar: Rect;
   readonly radius: number;
-  /** One for each subdivision, in reading order. A muted one is a dot. */
+  /** One for each subdivision, in reading order. A muted one is a dot, and a long one is broad. */
   readonly ticks: readonly Rect[];
 }
 
@@ -37,23 +37,27 @@ export function shapesOf({ cells }: Lane, layout: GridLayout): CellShape[] {
 }
 
 /** Ticks keep within the lowest bar, so they stand alike in every cell. */
-function ticksOf({ subAccents }: Cell, frame: Rect): Rect[] {
-  const count = subAccents.length;
-  const width = clamp(Math.min(frame.width / 10, frame.height / 16), { min: 2.5, max: 8 });
-  const pitch = width * 1.8;
-  const fitsOneRow = count <= LONGEST_TICK_ROW && (count + 0.5) * pitch <= frame.width;
+function ticksOf({ ticks, span }: Cell, frame: Rect): Rect[] {
+  const count = ticks.length;
+  const pen = clamp(Math.min(frame.width / span / 10, frame.height / 16), { min: 2.5, max: 8 });
+  // A tuplet's ticks stand across its whole cell, where they can be read against the beats.
+  const isTuplet = span > 1 || ticks.some(({ notes }) => notes > 1);
+  const pitch = Math.max(pen * 1.8, isTuplet ? frame.width / (count + 0.5) : 0);
+  const fitsOneRow =
+    (isTuplet || count <= LONGEST_TICK_ROW) && (count + 0.4) * pitch <= frame.width;
   const columns = fitsOneRow ? count : Math.min(count, STACK);
   const rows = Math.ceil(count / columns);
   const room = frame.height * ACCENT_HEIGHT.none;
-  const rowPitch = Math.min(width * 4.4, room / (rows + 0.6));
-  const left = frame.x + (frame.width - (columns - 1) * pitch - width) / 2;
+  const rowPitch = Math.min(pen * 4.4, room / (rows + (isTuplet ? 1.4 : 0.6)));
+  const left = frame.x + (frame.width - (columns - 1) * pitch) / 2;
   const bottom = frame.y + frame.height - rowPitch * 0.42;
 
-  return subAccents.map((accent, index) => {
+  return ticks.map(({ accent, length }, index) => {
+    const width = pen * length;
     const height = Math.max(width, rowPitch * 0.78 * TICK_HEIGHT[accent]);
     const rowsBelow = rows - 1 - Math.floor(index / columns);
     const y = bottom - rowsBelow * rowPitch - height;
-    return { x: left + (index % columns) * pitch, y, width, height };
+    return { x: left + (index % columns) * pitch - width / 2, y, width, height };
   });
 }
 

@@ -1,20 +1,20 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { beatLane, captionLines } from '@/components/grid/cells';
+import { beatLane } from '@/components/grid/cells';
 import { EditableGrid } from '@/components/grid/EditableGrid';
 import { useServices } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { accentAfter, withAccent } from '@/lib/model/beat';
+import { withAccent } from '@/lib/model/beat';
 import { BEATS } from '@/lib/model/limits';
-import { signatureOf } from '@/lib/model/grid';
-import { withBeat, withBeatCount } from '@/lib/model/gridEdits';
-import { groupsLabel } from '@/lib/text/labels';
+import { withBeat, withBeatCount, withEndRestored } from '@/lib/model/gridEdits';
+import { feelLabel, groupingLabel, metreLabel } from '@/lib/text/gridLabels';
+import { joinedByDots } from '@/lib/text/labels';
 
-import type { GridProps } from './gridProps';
+import { gridShown, nextAccent, type GridProps } from './gridProps';
 
 interface Props extends GridProps {
   /** The beat that was touched last. */
@@ -26,12 +26,24 @@ interface Props extends GridProps {
 export function Beats(props: Props): ReactNode {
   const { grid, onEdit, index: current, onIndex, onOpen } = props;
   const { notices } = useServices();
-  const lane = beatLane(grid, props);
+  const uncut = useRef(grid);
+  const lane = beatLane(gridShown(props), props);
   const say = (message: string): void => notices.post({ tone: 'info', message });
+
+  // Adding a beat gives back the one that was removed, with its group, accent and subdivisions.
+  function setCount(count: number): void {
+    const earlier = uncut.current;
+    uncut.current = withEndRestored(grid, earlier);
+    onEdit((draft) => withBeatCount(withEndRestored(draft, earlier), count));
+  }
 
   function cycleAccent(index: number): void {
     onIndex(index);
-    onEdit((draft) => withBeat(draft, index, (beat) => withAccent(beat, accentAfter(beat.accent))));
+    onEdit((draft) =>
+      withBeat(draft, index, (beat) =>
+        withAccent(beat, nextAccent({ ...props, index }, beat.accent)),
+      ),
+    );
   }
 
   function openSheet(index: number): void {
@@ -42,26 +54,21 @@ export function Beats(props: Props): ReactNode {
   return (
     <>
       <View style={styles.line}>
-        <Text variant="title">{signatureOf(grid)}</Text>
+        <Text variant="title">{metreLabel([grid])}</Text>
         <Text variant="caption" numberOfLines={2} style={styles.fill}>
-          {groupsLabel(grid)}
+          {joinedByDots(groupingLabel([grid]), feelLabel(grid))}
         </Text>
         <Stepper
           label="Beats"
           buttonLabels={['Remove beat', 'Add beat']}
           value={grid.beats.length}
           limits={BEATS}
-          onChange={(count) => onEdit((draft) => withBeatCount(draft, count))}
+          onChange={setCount}
           onRefused={() => say('A grid needs at least one beat.')}
           onClamped={() => say(`A grid holds up to ${BEATS.max} beats.`)}
         />
       </View>
-      <EditableGrid
-        lane={lane}
-        captionLines={captionLines(lane)}
-        onTap={cycleAccent}
-        onHold={openSheet}
-      />
+      <EditableGrid lane={lane} onTap={cycleAccent} onHold={openSheet} />
       <View style={[styles.line, styles.hint]}>
         <Text variant="caption" style={styles.fill}>
           Tap a beat to change its accent. Hold it for more.

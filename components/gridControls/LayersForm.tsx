@@ -92,7 +92,6 @@ function LayerFields(props: LayerProps): ReactNode {
       />
       <EditableGrid
         lane={layerLane(layer, index, props)}
-        captionLines={0}
         onTap={(at) =>
           change((old) => ({ ...old, accents: updateAt(old.accents, at, accentAfter) }))
         }

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
-import { BeatForm } from '@/components/gridControls/BeatForm';
 import { Beats } from '@/components/gridControls/Beats';
 import { LayersForm } from '@/components/gridControls/LayersForm';
 import {
@@ -26,6 +25,7 @@ import type { RecordRef } from '@/lib/model/record';
 import { secondsLabel } from '@/lib/text/labels';
 import { barDuration } from '@/lib/timing/length';
 
+import { BeatSheet } from './BeatSheet';
 import { MetreSheet } from './MetreSheet';
 import { PatternOptions, type OptionSheet } from './PatternOptions';
 import type { PatternProps } from './patternProps';
@@ -54,7 +54,8 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   if (!pattern || !step) return <NotFoundScreen kind="pattern" />;
   const title = patternName(pattern);
   const beat = { index: Math.min(touched, pattern.beats.length - 1), onIndex: setTouched };
-  const sheetProps = { pattern, edit, onClose: () => setSheet(undefined) };
+  const closeSheet = (): void => setSheet(undefined);
+  const sheetProps = { pattern, edit, onClose: closeSheet };
   const gridProps = { grid: pattern, onEdit: edit, stepId: id, part: 0 };
   const beats = <Beats {...gridProps} {...beat} onOpen={() => setSheet('beat')} />;
   const options = <PatternOptions pattern={pattern} edit={edit} onOpen={setSheet} />;
@@ -87,15 +88,11 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
           {transport}
         </>
       )}
-      {sheet === 'beat' && (
-        <Sheet title={`Beat ${beat.index + 1}`} height={590} onClose={sheetProps.onClose}>
-          <BeatForm {...gridProps} {...beat} />
-        </Sheet>
-      )}
+      {sheet === 'beat' && <BeatSheet {...gridProps} {...beat} onClose={closeSheet} />}
       {sheet === 'ramp' && <RampSheet {...sheetProps} />}
       {sheet === 'metre' && <MetreSheet {...sheetProps} />}
       {sheet === 'layers' && (
-        <Sheet title="Layers" onClose={sheetProps.onClose}>
+        <Sheet title="Layers" onClose={closeSheet}>
           <LayersForm {...gridProps} />
         </Sheet>
       )}

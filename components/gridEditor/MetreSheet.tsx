@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FeelForm } from '@/components/gridControls/FeelForm';
 import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { Choice } from '@/components/ui/Choice';
 import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { PULSES } from '@/lib/model/pulse';
-import { withGroups } from '@/lib/model/gridEdits';
+import { PULSES, type Pulse } from '@/lib/model/pulse';
+import { withMetre } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
 import { PULSE_NAMES } from '@/lib/text/labels';
 
@@ -24,10 +25,9 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   function apply(text: string): void {
     const metre = readMetre(text, pattern.beatUnit);
     if (!metre.ok) return setProblem(metre.problem);
-    const { groups, unit: beatUnit } = metre.value;
     setTyped(undefined);
     if (metreText(metre.value) === current) return;
-    edit((draft) => withGroups({ ...draft, beatUnit }, groups));
+    edit((draft) => withMetre(draft, metre.value));
   }
 
   function type(text: string): void {
@@ -39,12 +39,14 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   return (
     <Sheet
       title="Metre and pulse"
-      height={420}
+      height={560}
       onDone={unreadable ? commitEntry : undefined}
       onClose={onClose}
     >
       <Text style={styles.label}>Metre</Text>
-      <Text variant="caption">Type 7/8, or 2+2+3/8 to group the beats and set their accents.</Text>
+      <Text variant="caption">
+        Type 7/8 or 4/12, or 2+2+3/8 to group the beats and set their accents.
+      </Text>
       <TextField
         label="Metre"
         value={typed ?? current}
@@ -56,17 +58,23 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
         onSubmitEditing={commitEntry}
         onBlur={commitEntry}
       />
+      <FeelForm grid={pattern} onEdit={edit} />
       <Text style={styles.label}>Pulse</Text>
       <Text variant="caption">The note that BPM counts.</Text>
       <Choice
         label="Pulse"
-        options={[undefined, ...PULSES]}
-        value={PULSES.find((pulse) => pulse === pattern.pulse)}
-        textOf={(pulse) => (pulse ? PULSE_NAMES[pulse] : 'Each beat')}
+        options={[...new Set([undefined, ...PULSES, pattern.pulse])]}
+        value={pattern.pulse}
+        textOf={pulseName}
         onChange={(pulse) => edit((draft) => ({ ...draft, pulse }))}
       />
     </Sheet>
   );
+}
+
+function pulseName(pulse: Pulse | undefined): string {
+  const names: Partial<Record<Pulse, string>> = PULSE_NAMES;
+  return pulse ? (names[pulse] ?? pulse) : 'Each beat';
 }
 
 const styles = StyleSheet.create({ label: { marginTop: SPACE.m } });

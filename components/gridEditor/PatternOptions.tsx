@@ -5,11 +5,14 @@ import { BpmRow } from '@/components/tempo/BpmRow';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { joinedByDots, groupsLabel, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
+import { startBpm, withStartBpm } from '@/lib/model/pattern';
+import { feelLabel, groupingLabel } from '@/lib/text/gridLabels';
+import { joinedByDots, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
 import { TapTempo } from './TapTempo';
 
+/** Any other unit is typed as part of the metre, and then has a button too. */
 const BEAT_UNITS = [2, 4, 8, 16];
 
 export type OptionSheet = 'ramp' | 'metre' | 'layers';
@@ -20,22 +23,22 @@ interface Props extends PatternProps {
 
 export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
   const { rampEnabled, pulse } = pattern;
-  const setBpm = (baseBpm: number): void => edit((draft) => ({ ...draft, baseBpm }));
+  const setBpm = (bpm: number): void => edit((draft) => withStartBpm(draft, bpm));
 
   return (
     <Card>
       <BpmRow
         label="BPM"
-        hint={rampEnabled ? 'Ramp is on' : undefined}
+        hint={rampEnabled ? 'Moves the ramp' : undefined}
         pulse={pulse}
-        value={pattern.baseBpm}
+        value={startBpm(pattern)}
         onChange={setBpm}
       >
         <TapTempo onTempo={setBpm} />
       </BpmRow>
       <ChoiceRow
         label="Beat unit"
-        options={BEAT_UNITS}
+        options={[...new Set([...BEAT_UNITS, pattern.beatUnit])]}
         value={pattern.beatUnit}
         onChange={(beatUnit) => edit((draft) => ({ ...draft, beatUnit }))}
       />
@@ -46,7 +49,12 @@ export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
       />
       <LinkRow
         label="Metre and pulse"
-        value={joinedByDots(groupsLabel(pattern), pulse && pulseSymbol(pulse)) || 'Plain'}
+        value={
+          joinedByDots(
+            feelLabel(pattern) ?? groupingLabel([pattern]),
+            pulse && pulseSymbol(pulse),
+          ) || 'Plain'
+        }
         onPress={() => onOpen('metre')}
       />
       <LinkRow label="Layers" value={layersLabel(pattern)} onPress={() => onOpen('layers')} />

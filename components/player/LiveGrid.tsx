@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { beatLane, captionLines, layerLane } from '@/components/grid/cells';
+import { beatLane, layerLane } from '@/components/grid/cells';
 import { Grid } from '@/components/grid/Grid';
 import { fittedLayout, stripLayout } from '@/components/grid/layout';
 import { usePlayback } from '@/components/hooks/services';
@@ -45,12 +45,12 @@ function Lanes({
       aria-label={`Beat grid, ${signatureOf(position.grid)}`}
       style={[StyleSheet.absoluteFill, styles.lanes]}
     >
-      <Grid lane={lane} layout={fittedLayout(lane.groups, room, captionLines(lane))} />
+      <Grid lane={lane} layout={fittedLayout(lane, room)} />
       {layers.map((layer, index) => (
         <View key={index} style={layer.muted && styles.muted}>
           <Grid
             lane={layerLane(layer, index, position)}
-            layout={stripLayout([layer.accents.length], size.width, stripHeight)}
+            layout={stripLayout(layerLane(layer, index, position), size.width, stripHeight)}
           />
         </View>
       ))}

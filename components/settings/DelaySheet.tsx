@@ -37,7 +37,7 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
         just as you hear it.
       </Text>
       <View style={styles.grid} {...measured}>
-        {size && <Grid lane={lane} layout={stripLayout(lane.groups, size.width, GRID_HEIGHT)} />}
+        {size && <Grid lane={lane} layout={stripLayout(lane, size.width, GRID_HEIGHT)} />}
       </View>
       <StepperRow
         label="Delay"

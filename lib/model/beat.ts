@@ -57,18 +57,27 @@ export function accentAfter(accent: Accent): Accent {
   return ACCENTS[ACCENTS.indexOf(accent) + 1] ?? ACCENTS[0];
 }
 
-/** Subdivision 1 follows the beat's accent until it is set apart. */
-export function withAccent(beat: Beat, accent: Accent): Beat {
-  const [first] = beat.subAccents;
-  const follows = first === beat.accent && !beat.firstSetApart;
-  return follows
-    ? withSubAccent({ ...beat, accent }, 0, accent)
-    : { ...beat, accent, firstSetApart: first === accent || undefined };
+/** Subdivision 1 follows the beat's accent until it is set apart. An undivided beat always does. */
+function isFirstSetApart({ accent, subAccents, firstSetApart = false }: Beat): boolean {
+  return subAccents.length > 1 && (firstSetApart || subAccents[0] !== accent);
 }
 
+/** The accent that each subdivision sounds with, unless the whole beat is muted. */
+export function subAccentsOf({ accent, subAccents }: Beat): readonly Accent[] {
+  return subAccents.length > 1 ? subAccents : [accent];
+}
+
+export function withAccent(beat: Beat, accent: Accent): Beat {
+  return isFirstSetApart(beat)
+    ? { ...beat, accent, firstSetApart: beat.subAccents[0] === accent || undefined }
+    : withSubAccent({ ...beat, accent }, 0, accent);
+}
+
+/** The one subdivision of an undivided beat is the beat itself. */
 export function withSubAccent(beat: Beat, index: number, accent: Accent): Beat {
   return {
     ...beat,
+    accent: beat.subdivisions > 1 ? beat.accent : accent,
     subAccents: updateAt(beat.subAccents, index, () => accent),
     firstSetApart: index === 0 ? undefined : beat.firstSetApart,
   };
@@ -76,7 +85,30 @@ export function withSubAccent(beat: Beat, index: number, accent: Accent): Beat {
 
 export function withSubdivisions(beat: Beat, count: number): Beat {
   const subdivisions = clamp(Math.round(count), SUBDIVISIONS);
-  return { ...beat, subdivisions, subAccents: resize(beat.subAccents, subdivisions, () => 'none') };
+  if (subdivisions === 1) {
+    return { ...beat, ...plainBeat(beat.accent), firstSetApart: undefined, splits: undefined };
+  }
+  const subAccents = resize<Accent>(subAccentsOf(beat), subdivisions, () => 'none');
+  const resized = { ...beat, subdivisions, subAccents };
+  return withSplits(resized, splitsOf(resized));
+}
+
+/** The notes that each subdivision is played as. */
+export function splitsOf({ splits = [], subdivisions }: Beat): number[] {
+  return resize(splits, subdivisions, () => 1);
+}
+
+/** Divides one subdivision again. */
+export function withSplit(beat: Beat, index: number, count: number): Beat {
+  const notes = clamp(Math.round(count), SUBDIVISIONS);
+  return withSplits(
+    beat,
+    updateAt(splitsOf(beat), index, () => notes),
+  );
+}
+
+function withSplits(beat: Beat, splits: readonly number[]): Beat {
+  return { ...beat, splits: splits.some((notes) => notes > 1) ? splits : undefined };
 }
 
 export function withHold(beat: Beat, wanted: number | 'cue'): Beat {

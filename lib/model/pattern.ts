@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
+import { clamp, roundTo } from '@/lib/numbers';
+
 import { gridSchema, GROUPS_MUST_FIT, groupsFit, plainGrid, signatureOf } from './grid';
-import { BPM } from './limits';
+import { BPM, BPM_DECIMALS } from './limits';
 import { tidyName } from './name';
 import { newRecord, numberWithin, recordSchema, type Mint } from './record';
 import { curveSchema, LINEAR, pulseSchema } from './tempo';
@@ -48,6 +50,18 @@ export function newPattern(mint: Mint, baseBpm: number): Pattern {
 /** A pattern with a blank name goes by its time signature. */
 export function patternName(pattern: Pattern): string {
   return tidyName(pattern.name, signatureOf(pattern));
+}
+
+/** The tempo of the first beat. */
+export function startBpm({ rampEnabled, rampStartBpm, baseBpm }: Pattern): number {
+  return rampEnabled ? rampStartBpm : baseBpm;
+}
+
+/** A ramp that is on moves with the tempo, and keeps its size as far as the limits allow. */
+export function withStartBpm(pattern: Pattern, bpm: number): Pattern {
+  if (!pattern.rampEnabled) return { ...pattern, baseBpm: bpm };
+  const end = roundTo(bpm + pattern.rampEndBpm - pattern.rampStartBpm, BPM_DECIMALS);
+  return { ...pattern, baseBpm: bpm, rampStartBpm: bpm, rampEndBpm: clamp(end, BPM) };
 }
 
 /** A ramp that was never shaped sets out from the base tempo; a shaped one comes back as it was. */

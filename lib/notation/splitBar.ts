@@ -1,5 +1,6 @@
-import { mapEach, times, type NonEmpty } from '@/lib/lists';
+import { mapEach, type NonEmpty } from '@/lib/lists';
 import { plainGrid, type Grid } from '@/lib/model/grid';
+import { cutToFit, packGroups } from '@/lib/model/groups';
 import { BEATS } from '@/lib/model/limits';
 import { sum } from '@/lib/numbers';
 
@@ -22,26 +23,11 @@ export function barGrids(groups: readonly number[], beatUnit: number): NonEmpty<
  * Only a group that no grid could hold is cut.
  */
 export function splitBar(groups: readonly number[]): BarParts {
-  const pieces = groups.flatMap(cutToFit);
-  const fullest = pack(pieces, BEATS.max);
+  const pieces = cutToFit(groups, BEATS.max);
+  const fullest = packGroups(pieces, BEATS.max);
   for (let size = Math.ceil(sum(pieces) / fullest.length); size < BEATS.max; size++) {
-    const parts = pack(pieces, size);
+    const parts = packGroups(pieces, size);
     if (parts.length === fullest.length) return parts;
   }
   return fullest;
-}
-
-function cutToFit(group: number): number[] {
-  const count = Math.ceil(group / BEATS.max);
-  return times(count, (index) => Math.ceil((group - index) / count));
-}
-
-function pack(pieces: readonly number[], size: number): BarParts {
-  let open: number[] = [];
-  const parts: [number[], ...number[][]] = [open];
-  for (const piece of pieces) {
-    if (open.length > 0 && sum(open) + piece > size) parts.push((open = []));
-    open.push(piece);
-  }
-  return parts;
 }

@@ -12,6 +12,9 @@ export const ACCENT_GAIN: Readonly<Record<AudibleAccent, number>> = {
   none: 0.3,
 };
 
+/** An unaccented note between the beats, which must not hide an unaccented beat. */
+export const SUBDIVISION_GAIN = 0.15;
+
 export function voiceOf(timbre: Timbre, accent: AudibleAccent): Voice {
   return accent === 'strong' ? `${timbre}Strong` : timbre;
 }

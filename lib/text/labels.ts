@@ -1,4 +1,3 @@
-import type { Grid } from '@/lib/model/grid';
 import { BPM_DECIMALS } from '@/lib/model/limits';
 import type { Pattern } from '@/lib/model/pattern';
 import { PULSES, type NoteValue, type Pulse } from '@/lib/model/pulse';
@@ -123,11 +122,6 @@ export function joinedByDots(...parts: readonly (string | false | undefined)[]):
 
 export function capitalised(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
-/** "2+2+3", or nothing for a bar without groups. */
-export function groupsLabel({ groups }: Grid): string | undefined {
-  return groups.length > 1 ? groups.join('+') : undefined;
 }
 
 /** "2.0 s", "0.05 s" */

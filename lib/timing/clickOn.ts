@@ -1,5 +1,6 @@
 import { plainBeat, withSubdivisions, type Accent, type Beat } from '@/lib/model/beat';
 import type { Grid } from '@/lib/model/grid';
+import { groupStarts } from '@/lib/model/groups';
 
 /** `backbeat` is 2 and 4. A number divides every beat. */
 export type ClickOn = 'bars' | 'groups' | 'beats' | 'backbeat' | number;
@@ -55,12 +56,11 @@ function chosenBeats(
   grid: Grid,
   { part, pickup }: Setting,
 ): number[] | undefined {
-  let end = 0;
-  const groupStarts = grid.groups.map((size) => (end += size) - size);
+  const starts = groupStarts(grid.groups);
   if (clickOn === 'bars') return part === 0 && !pickup ? [0] : [];
-  if (clickOn === 'groups') return groupStarts;
+  if (clickOn === 'groups') return starts;
   if (clickOn !== 'backbeat') return undefined;
   // A grouped bar such as 12/8 is counted by its groups, and a pickup from its end.
-  const counted = groupStarts.length > 1 ? groupStarts : grid.beats.map((_, index) => index);
+  const counted = starts.length > 1 ? starts : grid.beats.map((_, index) => index);
   return counted.filter((_, at) => (pickup ? counted.length - at : at) % 2 === 1);
 }

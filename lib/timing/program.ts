@@ -1,7 +1,7 @@
 import { cached } from '@/lib/cached';
-import { isNonEmpty, mapEach, updateAt } from '@/lib/lists';
-import { withAccent } from '@/lib/model/beat';
+import { isNonEmpty, mapEach } from '@/lib/lists';
 import type { Grid } from '@/lib/model/grid';
+import { withoutDownbeat } from '@/lib/model/gridEdits';
 import type { FindPattern, Pattern } from '@/lib/model/pattern';
 import { lastPassOf, linkedPatternIds, type Section, type Sequence } from '@/lib/model/sequence';
 import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
@@ -131,15 +131,10 @@ export function barLength(bars: Bars): number {
 function heardGrids(step: Step, findPattern: FindPattern): Bars['grids'] | undefined {
   const grids = gridsOf(step, findPattern);
   if (!grids || !step.pickup) return grids;
-  return mapEach(grids, (grid, part) => (part === 0 ? withoutDownbeat(grid) : grid));
+  return mapEach(grids, (grid, part) => (part === 0 ? asPickup(grid) : grid));
 }
 
-const withoutDownbeat = cached((grid: Grid | Pattern): Grid | Pattern => ({
-  ...grid,
-  beats: updateAt(grid.beats, 0, (beat) =>
-    beat.accent === 'strong' ? withAccent(beat, 'normal') : beat,
-  ),
-}));
+const asPickup = cached(withoutDownbeat<Grid | Pattern>);
 
 function isProgramOf(
   piece: Piece,
