@@ -1,33 +1,31 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useNewRecord } from '@/components/editing/useNewRecord';
-import { useServices } from '@/components/hooks/services';
+import { useDrafts, useServices } from '@/components/hooks/services';
 import { openStepPattern } from '@/components/shell/navigation';
+import { Sheet } from '@/components/shell/Sheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { MAX_STEPS } from '@/lib/model/limits';
-import { newStep, type Sequence } from '@/lib/model/sequence';
-import { TOO_MANY_STEPS } from '@/lib/model/sequenceEdits';
-import { buildPassage } from '@/lib/notation/buildPassage';
-import type { Passage } from '@/lib/notation/passage';
+import { TOO_MANY_STEPS, type Section } from '@/lib/model/sequence';
+import type { Program } from '@/lib/timing/program';
 
-import { PassageSheet } from './PassageSheet';
-import { PatternPicker } from './PatternPicker';
-import type { StepEdits } from './useStepEdits';
+import { PassageSheet } from './passage/PassageSheet';
+import { PatternList } from './PatternList';
+import { useSequenceEdits } from './useSequenceEdits';
 
 interface Props {
-  readonly sequence: Sequence;
-  readonly edits: StepEdits;
+  readonly sequenceId: string;
+  readonly program: Program;
 }
 
-export function AddSteps({ sequence, edits }: Props): ReactNode {
-  const { mint, library, settings, notices } = useServices();
+export function AddSteps({ sequenceId, program }: Props): ReactNode {
+  const { drafts, library, notices } = useServices();
+  const edits = useSequenceEdits(sequenceId);
   const newRecord = useNewRecord();
-  const [sheet, setSheet] = useState<'picker' | 'passage'>();
+  const passageText = useDrafts((all) => all.passageOf(sequenceId));
+  const [sheet, setSheet] = useState<'patterns' | 'passage'>();
   const [beingMade, setBeingMade] = useState<string>();
-  // Kept here, so that closing the sheet loses nothing that was typed.
-  const [passageText, setPassageText] = useState('');
-  const room = MAX_STEPS - sequence.steps.length;
   const close = (): void => setSheet(undefined);
 
   // A pattern made from here becomes a step once it is saved.
@@ -35,20 +33,20 @@ export function AddSteps({ sequence, edits }: Props): ReactNode {
     () =>
       library.state.subscribe(({ patterns }, before) => {
         if (beingMade && patterns.has(beingMade) && !before.patterns.has(beingMade)) {
-          edits.add([newStep(mint, beingMade)]);
+          edits.insertPattern(beingMade);
         }
       }),
-    [library, mint, edits, beingMade],
+    [library, edits, beingMade],
   );
 
   function open(wanted: typeof sheet): void {
-    if (room > 0) setSheet(wanted);
+    if (program.stepCount < MAX_STEPS) setSheet(wanted);
     else notices.post({ tone: 'error', message: TOO_MANY_STEPS });
   }
 
   function pick(patternId: string): void {
     close();
-    edits.add([newStep(mint, patternId)]);
+    edits.insertPattern(patternId);
   }
 
   function makePattern(): void {
@@ -58,26 +56,34 @@ export function AddSteps({ sequence, edits }: Props): ReactNode {
     openStepPattern(id);
   }
 
-  function addPassage(passage: Passage): void {
-    const { defaultBpm } = settings.state.getState();
-    const { steps, patterns } = buildPassage(passage, { mint, defaultBpm });
+  function addPassage(sections: readonly Section[]): void {
+    if (!edits.insert(sections)) return;
     close();
-    setPassageText('');
-    edits.add(steps, patterns);
+    drafts.setPassage(sequenceId, '');
   }
 
   return (
     <>
       <ButtonRow>
-        <Button label="Add step" icon="add" onPress={() => open('picker')} />
+        <Button label="Add step" icon="add" onPress={() => open('patterns')} />
         <Button label="Type a passage" onPress={() => open('passage')} />
       </ButtonRow>
-      {sheet === 'picker' && <PatternPicker onPick={pick} onNew={makePattern} onClose={close} />}
+      {sheet === 'patterns' && (
+        <Sheet
+          title="Add step"
+          isList
+          footer={<Button label="New pattern" icon="add" onPress={makePattern} />}
+          onClose={close}
+        >
+          <PatternList onPick={pick} />
+        </Sheet>
+      )}
       {sheet === 'passage' && (
         <PassageSheet
           text={passageText}
-          room={room}
-          onChangeText={setPassageText}
+          program={program}
+          place="end"
+          onChangeText={(text) => drafts.setPassage(sequenceId, text)}
           onAdd={addPassage}
           onClose={close}
         />

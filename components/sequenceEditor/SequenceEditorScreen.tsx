@@ -1,51 +1,53 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
-import { useDrafts, useIsOpen, usePlayback } from '@/components/hooks/services';
+import { useDrafts, useIsOpen, usePlayback, useProgram } from '@/components/hooks/services';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
-import { SPACE } from '@/components/theme/tokens';
 import { counterText } from '@/components/transport/status';
 import { TransportBar } from '@/components/transport/TransportBar';
 import { useOpenMusic } from '@/components/transport/useOpenMusic';
-import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { Message } from '@/components/ui/Message';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { RecordRef } from '@/lib/model/record';
-import { sequenceName, wholeSteps } from '@/lib/model/sequence';
-import { counted } from '@/lib/text/labels';
+import { sequenceName, type Sequence } from '@/lib/model/sequence';
+import { counted, durationLabel, joinedByDots } from '@/lib/text/labels';
+import { pieceDuration } from '@/lib/timing/length';
 import type { Program } from '@/lib/timing/program';
 
 import { AddSteps } from './AddSteps';
-import { StepList } from './StepList';
-import { StepSheet } from './StepSheet';
-import { useProgram } from './useProgram';
-import { useStepEdits } from './useStepEdits';
+import { hasHeadings, type RowRef } from './list/rows';
+import { StepList } from './list/StepList';
+import { SectionSheet } from './SectionSheet';
+import { StepSheet } from './stepSheet/StepSheet';
+import { useSequenceEdits } from './useSequenceEdits';
 
 export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode {
   const subject: RecordRef = { kind: 'sequence', id };
   const sequence = useDrafts((drafts) => drafts.sequence.find(id));
-  const program = useProgram(sequence);
-  const edits = useStepEdits(id);
+  const program = useProgram(subject);
+  const { edit } = useSequenceEdits(id);
   const landscape = useIsLandscape();
-  const [openStepId, setOpenStepId] = useState<string>();
+  const [opened, setOpened] = useState<RowRef>();
+  const close = (): void => setOpened(undefined);
   useOpenMusic(subject, sequence !== undefined);
 
   if (!sequence) return <NotFoundScreen kind="sequence" />;
   const title = sequenceName(sequence);
-  const steps = wholeSteps(sequence.steps);
-  const listing = { steps, program, edits };
-  const list =
-    steps.length > 0 ? (
-      <StepList {...listing} onOpen={setOpenStepId} />
-    ) : (
-      <Message text="Empty sequence" />
-    );
+  const isEmpty = program.stepCount === 0;
+  const list = (
+    <View style={styles.list}>
+      {(!isEmpty || hasHeadings(sequence.sections)) && (
+        <StepList sequenceId={id} program={program} opened={opened} onOpen={setOpened} />
+      )}
+      {isEmpty && <Message text="Empty sequence" />}
+    </View>
+  );
   const preview = <Preview subject={subject} program={program} />;
 
   return (
@@ -54,32 +56,51 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
         subject={subject}
         title={title}
         name={sequence.name}
-        onRename={(name) => edits.edit((draft) => ({ ...draft, name }))}
+        onRename={(name) => edit((draft) => ({ ...draft, name }), 'name')}
       />
       <Columns main={list} stacked={!landscape}>
-        <Form contentContainerStyle={styles.options}>
-          <AddSteps sequence={sequence} edits={edits} />
-          <Card>
-            <SwitchRow
-              label="Loop"
-              value={sequence.loop}
-              onChange={(loop) => edits.edit((draft) => ({ ...draft, loop }))}
-            />
-            <SwitchRow
-              label="Carry tempo"
-              value={sequence.carryTempo}
-              onChange={(carryTempo) => edits.edit((draft) => ({ ...draft, carryTempo }))}
-            />
-          </Card>
+        <Form>
+          <AddSteps sequenceId={id} program={program} />
+          <Switches
+            loop={sequence.loop}
+            carryTempo={sequence.carryTempo}
+            onChange={(change) => edit((draft) => ({ ...draft, ...change }))}
+          />
         </Form>
         {landscape && preview}
       </Columns>
       {!landscape && preview}
-      {openStepId && (
-        <StepSheet {...listing} stepId={openStepId} onClose={() => setOpenStepId(undefined)} />
+      {opened?.kind === 'step' && <StepSheet sequenceId={id} stepId={opened.id} onClose={close} />}
+      {opened?.kind === 'section' && (
+        <SectionSheet sequenceId={id} sectionId={opened.id} onClose={close} />
       )}
       <LeaveGuard {...subject} />
     </Screen>
+  );
+}
+
+type Options = Pick<Sequence, 'loop' | 'carryTempo'>;
+
+interface SwitchesProps extends Options {
+  readonly onChange: (change: Partial<Options>) => void;
+}
+
+/** Side by side, which leaves the list one row more. */
+function Switches({ loop, carryTempo, onChange }: SwitchesProps): ReactNode {
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  return (
+    <View style={styles.switches}>
+      <View style={[styles.switch, { width: 120 * scale }]}>
+        <SwitchRow label="Loop" value={loop} onChange={(on) => onChange({ loop: on })} />
+      </View>
+      <View style={[styles.switch, { width: 160 * scale }]}>
+        <SwitchRow
+          label="Carry tempo"
+          value={carryTempo}
+          onChange={(on) => onChange({ carryTempo: on })}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -95,12 +116,14 @@ function Preview({ subject, program }: PreviewProps): ReactNode {
     <TransportBar
       subject={subject}
       title={counter || 'Preview'}
-      detail={counted(program.barCount, 'bar')}
-      disabled={program.steps.length === 0}
+      detail={joinedByDots(counted(program.barCount, 'bar'), durationLabel(pieceDuration(program)))}
+      disabled={program.steps.items.length === 0}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACE.m },
+  list: { flex: 1, minHeight: 80 },
+  switches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  switch: { flexShrink: 1 },
 });

@@ -1,15 +1,34 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { themed } from '@/components/theme/theme';
 
 import { LETS_SCROLL } from './touchScroll';
 
-const SETTLE = { duration: 160 };
+export const SETTLE = { duration: 160 };
 /** A flick counts as if the finger had gone on for this many seconds. */
 const FOLLOW_THROUGH = 0.05;
+
+/** Makes a pan take sideways drags only. */
+export const SIDEWAYS: PanGestureConfig = {
+  disableReanimated: true,
+  activeOffsetX: [-12, 12],
+  failOffsetY: [-12, 12],
+};
+
+/** To the left. */
+export function swipedDistance({
+  translationX,
+  velocityX,
+}: Record<'translationX' | 'velocityX', number>): number {
+  return -translationX - velocityX * FOLLOW_THROUGH;
+}
 
 interface Props {
   /** In a list that recycles its rows, what this one shows now. */
@@ -38,13 +57,11 @@ export function Swipeable(props: Props): ReactNode {
   }, [swiping, restsAt, translateX]);
 
   const pan = usePanGesture({
-    disableReanimated: true,
-    activeOffsetX: [-12, 12],
-    failOffsetY: [-12, 12],
+    ...SIDEWAYS,
     onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) => translateX.set(Math.min(0, translationX - restsAt)),
-    onDeactivate({ translationX, velocityX, canceled }) {
-      if (!canceled) onRelease(restsAt - translationX - velocityX * FOLLOW_THROUGH);
+    onDeactivate(event) {
+      if (!event.canceled) onRelease(restsAt + swipedDistance(event));
       requestAnimationFrame(() => setSwiping(false));
     },
   });

@@ -12,11 +12,14 @@ export const notice = (page, text) => page.getByRole('alert').filter({ hasText: 
 export const row = (scope, label) => scope.getByRole('button', { name: RegExp(`^${label}`) });
 export const beat = (page, number) => row(page, `Beat ${number},`);
 export const beats = (page) => beat(page, '\\d+');
-export const steps = (page) => page.getByRole('list', { name: 'Steps' }).getByRole('listitem');
+/** The steps and section headings that are drawn. */
+export const listRows = (page) => page.getByRole('list', { name: 'Steps' }).getByRole('listitem');
 export const handle = (page, number) => button(page, `Reorder step ${number}`);
+export const steps = (page) => listRows(page).filter({ has: row(page, 'Reorder step') });
+export const step = (page, number) => listRows(page).filter({ has: handle(page, number) });
 
 export const play = (page) => button(page, 'Play').tap();
-export const openStep = (page, number) => row(page, `Repeats of step ${number}:`).tap();
+export const openStep = (page, number) => step(page, number).tap();
 export const answer = (page, choice) => button(sheet(page, 'Unsaved changes'), choice).tap();
 
 export async function save(page) {
@@ -46,6 +49,20 @@ export async function openSequence(page, parts, { player, settings, ...fields } 
   const stored = { patterns, sequences: [sequence], settings };
   await open(page, pathOf('sequence', sequence, player), stored);
   return sequence;
+}
+
+/** The same for a sequence that owns its bars. `contents` are sections, or the steps of one. */
+export async function openPiece(page, contents, { player, settings, ...fields } = {}) {
+  const sequence = aSequence(contents, fields);
+  await open(page, pathOf('sequence', sequence, player), { sequences: [sequence], settings });
+  return sequence;
+}
+
+/** Adds bars at the end of the open sequence. */
+export async function typePassage(page, text) {
+  await button(page, 'Type a passage').tap();
+  await field(page, 'Passage').fill(text);
+  await row(page, 'Add [\\d,]+ bar').tap();
 }
 
 function pathOf(kind, { id }, player) {
