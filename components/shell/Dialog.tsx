@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
@@ -22,7 +23,7 @@ export function Dialog({ title, message, onDismiss, children }: Props): ReactNod
   const tight = useIsCramped() && styles.tight;
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <View style={[styles.centre, tight]}>
+      <SafeAreaView style={[styles.centre, tight]}>
         <ScrollView style={styles.dialog} contentContainerStyle={[styles.content, tight]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -35,7 +36,7 @@ export function Dialog({ title, message, onDismiss, children }: Props): ReactNod
           </Text>
           {children}
         </ScrollView>
-      </View>
+      </SafeAreaView>
     </Overlay>
   );
 }

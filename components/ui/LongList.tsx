@@ -38,7 +38,7 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
   );
 }
 
-/** A size can be reported after a search has taken its row away, and FlashList would throw at it. */
+/** Drops a size that arrives after its row has moved: FlashList throws if that index is gone. */
 function Cell({ index, onLayout, ...props }: ViewProps & { readonly index: number }): ReactNode {
   const shown = useRef<number>(undefined);
 

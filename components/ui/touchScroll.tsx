@@ -9,31 +9,50 @@ export const LETS_SCROLL = { dataSet: { letsScroll: true } };
 /** Props for a handle, which keeps every drag that begins on it. */
 export const KEEPS_DRAG = { dataSet: { keepsDrag: true } };
 
+const TAP_SLOP = 10;
+const PRESSABLE = 'button, input, textarea, [role=switch], [role=radio], [role=tab]';
 const MARKED = '[data-lets-scroll]';
 const RULE = `${MARKED}, :has(> ${MARKED}) { touch-action: pan-y !important }`;
 
 /** A detector's own `touchAction` would do, but it is forgotten whenever its gesture changes. */
 export function TouchScrollRule(): ReactNode {
-  useEffect(() => (Platform.OS === 'web' ? claimDrags() : undefined), []);
+  useEffect(() => (Platform.OS === 'web' ? keepTapsAfterFlicks() : undefined), []);
   return Platform.OS === 'web' && <style>{RULE}</style>;
 }
 
-/** Otherwise Chromium follows a flick with an unseen fling, and spends the next tap on ending it. */
-function claimDrags(): Unsubscribe {
+/**
+ * Chromium follows a flick with a fling, seen or not, and spends the next tap on ending it, wherever
+ * that tap lands. As on a phone, only a tap on a list that is still moving should be spent so.
+ */
+function keepTapsAfterFlicks(): Unsubscribe {
   const listening = new AbortController();
-  const { signal } = listening;
+  const options = { signal: listening.signal, capture: true };
+  let moving: Node | undefined;
   let start: Touch | undefined;
+  let dragged = false;
+  let owed = false;
 
-  function onMove(event: TouchEvent): void {
-    const { target, touches, cancelable } = event;
-    const now = touches[0];
-    if (!start || !now || !cancelable || !(target instanceof Element)) return;
-    const sideways = Math.abs(now.pageX - start.pageX) > Math.abs(now.pageY - start.pageY);
-    if (target.closest('[data-keeps-drag]') || (sideways && target.closest(MARKED)))
-      event.preventDefault();
+  function onStart({ touches, target }: TouchEvent): void {
+    owed = dragged && !moving?.contains(target as Node);
+    start = touches[0];
+    dragged = false;
   }
 
-  document.addEventListener('touchstart', ({ touches }) => (start = touches[0]), { signal });
-  document.addEventListener('touchmove', onMove, { signal, passive: false });
+  function onEnd(event: TouchEvent): void {
+    const end = event.changedTouches[0];
+    if (!start || !end) return;
+    const { clientX, clientY } = end;
+    dragged = Math.hypot(clientX - start.clientX, clientY - start.clientY) > TAP_SLOP;
+    const control = (event.target as Element).closest<HTMLElement>(PRESSABLE);
+    if (!owed || dragged || !control || event.defaultPrevented) return;
+    event.preventDefault();
+    control.focus();
+    control.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+  }
+
+  addEventListener('scroll', ({ target }) => (moving = target as Node), options);
+  addEventListener('scrollend', () => (moving = undefined), options);
+  addEventListener('touchstart', onStart, options);
+  addEventListener('touchend', onEnd, { ...options, capture: false });
   return () => listening.abort();
 }

@@ -7,8 +7,8 @@ import { expect, test } from './support/test';
 test.use({ isMobile: false, hasTouch: false });
 
 const MOST_TABS = 60;
-/** Open, Play, Export, Duplicate and Delete. */
-const STOPS_A_ROW = 5;
+/** Open, Play and Actions. */
+const STOPS_A_ROW = 3;
 
 /** Reaches a control by Tab alone, sees the focus on it, and presses `key`. */
 async function use(control, key = 'Enter') {
@@ -46,14 +46,17 @@ test('a pattern and a sequence are made, played and deleted by keyboard alone', 
   await use(button(page, 'Back'));
   const { patterns, sequences } = await readStorage(page);
   expect(patterns).toMatchObject([{ name: 'In five', beats: [{ sound: 'wood' }, {}, {}, {}, {}] }]);
-  expect(sequences).toMatchObject([{ carryTempo: true, steps: [{ patternId: patterns[0].id }] }]);
+  expect(sequences).toMatchObject([
+    { carryTempo: true, sections: [{ steps: [{ bar: [{ patternId: patterns[0].id }] }] }] },
+  ]);
 
   await use(tab(page, 'Patterns'));
   await use(button(page, 'Play In five'));
   await expect(button(page, 'Stop In five')).toBeFocused();
+  await use(button(page, 'Actions for In five'));
   await use(button(page, 'Duplicate'));
   await expect(row(page, 'In five copy')).toBeVisible();
-  await button(page, 'Duplicate').hover({ trial: true });
+  await use(button(page, 'Actions for In five'));
   await use(button(page, 'Delete'));
   await use(button(sheet(page), 'Delete'));
   await expect(row(page, 'In five')).toBeHidden();

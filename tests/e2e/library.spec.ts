@@ -1,5 +1,5 @@
 import { aPattern, aSequence, aLink } from '../builders';
-import { button, open, sheet, tab } from './support/app';
+import { button, field, open, sheet, tab } from './support/app';
 import { controlsOf, measure } from './support/controls';
 import { longPress, mouseDrag, touchDrag } from './support/gestures';
 import { numbered, row, rowAction, swipe } from './support/libraryActions';
@@ -10,22 +10,23 @@ const seven = aPattern({ name: 'Seven', beats: 7, bpm: 300, updatedAt: '2020-01-
 const piece = aSequence([aLink(seven, { repeats: 3 })], { updatedAt: '2020-12-28T12:00:00Z' });
 const search = (page) => page.getByRole('searchbox', { name: 'Search' });
 
-test('both tabs describe their rows, and a swipe or a hold offers their actions', async ({
+test('both tabs describe their rows, and a swipe, a hold or a button offers their actions', async ({
   page,
 }) => {
   await open(page, '/', { patterns: [seven], sequences: [piece] });
-  await expect(button(page, 'Seven · 7 beats 300 BPM · 3 Jan 2020')).toBeVisible();
+  await expect(button(page, 'Seven · 7 beats 300 BPM · Edited 3 Jan 2020')).toBeVisible();
   await rowAction(page, 'Seven', 'Duplicate');
   await expect(row(page, 'Seven copy')).toContainText('Edited today');
 
   await tab(page, 'Sequences').tap();
   await expect(page).toHaveURL('/sequences');
-  const uncovered = () => button(page, 'Export').waitFor();
+  const uncovered = () => button(page, 'Duplicate').waitFor();
   await longPress(page, row(page, 'Piece'), { until: uncovered });
   await button(page, 'Delete').tap();
   await button(page, 'Cancel').tap();
-  await expect(button(page, 'Piece · 3 bars 300 BPM · 28 Dec 2020')).toBeVisible();
-  await rowAction(page, 'Piece', 'Delete');
+  await expect(button(page, 'Piece · 3 bars 300 BPM · Edited 28 Dec 2020')).toBeVisible();
+  await button(page, 'Actions for Piece').tap();
+  await button(page, 'Delete').tap();
   await button(sheet(page, 'Delete “Piece”?'), 'Delete').tap();
   await button(page, 'Create a sequence').dblclick();
   await button(page, 'Back').tap();
@@ -34,6 +35,75 @@ test('both tabs describe their rows, and a swipe or a hold offers their actions'
   const { patterns, sequences } = await readStorage(page);
   expect(patterns.map(({ name }) => name).sort()).toEqual(['Seven', 'Seven copy']);
   expect(sequences).toEqual([]);
+});
+
+test('a delete names the sequences that it changes, and Undo puts all back', async ({ page }) => {
+  await open(page, '/', { patterns: [seven], sequences: [piece] });
+  await rowAction(page, 'Seven', 'Delete');
+  await expect(sheet(page)).toContainText('Used in 1 sequence: “Piece”.');
+  await button(sheet(page), 'Delete').tap();
+  await button(page, 'Undo').tap();
+  await expect(row(page, 'Seven')).toContainText('Edited 3 Jan 2020');
+  await tab(page, 'Sequences').tap();
+  await expect(row(page, 'Piece')).toContainText('3 bars');
+
+  await tab(page, 'Patterns').tap();
+  await rowAction(page, 'Seven', 'Delete');
+  await button(sheet(page), 'Delete').tap();
+  await tab(page, 'Sequences').tap();
+  await expect(row(page, 'Piece')).toContainText('Empty sequence');
+  await expect(button(page, 'Play Piece')).toBeDisabled();
+});
+
+test('"Edited today" ends at midnight', async ({ page }) => {
+  await page.clock.install({ time: '2020-01-03T20:00:00Z' });
+  await open(page, '/', { patterns: [seven] });
+  await expect(row(page, 'Seven')).toContainText('Edited today');
+  await page.clock.fastForward('05:00:00');
+  await expect(row(page, 'Seven')).toContainText('Edited yesterday');
+});
+
+test('a long list keeps its place, draws few rows while hidden, and shows what was just saved', async ({
+  page,
+}) => {
+  const drawn = page.locator('[aria-label^="Actions for"]');
+  await open(page, '/', { patterns: numbered(300) });
+  await row(page, 'Grid 1').hover();
+  await page.mouse.wheel(0, 69 * 100);
+  await row(page, 'Grid 104').tap({ trial: true });
+  const place = await row(page, 'Grid 104').boundingBox();
+
+  await tab(page, 'Sequences').tap();
+  await tab(page, 'Patterns').tap();
+  await row(page, 'Grid 104').tap();
+  await button(page, 'Back').tap({ trial: true });
+  expect(await drawn.count()).toBeLessThan(40);
+  await button(page, 'Back').tap();
+  await expect.poll(() => row(page, 'Grid 104').boundingBox()).toEqual(place);
+
+  await search(page).fill('12 grid');
+  await row(page, 'Grid 112').tap();
+  await field(page, 'Name').fill('Waltz');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText('Saved');
+  await button(page, 'Back').tap();
+  await expect(row(page, 'Waltz')).toBeInViewport();
+  await expect(search(page)).toHaveValue('');
+});
+
+test('a row that a search moves up as it is being measured breaks nothing', async ({ page }) => {
+  await open(page, '/', { patterns: numbered(40) });
+  await search(page).fill('grid 17');
+  await search(page).evaluate(async (input) => {
+    const type = (text) => (input.select(), document.execCommand('insertText', false, text));
+    type('grid');
+    // The new rows are noticed in the next frame, and their sizes are reported in a task after it.
+    await new Promise((done) => new ResizeObserver(done).observe(input));
+    type('grid 8');
+  });
+  await expect(page.getByText('4 beats')).toHaveText([/ 8 /, / 18 /, / 28 /, / 38 /]);
+  await button(page, 'Clear search').tap();
+  await expect(row(page, 'Grid 1')).toBeVisible();
 });
 
 test('a row plays, and deleting it stops the sound', async ({ page, ear }) => {
@@ -62,7 +132,7 @@ test('a preset can be heard without being saved, and is added once', async ({ pa
 test('a mouse swipe opens nothing, and stays on its row as a finger scrolls', async ({ page }) => {
   await open(page, '/', { patterns: numbered(40) });
   await swipe(page, 'Grid 2', mouseDrag);
-  await button(page, 'Export').tap({ trial: true });
+  await button(page, 'Duplicate').tap({ trial: true });
   await expect(page).toHaveURL('/');
 
   await expect(async () => {
@@ -94,7 +164,7 @@ test('damaged and newer records are reported, hide nothing and keep their bytes'
 }) => {
   const raw = {
     'pattern:cut': '{"version":1,"id":"cu',
-    'sequence:newer': JSON.stringify({ ...piece, id: 'newer', version: 2 }),
+    'sequence:newer': JSON.stringify({ ...piece, id: 'newer', version: 99 }),
     settings: '{"version":1,"volume":"loud"}',
   };
   await open(page, '/', { patterns: [seven], raw });

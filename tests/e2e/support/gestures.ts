@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const LONG_PRESS_MS = 800;
 const MOVES_PER_LEG = 12;
+const FLICK_SECONDS_A_MOVE = 0.01;
 
 export async function tap(page, place) {
   const { x, y } = await startOf(page, place);
@@ -36,6 +37,19 @@ export async function touchDrag(page, path, options = {}) {
   await drag(page, await fingerOn(page), path, options);
 }
 
+/** A drag that is brisk by its timestamps, so it ends in a fling however busy the machine is. */
+export async function flick(page, place, by) {
+  const from = await startOf(page, place);
+  const to = await pointOf(by, from);
+  let time = Date.now() / 1000 - (MOVES_PER_LEG + 2) * FLICK_SECONDS_A_MOVE;
+  const finger = await fingerOn(page, () => (time += FLICK_SECONDS_A_MOVE));
+  await finger.down(from);
+  for (let move = 1; move <= MOVES_PER_LEG; move++) {
+    await finger.move(between(from, to, move / MOVES_PER_LEG));
+  }
+  await finger.up();
+}
+
 export async function mouseDrag(page, path, options = {}) {
   await drag(page, mouseOn(page), path, options);
 }
@@ -56,10 +70,10 @@ async function drag(page, pointer, [first, ...places], { holdMs = 0, midDrag }) 
   await pointer.up();
 }
 
-async function fingerOn(page) {
+async function fingerOn(page, timestamp) {
   const session = await page.context().newCDPSession(page);
   const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: timestamp?.() });
   return {
     down: (point) => send('touchStart', [point]),
     move: (point) => send('touchMove', [point]),
