@@ -1,10 +1,6 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  usePanGesture,
-  type PanGestureConfig,
-} from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { themed } from '@/components/theme/theme';
@@ -14,13 +10,8 @@ import { LETS_SCROLL } from './touchScroll';
 export const SETTLE = { duration: 160 };
 /** A flick counts as if the finger had gone on for this many seconds. */
 const FOLLOW_THROUGH = 0.05;
-
-/** Makes a pan take sideways drags only. */
-export const SIDEWAYS: PanGestureConfig = {
-  disableReanimated: true,
-  activeOffsetX: [-12, 12],
-  failOffsetY: [-12, 12],
-};
+/** How far a finger may stray before it is taken to swipe or to scroll. */
+export const SLACK: [number, number] = [-12, 12];
 
 /** To the left. */
 export function swipedDistance({
@@ -57,7 +48,9 @@ export function Swipeable(props: Props): ReactNode {
   }, [swiping, restsAt, translateX]);
 
   const pan = usePanGesture({
-    ...SIDEWAYS,
+    disableReanimated: true,
+    activeOffsetX: SLACK,
+    failOffsetY: SLACK,
     onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) => translateX.set(Math.min(0, translationX - restsAt)),
     onDeactivate(event) {

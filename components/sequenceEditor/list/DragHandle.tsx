@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { keyProps, screenReaderProps, type NamedAction } from '@/components/ui/access';
 import { Icon } from '@/components/ui/Icon';
-import { KEEPS_DRAG } from '@/components/ui/touchScroll';
 
 import type { RowRef } from './rows';
 
@@ -45,7 +44,6 @@ export function DragHandle({ row, number, actions }: Props): ReactNode {
       tabIndex={0}
       role="button"
       aria-label={`Reorder ${row.kind} ${number}`}
-      {...KEEPS_DRAG}
       {...keyProps({ ArrowUp: up.run, ArrowDown: down.run, Enter: open.run, ' ': open.run })}
       {...screenReaderProps([up, down, open])}
     />
@@ -61,5 +59,11 @@ export function Grip(props: ViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grip: { width: HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center', cursor: 'pointer' },
+  grip: {
+    width: HANDLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+    touchAction: 'none',
+  },
 });

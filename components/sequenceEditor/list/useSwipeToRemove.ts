@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
-import { SETTLE, SIDEWAYS, swipedDistance } from '@/components/ui/Swipeable';
+import { SETTLE, SLACK, swipedDistance } from '@/components/ui/Swipeable';
 
 import { HANDLE_WIDTH } from './DragHandle';
 import type { Row } from './rows';
@@ -36,8 +36,10 @@ export function useSwipeToRemove(
   }
 
   const gesture = usePanGesture({
-    ...SIDEWAYS,
     testID: 'swipe',
+    disableReanimated: true,
+    activeOffsetX: SLACK,
+    failOffsetY: SLACK,
     hitSlop: { right: -HANDLE_WIDTH },
     onBegin({ y }) {
       const under = rows[Math.floor(y / rowHeight)];
