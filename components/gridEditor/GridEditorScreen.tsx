@@ -15,6 +15,7 @@ import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { Sheet } from '@/components/shell/Sheet';
+import { TempoOverride } from '@/components/tempo/TempoOverride';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { TransportBar } from '@/components/transport/TransportBar';
 import { useOpenMusic } from '@/components/transport/useOpenMusic';
@@ -58,7 +59,12 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const sheetProps = { pattern, edit, onClose: closeSheet };
   const gridProps = { grid: pattern, onEdit: edit, stepId: id, part: 0 };
   const beats = <Beats {...gridProps} {...beat} onOpen={() => setSheet('beat')} />;
-  const options = <PatternOptions pattern={pattern} edit={edit} onOpen={setSheet} />;
+  const options = (
+    <>
+      <TempoOverride patternId={id} />
+      <PatternOptions pattern={pattern} edit={edit} onOpen={setSheet} />
+    </>
+  );
   const barLength = `${secondsLabel(barDuration(step, 0))} a bar`;
   const transport = sequenceUnderWay ? (
     <NowPlaying />

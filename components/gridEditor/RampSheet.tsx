@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/shell/Sheet';
-import { RampFields } from '@/components/tempo/RampFields';
+import { BpmRow } from '@/components/tempo/BpmRow';
+import { CurveFields } from '@/components/tempo/CurveFields';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { withRampEnabled, type Pattern } from '@/lib/model/pattern';
@@ -21,17 +22,27 @@ export function RampSheet({ pattern, edit, onClose }: PatternSheetProps): ReactN
         onChange={(enabled) => edit((draft) => withRampEnabled(draft, enabled))}
       />
       {rampEnabled ? (
-        <RampFields
+        <CurveFields
           ramp={patternRamp(pattern)}
-          pulse={pattern.pulse}
           milestones={beats.map((_, index) => ({
             label: `Beat ${index + 1}`,
             progress: index / beats.length,
           }))}
-          onStart={(rampStartBpm) => change({ rampStartBpm })}
-          onEnd={(rampEndBpm) => change({ rampEndBpm })}
           onCurve={change}
-        />
+        >
+          <BpmRow
+            label="Start BPM"
+            pulse={pattern.pulse}
+            value={pattern.rampStartBpm}
+            onChange={(rampStartBpm) => change({ rampStartBpm })}
+          />
+          <BpmRow
+            label="End BPM"
+            pulse={pattern.pulse}
+            value={pattern.rampEndBpm}
+            onChange={(rampEndBpm) => change({ rampEndBpm })}
+          />
+        </CurveFields>
       ) : (
         <Text variant="caption">
           Speeds up or slows down within this bar, and starts again at each repeat. For a change

@@ -37,10 +37,15 @@ export function useSequenceEdits(id: string): SequenceEdits {
 
   function remove(what: string, change: Change): void {
     if (!edit(change)) return;
-    const left = sectionsNow();
-    // The notice can outlast later edits, which are not its to undo.
-    const run = (): void => void (sectionsNow() === left && drafts.sequence.undo(id));
-    notices.post({ tone: 'info', message: `${what} removed`, action: { label: 'Undo', run } });
+    const [left, topic] = [drafts.sequence.find(id), `removal ${id}`];
+    const action = { label: 'Undo', run: () => drafts.sequence.undo(id) };
+    notices.post({ tone: 'info', message: `${what} removed`, action, topic });
+    // After a later edit, the offer would undo that one instead.
+    const stop = drafts.subscribe(() => {
+      if (drafts.sequence.find(id) === left && drafts.sequence.canUndo(id)) return;
+      stop();
+      notices.withdraw(topic);
+    });
   }
 
   return {

@@ -28,7 +28,7 @@ export function withInserted(
   const joining = marked < 0 ? steps : steps.slice(0, marked);
   const neighbourId = neighbourAt(place) ?? stepsOf(sequence).at(-1)?.id ?? '';
   const parts = joining.flatMap(({ bar }) => bar);
-  const before = withPulseStatedFor(parts, sequence, neighbourId, context);
+  const before = withPulseStatedFor(new Map([[neighbourId, parts]]), sequence, context);
 
   const placed = spliced(before, added, place, context.mint);
   const edited = { ...before, sections: countedUpTo(stepsOf(before)[0], placed) };

@@ -1,35 +1,45 @@
-import type { Sequence } from '@/lib/model/sequence';
-import { isLink, type BarPart } from '@/lib/model/step';
-import { stepById } from '@/lib/timing/program';
+import type { Pulse } from '@/lib/model/pulse';
+import { stepsOf, type Sequence } from '@/lib/model/sequence';
+import { isLink, marksOf, type BarPart } from '@/lib/model/step';
+import type { ProgramStep } from '@/lib/timing/programStep';
 import { countedNote } from '@/lib/timing/tempo';
 
 import { programToEdit, type Patterns } from './context';
 import { withPortions } from './keepingTempos';
-import { fixed, portionsOf, type Portion } from './portions';
+import { fixed, portionsOf } from './portions';
 
 /**
- * Under a mark whose pulse is `own`, new grids would count their own beat, whatever the step at
- * their side counts. If that differs, this writes out the notes that its stretch counts.
+ * Under a mark whose pulse is `own`, new grids in or beside a step would count their own beat,
+ * whatever that step counts. Where the two differ, this writes out the notes of its stretch.
  */
 export function withPulseStatedFor(
-  newcomers: readonly BarPart[],
+  newcomers: ReadonlyMap<string, readonly BarPart[]>,
   sequence: Sequence,
-  stepId: string,
   context: Patterns,
 ): Sequence {
+  const marks = stepsOf(sequence).flatMap(marksOf);
+  if (marks.every(({ pulse }) => pulse !== 'own')) return sequence;
   const program = programToEdit(sequence, context);
-  const { spans = [], grids = [] } = stepById(program, stepId) ?? {};
-  const stretches = spans.map(({ stretch }) => stretch).filter(({ pulse }) => pulse === 'own');
-  const countsOtherwise = (part: BarPart): boolean =>
-    !isLink(part) && grids.some((grid) => countedNote(grid) !== countedNote(part));
-  if (stretches.length === 0 || !newcomers.some(countsOtherwise)) return sequence;
+  const countsOtherwise = (step: ProgramStep): boolean =>
+    (newcomers.get(step.id) ?? []).some(
+      (part) => !isLink(part) && countedNote(part) !== noteOf(step),
+    );
+  const affected = program.steps.items.filter(countsOtherwise).flatMap(({ spans }) => spans);
+  const stretches = new Set(affected.map(({ stretch }) => stretch));
 
   const portions = portionsOf(program);
-  for (const [id, ofStep] of portions) {
-    const [note, ...others] = new Set(stepById(program, id)?.grids.map((one) => countedNote(one)));
-    const pulse: Portion['pulse'] = note && others.length === 0 ? note : 'own';
-    const stated = ofStep.map((one) => (stretches.includes(one.stretch) ? { ...one, pulse } : one));
-    portions.set(id, fixed(stated));
+  for (const step of program.steps.items) {
+    const stated = portions
+      .get(step.id)
+      ?.map((one) =>
+        one.pulse === 'own' && stretches.has(one.stretch) ? { ...one, pulse: noteOf(step) } : one,
+      );
+    if (stated) portions.set(step.id, fixed(stated));
   }
   return withPortions(sequence, portions, context);
+}
+
+function noteOf({ grids }: ProgramStep): Pulse | 'own' {
+  const note = countedNote(grids[0]);
+  return grids.every((grid) => countedNote(grid) === note) ? note : 'own';
 }

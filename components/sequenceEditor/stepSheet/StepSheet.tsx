@@ -1,16 +1,21 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode, type SetStateAction } from 'react';
 
-import { useDrafts } from '@/components/hooks/services';
+import { useDrafts, useProgram } from '@/components/hooks/services';
 import { Sheet } from '@/components/shell/Sheet';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { StepperRow } from '@/components/ui/StepperRow';
-import { withRepeats } from '@/lib/editing/bars';
-import { destinationBeside } from '@/lib/editing/move';
+import { commitEntry } from '@/components/ui/pendingEntry';
 import { findStep } from '@/lib/editing/steps';
-import { REPEATS } from '@/lib/model/limits';
+import { linkedIds } from '@/lib/model/step';
+import { stepById } from '@/lib/timing/program';
 
 import { useSequenceEdits } from '../useSequenceEdits';
+import { FormPage } from './FormPage';
+import { GridPages } from './GridPages';
+import { InsertPages } from './InsertPages';
+import { MainPage } from './MainPage';
+import { MetrePage } from './MetrePage';
+import { barsLabel, frameOf, MAIN, type Page, type PageProps } from './pages';
+import { ScopePage } from './ScopePage';
+import { TempoPage } from './TempoPage';
 
 interface Props {
   readonly sequenceId: string;
@@ -18,40 +23,61 @@ interface Props {
   readonly onClose: () => void;
 }
 
-export function StepSheet({ sequenceId, stepId, onClose }: Props): ReactNode {
+/** One sheet serves all the pages, because iOS does not present a modal while it dismisses another. */
+export function StepSheet({ sequenceId, stepId: openedId, onClose }: Props): ReactNode {
   const sequence = useDrafts((drafts) => drafts.sequence.find(sequenceId));
+  const program = useProgram({ kind: 'sequence', id: sequenceId });
   const edits = useSequenceEdits(sequenceId);
+  const [page, setPage] = useState(MAIN);
+  const [stepId, setStepId] = useState(openedId);
   const found = sequence && findStep(sequence, stepId);
   if (!found) return null;
-  const [up, down] = [
-    destinationBeside(sequence, found, -1),
-    destinationBeside(sequence, found, 1),
-  ];
 
-  function remove(): void {
-    onClose();
-    edits.removeStep(stepId);
+  function onPage(next: SetStateAction<Page>, nextStepId?: string): void {
+    setPage(next);
+    if (nextStepId) setStepId(nextStepId);
   }
 
+  function goBack(to: Page): void {
+    commitEntry();
+    setPage(to);
+  }
+
+  const step = stepById(program, stepId);
+  const props = { sequence, program, found, edits, onPage, onClose };
+  const { title, height, back } = step
+    ? frameOf(page, barsLabel(step), 5 + linkedIds(found.step).length)
+    : frameOf(MAIN, 'Missing pattern', 1);
   return (
-    <Sheet title="Step" height={300} onClose={onClose}>
-      <StepperRow
-        label="Repeats"
-        value={found.step.repeats}
-        limits={REPEATS}
-        onChange={(count) =>
-          edits.edit((draft, context) => withRepeats(draft, stepId, count, context))
-        }
-      />
-      <ButtonRow>
-        <Button label="Move up" disabled={!up} onPress={() => up && edits.moveStep(stepId, up)} />
-        <Button
-          label="Move down"
-          disabled={!down}
-          onPress={() => down && edits.moveStep(stepId, down)}
-        />
-      </ButtonRow>
-      <Button label="Remove step" variant="danger" onPress={remove} />
+    <Sheet
+      title={title}
+      height={height}
+      isList={page.name === 'patterns'}
+      onBack={back && (() => goBack(back))}
+      onDone={page.name === 'metre' && page.unreadable ? commitEntry : undefined}
+      onClose={onClose}
+    >
+      {step ? <PageOf {...props} step={step} page={page} /> : <MainPage {...props} />}
     </Sheet>
   );
+}
+
+function PageOf({ page, ...props }: PageProps & { readonly page: Page }): ReactNode {
+  switch (page.name) {
+    case 'main':
+      return <MainPage {...props} />;
+    case 'metre':
+      return <MetrePage {...props} />;
+    case 'tempo':
+      return <TempoPage {...props} />;
+    case 'form':
+      return <FormPage {...props} />;
+    case 'scope':
+      return <ScopePage {...props} />;
+    case 'insert':
+    case 'patterns':
+      return <InsertPages {...props} page={page} />;
+    default:
+      return <GridPages {...props} page={page} />;
+  }
 }

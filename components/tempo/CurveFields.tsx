@@ -8,11 +8,9 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { CURVE_TYPES, type Curve, type CurveType } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
-import type { Pulse } from '@/lib/model/pulse';
 import { bpmText } from '@/lib/text/labels';
 import { tempoAt, type Ramp } from '@/lib/timing/curves';
 
-import { BpmRow } from './BpmRow';
 import { CurveHandle } from './CurveHandle';
 import { TempoGraph } from './TempoGraph';
 
@@ -34,18 +32,14 @@ export interface Milestone {
 
 interface Props {
   readonly ramp: Ramp;
-  readonly pulse: Pulse | undefined;
   readonly milestones: readonly Milestone[];
-  readonly onStart: (bpm: number) => void;
-  readonly onEnd: (bpm: number) => void;
   readonly onCurve: (curve: Curve) => void;
   /** Further controls. */
   readonly children?: ReactNode;
 }
 
 /** Shapes a tempo change, whether it runs across one grid or many bars. */
-export function RampFields(props: Props): ReactNode {
-  const { ramp, pulse, milestones, onStart, onEnd, onCurve, children } = props;
+export function CurveFields({ ramp, milestones, onCurve, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { curve } = ramp;
   const bend = (curveTension: number): void => onCurve({ curveType: 'custom', curveTension });
@@ -80,8 +74,6 @@ export function RampFields(props: Props): ReactNode {
           <Slider label="Tension" value={curve.curveTension} limits={TENSION} onChange={bend} />
         </Row>
       )}
-      <BpmRow label="Start BPM" pulse={pulse} value={ramp.from} onChange={onStart} />
-      <BpmRow label="End BPM" pulse={pulse} value={ramp.to} onChange={onEnd} />
       {children}
       {!fitsOneLine && figures}
     </>

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { StepperRow } from '@/components/ui/StepperRow';
+import { barOf, type Point } from '@/lib/editing/points';
+import { roundTo } from '@/lib/numbers';
+import { compareBars, numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
+import { stepById, type Program } from '@/lib/timing/program';
+
+interface Props {
+  readonly label: string;
+  readonly hint?: string;
+  readonly program: Program;
+  /** Consecutive bars, among them `value`. */
+  readonly bars: readonly BarRef[];
+  readonly value: BarRef;
+  readonly onChange: (bar: BarRef) => void;
+}
+
+/** Chooses a bar by its number. A pickup goes by the number before that of the bar it leads into. */
+export function BarStepper({ label, hint, program, bars, value, onChange }: Props): ReactNode {
+  const numberOf = (bar: BarRef): number =>
+    numberOfBar(program, bar) ?? (stepById(program, bar.stepId)?.firstBar ?? 1) - 1;
+  const numbers = bars.map(numberOf);
+  const current = numberOf(value);
+  const limits = {
+    min: numbers.reduce((least, number) => Math.min(least, number), current),
+    max: numbers.reduce((most, number) => Math.max(most, number), current),
+  };
+
+  // Numbers can jump, so one more or less means the neighbouring bar.
+  function choose(wanted: number): void {
+    const index = bars.findIndex((bar) => compareBars(program, bar, value) === 0);
+    const isStep = Math.abs(wanted - current) <= 1;
+    const bar = bars[isStep ? index + wanted - current : numbers.findIndex((one) => one >= wanted)];
+    if (bar) onChange(bar);
+  }
+
+  return <StepperRow label={label} hint={hint} value={current} limits={limits} onChange={choose} />;
+}
+
+/** "bar 6", "bar 6, beat 3", "the pickup" */
+export function pointLabel(program: Program, point: Point): string {
+  const number = numberOfBar(program, barOf(point));
+  const bar = number === undefined ? 'the pickup' : `bar ${number}`;
+  return point.at.beat > 0 ? `${bar}, beat ${roundTo(point.at.beat + 1, 2)}` : bar;
+}

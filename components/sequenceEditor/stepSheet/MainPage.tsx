@@ -1,0 +1,150 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/components/hooks/services';
+import { SPACE } from '@/components/theme/tokens';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Rule } from '@/components/ui/Rule';
+import { StepperRow } from '@/components/ui/StepperRow';
+import { withRepeats } from '@/lib/editing/bars';
+import { withStepDuplicated } from '@/lib/editing/insert';
+import { destinationBeside } from '@/lib/editing/move';
+import { markPointOf } from '@/lib/editing/points';
+import { REPEATS } from '@/lib/model/limits';
+import { metreLabel } from '@/lib/text/gridLabels';
+import { tempoLabel } from '@/lib/text/labels';
+import type { Program } from '@/lib/timing/program';
+import type { ProgramStep } from '@/lib/timing/programStep';
+import { isPattern, openingTempo } from '@/lib/timing/tempo';
+
+import { pointLabel } from './BarStepper';
+import { EditPatternRow } from './EditPatternRow';
+import type { SheetProps } from './pages';
+import { beatsPageOf } from './scopes';
+
+/** A step whose pattern is missing has no `step`, and can only be repeated, moved or removed. */
+export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): ReactNode {
+  const { sequence, program, found, step, edits, onPage, onClose } = props;
+  const { practice, openMusic } = useServices();
+  const { id, repeats } = found.step;
+  const [up, down] = [
+    destinationBeside(sequence, found, -1),
+    destinationBeside(sequence, found, 1),
+  ];
+
+  function closeAnd(action: () => void): () => void {
+    return () => {
+      onClose();
+      action();
+    };
+  }
+
+  function playFromHere(): void {
+    practice.startFrom({ stepId: id, repeat: 0 });
+    void openMusic.play();
+  }
+
+  function duplicate(): void {
+    edits.edit((draft, context) => withStepDuplicated(draft, id, context));
+  }
+
+  // Worked out from the first of several changes, so that fewer repeats and then more lose no mark.
+  function setRepeats(count: number): void {
+    edits.edit((draft, context) => withRepeats(draft, id, count, context), `repeats ${id}`);
+  }
+
+  const repeatsRow = (
+    <StepperRow label="Repeats" value={repeats} limits={REPEATS} onChange={setRepeats} />
+  );
+  return (
+    <View style={styles.page}>
+      {step ? (
+        <>
+          <View>
+            <LinkRow
+              label="Metre"
+              value={metreLabel(step.grids)}
+              onPress={() => onPage({ name: 'metre' })}
+            />
+            <Rule />
+            {repeatsRow}
+            <Rule />
+            <LinkRow
+              label="Tempo"
+              value={tempoSummary(program, step)}
+              onPress={() => onPage({ name: 'tempo' })}
+            />
+            <Rule />
+            <LinkRow
+              label="Beats and accents"
+              onPress={() => onPage(beatsPageOf(sequence, step))}
+            />
+            <Rule />
+            {step.grids.filter(isPattern).map((pattern, part) => (
+              <Fragment key={part}>
+                <EditPatternRow pattern={pattern} onClose={onClose} />
+                <Rule />
+              </Fragment>
+            ))}
+            <LinkRow label="Mark, number and section" onPress={() => onPage({ name: 'form' })} />
+          </View>
+          <ButtonRow>
+            <Button
+              label="Insert before"
+              onPress={() => onPage({ name: 'insert', edge: 'before', repeat: 0 })}
+            />
+            <Button
+              label="Insert after"
+              onPress={() => onPage({ name: 'insert', edge: 'after', repeat: repeats - 1 })}
+            />
+          </ButtonRow>
+          <ButtonRow>
+            <Button label="Duplicate" onPress={closeAnd(duplicate)} />
+            <Button label="Play from here" onPress={closeAnd(playFromHere)} />
+          </ButtonRow>
+        </>
+      ) : (
+        repeatsRow
+      )}
+      <View style={styles.line}>
+        <IconButton
+          label="Move up"
+          icon="arrow-up"
+          rapid
+          disabled={!up}
+          onPress={() => up && edits.moveStep(id, up)}
+        />
+        <IconButton
+          label="Move down"
+          icon="arrow-down"
+          rapid
+          disabled={!down}
+          onPress={() => down && edits.moveStep(id, down)}
+        />
+        <Button
+          label="Remove step"
+          variant="danger"
+          style={styles.fill}
+          onPress={closeAnd(() => edits.removeStep(id))}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** "♪ = 210, from bar 1": the tempo in force as the step begins, and where it was set. */
+function tempoSummary(program: Program, step: ProgramStep): string {
+  const { stretch, pulse } = openingTempo(step);
+  const tempo = tempoLabel(stretch.ramp.from, stretch.ramp.to, pulse);
+  const point = stretch.stepId !== step.id && markPointOf(stretch);
+  return point ? `${tempo}, from ${pointLabel(program, point)}` : tempo;
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACE.s },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  fill: { flex: 1 },
+});

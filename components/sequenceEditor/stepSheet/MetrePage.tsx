@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '@/components/hooks/services';
+import { Choice } from '@/components/ui/Choice';
+import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { retypedAs } from '@/lib/editing/bars';
+import { barsOf } from '@/lib/editing/points';
+import type { Grid } from '@/lib/model/grid';
+import { isLink } from '@/lib/model/step';
+import { metreText, readBar } from '@/lib/notation/metre';
+import { barSignature } from '@/lib/text/playbackLabels';
+
+import { BarStepper } from './BarStepper';
+import type { PageProps } from './pages';
+import { scopeName, scopesOf, targetOf, type Scope } from './scopes';
+
+interface Entry {
+  readonly text: string;
+  readonly scope: Scope;
+  readonly repeat: number;
+}
+
+/** All that is done on this page is one edit, so the bars can be chosen before or after typing. */
+export function MetrePage({ edits, onPage, ...props }: PageProps): ReactNode {
+  const { mint } = useServices();
+  const [{ sequence, program, step, visit }] = useState(() => ({ ...props, visit: mint.id() }));
+  const { written, grids } = step;
+  const [entry, setEntry] = useState<Entry>({ text: typedForm(grids), scope: 'step', repeat: 0 });
+  const [problem, setProblem] = useState<string>();
+  const scopes = scopesOf(sequence, written);
+
+  function apply(wanted: Entry): void {
+    setEntry(wanted);
+    const bar = readBar(wanted.text, grids[0].beatUnit);
+    if (!bar.ok) return setProblem(bar.problem);
+    const isAsItWas = wanted.text.trim() === typedForm(grids);
+    const target = isAsItWas ? undefined : targetOf(sequence, written, wanted, mint);
+    const change = target?.changing(retypedAs(bar.value));
+    const applied = edits.edit(change ?? ((draft) => draft), visit);
+    if (applied) onPage({ name: 'metre' }, target?.stepId ?? step.id);
+  }
+
+  // Applying "1" on the way to "12" would throw beats away, so the metre waits to be committed.
+  function type(text: string): void {
+    setEntry({ ...entry, text });
+    setProblem(undefined);
+    onPage({ name: 'metre', unreadable: !readBar(text, grids[0].beatUnit).ok });
+    holdEntry(() => apply({ ...entry, text }));
+  }
+
+  return (
+    <>
+      <TextField
+        label="Metre"
+        value={entry.text}
+        problem={problem}
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="done"
+        autoFocus
+        selectTextOnFocus
+        onChangeText={type}
+        onSubmitEditing={commitEntry}
+        onBlur={commitEntry}
+      />
+      <Text variant="caption">
+        Type 7/8, or 2+2+3/8 to group the beats.
+        {written.bar.some(isLink) && ' The saved pattern stays as it is.'}
+      </Text>
+      {scopes.length > 1 && (
+        <Choice
+          label="Bars to change"
+          options={scopes}
+          value={entry.scope}
+          textOf={(scope) => scopeName(scope, written)}
+          onChange={(scope) => apply({ ...entry, scope })}
+        />
+      )}
+      {step.repeats > 1 && (
+        <BarStepper
+          label="Bar"
+          hint="To change one bar alone"
+          program={program}
+          bars={barsOf(step)}
+          value={{ stepId: step.id, repeat: entry.repeat }}
+          onChange={({ repeat }) => apply({ ...entry, scope: 'bar', repeat })}
+        />
+      )}
+    </>
+  );
+}
+
+function typedForm(bar: readonly Grid[]): string {
+  const [grid, ...others] = bar;
+  return grid && others.length === 0
+    ? metreText({ groups: grid.groups, unit: grid.beatUnit })
+    : barSignature(bar);
+}
