@@ -5,84 +5,103 @@ import {
   MAX_BACKUP_MEGABYTES,
   readBackup,
   writeBackup,
+  type Backup,
 } from '@/lib/backup/backupFile';
 import { byteLength } from '@/lib/backup/byteLength';
 import { backupFileName } from '@/lib/backup/fileName';
-import { importSummary } from '@/lib/backup/importSummary';
-import type { Bundle } from '@/lib/model/library';
+import { exportWarning, importSummary } from '@/lib/backup/summaries';
+import { isEqual } from '@/lib/equality';
+import { bundled, isSequence, withTidyName } from '@/lib/model/library';
 import { bundleOf } from '@/lib/model/libraryEdits';
+import { unreadableName } from '@/lib/model/readRecord';
 import type { Mint, RecordRef } from '@/lib/model/record';
 import { linkedPatternIds } from '@/lib/model/sequence';
+import type { Settings } from '@/lib/model/settings';
 import { failure, success, type Result } from '@/lib/result';
 
 import type { Notices } from './notices';
 import type { FileExchange } from './ports';
+import type { Drafts } from './stores/drafts';
 import type { LibraryStore } from './stores/libraryStore';
+import type { SettingsStore } from './stores/settingsStore';
 
+const TOPIC = 'export';
 const NOT_EXPORTED = "Couldn't export. Try again";
+const NOT_READ = "Couldn't read your library, so nothing was exported. Restart the app";
 const TOO_LARGE_TO_EXPORT = `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB. Export items one by one`;
 const TOO_LARGE_TO_IMPORT = `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large for an Aksak backup.`;
-const NOT_OPENED = "Couldn't open this file as UTF-8 text.";
 const NOT_STORED = "Couldn't save the import. Storage may be full: make room and try again.";
 
+export interface ImportedBackup {
+  readonly summary: string;
+  /** The backup's settings, to be offered, if they differ from those in use. */
+  readonly settings?: Settings;
+}
+
 export interface Backups {
+  /** With the settings. A notice names whatever could not be read. */
   exportLibrary(): Promise<void>;
-  /** A sequence takes its patterns along. */
+  /** The record as it stands in its editor, if one is open. A sequence takes its patterns along. */
   exportRecord(ref: RecordRef): Promise<void>;
-  /** A summary of what was added, or why nothing was. Resolves to nothing if the user cancels. */
-  importFile(onPicked?: () => void): Promise<Result<string> | undefined>;
+  /** A failure has changed nothing. */
+  importBackup(bytes: Uint8Array): Promise<Result<ImportedBackup>>;
 }
 
 interface Needs {
   readonly library: LibraryStore;
+  readonly drafts: Drafts;
+  readonly settings: SettingsStore;
   readonly files: FileExchange;
   readonly mint: Mint;
   readonly notices: Notices;
 }
 
-export function createBackups({ library, files, mint, notices }: Needs): Backups {
-  function report(message: string): void {
-    notices.post({ message, tone: 'error' });
+export function createBackups({ library, drafts, settings, files, mint, notices }: Needs): Backups {
+  function report(message: string | undefined): void {
+    if (message) notices.post({ message, tone: 'error', topic: TOPIC });
+    else notices.withdraw(TOPIC);
   }
 
-  async function share(title: string, bundle: Bundle): Promise<void> {
-    const text = writeBackup(bundle);
+  /** Resolves to what went wrong, if anything. */
+  async function share(title: string, backup: Backup): Promise<string | undefined> {
+    const text = writeBackup(backup);
     // A file that could not be imported would only pass for a backup.
-    if (byteLength(text) > MAX_BACKUP_BYTES) return report(TOO_LARGE_TO_EXPORT);
-    await files.share(backupFileName(title), text).catch(() => report(NOT_EXPORTED));
-  }
-
-  async function pickBackup(onPicked?: () => void): Promise<Result<Bundle> | undefined> {
-    const file = await files.pick();
-    if (!file) return undefined;
-    onPicked?.();
-    if (file.bytes > MAX_BACKUP_BYTES) return failure(TOO_LARGE_TO_IMPORT);
-    return readBackup(await file.text());
+    if (byteLength(text) > MAX_BACKUP_BYTES) return TOO_LARGE_TO_EXPORT;
+    return files.share(backupFileName(title), text).then(
+      () => undefined,
+      () => NOT_EXPORTED,
+    );
   }
 
   return {
-    exportLibrary() {
-      const today = lightFormat(mint.timestamp(), 'yyyy-MM-dd');
-      return share(`library ${today}`, bundleOf(library.state.getState()));
+    async exportLibrary() {
+      await library.readAgain();
+      const { unreadable, ...saved } = library.state.getState();
+      if (unreadable === 'all') return report(NOT_READ);
+      const backup = { ...bundleOf(saved), settings: await settings.forBackup() };
+      const leftOut = unreadable.map(({ kind, text }) => unreadableName(kind, text));
+      if (!backup.settings) leftOut.push('your settings');
+      const problem = await share(`library ${lightFormat(mint.timestamp(), 'yyyy-MM-dd')}`, backup);
+      report(problem ?? (leftOut.length > 0 ? exportWarning(leftOut) : undefined));
     },
 
     async exportRecord({ kind, id }) {
-      const { patterns, sequences } = library.state.getState();
-      const pattern = kind === 'pattern' && patterns.get(id);
-      if (pattern) return share(pattern.name, { patterns: [pattern], sequences: [] });
-      const sequence = kind === 'sequence' && sequences.get(id);
-      if (!sequence) return report(NOT_EXPORTED);
-      const used = [...linkedPatternIds(sequence.sections)].flatMap(
-        (linked) => patterns.get(linked) ?? [],
-      );
-      return share(sequence.name, { patterns: used, sequences: [sequence] });
+      const found = drafts[kind].find(id);
+      if (!found) return report(NOT_EXPORTED);
+      const linked = isSequence(found) ? [...linkedPatternIds(found.sections)] : [];
+      const patterns = linked.flatMap((patternId) => drafts.pattern.find(patternId) ?? []);
+      const record = withTidyName(found);
+      report(await share(record.name, bundled([...patterns, record])));
     },
 
-    async importFile(onPicked) {
-      const backup = await pickBackup(onPicked).catch(() => failure(NOT_OPENED));
-      if (!backup?.ok) return backup;
+    async importBackup(bytes) {
+      if (bytes.length > MAX_BACKUP_BYTES) return failure(TOO_LARGE_TO_IMPORT);
+      const backup = readBackup(new TextDecoder().decode(bytes), drafts.pattern.find);
+      if (!backup.ok) return backup;
+      const { leftOut, settings: brought } = backup.value;
+      const offered = isEqual(brought, settings.state.getState()) ? undefined : brought;
       return library.merge(backup.value).then(
-        (plan) => success(importSummary(plan)),
+        (plan) => success({ summary: importSummary(plan, leftOut), settings: offered }),
         () => failure(NOT_STORED),
       );
     },

@@ -11,6 +11,8 @@ import { createPrograms, type ProgramOf } from './playback/programs';
 import { keepAwakeWhileSounding, keepSessionCurrent, obeySystem } from './playback/systemEvents';
 import { createTransport, type Transport } from './playback/transport';
 import type { Device } from './ports';
+import { createStoredDrafts } from './storage/storedDrafts';
+import { createDraftKeeper, type DraftKeeper } from './stores/draftKeeper';
 import { createDrafts, type Drafts } from './stores/drafts';
 import { createLibraryStore, type LibraryStore } from './stores/libraryStore';
 import { createSettingsStore, type SettingsStore } from './stores/settingsStore';
@@ -20,6 +22,7 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly settings: SettingsStore;
   readonly library: LibraryStore;
   readonly drafts: Drafts;
+  readonly draftKeeper: DraftKeeper;
   readonly programOf: ProgramOf;
   readonly backups: Backups;
   readonly openMusic: OpenMusic;
@@ -34,10 +37,13 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
 /** The one place where the app is put together. */
 export function createServices(device: Device): Services {
   const notices = createNotices();
-  const settings = createSettingsStore({ ...device, notices });
-  const base = { ...device, notices, settings: settings.state };
+  const storedDrafts = createStoredDrafts(device.storage);
+  const { storage } = storedDrafts;
+  const settings = createSettingsStore({ storage, notices });
+  const base = { ...device, storage, notices, settings: settings.state };
   const library = createLibraryStore(base);
   const drafts = createDrafts({ library, notices });
+  const draftKeeper = createDraftKeeper({ ...base, drafts, storedDrafts });
   const transport = createTransport({ ...base, output: createOutput(base) });
   const programOf = createPrograms(drafts);
   const openMusic = createOpenMusic({ transport, drafts, programOf, notices });
@@ -56,8 +62,9 @@ export function createServices(device: Device): Services {
     settings,
     library,
     drafts,
+    draftKeeper,
     programOf,
-    backups: createBackups({ ...base, library }),
+    backups: createBackups({ ...base, library, drafts, settings }),
     openMusic,
     transport,
     practice,
@@ -65,7 +72,9 @@ export function createServices(device: Device): Services {
     flashes,
     async load() {
       await settings.load();
+      await draftKeeper.load();
       await library.load();
+      draftKeeper.start();
     },
   };
 }

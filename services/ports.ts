@@ -67,6 +67,11 @@ export interface WakeLock {
   hold(): Unsubscribe;
 }
 
+export interface AppLife {
+  /** Calls back at the last moment that the app can count on, since it may be ended unseen. */
+  onLeavingScreen(listener: () => void): void;
+}
+
 export type StoredEntry = readonly [key: string, value: string];
 
 export interface KeyValueStore {
@@ -97,6 +102,7 @@ export interface Device {
   readonly frames: FrameLoop;
   readonly haptics: Haptics;
   readonly wakeLock: WakeLock;
+  readonly appLife: AppLife;
   readonly storage: KeyValueStore;
   readonly files: FileExchange;
   readonly mint: Mint;

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useDrafts, useLibrary, useServices } from '@/components/hooks/services';
 import { Header } from '@/components/shell/Header';
 import { themed } from '@/components/theme/theme';
 import { SPACE, TYPE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
 import { fitName } from '@/lib/model/name';
 import type { RecordRef } from '@/lib/model/record';
+
+import { UndoRedo } from './UndoRedo';
+
+const PASSAGE_LEFT_OUT = 'The passage you typed is not added yet. Everything else is saved';
 
 interface Props {
   readonly subject: RecordRef;
@@ -21,22 +27,23 @@ interface Props {
 }
 
 export function EditorHeader({ subject, title, name, onRename, children }: Props): ReactNode {
-  const { drafts, notices } = useServices();
+  const { drafts, draftKeeper, notices } = useServices();
   const styles = useStyles();
   const { kind, id } = subject;
   const isNew = useLibrary((library) => !library[`${kind}s`].has(id));
-  const unsaved = useDrafts((all) => isNew || all[kind].hasChanges(id));
-  const canUndo = useDrafts((all) => all[kind].canUndo(id));
-  const canRedo = useDrafts((all) => all[kind].canRedo(id));
+  const changed = useDrafts((all) => all[kind].hasChanges(id));
+  const notKept = useStore(draftKeeper.state, ({ failing }) => failing);
 
   async function save(): Promise<void> {
-    if (await drafts.save(subject)) notices.post({ tone: 'done', message: 'Saved' });
+    if (!(await drafts.save(subject))) return;
+    if (drafts.hasPassage(subject)) notices.post({ tone: 'info', message: PASSAGE_LEFT_OUT });
+    else notices.post({ tone: 'done', message: 'Saved' });
   }
 
   const field = (
     <Input
       aria-label="Name"
-      placeholder={`Name this ${kind}`}
+      placeholder="Name"
       value={name}
       enterKeyHint="done"
       onChangeText={(text) => onRename(fitName(text))}
@@ -45,33 +52,28 @@ export function EditorHeader({ subject, title, name, onRename, children }: Props
   );
 
   return (
-    <Header title={title} field={field} tab={kind}>
-      <IconButton
-        label="Undo"
-        icon="arrow-undo-outline"
-        variant="plain"
-        disabled={!canUndo}
-        onPress={() => drafts[kind].undo(id)}
-      />
-      <IconButton
-        label="Redo"
-        icon="arrow-redo-outline"
-        variant="plain"
-        disabled={!canRedo}
-        onPress={() => drafts[kind].redo(id)}
-      />
-      {children}
-      <Button
-        label="Save"
-        variant={unsaved ? 'plain' : 'quiet'}
-        style={styles.save}
-        onPress={() => void save()}
-      />
-    </Header>
+    <>
+      <Header title={title} field={field} tab={kind}>
+        <View style={styles.actions}>
+          <UndoRedo {...subject} />
+          {children}
+          <Button
+            label="Save"
+            variant={isNew || changed ? 'plain' : 'quiet'}
+            onPress={() => void save()}
+          />
+        </View>
+      </Header>
+      {notKept && changed && (
+        <Text variant="caption" tone="danger" aria-live="polite">
+          Storage may be full. These changes last only until Aksak closes.
+        </Text>
+      )}
+    </>
   );
 }
 
 const useStyles = themed((palette) => ({
   name: { ...TYPE.heading, flex: 1, borderBottomWidth: 1, borderColor: palette.line },
-  save: { marginLeft: SPACE.s, marginRight: -SPACE.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.xs },
 }));

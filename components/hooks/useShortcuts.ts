@@ -10,7 +10,7 @@ export function useShortcuts(actionsByKey: Readonly<Record<string, () => void>>)
   const focused = useIsFocused();
 
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    const action = actionsByKey[event.key];
+    const action = actionsByKey[shortcutOf(event)];
     if (!action || isSpokenFor(event)) return;
     event.preventDefault();
     if (!event.repeat || event.key !== ' ') action();
@@ -23,13 +23,16 @@ export function useShortcuts(actionsByKey: Readonly<Record<string, () => void>>)
   }, [focused]);
 }
 
+/** "ArrowUp", or "Ctrl+Shift+z". A Mac's Command key counts as Ctrl. */
+function shortcutOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
+  return ctrlKey || metaKey ? `Ctrl+${shiftKey ? 'Shift+' : ''}${key.toLowerCase()}` : key;
+}
+
 function isSpokenFor(event: KeyboardEvent): boolean {
   const owners = event.key === ' ' ? `${FIELD}, ${PRESSED_BY_SPACE}` : FIELD;
   return (
     event.defaultPrevented ||
     event.altKey ||
-    event.ctrlKey ||
-    event.metaKey ||
     document.querySelector('[aria-modal]') !== null ||
     (event.target instanceof Element && event.target.matches(owners))
   );

@@ -1,9 +1,18 @@
 import * as v from 'valibot';
 
-import type { Bundle } from '@/lib/model/library';
-import { isNewer, parseJson, readPattern, readSequence } from '@/lib/model/readRecord';
-import type { LibraryRecord, RecordKind } from '@/lib/model/record';
-import { shortSequence } from '@/lib/model/sequence';
+import { isSequence, storedForm, type Bundle, type Music } from '@/lib/model/library';
+import type { FindPattern } from '@/lib/model/pattern';
+import {
+  isNewer,
+  NEWER,
+  parseJson,
+  readPattern,
+  readSequence,
+  unreadableName,
+} from '@/lib/model/readRecord';
+import type { RecordKind } from '@/lib/model/record';
+import { sizeProblem } from '@/lib/model/sequence';
+import { SETTINGS_VERSION, settingsSchema, type Settings } from '@/lib/model/settings';
 import { failure, success, type Result } from '@/lib/result';
 
 export const MAX_BACKUP_MEGABYTES = 20;
@@ -22,45 +31,91 @@ const EMPTY = 'This file is empty.';
 const NOT_OURS = "This file isn't an Aksak backup.";
 const CUT_SHORT = 'This backup is cut short or garbled. Export or send it again.';
 const NOT_UTF8 = 'This backup was saved in another text encoding. Save it as UTF-8.';
-const NEWER = 'This backup is from a newer version of Aksak. Update the app to import it.';
+const NEWER_FILE = `This backup is ${NEWER}. Update the app to import it.`;
 
-const markSchema = v.object({ format: v.literal(FORMAT) });
-const envelopeSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
+const formatSchema = v.object({ format: v.literal(FORMAT) });
+const fileSchema = v.object({
+  version: v.picklist([1, BACKUP_VERSION]),
   patterns: v.array(v.unknown()),
   sequences: v.array(v.unknown()),
+  settings: v.optional(v.unknown()),
 });
 
-export function writeBackup({ patterns, sequences }: Bundle): string {
-  const text = JSON.stringify({
-    format: FORMAT,
-    version: BACKUP_VERSION,
-    patterns,
-    sequences: sequences.map(shortSequence),
-  });
+export interface Backup extends Bundle {
+  /** Only the backup of a whole library has them. */
+  readonly settings?: Settings;
+}
+
+/** Something in a file that cannot be imported: "the pattern “Five”", and why. */
+export interface LeftOut {
+  readonly name: string;
+  readonly cause: string;
+}
+
+export function writeBackup({ patterns, sequences, settings }: Backup): string {
+  const contents = { patterns, sequences: sequences.map(storedForm), settings };
+  const text = JSON.stringify({ format: FORMAT, version: BACKUP_VERSION, ...contents });
   // Escaped, a name that really holds this character is not taken for damage.
   return text.replaceAll(LOST_LETTER, '\\ufffd');
 }
 
-/** All of the file or none of it. Steps may point to patterns that it lacks, as in a library. */
-export function readBackup(fileText: string): Result<Bundle> {
+/** Steps may link patterns that the file lacks, and that `findHeld` may find in the library. */
+export function readBackup(
+  fileText: string,
+  findHeld: FindPattern,
+): Result<Backup & { readonly leftOut: readonly LeftOut[] }> {
+  const file = readFile(fileText);
+  if (!file.ok) return file;
+  const leftOut: LeftOut[] = [];
+
+  function readAll<T extends Music>(
+    kind: RecordKind,
+    values: readonly unknown[],
+    read: (value: unknown) => Result<T>,
+  ): Map<string, T> {
+    const records = new Map<string, T>();
+    for (const value of values) {
+      const record = read(value);
+      const cause = record.ok ? whyNotImportable(record.value, records) : record.problem;
+      if (cause) leftOut.push({ name: unreadableName(kind, JSON.stringify(value)), cause });
+      else if (record.ok) records.set(record.value.id, record.value);
+    }
+    return records;
+  }
+
+  function readSettings(value: unknown): Settings | undefined {
+    const reading = v.safeParse(v.optional(settingsSchema), value);
+    if (reading.success) return reading.output;
+    leftOut.push({
+      name: 'the settings',
+      cause: isNewer(value, SETTINGS_VERSION) ? NEWER : 'damaged',
+    });
+    return undefined;
+  }
+
+  const patterns = readAll('pattern', file.value.patterns, readPattern);
+  const sequences = readAll('sequence', file.value.sequences, (value) =>
+    readSequence(value, (id) => patterns.get(id) ?? findHeld(id)),
+  );
+  return success({
+    patterns: [...patterns.values()],
+    sequences: [...sequences.values()],
+    settings: readSettings(file.value.settings),
+    leftOut,
+  });
+}
+
+function readFile(fileText: string): Result<v.InferOutput<typeof fileSchema>> {
   // Trimming takes a byte-order mark too.
   const text = fileText.trim();
   const json = parseJson(text);
   if (json === undefined) return failure(whyNotJson(text));
-  if (!v.is(markSchema, json)) return failure(NOT_OURS);
-  if (isNewer(json, BACKUP_VERSION)) return failure(NEWER);
+  if (!v.is(formatSchema, json)) return failure(NOT_OURS);
+  if (isNewer(json, BACKUP_VERSION)) return failure(NEWER_FILE);
   if (text.includes(LOST_LETTER)) return failure(NOT_UTF8);
-
-  const envelope = v.safeParse(envelopeSchema, json);
-  if (!envelope.success)
-    return damaged(`"${v.getDotPath(envelope.issues[0])}" is missing or wrong`);
-  const data = envelope.output;
-  const patterns = readRecords('pattern', data.patterns, readPattern);
-  if (!patterns.ok) return patterns;
-  const sequences = readRecords('sequence', data.sequences, readSequence);
-  if (!sequences.ok) return sequences;
-  return success({ patterns: patterns.value, sequences: sequences.value });
+  const file = v.safeParse(fileSchema, json);
+  if (file.success) return success(file.output);
+  return failure(`This backup is damaged: "${v.getDotPath(file.issues[0])}" is missing or wrong.`);
 }
 
 function whyNotJson(text: string): string {
@@ -69,26 +124,7 @@ function whyNotJson(text: string): string {
   return OPENING.startsWith(text) || OUR_WORDS.test(text) ? CUT_SHORT : NOT_OURS;
 }
 
-function readRecords<T extends LibraryRecord>(
-  kind: RecordKind,
-  values: readonly unknown[],
-  read: (value: unknown) => Result<T>,
-): Result<T[]> {
-  const records = new Map<string, T>();
-  for (const value of values) {
-    const place = `${kind} ${records.size + 1}`;
-    const record = read(value);
-    if (!record.ok) {
-      return isNewer(value, 2)
-        ? failure(NEWER)
-        : damaged(`${place} is invalid (${record.problem})`);
-    }
-    if (records.has(record.value.id)) return damaged(`${place} has the id of an earlier one`);
-    records.set(record.value.id, record.value);
-  }
-  return success([...records.values()]);
-}
-
-function damaged(cause: string): Result<never> {
-  return failure(`This backup is damaged: ${cause}.`);
+function whyNotImportable(record: Music, earlier: ReadonlyMap<string, Music>): string | undefined {
+  if (earlier.has(record.id)) return 'an earlier one has its id';
+  return isSequence(record) && sizeProblem(record) ? 'too large to store' : undefined;
 }

@@ -1,112 +1,105 @@
-import { mapEach } from '@/lib/lists';
-import { isLink, type BarPart } from '@/lib/model/step';
-import { copyOfPattern, copyOfSequence } from '@/lib/model/copies';
-import type { Bundle, Library } from '@/lib/model/library';
-import type { LibraryRecord, Mint, RecordRef } from '@/lib/model/record';
-import type { Sequence } from '@/lib/model/sequence';
+import { stringify } from 'safe-stable-stringify';
 
-export interface ImportPlan {
-  /** The records to write. None has an id that is in use. */
-  readonly added: Bundle;
-  /** How many of those are copies. */
-  readonly copied: number;
-  readonly skipped: number;
+import { mapEach } from '@/lib/lists';
+import { storedForm, type Bundle, type Library, type Music } from '@/lib/model/library';
+import { refTo } from '@/lib/model/libraryEdits';
+import { nameApart, namesOf, suffixedName } from '@/lib/model/name';
+import { isSameRecord, type Mint, type RecordRef } from '@/lib/model/record';
+import type { Sequence } from '@/lib/model/sequence';
+import { isLink, type BarPart } from '@/lib/model/step';
+
+const SUFFIX = 'imported';
+const HIGHEST_NUMBER = 9999;
+
+export interface Arrival {
+  /** As it is to be written. */
+  readonly record: Music;
+  readonly nameInFile: string;
+  /** It takes the place of a damaged record. */
+  readonly repairs: boolean;
 }
 
-interface Placement<T> {
-  readonly added: readonly T[];
-  readonly copied: number;
-  /** For each record whose id was taken, the id of its copy, be that new or from an earlier import. */
-  readonly copyIds: ReadonlyMap<string, string>;
+export interface ImportPlan {
+  readonly arrivals: readonly Arrival[];
+  /** How many of the file's records the library already holds. */
+  readonly skipped: number;
 }
 
 /** What a file adds to a library. Planning it again once all or some was written adds only the rest. */
 export function planImport(
   file: Bundle,
   library: Library,
-  isUnreadable: (ref: RecordRef) => boolean,
+  unreadable: readonly (RecordRef & { readonly cause: string })[],
   mint: Mint,
 ): ImportPlan {
-  const patterns = place(
-    file.patterns,
-    library.patterns,
-    (id) => isUnreadable({ kind: 'pattern', id }),
-    (pattern) => copyOfPattern(pattern, mint),
-  );
-  const sequences = place(
-    file.sequences.map((sequence) => relinked(sequence, patterns.copyIds)),
-    library.sequences,
-    (id) => isUnreadable({ kind: 'sequence', id }),
-    (sequence) => copyOfSequence(sequence, mint),
-  );
-  const added = { patterns: patterns.added, sequences: sequences.added };
-  return {
-    added,
-    copied: patterns.copied + sequences.copied,
-    skipped: sizeOf(file) - sizeOf(added),
+  const arrivals: Arrival[] = [];
+
+  /** Gives, for each id in the file, the id that its music has in the library. */
+  function place(records: readonly Music[], held: ReadonlyMap<string, Music>): Map<string, string> {
+    const findTwin = twinFinder([...held.values()]);
+    const freeName = nameFinder([...held.values()], records);
+    const ids = new Map<string, string>();
+    for (const record of records) {
+      const blocker = unreadable.find((other) => isSameRecord(refTo(record), other));
+      const repairs = blocker?.cause === 'damaged';
+      const twin = repairs ? undefined : findTwin(record);
+      const keepsId = repairs || !(blocker || held.has(record.id));
+      const id = twin?.id ?? (keepsId ? record.id : mint.id());
+      ids.set(record.id, id);
+      if (twin) continue;
+      const name = repairs ? record.name : freeName(record.name);
+      arrivals.push({ record: { ...record, id, name }, nameInFile: record.name, repairs });
+    }
+    return ids;
+  }
+
+  const patternIds = place(file.patterns, library.patterns);
+  const sequences = file.sequences.map((sequence) => relinked(sequence, patternIds));
+  place(sequences, library.sequences);
+  return { arrivals, skipped: file.patterns.length + sequences.length - arrivals.length };
+}
+
+/** A twin has the same music, under the same name or the one that an earlier import gave it. */
+function twinFinder(held: readonly Music[]): (record: Music) => Music | undefined {
+  const alike = new Map<string, Music[]>();
+  // In the order of their ids, so that the order of loading does not choose among equals.
+  for (const record of [...held].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    const likeness = likenessOf(record);
+    const group = alike.get(likeness);
+    if (group) group.push(record);
+    else alike.set(likeness, [record]);
+  }
+  return (record) => {
+    const twins = alike
+      .get(likenessOf(record))
+      ?.filter(({ name }) => name === record.name || name.includes(SUFFIX));
+    return twins?.find(({ id }) => id === record.id) ?? twins?.[0];
   };
 }
 
-function place<T extends LibraryRecord>(
-  arrivals: readonly T[],
-  held: ReadonlyMap<string, T>,
-  isUnreadable: (id: string) => boolean,
-  copyOf: (record: T) => T,
-): Placement<T> {
-  const fresh: T[] = [];
-  const clashing: T[] = [];
-  for (const arrival of arrivals) {
-    const own = held.get(arrival.id);
-    if (!own && !isUnreadable(arrival.id)) fresh.push(arrival);
-    else if (!own || contentOf(own) !== contentOf(arrival)) clashing.push(arrival);
-  }
-
-  const known = idsByContent(clashing.length > 0 ? [...held.values(), ...fresh] : []);
-  const copies: T[] = [];
-  const copyIds = new Map<string, string>();
-  for (const arrival of clashing) {
-    // Keeping its dates is what lets a later import tell this copy from a duplicate made by hand.
-    const copy = { ...copyOf(arrival), createdAt: arrival.createdAt, updatedAt: arrival.updatedAt };
-    const content = contentOf(copy);
-    const id = known.get(content) ?? copy.id;
-    if (id === copy.id) copies.push(copy);
-    known.set(content, id);
-    copyIds.set(arrival.id, id);
-  }
-  return { added: [...fresh, ...copies], copied: copies.length, copyIds };
+/** The music, and as much of the name as the longest suffix would leave of it. */
+function likenessOf(record: Music): string {
+  const name = suffixedName(record.name, SUFFIX, HIGHEST_NUMBER);
+  const music = { ...storedForm(record), name, createdAt: undefined, updatedAt: undefined };
+  return stringify(music, (key, value: unknown) => (key === 'id' ? undefined : value)) ?? '';
 }
 
-/** Among equal records the lowest id stands for all, so the order of loading does not matter. */
-function idsByContent(records: readonly LibraryRecord[]): Map<string, string> {
-  const ids = new Map<string, string>();
-  for (const record of records) {
-    const content = contentOf(record);
-    const rival = ids.get(content);
-    if (rival === undefined || record.id < rival) ids.set(content, record.id);
-  }
-  return ids;
+/** Gives a name that the library holds a suffix, so that neither it nor the file has that name. */
+function nameFinder(held: readonly Music[], inFile: readonly Music[]): (name: string) => string {
+  const [heldNames, taken] = [namesOf(held), namesOf([...held, ...inFile])];
+  return (name) => {
+    const free = heldNames.has(name) ? nameApart(name, SUFFIX, taken) : name;
+    taken.add(free);
+    return free;
+  };
 }
 
-/** The same for records that differ only in ids, the time of the last save or the order of keys. */
-function contentOf(value: unknown): string {
-  if (typeof value !== 'object' || value === null) return JSON.stringify(value);
-  if (Array.isArray(value)) return `[${value.map(contentOf).join()}]`;
-  const fields = Object.entries(value)
-    .filter(([key, field]) => field !== undefined && key !== 'id' && key !== 'updatedAt')
-    .map(([key, field]) => `${key}:${contentOf(field)}`);
-  return `{${fields.sort().join()}}`;
-}
-
-function relinked(sequence: Sequence, copyIds: ReadonlyMap<string, string>): Sequence {
+function relinked(sequence: Sequence, patternIds: ReadonlyMap<string, string>): Sequence {
   const relink = (part: BarPart): BarPart =>
-    isLink(part) ? { patternId: copyIds.get(part.patternId) ?? part.patternId } : part;
+    isLink(part) ? { patternId: patternIds.get(part.patternId) ?? part.patternId } : part;
   const sections = sequence.sections.map((section) => ({
     ...section,
     steps: section.steps.map((step) => ({ ...step, bar: mapEach(step.bar, relink) })),
   }));
   return { ...sequence, sections };
-}
-
-function sizeOf({ patterns, sequences }: Bundle): number {
-  return patterns.length + sequences.length;
 }

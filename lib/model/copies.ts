@@ -1,4 +1,4 @@
-import { nameApart, type Named } from './name';
+import { nameApart, namesOf, type Named } from './name';
 import { newRecord, type LibraryRecord, type Mint } from './record';
 
 /** Named apart from `others`. The copy of a sequence links the same patterns as the original. */
@@ -7,5 +7,5 @@ export function copyOf<Item extends LibraryRecord>(
   others: Iterable<Named>,
   mint: Mint,
 ): Item {
-  return { ...saved, ...newRecord(mint, nameApart(saved.name, 'copy', others)) };
+  return { ...saved, ...newRecord(mint, nameApart(saved.name, 'copy', namesOf(others))) };
 }

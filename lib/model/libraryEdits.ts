@@ -1,8 +1,4 @@
-import { cached } from '@/lib/cached';
-import { withoutPattern } from '@/lib/editing/remove';
-
-import type { FindPattern, Pattern } from './pattern';
-import type { Bundle, Library } from './library';
+import { isSequence, type Bundle, type Library, type Music } from './library';
 import type { LibraryRecord, RecordRef } from './record';
 import { usesPattern, type Sequence } from './sequence';
 
@@ -12,14 +8,11 @@ export function bundleOf({ patterns, sequences }: Library): Bundle {
   return { patterns: [...patterns.values()], sequences: [...sequences.values()] };
 }
 
-export function refTo(record: Pattern | Sequence): RecordRef {
-  return { kind: 'sections' in record ? 'sequence' : 'pattern', id: record.id };
+export function refTo(record: Music): RecordRef {
+  return { kind: isSequence(record) ? 'sequence' : 'pattern', id: record.id };
 }
 
-export function recordAt(
-  library: Library,
-  { kind, id }: RecordRef,
-): Pattern | Sequence | undefined {
+export function recordAt(library: Library, { kind, id }: RecordRef): Music | undefined {
   return library[`${kind}s`].get(id);
 }
 
@@ -39,18 +32,6 @@ export function withoutRecord(library: Library, { kind, id }: RecordRef): Librar
   const remaining = new Map<string, LibraryRecord>(library[`${kind}s`]);
   remaining.delete(id);
   return { ...library, [`${kind}s`]: remaining };
-}
-
-/** Takes deleted patterns out of a sequence. One that uses none of them comes back as it is. */
-export type Trim = (sequence: Sequence) => Sequence;
-
-export function trimmer(deleted: Library, library: Library): Trim {
-  const findPattern: FindPattern = (id) => deleted.patterns.get(id) ?? library.patterns.get(id);
-  return cached((sequence) =>
-    [...deleted.patterns.keys()]
-      .filter((id) => usesPattern(sequence, id))
-      .reduce((trimmed, id) => withoutPattern(trimmed, id, { findPattern }), sequence),
-  );
 }
 
 function mapWith<T extends LibraryRecord>(

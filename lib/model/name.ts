@@ -23,15 +23,23 @@ export function tidyName(text: string, fallback: string): string {
   return fitName(text.replace(/\s+/g, ' ').trim() || fallback).trimEnd();
 }
 
-/** A name that none of `others` has: "Seven copy", or else "Seven copy 2" and so on. */
-export function nameApart(name: string, word: string, others: Iterable<Named>): string {
-  const taken = new Set(Array.from(others, (other) => other.name));
-  const stem = name.replace(new RegExp(` ${word}( \\d+)?$`), '');
+export function namesOf(records: Iterable<Named>): Set<string> {
+  return new Set(Array.from(records, ({ name }) => name));
+}
+
+/** A name that is not taken: "Seven copy", or else "Seven copy 2" and so on. */
+export function nameApart(name: string, word: string, taken: ReadonlySet<string>): string {
   for (let number = 1; ; number++) {
-    const suffix = number === 1 ? ` ${word}` : ` ${word} ${number}`;
-    const candidate = abridged(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
+    const candidate = suffixedName(name, word, number);
     if (candidate !== name && !taken.has(candidate)) return candidate;
   }
+}
+
+/** Takes the place of any such suffix that the name already has. */
+export function suffixedName(name: string, word: string, number: number): string {
+  const stem = name.replace(new RegExp(` ${word}( \\d+)?$`), '');
+  const suffix = number === 1 ? ` ${word}` : ` ${word} ${number}`;
+  return abridged(stem, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /** Leaves out the middle, since long names often differ only in a number at the end. */

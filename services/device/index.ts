@@ -1,5 +1,6 @@
 import type { Device } from '@/services/ports';
 
+import { createAppLife } from './appLife';
 import { createAudioClock } from './audioClock';
 import { createAudioSession } from './audioSession';
 import { createFileExchange } from './files';
@@ -16,6 +17,7 @@ export function createDevice(): Device {
     frames: createFrameLoop(),
     haptics: createHaptics(),
     wakeLock: createWakeLock(),
+    appLife: createAppLife(),
     storage: createStorage(),
     files: createFileExchange(),
     mint: createMint(),

@@ -1,15 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { MAX_STORED_LENGTH } from '@/lib/model/limits';
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
 
 import { safeOnIos } from './iosStorage';
-
-/**
- * Android stores a row over 2 MB but cannot read it back. At up to three bytes a character this
- * stays below that, and above the longest sequence that the app can make.
- */
-const MAX_VALUE_LENGTH = 640_000;
 
 export function createStorage(): KeyValueStore {
   const storage: KeyValueStore = {
@@ -23,7 +18,7 @@ export function createStorage(): KeyValueStore {
     },
 
     async multiSet(entries) {
-      if (entries.some(([, value]) => value.length > MAX_VALUE_LENGTH)) {
+      if (entries.some(([, value]) => value.length > MAX_STORED_LENGTH)) {
         throw new Error('The value is too long to be read back');
       }
       // Phones refuse an empty list.

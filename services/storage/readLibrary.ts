@@ -1,20 +1,33 @@
-import type { Bundle, Library } from '@/lib/model/library';
+import type { Bundle, Library, Music } from '@/lib/model/library';
 import { recordAt } from '@/lib/model/libraryEdits';
-import { isNewer, parseJson, readPattern, readSequence } from '@/lib/model/readRecord';
-import type { LibraryRecord, RecordKind } from '@/lib/model/record';
+import type { Pattern } from '@/lib/model/pattern';
+import { NEWER, parseJson, readPattern, readSequence } from '@/lib/model/readRecord';
+import type { RecordRef } from '@/lib/model/record';
 import type { Result } from '@/lib/result';
 import type { KeyValueStore } from '@/services/ports';
 
-import { keyOf, refOf, TOMBSTONE } from './entries';
+import { keyOf, readTexts, readTombstone, refOf, type Tombstone } from './entries';
 
-/** On phones, AsyncStorage's work on a `multiGet` grows with the square of its keys. */
-const KEYS_PER_READ = 200;
+export interface Unreadable extends RecordRef {
+  /** With `unread`, storage would not hand the text over, so the record may well be whole. */
+  readonly cause: 'damaged' | 'newer' | 'unread';
+  readonly text: string;
+}
+
+/** How the stored text of a sequence is read depends on what is stored for a pattern. */
+export interface Dependency {
+  readonly sequenceId: string;
+  readonly patternId: string;
+}
+
+type StoredTombstone = Tombstone & { readonly text: string };
 
 export interface Reading extends Bundle {
-  /** The ids of patterns whose delete was cut short. */
-  readonly tombstones: readonly string[];
-  /** By key, the records that must be left as they are. */
-  readonly unreadable: ReadonlyMap<string, 'damaged' | 'newer'>;
+  /** The deletes that were cut short. */
+  readonly tombstones: readonly StoredTombstone[];
+  readonly unreadable: readonly Unreadable[];
+  /** The tempos that an upgrade borrowed from patterns. */
+  readonly dependencies: readonly Dependency[];
 }
 
 /** Reads the stored records that `known` lacks. Rejects only if the keys cannot be listed. */
@@ -23,46 +36,46 @@ export async function readLibrary(storage: KeyValueStore, known: Library): Promi
     .flatMap((key) => refOf(key) ?? [])
     .filter((ref) => !recordAt(known, ref));
   const texts = await readTexts(storage, refs.map(keyOf));
-  const tombstones: string[] = [];
-  const unreadable = new Map<string, 'damaged' | 'newer'>();
+  const textAt = (ref: RecordRef): string => texts.get(keyOf(ref)) ?? '';
+  const tombstones: StoredTombstone[] = [];
+  const unreadable: Unreadable[] = [];
+  const dependencies: Dependency[] = [];
 
-  function readAll<T extends LibraryRecord>(
-    kind: RecordKind,
-    read: (value: unknown) => Result<T>,
-  ): T[] {
-    const records: T[] = [];
-    for (const ref of refs.filter((candidate) => candidate.kind === kind)) {
-      const text = texts.get(keyOf(ref)) ?? '';
-      const json = parseJson(text);
-      const record = read(json);
-      if (record.ok && record.value.id === ref.id) records.push(record.value);
-      else if (kind === 'pattern' && text === TOMBSTONE) tombstones.push(ref.id);
-      else unreadable.set(keyOf(ref), isNewer(json, 2) ? 'newer' : 'damaged');
-    }
-    return records;
+  function usable<T extends Music>(ref: RecordRef, record: Result<T>): T[] {
+    if (record.ok && record.value.id === ref.id) return [record.value];
+    const flaw = !record.ok && record.problem === NEWER ? 'newer' : 'damaged';
+    unreadable.push({ ...ref, cause: texts.has(keyOf(ref)) ? flaw : 'unread', text: textAt(ref) });
+    return [];
   }
 
-  const patterns = readAll('pattern', readPattern);
-  const sequences = readAll('sequence', readSequence);
-  return { patterns, sequences, tombstones, unreadable };
-}
+  const patterns = refs
+    .filter(({ kind }) => kind === 'pattern')
+    .flatMap((ref) => {
+      const json = parseJson(textAt(ref));
+      const tombstone = readTombstone(json, ref);
+      if (tombstone) tombstones.push({ ...tombstone, text: textAt(ref) });
+      return tombstone ? [] : usable(ref, readPattern(json));
+    });
 
-/**
- * One bad row fails a whole `multiGet`, so a failed batch is read again key by key. Reads wait for
- * each other because AsyncStorage merges simultaneous ones, which would then fail together.
- */
-async function readTexts(
-  storage: KeyValueStore,
-  keys: readonly string[],
-  batchSize: number = KEYS_PER_READ,
-): Promise<Map<string, string>> {
-  const texts = new Map<string, string>();
-  for (let start = 0; start < keys.length; start += batchSize) {
-    const batch = keys.slice(start, start + batchSize);
-    const entries = await storage
-      .multiGet(batch)
-      .catch(async () => (batch.length > 1 ? readTexts(storage, batch, 1) : []));
-    for (const [key, text] of entries) texts.set(key, text);
+  const found = [...patterns, ...tombstones.flatMap(({ record }) => record ?? [])];
+  const patternsById = new Map(found.map((pattern) => [pattern.id, pattern]));
+
+  function borrow(dependency: Dependency): Pattern | undefined {
+    const { patternId } = dependency;
+    const pattern = patternsById.get(patternId) ?? known.patterns.get(patternId);
+    if (pattern) dependencies.push(dependency);
+    return pattern;
   }
-  return texts;
+
+  const sequences = refs
+    .filter(({ kind }) => kind === 'sequence')
+    .flatMap((ref) =>
+      usable(
+        ref,
+        readSequence(parseJson(textAt(ref)), (patternId) =>
+          borrow({ sequenceId: ref.id, patternId }),
+        ),
+      ),
+    );
+  return { patterns, sequences, tombstones, unreadable, dependencies };
 }

@@ -40,9 +40,10 @@ export interface DraftStore<Item> {
   /** Every draft as it stands, those that wait included. */
   all(): Item[];
   isWaiting(id: string): boolean;
-  /** Sets unsaved work aside, without its history, until `resume`. */
+  /** Sets unsaved work aside, without its history, until it is opened. */
   setAside(item: Item): void;
-  resume(id: string): void;
+  /** Begins a draft, or takes up one that waits. Its first Undo then leads to what is saved. */
+  open(id: string): void;
   /** Goes on from the record that `sent` was saved as, unless it has been edited since. */
   settle(sent: Item): void;
   /** Drops the edits. A new record goes back to how it began. */
@@ -82,6 +83,10 @@ export function createDraftStore<Item extends LibraryRecord>(rules: Rules<Item>)
     return draftAt(id)?.waiting ? (saved ?? edited(id)) : (edited(id) ?? saved);
   }
 
+  function extended(history: History<Item>, item: Item): History<Item> {
+    return rules.isSame(item, history.present) ? history : withEdit(history, item);
+  }
+
   function edit(id: string, change: (item: Item) => Item, amends?: string): boolean {
     const present = edited(id) ?? rules.findSaved(id);
     if (!present) return false;
@@ -95,7 +100,7 @@ export function createDraftStore<Item extends LibraryRecord>(rules: Rules<Item>)
     const result = rules.accept(change(given), given);
     if (!result) return false;
     put(id, {
-      history: rules.isSame(result, before.present) ? before : withEdit(before, result),
+      history: extended(before, result),
       original,
       lastEdit: { amends, gesture, given, before },
     });
@@ -128,9 +133,11 @@ export function createDraftStore<Item extends LibraryRecord>(rules: Rules<Item>)
     all: () => [...state.getState().keys()].flatMap((id) => edited(id) ?? []),
     isWaiting: (id) => Boolean(draftAt(id)?.waiting),
     setAside: (item) => put(item.id, { history: historyOf(item), waiting: true }),
-    resume(id) {
-      const draft = draftAt(id);
-      if (draft?.waiting) put(id, { history: draft.history });
+    open(id) {
+      const [draft, saved] = [draftAt(id), rules.findSaved(id)];
+      const item = draft?.history.present ?? saved;
+      if (!item || (draft && !draft.waiting)) return;
+      put(id, { history: extended(historyOf(saved ?? item), item) });
     },
     settle(sent) {
       const present = rules.findSaved(sent.id);

@@ -1,14 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 
 import { isSamePattern, isSameSequence, withNameFollowing } from '@/lib/model/changes';
+import { bundled, type Music } from '@/lib/model/library';
+import { refTo } from '@/lib/model/libraryEdits';
 import type { Pattern } from '@/lib/model/pattern';
-import type { RecordRef } from '@/lib/model/record';
+import type { RecordKind, RecordRef } from '@/lib/model/record';
 import { sizeProblem, type Sequence } from '@/lib/model/sequence';
 import type { Notices } from '@/services/notices';
 import type { Unsubscribe } from '@/services/ports';
 
 import { createDraftStore, type DraftStore } from './draftStore';
 import type { LibraryStore } from './libraryStore';
+
+const TOO_LARGE = 'an edit that is too large';
 
 /** The library as the musician has it now: what is saved, with all unsaved work on top. */
 export interface Drafts {
@@ -19,10 +23,13 @@ export interface Drafts {
   /** The passage that was typed for a sequence, and is not added yet. */
   passageOf(sequenceId: string): string;
   setPassage(sequenceId: string, text: string): void;
+  hasPassage(ref: RecordRef): boolean;
   /** Counts a passage that is not added yet. */
   hasChanges(ref: RecordRef): boolean;
-  /** The unsaved work that no editor has open, such as that of an earlier launch. */
-  waiting(): (Pattern | Sequence)[];
+  /** Every draft that has changes. */
+  unsaved(): Music[];
+  /** Those that no editor has open, such as those of an earlier launch. */
+  waiting(): Music[];
   /** If the write fails, every edit is kept. */
   save(ref: RecordRef): Promise<boolean>;
   /** Takes back all unsaved work, while its editor is still on screen. */
@@ -40,40 +47,51 @@ interface Needs {
 
 export function createDrafts({ library, notices }: Needs): Drafts {
   const saved = library.state.getState;
+  const isDeleted = (draft: Music): boolean => saved().deletions.has(refTo(draft));
   const passages = createStore<ReadonlyMap<string, string>>(() => new Map());
   let gesture: symbol | undefined;
 
   const pattern = createDraftStore<Pattern>({
     findSaved: (id) => saved().patterns.get(id),
-    remainsOf: (draft) => (saved().deleted.patterns.has(draft.id) ? undefined : draft),
+    remainsOf: (draft) => (isDeleted(draft) ? undefined : draft),
     accept: withNameFollowing,
     isSame: isSamePattern,
     gesture: () => gesture,
   });
   const sequence = createDraftStore<Sequence>({
     findSaved: (id) => saved().sequences.get(id),
-    remainsOf: (draft) =>
-      saved().deleted.sequences.has(draft.id) ? undefined : saved().trim(draft),
+    remainsOf: (draft) => (isDeleted(draft) ? undefined : saved().deletions.trim(draft)),
     accept(edited) {
       const message = sizeProblem(edited);
-      if (message) notices.post({ message, tone: 'error' });
+      if (message) notices.post({ message, tone: 'error', topic: TOO_LARGE });
+      else notices.withdraw(TOO_LARGE);
       return message ? undefined : edited;
     },
     isSame: isSameSequence,
     gesture: () => gesture,
   });
-  const stores = { pattern, sequence };
+  const stores: Record<RecordKind, Omit<DraftStore<Music>, 'state'>> = { pattern, sequence };
 
   function passageOf(id: string): string {
     return passages.getState().get(id) ?? '';
   }
 
   function setPassage(id: string, text: string): void {
-    if (text !== passageOf(id)) passages.setState((all) => new Map(all).set(id, text), true);
+    if (text === passageOf(id)) return;
+    if (text) sequence.open(id);
+    passages.setState((all) => new Map(all).set(id, text), true);
   }
 
-  function hasChanges({ kind, id }: RecordRef): boolean {
-    return (kind === 'sequence' && passageOf(id).trim() !== '') || stores[kind].hasChanges(id);
+  function hasPassage({ kind, id }: RecordRef): boolean {
+    return kind === 'sequence' && passageOf(id).trim() !== '';
+  }
+
+  function hasChanges(ref: RecordRef): boolean {
+    return hasPassage(ref) || stores[ref.kind].hasChanges(ref.id);
+  }
+
+  function unsaved(): Music[] {
+    return [...pattern.all(), ...sequence.all()].filter((draft) => hasChanges(refTo(draft)));
   }
 
   function discard({ kind, id }: RecordRef): void {
@@ -86,6 +104,7 @@ export function createDrafts({ library, notices }: Needs): Drafts {
     sequence,
     passageOf,
     setPassage,
+    hasPassage,
     hasChanges,
     discard,
     asOneEdit() {
@@ -94,16 +113,12 @@ export function createDrafts({ library, notices }: Needs): Drafts {
         if (gesture === begun) gesture = undefined;
       };
     },
-    waiting: () => [
-      ...pattern.all().filter(({ id }) => pattern.isWaiting(id)),
-      ...sequence.all().filter(({ id }) => sequence.isWaiting(id)),
-    ],
+    unsaved,
+    waiting: () => unsaved().filter((draft) => stores[refTo(draft).kind].isWaiting(draft.id)),
     async save({ kind, id }) {
-      const patterns = [kind === 'pattern' && pattern.find(id)].flatMap((found) => found || []);
-      const sequences = [kind === 'sequence' && sequence.find(id)].flatMap((found) => found || []);
-      if (!(await library.save({ patterns, sequences }))) return false;
-      patterns.forEach(pattern.settle);
-      sequences.forEach(sequence.settle);
+      const sent = stores[kind].find(id);
+      if (!sent || !(await library.save(bundled([sent])))) return false;
+      stores[kind].settle(sent);
       return true;
     },
     revert({ kind, id }) {
@@ -111,9 +126,8 @@ export function createDrafts({ library, notices }: Needs): Drafts {
       if (kind === 'sequence') setPassage(id, '');
     },
     close(ref) {
-      const store: DraftStore<Pattern | Sequence> = stores[ref.kind];
-      const unsaved = hasChanges(ref) && store.find(ref.id);
-      if (unsaved) store.setAside(unsaved);
+      const left = hasChanges(ref) && stores[ref.kind].find(ref.id);
+      if (left) stores[ref.kind].setAside(left);
       else discard(ref);
     },
     subscribe(listener) {

@@ -1,47 +1,57 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planImport, type ImportPlan } from '@/lib/backup/importPlan';
 import { copyOf } from '@/lib/model/copies';
-import type { Bundle, Library } from '@/lib/model/library';
+import {
+  bundled,
+  recordsIn,
+  withTidyName,
+  type Bundle,
+  type Library,
+  type Music,
+} from '@/lib/model/library';
 import {
   EMPTY_LIBRARY,
   recordAt,
-  trimmer,
-  type Trim,
+  refTo,
   withoutRecord,
   withRecords,
 } from '@/lib/model/libraryEdits';
-import { patternName, patternSchema } from '@/lib/model/pattern';
+import { canBeReadBack } from '@/lib/model/readRecord';
 import type { Mint, RecordRef } from '@/lib/model/record';
-import { sequenceName, sequenceSchema, usesPattern, type Sequence } from '@/lib/model/sequence';
+import { counted } from '@/lib/text/labels';
 import type { Notices } from '@/services/notices';
 import type { KeyValueStore } from '@/services/ports';
-import { entriesOf, keyOf, refOf, textOf, TOMBSTONE } from '@/services/storage/entries';
-import { readLibrary, type Reading } from '@/services/storage/readLibrary';
 import { createQueue } from '@/services/queue';
-import { unreadableMessage } from '@/services/storage/unreadableMessage';
-import { createWriter } from '@/services/storage/writer';
+import type { Unreadable } from '@/services/storage/readLibrary';
+import { createStoredLibrary } from '@/services/storage/storedLibrary';
+
+import { deletionsFrom, type Deletion, type Deletions } from './deletions';
+
+const READING = 'reading the library';
+const WRITING = 'writing the library';
 
 interface LibraryState extends Library {
   readonly loaded: boolean;
-  /** The records deleted since launch. */
-  readonly deleted: Library;
-  readonly trim: Trim;
+  /** With `all`, storage would not list its keys. */
+  readonly unreadable: readonly Unreadable[] | 'all';
+  readonly deletions: Deletions;
 }
 
 /**
- * Actions take turns, and change the state only once storage has the change. One that resolves to
- * false has changed nothing and has posted a notice.
+ * Actions run one at a time, and change the state only once storage has the change. One that
+ * resolves to false has changed nothing and has posted a notice.
  */
 export interface LibraryStore {
   readonly state: StoreApi<LibraryState>;
   load(): Promise<void>;
+  /** Tries once more whatever could not be read. */
+  readAgain(): Promise<void>;
   save(bundle: Bundle): Promise<boolean>;
   duplicate(ref: RecordRef): Promise<boolean>;
   /** A pattern takes the steps that play it along. */
   remove(ref: RecordRef): Promise<boolean>;
-  /** Undoes a `remove`, and puts back the steps that went with it. */
+  /** Undoes a `remove`. The steps come back in each sequence that was not saved meanwhile. */
   restore(ref: RecordRef): Promise<boolean>;
   /** Adds a backup's records beside those that are there. Rejects if storage fails. */
   merge(file: Bundle): Promise<ImportPlan>;
@@ -54,162 +64,115 @@ interface Needs {
 }
 
 export function createLibraryStore({ storage, mint, notices }: Needs): LibraryStore {
-  const state = createStore<LibraryState>(() => ({
+  const state = createStore<LibraryState>((_, get) => ({
     ...EMPTY_LIBRARY,
     loaded: false,
-    deleted: EMPTY_LIBRARY,
-    trim: (sequence) => sequence,
+    unreadable: 'all',
+    deletions: deletionsFrom(get),
   }));
+  const { getState, setState } = state;
+  const stored = createStoredLibrary(storage, getState);
   const enqueue = createQueue();
-  const writer = createWriter(storage, (key) => {
-    const ref = refOf(key);
-    const record = ref && recordAt(state.getState(), ref);
-    return record && textOf(record);
-  });
-  const untrimmed = new WeakMap<Sequence, Sequence>();
-  let unreadable: Reading['unreadable'] = new Map();
 
-  async function put(bundle: Bundle): Promise<void> {
-    const entries = entriesOf(bundle);
-    if (entries.some(([key]) => unreadable.has(key))) throw new Error('The id is taken');
-    await writer.write(entries);
-    const library = withRecords(state.getState(), bundle);
-    const deleted = entries
-      .flatMap(([key]) => refOf(key) ?? [])
-      .reduce(withoutRecord, state.getState().deleted);
-    state.setState({ ...library, deleted, trim: trimmer(deleted, library) });
+  async function put(records: readonly Music[]): Promise<void> {
+    const deletions = getState().deletions.without(records.map(refTo));
+    const { patterns, sequences } = bundled(records);
+    const bundle = { patterns, sequences: sequences.map(deletions.trim) };
+    await stored.write(bundle);
+    setState({ ...withRecords(getState(), bundle), deletions });
   }
 
-  /** Takes in the stored records that the state lacks, and finishes deletes that were cut short. */
-  async function catchUp(): Promise<void> {
-    await writer.repair();
-    const reading = await readLibrary(storage, state.getState());
-    const found = withRecords(state.getState(), reading);
-    unreadable = reading.unreadable;
-    state.setState({ ...found, loaded: true });
+  /** Shows `library` without the steps of deleted patterns, and then stores it so. */
+  async function showTrimmed(library: Library, deleted: readonly Deletion[]): Promise<void> {
+    const deletions = getState().deletions.with(deleted);
+    const trimmed = [...library.sequences.values()]
+      .map(deletions.trim)
+      .filter((sequence) => sequence !== library.sequences.get(sequence.id));
+    setState({ ...withRecords(library, bundled(trimmed)), deletions });
+    // The delete stands even if this fails: the next launch finishes it from its tombstone.
+    await stored.finishDeletes().catch(() => {});
   }
 
-  async function clearTombstones(ids: readonly string[]): Promise<void> {
-    // A sequence that could not be read may need them on a day when it can.
-    if ([...unreadable.keys()].some((key) => refOf(key)?.kind === 'sequence')) return;
-    for (const id of ids) await storage.remove(keyOf({ kind: 'pattern', id })).catch(later);
+  async function read(): Promise<readonly Unreadable[]> {
+    const { unreadable, tombstones, ...found } = await stored.read();
+    setState({ ...withRecords(getState(), found), unreadable });
+    await showTrimmed(getState(), tombstones);
+    if (unreadable.length === 0) notices.withdraw(READING);
+    return unreadable;
+  }
+
+  async function readAgain(): Promise<void> {
+    // After a failure, `unreadable` still says what is missing.
+    if (readingProblem(getState())) await read().catch(() => {});
   }
 
   async function load(): Promise<void> {
-    if (state.getState().loaded) return;
-    try {
-      await catchUp();
-      if (unreadable.size > 0) report(unreadableMessage(unreadable));
-    } catch {
-      state.setState({ loaded: true });
-      report("Couldn't read your library. Nothing was deleted. Restart the app");
-    }
+    if (getState().loaded) return;
+    await readAgain();
+    setState({ loaded: true });
+    const message = readingProblem(getState());
+    if (message) notices.post({ message, tone: 'error', topic: READING });
   }
 
   function save(bundle: Bundle): Promise<void> {
     const updatedAt = mint.timestamp();
-    const patterns = bundle.patterns.map((pattern) => ({
-      ...pattern,
-      name: patternName(pattern),
-      updatedAt,
-    }));
-    const sequences = bundle.sequences.map((sequence) => ({
-      ...state.getState().trim(sequence),
-      name: sequenceName(sequence),
-      updatedAt,
-    }));
-    // A record that the next launch would refuse must never replace a good one.
-    patterns.forEach((pattern) => v.parse(patternSchema, pattern));
-    sequences.forEach((sequence) => v.parse(sequenceSchema, sequence));
-    return put({ patterns, sequences });
+    const records = recordsIn(bundle).map((record) => withTidyName({ ...record, updatedAt }));
+    if (!records.every(canBeReadBack))
+      throw new Error('A good record must not become a damaged one');
+    return put(records);
   }
 
-  function duplicate({ kind, id }: RecordRef): Promise<void> {
-    const { patterns, sequences } = state.getState();
-    const pattern = kind === 'pattern' && patterns.get(id);
-    if (pattern)
-      return put({ patterns: [copyOf(pattern, patterns.values(), mint)], sequences: [] });
-    const sequence = kind === 'sequence' && sequences.get(id);
-    if (sequence)
-      return put({ patterns: [], sequences: [copyOf(sequence, sequences.values(), mint)] });
-    throw new Error('The original is gone');
+  function duplicate(ref: RecordRef): Promise<void> {
+    const record = recordAt(getState(), ref);
+    if (!record) throw new Error('The original is gone');
+    return put([copyOf(record, getState()[`${ref.kind}s`].values(), mint)]);
   }
 
   async function remove(ref: RecordRef): Promise<void> {
-    const library = state.getState();
-    if (!recordAt(library, ref)) return;
-    const patternIds = ref.kind === 'pattern' ? [ref.id] : [];
-    const kinds = `${ref.kind}s` as const;
-    const deleted = {
-      ...library.deleted,
-      [kinds]: new Map<string, unknown>(library.deleted[kinds]).set(ref.id, recordAt(library, ref)),
-    };
-    const trim = trimmer(deleted, library);
-    const affected = [...library.sequences.values()].filter(
-      (sequence) => trim(sequence) !== sequence,
-    );
-    affected.forEach((sequence) =>
-      untrimmed.set(trim(sequence), untrimmed.get(sequence) ?? sequence),
-    );
-    const trimmed = { patterns: [], sequences: affected.map(trim) };
-    if (trimmed.sequences.length > 0) {
-      await writer.write([[keyOf(ref), TOMBSTONE], ...entriesOf(trimmed)]);
-      await clearTombstones(patternIds);
-    } else {
-      await writer.remove(keyOf(ref));
-    }
-    state.setState({ ...withRecords(withoutRecord(library, ref), trimmed), deleted, trim });
-  }
-
-  function restore(ref: RecordRef): Promise<void> {
-    const library = state.getState();
-    const sequence = ref.kind === 'sequence' && library.deleted.sequences.get(ref.id);
-    if (sequence) return put({ patterns: [], sequences: [library.trim(sequence)] });
-    const pattern = library.deleted.patterns.get(ref.id);
-    const patterns = pattern ? [pattern] : [];
-    const trim = trimmer(
-      withoutRecord(library.deleted, ref),
-      withRecords(library, { patterns, sequences: [] }),
-    );
-    const sequences = [...library.sequences.values()]
-      .flatMap((held) => untrimmed.get(held) ?? [])
-      .filter((whole) => usesPattern(whole, ref.id))
-      .map(trim);
-    return put({ patterns, sequences });
+    const record = recordAt(getState(), ref);
+    if (!record) return;
+    await stored.remove(record);
+    await showTrimmed(withoutRecord(getState(), ref), [{ ...ref, record }]);
   }
 
   async function merge(file: Bundle): Promise<ImportPlan> {
     // A file brings its own ids, so it is safe only once every stored key is accounted for.
-    await catchUp();
-    const plan = planImport(file, state.getState(), (ref) => unreadable.has(keyOf(ref)), mint);
-    await put(plan.added);
+    const unreadable = await read();
+    const plan = planImport(file, getState(), unreadable, mint);
+    await put(plan.arrivals.map(({ record }) => record));
+    await readAgain();
     return plan;
   }
 
   async function attempt(verb: string, action: () => Promise<void>): Promise<boolean> {
     try {
       await enqueue(action);
+      notices.withdraw(WRITING);
       return true;
     } catch {
-      report(`Couldn't ${verb}. Try again`);
+      notices.post({ message: `Couldn't ${verb}. Try again`, tone: 'error', topic: WRITING });
       return false;
     }
-  }
-
-  function report(message: string): void {
-    notices.post({ message, tone: 'error' });
   }
 
   return {
     state,
     load: () => enqueue(load),
+    readAgain: () => enqueue(readAgain),
     save: (bundle) => attempt('save', () => save(bundle)),
     duplicate: (ref) => attempt('save', () => duplicate(ref)),
     remove: (ref) => attempt('delete', () => remove(ref)),
-    restore: (ref) => attempt('undo', () => restore(ref)),
+    restore: (ref) => attempt('undo', () => put(getState().deletions.undoing(ref))),
     merge: (file) => enqueue(() => merge(file)),
   };
 }
 
-/** A tombstone that stays does no harm: the next launch finishes its delete. */
-function later(): void {}
+function readingProblem({ unreadable }: LibraryState): string | undefined {
+  if (unreadable === 'all')
+    return "Couldn't read your library. Nothing was deleted. Restart the app";
+  if (unreadable.length === 0) return undefined;
+  const items = counted(unreadable.length, 'saved item');
+  return unreadable.every(({ cause }) => cause === 'newer')
+    ? `Couldn't read ${items} from a newer version of Aksak. Update the app`
+    : `Couldn't read ${items}. Nothing was deleted`;
+}

@@ -10,6 +10,7 @@ import {
 } from '@/services/storage/storedSettings';
 import { createQueue } from '@/services/queue';
 
+const TOPIC = 'settings';
 const NOT_LOADED = {
   damaged: "Couldn't read some settings, so they are back to their defaults",
   newer: 'Your settings are from a newer version of Aksak. Using the defaults',
@@ -23,6 +24,9 @@ export interface SettingsStore {
   load(): Promise<void>;
   /** Applies at once. Changes made while a write is under way share the next one. */
   change(patch: Partial<Settings>): void;
+  replace(settings: Settings): void;
+  /** The musician's own settings, or undefined while defaults stand in for ones that are unknown. */
+  forBackup(): Promise<Settings | undefined>;
 }
 
 interface Needs {
@@ -37,8 +41,6 @@ export function createSettingsStore({ storage, notices }: Needs): SettingsStore 
   /** What the user chose since launch wins over a read that succeeds later. */
   let chosen: Partial<Settings> = {};
   let writeIsWaiting = false;
-  /** The fields whose failure was last reported, so that a slider does not report at each move. */
-  let reportedFields: string | undefined;
 
   async function read(): Promise<void> {
     stored = await readSettings(storage);
@@ -48,31 +50,42 @@ export function createSettingsStore({ storage, notices }: Needs): SettingsStore 
   async function load(): Promise<void> {
     await read();
     if (stored.condition === 'intact') return;
-    notices.post({ message: NOT_LOADED[stored.condition], tone: 'error' });
+    notices.post({ message: NOT_LOADED[stored.condition], tone: 'error', topic: TOPIC });
   }
 
-  async function write(fields: string): Promise<void> {
+  async function write(): Promise<void> {
     if (stored.condition === 'unread') await read();
     writeIsWaiting = false;
     try {
       stored = await writeSettings(storage, state.getState(), stored);
-      reportedFields = undefined;
+      notices.withdraw(TOPIC);
     } catch {
       const message = stored.condition === 'newer' ? NOT_SAVED_OVER_NEWER : NOT_SAVED;
-      if (fields !== reportedFields) notices.post({ message, tone: 'error' });
-      reportedFields = fields;
+      notices.post({ message, tone: 'error', topic: TOPIC });
     }
+  }
+
+  function change(patch: Partial<Settings>): void {
+    chosen = { ...chosen, ...patch };
+    state.setState(patch);
+    if (writeIsWaiting) return;
+    writeIsWaiting = true;
+    void enqueue(write);
+  }
+
+  async function forBackup(): Promise<Settings | undefined> {
+    if (stored.condition === 'unread') await read();
+    return ['intact', 'damaged'].includes(stored.condition) ? state.getState() : undefined;
   }
 
   return {
     state,
     load: () => enqueue(load),
-    change(patch) {
-      chosen = { ...chosen, ...patch };
-      state.setState(patch);
-      if (writeIsWaiting) return;
-      writeIsWaiting = true;
-      void enqueue(() => write(Object.keys(patch).join()));
+    change,
+    replace(settings) {
+      const cleared = Object.keys(state.getState()).map((name) => [name, undefined]);
+      change({ ...Object.fromEntries(cleared), ...settings });
     },
+    forBackup: () => enqueue(forBackup),
   };
 }

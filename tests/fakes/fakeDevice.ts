@@ -18,10 +18,12 @@ export function fakeDevice({ clock = fakeClock(), ...parts } = {}) {
       return () => wakeLock.holds--;
     },
   };
+  const appLife = { onLeavingScreen: (listener) => (appLife.leaveScreen = listener) };
   return {
     clock,
     haptics,
     wakeLock,
+    appLife,
     session: fakeSession(),
     frames: fakeFrames(),
     storage: fakeStorage(),

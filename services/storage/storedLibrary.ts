@@ -1,0 +1,102 @@
+import { bundled, isSequence, type Bundle, type Library, type Music } from '@/lib/model/library';
+import { recordAt, refTo } from '@/lib/model/libraryEdits';
+import { usesPattern, type Sequence } from '@/lib/model/sequence';
+import type { KeyValueStore, StoredEntry } from '@/services/ports';
+
+import { entriesOf, keyOf, refOf, textOf, tombstoneText } from './entries';
+import { readLibrary, type Dependency, type Reading, type Unreadable } from './readLibrary';
+import { createWriter } from './writer';
+
+/** The library in storage. Calls must not overlap, and reject if storage fails. */
+interface StoredLibrary {
+  /** Reads the records that the library on screen lacks. */
+  read(): Promise<Reading>;
+  /** A damaged record that is replaced has its bytes set aside. No other unreadable one is replaced. */
+  write(bundle: Bundle): Promise<void>;
+  /** Changes one key, so it either happens or does not. A linked pattern leaves a tombstone. */
+  remove(record: Music): Promise<void>;
+  /** Stores the sequences that deletes have trimmed on screen, and drops the tombstones. */
+  finishDeletes(): Promise<void>;
+}
+
+export function createStoredLibrary(
+  storage: KeyValueStore,
+  onScreen: () => Library,
+): StoredLibrary {
+  const writer = createWriter(storage, (key) => {
+    const ref = refOf(key);
+    const record = ref && recordAt(onScreen(), ref);
+    return record ? textOf(record) : (tombstones.get(key) ?? unreadable.get(key)?.text);
+  });
+  const tombstones = new Map<string, string>();
+  let unreadable = new Map<string, Unreadable>();
+  let dependencies: Dependency[] = [];
+
+  function addTombstone(patternId: string, text: string, sequences: Iterable<Sequence>): void {
+    tombstones.set(keyOf({ kind: 'pattern', id: patternId }), text);
+    for (const sequence of sequences) {
+      if (usesPattern(sequence, patternId))
+        dependencies.push({ sequenceId: sequence.id, patternId });
+    }
+  }
+
+  /** Stores sequences as they are on screen, so that changing these keys cannot change them. */
+  async function writeDependentsOf(keys: Iterable<string>): Promise<void> {
+    const changing = new Set(keys);
+    const ids = new Set(
+      dependencies
+        .filter(({ patternId }) => changing.has(keyOf({ kind: 'pattern', id: patternId })))
+        .map(({ sequenceId }) => sequenceId),
+    );
+    const sequences = [...ids].flatMap((id) => onScreen().sequences.get(id) ?? []);
+    await writer.write(entriesOf(bundled(sequences)));
+    dependencies = dependencies.filter(({ sequenceId }) => !ids.has(sequenceId));
+  }
+
+  /** It may link any pattern, and need its tombstone on a day when it can be read. */
+  function hasUnreadableSequence(): boolean {
+    return [...unreadable.values()].some(({ kind }) => kind === 'sequence');
+  }
+
+  return {
+    async read() {
+      await writer.repair();
+      const reading = await readLibrary(storage, onScreen());
+      unreadable = new Map(reading.unreadable.map((record) => [keyOf(record), record]));
+      dependencies = [...dependencies, ...reading.dependencies];
+      reading.tombstones.forEach(({ id, text }) => addTombstone(id, text, reading.sequences));
+      return reading;
+    },
+
+    async write(bundle) {
+      const entries = entriesOf(bundle);
+      const keys = entries.map(([key]) => key);
+      const replaced = keys.flatMap((key) => unreadable.get(key) ?? []);
+      if (replaced.some(({ cause }) => cause !== 'damaged')) throw new Error('The id is taken');
+      await writer.write(replaced.map((old): StoredEntry => [`damaged:${keyOf(old)}`, old.text]));
+      await writeDependentsOf(keys);
+      await writer.write(entries);
+      for (const key of keys) [tombstones, unreadable].forEach((held) => held.delete(key));
+    },
+
+    async remove(record) {
+      const key = keyOf(refTo(record));
+      const sequences = [...onScreen().sequences.values()];
+      const mayBeLinked =
+        hasUnreadableSequence() || sequences.some((sequence) => usesPattern(sequence, record.id));
+      if (isSequence(record) || !mayBeLinked) return writer.remove(key);
+      const text = tombstoneText(record);
+      await writer.write([[key, text]]);
+      addTombstone(record.id, text, sequences);
+    },
+
+    async finishDeletes() {
+      await writeDependentsOf(tombstones.keys());
+      if (hasUnreadableSequence()) return;
+      for (const key of tombstones.keys()) {
+        await storage.remove(key);
+        tombstones.delete(key);
+      }
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isSequence } from '@/lib/model/library';
+import { counted } from '@/lib/text/labels';
+import type { Notices } from '@/services/notices';
+import type { AppLife } from '@/services/ports';
+import type { KeptDraft, StoredDrafts } from '@/services/storage/storedDrafts';
+
+import type { Drafts } from './drafts';
+
+/** Lets the edit be drawn and heard first. */
+const FIRST_WRITE_MS = 250;
+const BETWEEN_WRITES_MS = 1000;
+
+/** Keeps unsaved work in storage, since a phone ends apps without asking. */
+export interface DraftKeeper {
+  readonly state: StoreApi<{ readonly failing: boolean }>;
+  /** Brings back the drafts of earlier launches, to wait for their editors. */
+  load(): Promise<void>;
+  /** Call it once the library is loaded, since that decides what is unsaved. */
+  start(): void;
+}
+
+interface Needs {
+  readonly drafts: Drafts;
+  readonly storedDrafts: StoredDrafts;
+  readonly appLife: AppLife;
+  readonly notices: Notices;
+}
+
+export function createDraftKeeper({ drafts, storedDrafts, appLife, notices }: Needs): DraftKeeper {
+  const state = createStore(() => ({ failing: false }));
+
+  function unsaved(): KeptDraft[] {
+    return drafts.unsaved().map((record) => ({ record, passage: drafts.passageOf(record.id) }));
+  }
+
+  function write(): void {
+    void storedDrafts.write(unsaved()).then((kept) => state.setState({ failing: !kept }));
+  }
+
+  return {
+    state,
+    async load() {
+      const { drafts: kept, damagedKeys } = await storedDrafts.read();
+      for (const { record, passage } of kept) {
+        drafts.setPassage(record.id, passage);
+        if (isSequence(record)) drafts.sequence.setAside(record);
+        else drafts.pattern.setAside(record);
+      }
+      if (damagedKeys.length === 0) return;
+      notices.post({
+        tone: 'error',
+        message: `Couldn't read ${counted(damagedKeys.length, 'unsaved draft')}. Nothing saved is affected`,
+        action: { label: 'Discard', run: () => void storedDrafts.removeDamaged(damagedKeys) },
+      });
+    },
+    start() {
+      const writeSoon = throttled(write);
+      drafts.subscribe(() => {
+        // At once, or work that was just saved or discarded could come back.
+        void storedDrafts.removeAllBut(unsaved());
+        writeSoon();
+      });
+      storedDrafts.onGivingWay(writeSoon);
+      appLife.onLeavingScreen(write);
+    },
+  };
+}
+
+function throttled(job: () => void): () => void {
+  let wanted = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function runIfWanted(): void {
+    timer = wanted ? setTimeout(runIfWanted, BETWEEN_WRITES_MS) : undefined;
+    if (wanted) job();
+    wanted = false;
+  }
+
+  return () => {
+    wanted = true;
+    timer ??= setTimeout(runIfWanted, FIRST_WRITE_MS);
+  };
+}
