@@ -1,18 +1,39 @@
 import { aPattern, aSequence, aLink } from '../builders';
-import { button, open } from './support/app';
-import { controlsOf, hiddenControls, measure } from './support/controls';
+import { button, open, sheet } from './support/app';
+import { controlsOf, hiddenControls, measure, setInsets } from './support/controls';
 import { numbered, row } from './support/libraryActions';
 import { expect, test } from './support/test';
-import { densest, TOURS } from './support/tour';
+import { densest, openSheet, TOURS } from './support/tour';
 
 const PORTRAIT = { width: 360, height: 640 };
 const LANDSCAPE = { width: 640, height: 360 };
 const ZOOMED = { width: 180, height: 320 };
+const NOTCHED = {
+  upright: [
+    { width: 375, height: 812 },
+    { top: 50, right: 0, bottom: 34, left: 0 },
+  ],
+  sideways: [
+    { width: 812, height: 375 },
+    { top: 0, right: 50, bottom: 21, left: 50 },
+  ],
+};
 
 for (const [part, tour] of Object.entries(TOURS)) {
   test(`zoom at 200% hides no control of ${part}`, async ({ page }) => {
     await page.setViewportSize(ZOOMED);
     await tour(page, (sight) => expect.poll(() => hiddenControls(page), sight).toEqual([]));
+  });
+
+  test(`a notch and a home bar hide no control of ${part}`, async ({ page }) => {
+    await tour(page, async (sight) => {
+      for (const held of ['sideways', 'upright']) {
+        const [viewport, insets] = NOTCHED[held];
+        await page.setViewportSize(viewport);
+        await setInsets(page, insets);
+        await expect.poll(() => hiddenControls(page, insets), `${sight}, ${held}`).toEqual([]);
+      }
+    });
   });
 }
 
@@ -64,4 +85,13 @@ test('a grid is no wider than its screen, however wide its cells', async ({ page
   const caption = await page.getByText('1', { exact: true }).boundingBox();
   expect(caption.x).toBeGreaterThan(0);
   expect(caption.x + caption.width).toBeLessThan(page.viewportSize().width);
+});
+
+test('a low field of a sheet stays in view when the keyboard takes its room', async ({ page }) => {
+  await open(page, `/pattern/${densest.id}`, { patterns: [densest] });
+  await openSheet(page, page.getByRole('button', { name: /^Layers/ }));
+  const lowest = sheet(page).getByRole('textbox').last();
+  await lowest.tap();
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(lowest).toBeInViewport({ ratio: 1 });
 });

@@ -50,10 +50,28 @@ export async function canStop(page) {
   return stops.some(({ exposed }) => exposed);
 }
 
-/** The names of the controls that no scrolling brings whole into view. */
-export async function hiddenControls(page) {
+/** The names of the controls that no scrolling brings whole into view, and clear of `insets`. */
+export async function hiddenControls(page, insets) {
   const controls = await measure(controlsOf(page), { scroll: true });
+  const isSeen = (each) => each.whole && (each.exposed || each.underToast);
+  const isClear = (each) => !insets || isWithin(page.viewportSize(), insets, each);
   return controls
-    .filter((each) => !each.swipedAside && !(each.whole && (each.exposed || each.underToast)))
+    .filter((each) => !each.swipedAside && !(isSeen(each) && isClear(each)))
     .map(({ name }) => name);
+}
+
+/** Gives the window a notch and a home bar. */
+export async function setInsets(page, insets) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+function isWithin(window, { top, right, bottom, left }, { x, y, width, height }) {
+  const gaps = [
+    y - height / 2 - top,
+    x - width / 2 - left,
+    window.height - bottom - y - height / 2,
+    window.width - right - x - width / 2,
+  ];
+  return gaps.every((gap) => gap > -1);
 }

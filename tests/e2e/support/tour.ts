@@ -1,4 +1,4 @@
-import { aLayer, aPattern, aSequence, aLink, aStepTempo } from '../../builders';
+import { aLayer, aPattern, aSequence, aLink } from '../../builders';
 import { button, closeSheet, enter, field, open, openPlayer, sheet, tab, toggle } from './app';
 import { importFile, row, rowAction } from './libraryActions';
 
@@ -11,10 +11,10 @@ export const densest = aPattern({
   layers: [aLayer({ hits: 20 }), aLayer({ hits: 7, kind: 'polymetre' }), aLayer()],
 });
 const short = aPattern({ name: 'Short', beats: 3, bpm: 400 });
-const contrasting = aSequence(
-  [aLink(densest, { repeats: 99 }), aLink(short, { tempo: aStepTempo({ endBpm: 60 }) })],
-  { name: 'A sequence whose name fills every letter', loop: true },
-);
+const contrasting = aSequence([aLink(densest, { repeats: 99 }), aLink(short, { repeats: 2 })], {
+  name: 'A sequence whose name fills every letter',
+  loop: true,
+});
 
 const startingWith = (page, text) => page.getByRole('button', { name: new RegExp(`^${text}`) });
 
