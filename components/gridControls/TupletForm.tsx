@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { beatLane } from '@/components/grid/cells';
-import { Grid } from '@/components/grid/Grid';
-import { fittedLayout } from '@/components/grid/layout';
-import { useSize } from '@/components/hooks/useSize';
+import { Picture } from '@/components/grid/Picture';
 import { ChoiceRow } from '@/components/ui/Choice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StepperRow } from '@/components/ui/StepperRow';
@@ -16,19 +13,14 @@ import { SUBDIVISIONS } from '@/lib/model/limits';
 
 import { gridShown, type BeatProps } from './gridProps';
 
-/** Fixed, so that the controls stay put when the bar wraps differently. */
-const PICTURE = { height: 128 };
-
 /** Spreads a beat's subdivisions over several beats, and divides them again. */
 export function TupletForm(props: BeatProps): ReactNode {
   const { index, onEdit } = props;
-  const [size, measured] = useSize();
   const [chosenNote, setChosenNote] = useState(1);
   const grid = gridShown(props);
   const cell = cellAt(grid, index);
   if (!cell) return null;
   const { beat, first, span } = cell;
-  const lane = beatLane(grid, props);
   const note = Math.min(chosenNote, beat.subdivisions);
 
   function change(update: (beat: Beat) => Beat): void {
@@ -37,9 +29,7 @@ export function TupletForm(props: BeatProps): ReactNode {
 
   return (
     <>
-      <View style={PICTURE} {...measured}>
-        {size && <Grid lane={lane} layout={fittedLayout(lane, size)} />}
-      </View>
+      <Picture lane={beatLane(grid, props)} height={128} />
       <ChoiceRow
         label="Notes"
         options={upTo(SUBDIVISIONS.max)}

@@ -12,36 +12,45 @@ import { SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { PlayRowButton } from '@/components/transport/PlayRowButton';
 import { usePreview } from '@/components/transport/usePreview';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ListCell } from '@/components/ui/ListCell';
 import { LongList } from '@/components/ui/LongList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { Bundle } from '@/lib/model/library';
-import type { Mint, RecordRef } from '@/lib/model/record';
-import { buildPreset, gridsOfPreset } from '@/lib/presets/buildPreset';
+import { refTo } from '@/lib/model/libraryEdits';
+import type { Pattern } from '@/lib/model/pattern';
+import type { Mint } from '@/lib/model/record';
+import type { Sequence } from '@/lib/model/sequence';
 import { PRESETS_BY_TRADITION } from '@/lib/presets/catalogue';
-import type { Preset } from '@/lib/presets/preset';
+import { buildPreset, type Preset } from '@/lib/presets/preset';
+
+import { TalaSheet } from './TalaSheet';
 
 interface Offer {
   readonly preset: Preset;
   /** The tradition, on the first of its presets. */
   readonly heading: string | undefined;
   readonly last: boolean;
-  readonly bundle: Bundle;
-  readonly subject: RecordRef;
+  readonly record: Pattern | Sequence;
 }
 
 export function PresetsScreen(): ReactNode {
   const { library, mint } = useServices();
   const [offers] = useState(() => offersOf(mint));
   const [adding, setAdding] = useState(false);
+  const [choosingTala, setChoosingTala] = useState(false);
   const preview = usePreview();
   const inset = useInset();
 
   async function add(preset: Preset): Promise<void> {
-    const { bundle, ref } = buildPreset(preset, mint);
+    const record = buildPreset(preset, mint);
+    const bundle =
+      'sections' in record
+        ? { patterns: [], sequences: [record] }
+        : { patterns: [record], sequences: [] };
     setAdding(true);
-    if (await library.save(bundle)) router.replace(editorRoute(ref));
+    if (await library.save(bundle)) router.replace(editorRoute(refTo(record)));
     else setAdding(false);
   }
 
@@ -52,23 +61,32 @@ export function PresetsScreen(): ReactNode {
         data={offers}
         keyExtractor={({ preset }) => preset.name}
         contentContainerStyle={styles.list}
-        renderItem={({ item: { preset, heading, last, bundle, subject } }) => (
+        ListHeaderComponent={
+          <Card>
+            <LinkRow
+              label="Choose a tāla"
+              value="All 35 sūlādi tālas"
+              onPress={() => setChoosingTala(true)}
+            />
+          </Card>
+        }
+        renderItem={({ item: { preset, heading, last, record } }) => (
           <>
             {heading && <SectionTitle>{heading}</SectionTitle>}
             <ListCell first={heading !== undefined} last={last}>
               <View style={[styles.row, inset]}>
                 <View style={styles.summary}>
                   <MusicSummary
-                    grid={gridsOfPreset(preset)[0]}
+                    grid={preset.steps[0].bar[0]}
                     title={preset.name}
                     detail={preset.summary}
                   />
                 </View>
                 <View style={styles.buttons}>
                   <PlayRowButton
-                    subject={subject}
+                    subject={refTo(record)}
                     name={preset.name}
-                    onPlay={() => [...bundle.patterns, ...bundle.sequences].forEach(preview)}
+                    onPlay={() => preview(record)}
                   />
                   <IconButton
                     label={`Add ${preset.name}`}
@@ -83,6 +101,14 @@ export function PresetsScreen(): ReactNode {
         )}
       />
       <NowPlaying />
+      {choosingTala && (
+        <TalaSheet
+          adding={adding}
+          onPreview={preview}
+          onAdd={(preset) => void add(preset)}
+          onClose={() => setChoosingTala(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -90,9 +116,9 @@ export function PresetsScreen(): ReactNode {
 function offersOf(mint: Mint): Offer[] {
   return PRESETS_BY_TRADITION.flatMap(({ tradition, presets }) =>
     presets.map((preset, index) => {
-      const { bundle, ref: subject } = buildPreset(preset, mint);
+      const record = buildPreset(preset, mint);
       const heading = index === 0 ? tradition : undefined;
-      return { preset, heading, last: index === presets.length - 1, bundle, subject };
+      return { preset, heading, last: index === presets.length - 1, record };
     }),
   );
 }

@@ -1,10 +1,17 @@
-import { times } from '@/lib/lists';
-import type { Kriya } from '@/lib/model/beat';
-import { splitBar, type BarParts } from '@/lib/notation/splitBar';
+import { mapEach, times } from '@/lib/lists';
+import { plainBeat, withSubdivisions } from '@/lib/model/beat';
+import { plainGrid, type Grid } from '@/lib/model/grid';
+import { withoutDownbeat } from '@/lib/model/gridEdits';
+import { newLayer } from '@/lib/model/layer';
+import type { BarParts } from '@/lib/notation/splitBar';
 import { sum } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
+import { TRIPLET_SWING } from '@/lib/timing/feel';
 
-import type { BeatsBy, Pace, Preset } from './preset';
+import type { Preset } from './preset';
+import { ADI, suladiPreset, talaPreset } from './tala';
+
+type Pace = Pick<Preset, 'bpm' | 'pulse'> & Pick<Grid, 'beatUnit'>;
 
 interface Tradition {
   readonly tradition: string;
@@ -12,8 +19,8 @@ interface Tradition {
 }
 
 /** Counted in eighths, since the sixteenths of a fast dance pass the highest BPM. */
-const BALKAN: Pace = { beatUnit: 16, pulse: '1/8', baseBpm: 140 };
-const TURKISH: Pace = { beatUnit: 8, pulse: '1/8', baseBpm: 200 };
+const BALKAN: Pace = { beatUnit: 16, pulse: '1/8', bpm: 140 };
+const TURKISH: Pace = { beatUnit: 8, pulse: '1/8', bpm: 200 };
 
 /** docs/presets.md gives the sources, and says which stresses and tempos are our own. */
 export const PRESETS_BY_TRADITION: readonly Tradition[] = [
@@ -32,28 +39,12 @@ export const PRESETS_BY_TRADITION: readonly Tradition[] = [
   {
     tradition: 'Carnatic',
     presets: [
-      tala('Adi tāla', [4, 2, 2], { clap: [1, 5, 7], wave: [6, 8], finger: [2, 3, 4] }),
-      tala('Adi tāla (2 kalai)', [8, 4, 4], {
-        clap: [1, 9, 13],
-        wave: [11, 15],
-        finger: [3, 5, 7],
-      }),
-      tala('Rupaka tāla (chatusra)', [2, 4], { clap: [1, 3], wave: [2], finger: [4, 5, 6] }),
-      tala('Misra Jhampa tāla', [7, 1, 2], {
-        clap: [1, 8, 9],
-        wave: [10],
-        finger: [2, 3, 4, 5, 6, 7],
-      }),
-      tala('Khanda Ata tāla', [5, 5, 2, 2], {
-        clap: [1, 6, 11, 13],
-        wave: [12, 14],
-        finger: [2, 3, 4, 5, 7, 8, 9, 10],
-      }),
-      tala('Sankeerna Dhruva tāla', [9, 2, 9, 9], {
-        clap: [1, 10, 12, 21],
-        wave: [11],
-        finger: [...beatsFrom(2, 9), ...beatsFrom(13, 20), ...beatsFrom(22, 29)],
-      }),
+      suladiPreset(ADI, 'Adi tāla'),
+      suladiPreset({ ...ADI, kalai: 2 }, 'Adi tāla (2 kalai)'),
+      suladiPreset({ jati: 'Chatusra', family: 'Rupaka', kalai: 1 }, 'Rupaka tāla (chatusra)'),
+      suladiPreset({ jati: 'Misra', family: 'Jhampa', kalai: 1 }, 'Misra Jhampa tāla'),
+      suladiPreset({ jati: 'Khanda', family: 'Ata', kalai: 1 }, 'Khanda Ata tāla'),
+      suladiPreset({ jati: 'Sankirna', family: 'Dhruva', kalai: 1 }, 'Sankirna Dhruva tāla'),
       tala('Misra Chapu', [3, 2, 2], { clap: [1, 4, 6] }, 160),
       tala('Khanda Chapu', [2, 3], { clap: [1, 3, 4] }, 160),
     ],
@@ -83,9 +74,16 @@ export const PRESETS_BY_TRADITION: readonly Tradition[] = [
   {
     tradition: 'Irish',
     presets: [
-      additive('Reel', { beatUnit: 4, pulse: '1/2', baseBpm: 120 }, [2, 2]),
-      additive('Double jig', { beatUnit: 8, pulse: '3/8', baseBpm: 120 }, [3, 3]),
-      additive('Slip jig', { beatUnit: 8, pulse: '3/8', baseBpm: 144 }, [3, 3, 3]),
+      additive('Reel', { beatUnit: 4, pulse: '1/2', bpm: 120 }, [2, 2]),
+      additive('Double jig', { beatUnit: 8, pulse: '3/8', bpm: 120 }, [3, 3]),
+      {
+        name: 'Jig with lilt',
+        summary: '6/8 · 3+3 · lilt 40%',
+        pulse: '3/8',
+        bpm: 112,
+        steps: [{ bar: [{ ...plainGrid([3, 3], 8), lilt: 40 }] }],
+      },
+      additive('Slip jig', { beatUnit: 8, pulse: '3/8', bpm: 144 }, [3, 3, 3]),
     ],
   },
   {
@@ -94,33 +92,43 @@ export const PRESETS_BY_TRADITION: readonly Tradition[] = [
       {
         name: 'Soleá',
         summary: '12 beats · accents on 3, 6, 8, 10, 12',
-        pace: { beatUnit: 4, baseBpm: 85 },
-        bars: [{ parts: [[3, 3, 2, 2, 2]], accents: { strong: [3, 6, 8, 10, 12] } }],
+        bpm: 85,
+        steps: [{ bar: [stressed([3, 3, 2, 2, 2], [3, 6, 8, 10, 12])] }],
       },
       {
         name: 'Bulería',
         summary: '12 beats · starts on count 12',
-        pace: { beatUnit: 4, baseBpm: 180 },
+        bpm: 180,
         // A dancer counts these beats as 12, 3, 7, 8 and 10.
-        bars: [{ parts: [[12]], accents: { strong: [1, 4, 8, 9, 11] } }],
+        steps: [{ bar: [stressed([12], [1, 4, 8, 9, 11])] }],
       },
       {
         name: 'Seguiriya',
         summary: '12 beats · 2+2+3+3+2',
-        pace: { beatUnit: 4, baseBpm: 120 },
-        bars: [{ parts: [[2, 2, 3, 3, 2]], accents: { strong: [1, 3, 5, 8, 11] } }],
+        bpm: 120,
+        steps: [{ bar: [stressed([2, 2, 3, 3, 2], [1, 3, 5, 8, 11])] }],
       },
     ],
   },
   {
     tradition: 'Jazz',
     presets: [
-      additive('Take Five', { beatUnit: 4, pulse: '1/4', baseBpm: 150 }, [3, 2]),
+      {
+        name: 'Swing on 2 and 4',
+        summary: '4/4 · swung eighths',
+        bpm: 120,
+        steps: [{ bar: [{ ...stressed([4], [2, 4], 2), swing: TRIPLET_SWING }] }],
+      },
+      additive('Take Five', { beatUnit: 4, pulse: '1/4', bpm: 150 }, [3, 2]),
       {
         name: 'Blue Rondo à la Turk',
         summary: '4 bars of 9/8 · 2+2+2+3 ×3, 3+3+3',
-        pace: { beatUnit: 8, pulse: '1/8', baseBpm: 300 },
-        bars: [{ parts: [[2, 2, 2, 3]], repeats: 3 }, { parts: [[3, 3, 3]] }],
+        pulse: '1/8',
+        bpm: 300,
+        steps: [
+          { bar: [plainGrid([2, 2, 2, 3], 8)], repeats: 3 },
+          { bar: [plainGrid([3, 3, 3], 8)] },
+        ],
       },
     ],
   },
@@ -130,41 +138,50 @@ export const PRESETS_BY_TRADITION: readonly Tradition[] = [
   },
 ];
 
-/** The claps are the stresses, so the first beat is strong only where it is clapped. */
+/** Beats count from 1, here and below. */
 function tala(
   name: string,
   groups: readonly number[],
-  kriyas: BeatsBy<Kriya>,
-  baseBpm: number = 80,
+  hands: { readonly clap: readonly number[]; readonly wave?: readonly number[] },
+  bpm?: number,
 ): Preset {
-  const accents = {
-    strong: kriyas.clap?.filter((beat) => beat === 1),
-    normal: kriyas.clap?.filter((beat) => beat > 1),
-  };
-  return {
+  const kriyas = ['clap', 'wave'] as const;
+  return talaPreset({
     name,
-    summary: `${counted(sum(groups), 'beat')} · ${groups.join('+')}`,
-    pace: { beatUnit: 4, baseBpm },
-    bars: [{ parts: splitBar(groups), accents, kriyas }],
-  };
-}
-
-function beatsFrom(first: number, last: number): number[] {
-  return times(last - first + 1, (index) => first + index);
+    groups,
+    kriyaOn: (beat) => kriyas.find((kriya) => hands[kriya]?.includes(beat)),
+    bpm,
+  });
 }
 
 /** One bar whose groups each open on a stress. A long one is given in its customary parts. */
-function additive(name: string, pace: Pace, ...parts: BarParts): Preset {
+function additive(name: string, { beatUnit, ...tempo }: Pace, ...parts: BarParts): Preset {
   const terms = parts.length > 1 ? parts.map(sum) : parts.flat();
-  const summary = `${sum(terms)}/${pace.beatUnit} · ${terms.join('+')}`;
-  return { name, summary, pace, bars: [{ parts }] };
+  const summary = `${sum(terms)}/${beatUnit} · ${terms.join('+')}`;
+  const bar = mapEach(parts, (groups, part) => {
+    const grid = plainGrid(groups, beatUnit);
+    return part === 0 ? grid : withoutDownbeat(grid);
+  });
+  return { name, summary, ...tempo, steps: [{ bar }] };
 }
 
-function polyrhythm(crossPulses: number, beats: number): Preset {
+/** A bar of quarters that has no accent but these. */
+function stressed(
+  groups: readonly number[],
+  strong: readonly number[],
+  subdivisions: number = 1,
+): Grid {
+  const beats = times(sum(groups), (index) =>
+    withSubdivisions(plainBeat(strong.includes(index + 1) ? 'strong' : 'none'), subdivisions),
+  );
+  return { beatUnit: 4, groups, beats };
+}
+
+function polyrhythm(hits: number, beats: number): Preset {
   return {
-    name: `${crossPulses}:${beats}`,
-    summary: `${counted(beats, 'beat')} · ${crossPulses} against ${beats}`,
-    pace: { beatUnit: 4, baseBpm: 60 },
-    bars: [{ parts: [[beats]], crossPulses }],
+    name: `${hits}:${beats}`,
+    summary: `${counted(beats, 'beat')} · ${hits} against ${beats}`,
+    bpm: 60,
+    steps: [{ bar: [{ ...plainGrid([beats], 4), layers: [newLayer(hits, 'wood')] }] }],
   };
 }

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import {
   accentAfter,
@@ -6,6 +7,7 @@ import {
   beatSchema,
   withAccent,
   withHold,
+  withSplit,
   withSubAccent,
   withSubdivisions,
 } from '@/lib/model/beat';
@@ -35,7 +37,7 @@ describe('subdivisions', () => {
   });
 
   test('each need an accent to be stored', () => {
-    expect(beatSchema.safeParse({ ...aBeat(), subdivisions: 2 }).success).toBe(false);
+    expect(v.safeParse(beatSchema, { ...aBeat(), subdivisions: 2 }).success).toBe(false);
   });
 });
 
@@ -62,6 +64,27 @@ describe('subdivision 1', () => {
     const offBeat = withSubAccent(aBeat({ subdivisions: 2 }), 0, 'muted');
     expect(withAccent(withSubAccent(offBeat, 0, 'normal'), 'strong').subAccents[0]).toBe('strong');
   });
+});
+
+describe('an undivided beat', () => {
+  test('takes the accent that is given to its one subdivision', () => {
+    const beat = withSubAccent(aBeat({ accent: 'strong' }), 0, 'muted');
+    expect(beat).toEqual(aBeat({ accent: 'muted' }));
+    expect(withAccent(beat, 'normal')).toEqual(aBeat());
+  });
+
+  test('keeps nothing of the way that it was divided', () => {
+    const offBeat = withSubAccent(aBeat({ subdivisions: 2, splits: [1, 3] }), 0, 'muted');
+    expect(withSubdivisions(offBeat, 1)).toEqual(aBeat());
+  });
+});
+
+test('a subdivision stays divided again for as long as it is there', () => {
+  const beat = withSplit(aBeat({ subdivisions: 3 }), 2, 12);
+  expect(beat.splits).toEqual([1, 1, 9]);
+  expect(withSubdivisions(beat, 4).splits).toEqual([1, 1, 9, 1]);
+  expect(withSubdivisions(beat, 2).splits).toBeUndefined();
+  expect(withSplit(beat, 2, 1)).toEqual(aBeat({ subdivisions: 3 }));
 });
 
 test('a hold goes in halves up to 8, and a hold of 1 is none', () => {

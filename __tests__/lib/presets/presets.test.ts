@@ -1,21 +1,24 @@
+import * as v from 'valibot';
+
 import { patternSchema } from '@/lib/model/pattern';
-import { barCount, sequenceSchema } from '@/lib/model/sequence';
-import { buildPreset } from '@/lib/presets/buildPreset';
+import { sequenceSchema, stepsOf } from '@/lib/model/sequence';
 import { PRESETS_BY_TRADITION } from '@/lib/presets/catalogue';
+import { buildPreset } from '@/lib/presets/preset';
+import { FAMILIES, JATIS, KALAIS, suladiPreset } from '@/lib/presets/tala';
 import { fakeMint } from '@/tests/builders';
 
 const PRESETS = PRESETS_BY_TRADITION.flatMap(({ presets }) => presets);
 const presetNamed = (name) => PRESETS.find((preset) => preset.name === name);
-const build = (name) => buildPreset(presetNamed(name), fakeMint()).bundle;
+const build = (name) => buildPreset(presetNamed(name), fakeMint());
+const faultsOf = (record) => v.safeParse(record.beats ? patternSchema : sequenceSchema, record).issues;
 
 /** The beats of one cycle, in the order played. */
-function cycleOf(name) {
-  const { patterns, sequences } = build(name);
-  const steps = sequences[0]?.steps ?? [{ patternId: patterns[0].id, repeats: 1 }];
-  return steps
-    .flatMap(({ patternId, repeats }) => Array(repeats).fill(patternId))
-    .flatMap((patternId) => patterns.find(({ id }) => id === patternId).beats);
-}
+const beatsOf = (record) =>
+  record.beats ??
+  stepsOf(record)
+    .flatMap(({ bar, repeats }) => Array(repeats).fill(bar).flat())
+    .flatMap(({ beats }) => beats);
+const cycleOf = (name) => beatsOf(build(name));
 
 const placesOf = (beats, holds) => beats.flatMap((beat, index) => (holds(beat) ? [index + 1] : []));
 
@@ -33,7 +36,7 @@ const CYCLES = [
   ['Rupaka tāla (chatusra)', 6, [1, 3], [2]],
   ['Misra Jhampa tāla', 10, [1, 8, 9], [10]],
   ['Khanda Ata tāla', 14, [1, 6, 11, 13], [12, 14]],
-  ['Sankeerna Dhruva tāla', 29, [1, 10, 12, 21], [11]],
+  ['Sankirna Dhruva tāla', 29, [1, 10, 12, 21], [11]],
   ['Misra Chapu', 7, [1, 4, 6], []],
   ['Khanda Chapu', 5, [1, 3, 4], []],
   ['Paidushko', 5, [1, 3], []],
@@ -50,10 +53,12 @@ const CYCLES = [
   ['Curcuna', 10, [1, 4, 6, 8], []],
   ['Reel', 4, [1, 3], []],
   ['Double jig', 6, [1, 4], []],
+  ['Jig with lilt', 6, [1, 4], []],
   ['Slip jig', 9, [1, 4, 7], []],
   ['Soleá', 12, [3, 6, 8, 10, 12], []],
   ['Bulería', 12, [12, 3, 7, 8, 10].map((count) => (count % 12) + 1), []],
   ['Seguiriya', 12, [1, 3, 5, 8, 11], []],
+  ['Swing on 2 and 4', 4, [2, 4], []],
   ['Take Five', 5, [1, 4], []],
   ['Blue Rondo à la Turk', 36, [1, 3, 5, 7, 10, 12, 14, 16, 19, 21, 23, 25, 28, 31, 34], []],
   ['5:4', 4, [1, 2, 3, 4], []],
@@ -70,21 +75,17 @@ test.each(CYCLES)('%s has %i beats, stresses on %j and waves on %j', (name, leng
   expect(beats).toHaveLength(length);
   expect([
     placesOf(beats, ({ accent }) => accent === 'strong' || accent === 'normal'),
-    placesOf(beats, ({ mark }) => mark === 'wave'),
+    placesOf(beats, ({ kriya }) => kriya === 'wave'),
   ]).toEqual(places);
 });
 
-test.each(PRESETS)('$name builds valid records and points to the one to open', (preset) => {
-  const { bundle, ref } = buildPreset(preset, fakeMint());
-  const records = {
-    pattern: bundle.patterns.map((pattern) => patternSchema.parse(pattern)),
-    sequence: bundle.sequences.map((sequence) => sequenceSchema.parse(sequence)),
-  };
-  expect(records[ref.kind]).toMatchObject([{ id: ref.id, name: preset.name }]);
+test.each(PRESETS)('$name builds a valid record of that name', ({ name }) => {
+  expect(faultsOf(build(name))).toBeUndefined();
+  expect(build(name).name).toBe(name);
 });
 
 test('Rupak opens on a wave that is unstressed but has a sound of its own', () => {
-  expect(cycleOf('Rupak')[0]).toMatchObject({ mark: 'wave', accent: 'none', sound: 'wood' });
+  expect(cycleOf('Rupak')[0]).toMatchObject({ kriya: 'wave', accent: 'none', sound: 'wood' });
 });
 
 test('a clapped sam is the one strong beat', () => {
@@ -98,28 +99,27 @@ test.each([
   ['Rupaka tāla (chatusra)', 'cwcfff'],
   ['Misra Jhampa tāla', 'cffffffccw'],
   ['Khanda Ata tāla', 'cffffcffffcwcw'],
-  ['Sankeerna Dhruva tāla', 'cffffffffcwcffffffffcffffffff'],
+  ['Sankirna Dhruva tāla', 'cffffffffcwcffffffffcffffffff'],
   ['Khanda Chapu', 'c.cc.'],
 ])('%s has the claps, finger counts and waves %s', (name, hands) => {
-  const marks = cycleOf(name).map(({ mark = '.' }) => mark[0]);
-  expect(marks.join('')).toBe(hands);
+  const kriyas = cycleOf(name).map(({ kriya = '.' }) => kriya[0]);
+  expect(kriyas.join('')).toBe(hands);
 });
 
 test.each([
-  ['Sankeerna Dhruva tāla', [11, 18]],
+  ['Sankirna Dhruva tāla', [11, 18]],
   ['Sandansko horo', [9, 13]],
   ['Sedi Donka', [7, 7, 11]],
 ])('%s loops one long bar with one downbeat, in grids of %j', (name, sizes) => {
-  const { patterns, sequences } = build(name);
-  expect(patterns.map(({ beats }) => beats.length)).toEqual(sizes);
-  expect(sequences[0].loop).toBe(true);
-  expect(barCount(sequences[0].steps)).toBe(1);
+  const bars = stepsOf(build(name)).map(({ bar }) => bar.map(({ beats }) => beats.length));
+  expect(bars).toEqual([sizes]);
+  expect(build(name).loop).toBe(true);
   expect(placesOf(cycleOf(name), ({ accent }) => accent === 'strong')).toEqual([1]);
 });
 
 test('Blue Rondo is four bars, each with its downbeat', () => {
   const name = 'Blue Rondo à la Turk';
-  expect(barCount(build(name).sequences[0].steps)).toBe(4);
+  expect(stepsOf(build(name))).toMatchObject([{ repeats: 3, tempo: [{ start: 300, pulse: '1/8' }] }, { repeats: 1, tempo: undefined }]);
   expect(placesOf(cycleOf(name), ({ accent }) => accent === 'strong')).toEqual([1, 10, 19, 28]);
 });
 
@@ -127,10 +127,10 @@ test.each([
   ['5:4', 5],
   ['5:3', 5],
   ['7:3', 7],
-])('%s lays a polyrhythm of %i over its beats', (name, pulses) => {
-  const { layers } = build(name).patterns[0];
+])('%s lays a polyrhythm of %i over its beats', (name, hits) => {
+  const { layers } = build(name);
   expect(layers).toMatchObject([{ kind: 'polyrhythm', muted: false }]);
-  expect(layers[0].accents).toHaveLength(pulses);
+  expect(layers[0].accents).toHaveLength(hits);
 });
 
 test.each([
@@ -138,14 +138,53 @@ test.each([
   ['Double jig', { beatUnit: 8, pulse: '3/8', baseBpm: 120 }],
   ['Slip jig', { beatUnit: 8, pulse: '3/8', baseBpm: 144 }],
 ])('%s counts the note that its tempo is given in', (name, pace) => {
-  expect(build(name).patterns).toMatchObject([pace]);
+  expect(build(name)).toMatchObject(pace);
 });
 
 test.each([
-  ['Adi tāla', '8 beats · 4+2+2'],
+  ['Adi tāla', '8 beats · I₄ O O'],
+['Adi tāla (2 kalai)', '16 beats · I₄ O O'],
+['Dadra', '6 beats · 3+3'],
+['Misra Chapu', '7 beats · 3+2+2'],
   ['Rachenitsa', '7/16 · 2+2+3'],
   ['Sedi Donka', '25/16 · 7+7+11'],
   ['5:4', '4 beats · 5 against 4'],
 ])('%s is summed up as %j', (name, summary) => {
   expect(presetNamed(name).summary).toBe(summary);
+});
+
+describe('the sūlādi tālas', () => {
+  const tala = (choice) => suladiPreset({ kalai: 1, ...choice });
+  const cycle = (choice) => beatsOf(buildPreset(tala(choice), fakeMint()));
+
+  test.each([
+    ['Dhruva', [11, 14, 17, 23, 29], '11 beats · I₃ O I₃ I₃'],
+    ['Matya', [8, 10, 12, 16, 20], '8 beats · I₃ O I₃'],
+    ['Rupaka', [5, 6, 7, 9, 11], '5 beats · O I₃'],
+    ['Jhampa', [6, 7, 8, 10, 12], '6 beats · I₃ U O'],
+    ['Triputa', [7, 8, 9, 11, 13], '7 beats · I₃ O O'],
+    ['Ata', [10, 12, 14, 18, 22], '10 beats · I₃ I₃ O O'],
+    ['Eka', [3, 4, 5, 7, 9], '3 beats · I₃'],
+  ])('%s has %j beats in the five jātis', (family, lengths, inTisra) => {
+    expect(JATIS.map((jati) => cycle({ family, jati }).length)).toEqual(lengths);
+    expect(tala({ family, jati: 'Tisra' }).summary).toBe(inTisra);
+  });
+
+  test('a nadai divides every beat', () => {
+    const choice = { family: 'Ata', jati: 'Khanda', nadai: 'Tisra' };
+    expect(tala(choice).name).toBe('Khanda Ata, tisra nadai');
+    expect(cycle(choice).map(({ subdivisions }) => subdivisions)).toEqual(Array(14).fill(3));
+  });
+
+  test('a laghu too long for one grid is still one anga', () => {
+    const { summary } = tala({ family: 'Dhruva', jati: 'Sankirna', kalai: 4 });
+    expect(summary).toBe('116 beats · I₉ O I₉ I₉');
+  });
+
+  test.each(FAMILIES)('%s is valid in each jāti and kalai, under its longest name', (family) => {
+    const presets = JATIS.flatMap((jati) =>
+      KALAIS.map((kalai) => tala({ family, jati, kalai, nadai: 'Chatusra' })),
+    );
+    expect(presets.flatMap((preset) => faultsOf(buildPreset(preset, fakeMint())) ?? [])).toEqual([]);
+  });
 });
