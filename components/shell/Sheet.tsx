@@ -5,9 +5,11 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePlayback } from '@/components/hooks/services';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
+import { statusText } from '@/components/transport/status';
 import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
 import { Button } from '@/components/ui/Button';
 import { Form } from '@/components/ui/Form';
@@ -103,6 +105,7 @@ export function Sheet(props: Props): ReactNode {
                 <Text role="heading" variant="heading" numberOfLines={2}>
                   {title}
                 </Text>
+                <PendingChange />
               </View>
             </GestureDetector>
             <StopWhileRunning />
@@ -123,6 +126,18 @@ export function Sheet(props: Props): ReactNode {
         </BottomSheet>
       </View>
     </Overlay>
+  );
+}
+
+/** The transport would say this, but the sheet covers it. */
+function PendingChange(): ReactNode {
+  const text = usePlayback((state) => state.pending && statusText(state));
+  return (
+    text && (
+      <Text variant="caption" numberOfLines={1}>
+        {text}
+      </Text>
+    )
   );
 }
 

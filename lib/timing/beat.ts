@@ -69,9 +69,9 @@ export function timeBeat(
   const { bar, part, index, inBar } = beat;
   const grid = gridHeard(beat, practice);
   const voicing = bar.countIn ? 'countIn' : isSilent(bar) ? 'silent' : soundByAccent;
-  const events = eventsOf(grid, index, bar.cursor.beatsBefore + inBar, voicing);
   const tempo = tempoHeard(beat, practice);
   const length = durationOf(beat, practice) + remainder;
+  const events = eventsOf(grid, index, bar.cursor.beatsBefore + inBar, voicing, length);
   const end = seconds(start + length);
   return {
     bar,

@@ -15,9 +15,18 @@ const width = fc.integer({ min: 240, max: 1200 });
 
 const laneOf = (groups, fields) => beatLane(aGrid(`${groups.join('+')}/8`, fields));
 const anyLane = fc
-  .tuple(grouping, fc.array(fc.tuple(fc.nat(19), fc.nat(20)), { maxLength: 3 }), fc.constantFrom({}, { lilt: 50, longBeat: 1.25 }))
+  .tuple(
+    grouping,
+    fc.array(fc.tuple(fc.nat(19), fc.nat(20)), { maxLength: 3 }),
+    fc.constantFrom({}, { lilt: 50, longBeat: 1.25 }),
+  )
   .map(([groups, tuplets, feel]) =>
-    beatLane(tuplets.reduce((grid, tuplet) => withSpread(grid, ...tuplet), aGrid(`${groups.join('+')}/8`, feel))),
+    beatLane(
+      tuplets.reduce(
+        (grid, tuplet) => withSpread(grid, ...tuplet),
+        aGrid(`${groups.join('+')}/8`, feel),
+      ),
+    ),
   );
 
 const rowSizes = ({ cells }) =>
@@ -55,7 +64,10 @@ test('groups stand further apart than beats', () => {
 test.each([
   [[2, 2, 3], [7]],
   [[2, 2, 3, 2, 2], [11]],
-  [[4, 4, 4, 4], [8, 8]],
+  [
+    [4, 4, 4, 4],
+    [8, 8],
+  ],
 ])('the Player draws %j in rows of %j, which is one while that is legible', (groups, rows) => {
   expect(rowSizes(fittedLayout(laneOf(groups), { width: SMALL_PHONE, height: 400 }))).toEqual(rows);
 });
@@ -67,7 +79,9 @@ test.each([
 ])('under %s, cells are as wide as they last', (_, grid, lengths) => {
   const { cells } = fittedLayout(beatLane(grid), { width: SMALL_PHONE, height: 200 });
   const scale = (cells[0].width + CELL_GAP) / lengths[0];
-  expect(cells.map((cell) => (cell.width + CELL_GAP) / scale)).toEqual(lengths.map((length) => expect.closeTo(length)));
+  expect(cells.map((cell) => (cell.width + CELL_GAP) / scale)).toEqual(
+    lengths.map((length) => expect.closeTo(length)),
+  );
 });
 
 test('every cell to edit is large enough for a thumb', () => {
@@ -75,7 +89,9 @@ test('every cell to edit is large enough for a thumb', () => {
     fc.property(anyLane, width, (lane, room) => {
       const { cells } = touchLayout(lane, room);
       expect(cells).toHaveLength(lane.cells.length);
-      expect(Math.min(...cells.flatMap((cell) => [cell.width + CELL_GAP, cell.height]))).toBeGreaterThanOrEqual(44);
+      expect(
+        Math.min(...cells.flatMap((cell) => [cell.width + CELL_GAP, cell.height])),
+      ).toBeGreaterThanOrEqual(44);
     }),
   );
 });

@@ -32,10 +32,7 @@ describe('the number of beats', () => {
   test('changes at the end of the bar', () => {
     const pattern = aPattern({ subdivisions: 3 });
     expect(withBeatCount(pattern, 2).beats).toEqual(pattern.beats.slice(0, 2));
-    expect(withBeatCount(pattern, 5).beats).toMatchObject([
-      ...pattern.beats,
-      { accent: 'normal' },
-    ]);
+    expect(withBeatCount(pattern, 5).beats).toMatchObject([...pattern.beats, { accent: 'normal' }]);
   });
 
   test.each([
@@ -124,7 +121,9 @@ describe('a subdivision applied to all beats', () => {
       aPattern({ beats: [{ subdivisions: 3, spread: 2 }, {}, {}, {}, {}] }),
       0,
     );
-    expect(beats.map(({ subdivisions, spread = 1 }) => `${subdivisions}:${spread}`).join(' ')).toBe('3:2 1:1 3:2 1:1 1:1');
+    expect(beats.map(({ subdivisions, spread = 1 }) => `${subdivisions}:${spread}`).join(' ')).toBe(
+      '3:2 1:1 3:2 1:1 1:1',
+    );
   });
 
   test('passes on a first subdivision that was set apart', () => {
@@ -165,7 +164,8 @@ test('any run of edits leaves a valid pattern whose groups and tuplets fit', () 
     (pattern, given) => withoutLayer(pattern, given.at),
     (pattern, given) => withBeat(pattern, given.at, (beat) => withSplit(beat, 1, given.amount)),
     (pattern, given) => withSpread(pattern, given.at, given.amount),
-    (pattern, given) => withFeel(pattern, ['swing', 'lilt', 'longBeat'][given.at % 3], 3 * given.amount),
+    (pattern, given) =>
+      withFeel(pattern, ['swing', 'lilt', 'longBeat'][given.at % 3], 3 * given.amount),
     (pattern, given) => withSubdivisionEverywhere(pattern, given.at),
     (pattern) => withNewLayer(pattern),
   );

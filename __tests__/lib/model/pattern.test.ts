@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 
-import { newPattern, patternName, patternSchema, withRampEnabled, withStartBpm } from '@/lib/model/pattern';
+import {
+  newPattern,
+  patternName,
+  patternSchema,
+  withRampEnabled,
+  withStartBpm,
+} from '@/lib/model/pattern';
 import { aLayer, aPattern, fakeMint } from '@/tests/builders';
 
 test('a new pattern is a steady 4/4, strong and then normal', () => {
@@ -27,11 +33,11 @@ test.each([
   ['a tempo under 20', { baseBpm: 19.99 }],
   ['a ramp past 400', { ramp: [120, 401] }],
   ['a beat unit of 65', { beatUnit: 65 }],
-['groups that do not add up', { groups: [2, 3] }],
-['a swing past 75%', { swing: 76 }],
-['a lilt under a third', { lilt: 33 }],
-['a long beat past 1.75', { longBeat: 1.8 }],
-['a note divided by 10', { beats: [{ subdivisions: 2, splits: [1, 10] }] }],
+  ['groups that do not add up', { groups: [2, 3] }],
+  ['a swing past 75%', { swing: 76 }],
+  ['a lilt under a third', { lilt: 33 }],
+  ['a long beat past 1.75', { longBeat: 1.8 }],
+  ['a note divided by 10', { beats: [{ subdivisions: 2, splits: [1, 10] }] }],
   ['a tension past 1', { curveTension: 1.1 }],
   ['a hold that is not in halves', { beats: [{ hold: 1.25 }] }],
   ['an unknown pulse', { pulse: '2/3' }],

@@ -10,7 +10,8 @@ import { fakeMint } from '@/tests/builders';
 const PRESETS = PRESETS_BY_TRADITION.flatMap(({ presets }) => presets);
 const presetNamed = (name) => PRESETS.find((preset) => preset.name === name);
 const build = (name) => buildPreset(presetNamed(name), fakeMint());
-const faultsOf = (record) => v.safeParse(record.beats ? patternSchema : sequenceSchema, record).issues;
+const faultsOf = (record) =>
+  v.safeParse(record.beats ? patternSchema : sequenceSchema, record).issues;
 
 /** The beats of one cycle, in the order played. */
 const beatsOf = (record) =>
@@ -119,7 +120,10 @@ test.each([
 
 test('Blue Rondo is four bars, each with its downbeat', () => {
   const name = 'Blue Rondo à la Turk';
-  expect(stepsOf(build(name))).toMatchObject([{ repeats: 3, tempo: [{ start: 300, pulse: '1/8' }] }, { repeats: 1, tempo: undefined }]);
+  expect(stepsOf(build(name))).toMatchObject([
+    { repeats: 3, tempo: [{ start: 300, pulse: '1/8' }] },
+    { repeats: 1, tempo: undefined },
+  ]);
   expect(placesOf(cycleOf(name), ({ accent }) => accent === 'strong')).toEqual([1, 10, 19, 28]);
 });
 
@@ -143,9 +147,9 @@ test.each([
 
 test.each([
   ['Adi tāla', '8 beats · I₄ O O'],
-['Adi tāla (2 kalai)', '16 beats · I₄ O O'],
-['Dadra', '6 beats · 3+3'],
-['Misra Chapu', '7 beats · 3+2+2'],
+  ['Adi tāla (2 kalai)', '16 beats · I₄ O O'],
+  ['Dadra', '6 beats · 3+3'],
+  ['Misra Chapu', '7 beats · 3+2+2'],
   ['Rachenitsa', '7/16 · 2+2+3'],
   ['Sedi Donka', '25/16 · 7+7+11'],
   ['5:4', '4 beats · 5 against 4'],
@@ -185,6 +189,8 @@ describe('the sūlādi tālas', () => {
     const presets = JATIS.flatMap((jati) =>
       KALAIS.map((kalai) => tala({ family, jati, kalai, nadai: 'Chatusra' })),
     );
-    expect(presets.flatMap((preset) => faultsOf(buildPreset(preset, fakeMint())) ?? [])).toEqual([]);
+    expect(presets.flatMap((preset) => faultsOf(buildPreset(preset, fakeMint())) ?? [])).toEqual(
+      [],
+    );
   });
 });

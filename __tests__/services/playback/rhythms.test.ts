@@ -59,7 +59,11 @@ test.each([
     { beats: 7, groups: [2, 2, 3], bpm: (7 * 60) / 1.7, longBeat: 1.4 },
     [0, 0.25, 0.5, 0.75, 1, 1 + 0.7 / 3, 1 + 1.4 / 3, 1.7],
   ],
-  ['a feel that the groups do not suit', { groups: [3, 1], lilt: 50, longBeat: 1.75 }, [0, 1, 2, 3]],
+  [
+    'a feel that the groups do not suit',
+    { groups: [3, 1], lilt: 50, longBeat: 1.75 },
+    [0, 1, 2, 3],
+  ],
 ])('the clicks of %s fall in their places', (_, fields, expected) =>
   expectClicksAt(aPattern({ bpm: 60, ...fields }), expected),
 );
@@ -68,7 +72,9 @@ test.each([
   ['Swing on 2 and 4', [0, 2 / 3, 1, 5 / 3]],
   ['Jig with lilt', [0, 0.4, 0.7, 1]],
 ])('the preset %s has its feel', (name, expected) => {
-  const preset = PRESETS_BY_TRADITION.flatMap(({ presets }) => presets).find((one) => one.name === name);
+  const preset = PRESETS_BY_TRADITION.flatMap(({ presets }) => presets).find(
+    (one) => one.name === name,
+  );
   return expectClicksAt({ ...buildPreset(preset, fakeMint()), baseBpm: 60 }, expected);
 });
 
@@ -79,11 +85,15 @@ test('a tuplet is lit as one cell, note by note', async () => {
     const { cell, subdivision } = player.playhead.getState().light;
     return `${cell}.${subdivision}`;
   });
-  expect(lights.filter((light, at) => light !== lights[at - 1]).join(' ')).toBe('0.0 0.1 0.2 0.3 0.4 1.0');
+  expect(lights.filter((light, at) => light !== lights[at - 1]).join(' ')).toBe(
+    '0.0 0.1 0.2 0.3 0.4 1.0',
+  );
 });
 
 test('every beat of Adi tāla stands out from its four subdivisions', async () => {
-  const player = await playing(buildPreset(suladiPreset({ ...ADI, nadai: 'Chatusra' }), fakeMint()));
+  const player = await playing(
+    buildPreset(suladiPreset({ ...ADI, nadai: 'Chatusra' }), fakeMint()),
+  );
   player.clock.advance(6);
   const gains = player.clock.heard.map(({ gain }) => gain);
   const softestBeat = Math.min(...gains.filter((_, at) => at % 4 === 0));
@@ -97,7 +107,9 @@ test('an undivided beat sounds as its accent, whatever its one subdivision says'
 });
 
 test('clicks too close to tell apart are thinned out, and do not clip', async () => {
-  const beats = [{ subdivisions: 9, subAccents: Array(9).fill('strong'), splits: Array(9).fill(9) }];
+  const beats = [
+    { subdivisions: 9, subAccents: Array(9).fill('strong'), splits: Array(9).fill(9) },
+  ];
   const layers = times(3, () => aLayer({ hits: 20 }));
   const pattern = aPattern({ beats, layers, beatUnit: 64, pulse: '1/1', bpm: 400 });
   const player = await playing(pattern, { practice: { speedPercent: 200 } });
@@ -117,13 +129,16 @@ test('clicks too close to tell apart are thinned out, and do not clip', async ()
 /** One bar at 60 and the next downbeat, laid out whole rather than beat by beat. */
 function clicksOfBar({ beats, groups, swing = 50, lilt = 100 / 3, longBeat = 1.5 }) {
   const inThrees = groups.every((size) => size === 3);
-  const shares = inThrees ? [lilt / 100, (100 - lilt) / 200, (100 - lilt) / 200] : [1 / 3, 1 / 3, 1 / 3];
+  const shares = inThrees
+    ? [lilt / 100, (100 - lilt) / 200, (100 - lilt) / 200]
+    : [1 / 3, 1 / 3, 1 / 3];
   const three = groups.includes(2) ? 2 * longBeat : 3;
   const felt = groups.flatMap((size) =>
     size === 3 ? shares.map((share) => share * three) : Array(size).fill(1),
   );
   const lengths = beats.map(({ hold = 1 }, at) => (hold * felt[at] * beats.length) / sum(felt));
-  const timeAt = (place) => sum(lengths.map((length, at) => length * Math.min(1, Math.max(0, place - at))));
+  const timeAt = (place) =>
+    sum(lengths.map((length, at) => length * Math.min(1, Math.max(0, place - at))));
 
   const places = [];
   for (let at = 0, span; at < beats.length; at += span) {
@@ -142,12 +157,21 @@ function clicksOfBar({ beats, groups, swing = 50, lilt = 100 / 3, longBeat = 1.5
 test('any mixture of tuplets, feel and fermatas sounds each note once, in its place', async () => {
   const from = (min, max) => fc.integer({ min, max });
   const beat = fc.record(
-    { subdivisions: from(1, 9), spread: from(1, 5), splits: fc.array(from(1, 9), { maxLength: 9 }), hold: from(1, 3) },
+    {
+      subdivisions: from(1, 9),
+      spread: from(1, 5),
+      splits: fc.array(from(1, 9), { maxLength: 9 }),
+      hold: from(1, 3),
+    },
     { requiredKeys: [] },
   );
   const groups = fc.array(fc.constantFrom(1, 2, 3, 3, 4), { minLength: 1, maxLength: 4 });
   const feel = fc.record(
-    { swing: from(50, 75), lilt: from(34, 50), longBeat: from(125, 175).map((value) => value / 100) },
+    {
+      swing: from(50, 75),
+      lilt: from(34, 50),
+      longBeat: from(125, 175).map((value) => value / 100),
+    },
     { requiredKeys: [] },
   );
   await fc.assert(
