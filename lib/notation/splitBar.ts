@@ -1,22 +1,10 @@
-import { mapEach, type NonEmpty } from '@/lib/lists';
-import { plainGrid, type Grid } from '@/lib/model/grid';
+import type { NonEmpty } from '@/lib/lists';
 import { cutToFit, packGroups } from '@/lib/model/groups';
 import { BEATS } from '@/lib/model/limits';
 import { sum } from '@/lib/numbers';
 
 /** The groups of each grid that one bar takes. */
 export type BarParts = NonEmpty<readonly number[]>;
-
-/** A bar of any length, with one downbeat and no stress where a group had to be cut. */
-export function barGrids(groups: readonly number[], beatUnit: number): NonEmpty<Grid> {
-  const { beats } = plainGrid(groups, beatUnit);
-  let end = 0;
-  return mapEach(splitBar(groups), (part) => {
-    const start = end;
-    end += sum(part);
-    return { beatUnit, groups: part, beats: beats.slice(start, end) };
-  });
-}
 
 /**
  * Shares a bar's groups among as few grids as hold them, as evenly as their boundaries allow.

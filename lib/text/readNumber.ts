@@ -21,7 +21,7 @@ export function readCount(text: string): number | undefined {
 }
 
 /** Keypads in Hindi or Arabic give their own digits. Unicode keeps each set together, from zero. */
-function plainDigit(character: string): string {
+export function plainDigit(character: string): string {
   if (!DIGIT.test(character)) return character;
   const code = character.codePointAt(0) ?? 0;
   let value = 0;

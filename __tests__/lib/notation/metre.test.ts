@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
-import { BEAT_UNITS, patternSchema } from '@/lib/model/pattern';
-import { withGroups } from '@/lib/model/gridEdits';
-import { metreText, readMetre } from '@/lib/notation/metre';
-import { sum } from '@/lib/numbers';
-import { aPattern, fakeMint } from '@/tests/builders';
+import { plainGrid, shortGridSchema } from '@/lib/model/grid';
+import { BEAT_UNIT } from '@/lib/model/limits';
+import { metreText, readBar, readMetre } from '@/lib/notation/metre';
 
 test.each([
   '2+2+3/8',
@@ -12,6 +11,10 @@ test.each([
   '(2+2+3)/8',
   '[2+2+3] / 8',
   '7/8 (2+2+3)',
+  '7/8 2+2+3',
+  '7/8 (2-2-3)',
+  '2/8+2/8+3/8',
+  '२+२+३/८',
   '２＋２＋３／８',
   '2\u00a0+\u00a02+3\u200b/8\n',
   '2+2+3/8. ',
@@ -28,6 +31,28 @@ test('a metre without a beat unit keeps the current one', () => {
   expect(readMetre('2+2+3', 2).value).toEqual({ groups: [2, 2, 3], unit: 2 });
 });
 
+test.each([
+  ['6/8', [3, 3]],
+  ['9', [3, 3, 3]],
+  ['12/16', [3, 3, 3, 3]],
+  ['6/4', [6]],
+  ['(6)/8', [6]],
+])('in a grid of eighths, %j has the groups %j', (text, groups) => {
+  expect(readMetre(text, 8).value.groups).toEqual(groups);
+});
+
+test.each([
+  ['2+2+3/8', ['X.x.x..']],
+  ['3/8+2/4', ['X..', 'x.']],
+  ['7+7+11/16', ['X......x......', 'x..........']],
+  ['21/8', ['Xxxxxxxxxxx', 'xxxxxxxxxx']],
+  ['22+3/8', ['X..........', '...........x..']],
+])('the bar %s has one downbeat, and no stress where a group was cut', (text, pictures) => {
+  const picture = ({ beats }) =>
+    beats.map(({ accent }) => ({ strong: 'X', normal: 'x', none: '.' })[accent]).join('');
+  expect(readBar(text, 4).value.map(picture)).toEqual(pictures);
+});
+
 test('20 beats fit, and more are pointed to a sequence', () => {
   expect(readMetre('20/8', 4).ok).toBe(true);
   expect(readMetre('21/8', 4).problem).toMatch(/“21\/8”.*20 beats.*sequence/);
@@ -35,8 +60,11 @@ test('20 beats fit, and more are pointed to a sequence', () => {
 });
 
 test.each([
-  ['7/12', /“7\/12”.*2, 4, 8 or 16/],
-  ['7/', /2, 4, 8 or 16/],
+  ['3/65', /“3\/65”.*1 to 64/],
+  ['3/0', /1 to 64/],
+  ['7/', /1 to 64/],
+  ['223/8', /write 2\+2\+3\/8/],
+  ['3/8+2/4', /one beat unit.*sequence/],
   ['0/4', /“0\/4”.*at least 1/],
   ['2+0+3/8', /at least 1/],
   ['2+/8', /“2\+\/8”.*each side of \+/],
@@ -57,7 +85,7 @@ test('a long paste is refused without being quoted', () => {
 test('a metre reads back from its own text', () => {
   const groups = fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 1, maxLength: 5 });
   fc.assert(
-    fc.property(fc.record({ groups, unit: fc.constantFrom(...BEAT_UNITS) }), (metre) => {
+    fc.property(fc.record({ groups, unit: fc.integer(BEAT_UNIT) }), (metre) => {
       expect(readMetre(metreText(metre), 4).value).toEqual(metre);
     }),
   );
@@ -69,8 +97,7 @@ test('any text gives a metre that a grid can take, or a message', () => {
     fc.property(fc.array(fc.oneof(nearMiss, fc.string({ unit: 'binary' }))), (texts) => {
       for (const { ok, value, problem } of texts.map((text) => readMetre(text, 4))) {
         if (ok) {
-          const pattern = withGroups(aPattern({ beatUnit: value.unit }), value.groups, fakeMint());
-          expect(patternSchema.parse(pattern).beats).toHaveLength(sum(value.groups));
+          expect(v.is(shortGridSchema, plainGrid(value.groups, value.unit))).toBe(true);
         } else {
           expect(problem).toMatch(/^.+ .+\.$/);
         }

@@ -1,46 +1,72 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/components/hooks/services';
+import { useServices, useSettings } from '@/components/hooks/services';
+import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
+import { Text } from '@/components/ui/Text';
 import type { Section } from '@/lib/model/sequence';
 import { buildPassage } from '@/lib/notation/buildPassage';
-import { readPassage, type Destination } from '@/lib/notation/passage';
+import { readPassage, type Destination, type Passage } from '@/lib/notation/passage';
 import { counted } from '@/lib/text/labels';
 
-export interface PassageProps extends Destination {
+import { PassageField } from './PassageField';
+import { Preview } from './Preview';
+
+const HINT = [
+  'Bars: 7/8, 2+2+3/8, 4/4×8, pickup 1/8',
+  'Tempo: ♩=120, rit. >88, a tempo, ♩.=♩',
+  'Repeats: (7/8 11/8)×4, (7/8×2)cue',
+  'Endings: |: 4/4 |1 3/4 :|2 5/4',
+  'Places: Verse:, [A], bar 142',
+].join('\n');
+
+export interface PassageProps extends Pick<Destination, 'program' | 'place'> {
   readonly text: string;
   readonly onChangeText: (text: string) => void;
   readonly onAdd: (sections: Section[]) => void;
 }
 
-export function PassageForm({
-  text,
-  program,
-  place,
-  onChangeText,
-  onAdd,
-}: PassageProps): ReactNode {
-  const { mint } = useServices();
-  const reading = readPassage(text, { program, place });
-  const passage = reading.ok && reading.value.barCount > 0 ? reading.value : undefined;
+interface Reading {
+  readonly problem?: string;
+  /** Both are absent until there is a bar to add. */
+  readonly passage?: Passage;
+  readonly add?: () => void;
+}
 
+export function useReading({ text, program, place, onAdd }: PassageProps): Reading {
+  const { mint } = useServices();
+  const defaultBpm = useSettings((settings) => settings.defaultBpm);
+  const reading = useMemo(
+    () => readPassage(text, { program, place, defaultBpm }),
+    [text, program, place, defaultBpm],
+  );
+  if (!reading.ok) return { problem: reading.problem };
+  const passage = reading.value;
+  return passage.barCount > 0 ? { passage, add: () => onAdd(buildPassage(passage, mint)) } : {};
+}
+
+/** For a page of another sheet. */
+export function PassageForm(props: PassageProps): ReactNode {
+  return <PassageFields {...props} {...useReading(props)} />;
+}
+
+export function PassageFields(props: PassageProps & Reading): ReactNode {
+  const { text, problem, passage, add, onChangeText } = props;
   return (
     <>
-      <TextField
-        label="Passage"
-        value={text}
-        problem={reading.ok ? undefined : reading.problem}
-        multiline
-        autoFocus
-        onChangeText={onChangeText}
-      />
+      <PassageField text={text} problem={problem} onChangeText={onChangeText} />
       <Button
         label={passage ? `Add ${counted(passage.barCount, 'bar')}` : 'Add bars'}
         variant="primary"
-        disabled={!passage}
-        onPress={() => passage && onAdd(buildPassage(passage, mint))}
+        disabled={!add}
+        style={styles.add}
+        onPress={() => add?.()}
       />
+      {passage && <Preview passage={passage} />}
+      <Text variant="caption">{HINT}</Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({ add: { marginVertical: SPACE.xs } });

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/shell/Sheet';
 
-import { PassageForm, type PassageProps } from './PassageForm';
+import { PassageFields, useReading, type PassageProps } from './PassageForm';
 
 interface Props extends PassageProps {
   readonly onClose: () => void;
 }
 
-export function PassageSheet({ onClose, ...form }: Props): ReactNode {
+export function PassageSheet({ onClose, ...props }: Props): ReactNode {
+  const reading = useReading(props);
+  // Closing on a mistake would look as if the bars had been added.
+  const done = reading.problem ? (): void => Keyboard.dismiss() : reading.add;
   return (
-    <Sheet title="Type a passage" height={520} onClose={onClose}>
-      <PassageForm {...form} />
+    <Sheet title="Type a passage" height={520} onDone={done} onClose={onClose}>
+      <PassageFields {...props} {...reading} />
     </Sheet>
   );
 }

@@ -1,0 +1,79 @@
+import type { ReactNode, SyntheticEvent } from 'react';
+import { ScrollView } from 'react-native';
+
+import { themed } from '@/components/theme/theme';
+import { RADIUS, TOUCH } from '@/components/theme/tokens';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import type { NoteValue } from '@/lib/model/pulse';
+import { PULSE_NAMES, PULSE_SYMBOLS } from '@/lib/text/labels';
+
+interface Key {
+  readonly name: string;
+  readonly signs: string;
+  /** Where the key shows something else than it types. */
+  readonly face?: string;
+}
+
+/** A note types its letter, as the font of a text field lacks most notes. */
+function noteKey(value: NoteValue, signs: string): Key {
+  return { name: `${PULSE_NAMES[value]} note`, signs, face: PULSE_SYMBOLS[value] };
+}
+
+/** Those that a narrow phone shows without scrolling come first. */
+const KEYS: readonly Key[] = [
+  noteKey('1/4', 'q'),
+  { name: 'Equals', signs: '=' },
+  { name: 'Slash', signs: '/' },
+  { name: 'Plus', signs: '+' },
+  { name: 'Times', signs: '×' },
+  { name: 'Open bracket', signs: '(' },
+  { name: 'Close bracket', signs: ')' },
+  { name: 'Gradually to', signs: '>' },
+  noteKey('1/8', 'e'),
+  noteKey('3/8', 'q.'),
+  noteKey('1/2', 'h'),
+  noteKey('1/16', 's'),
+  noteKey('1/32', 't'),
+  noteKey('1/1', 'w'),
+  { name: 'Bar line', signs: '|' },
+  { name: 'Colon', signs: ':' },
+];
+
+/** A browser would give the focus to the key, and so close its keyboard. */
+const KEEP_FOCUS = { onMouseDown: (event: SyntheticEvent): void => event.preventDefault() };
+
+export function Keys({ onPress }: { readonly onPress: (signs: string) => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.row}>
+      {KEYS.map(({ name, signs, face = signs }) => (
+        <Touch
+          key={name}
+          aria-label={name}
+          rapid
+          style={styles.key}
+          onPress={() => onPress(signs)}
+          {...KEEP_FOCUS}
+        >
+          <Text variant="heading">{face}</Text>
+        </Touch>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: { flexGrow: 0 },
+  key: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // The gap between keys is a border, so that it can be hit too.
+    borderWidth: 2,
+    borderColor: palette.surface,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,0 +1,110 @@
+import { NOTE_NAMES } from './notes';
+
+// These patterns only find where a token ends in plain text. Its meaning is read elsewhere.
+
+const { raw } = String;
+const anyOf = (...patterns: string[]): string => `(?:${patterns.join('|')})`;
+const maybe = (pattern: string): string => `(?:${pattern})?`;
+const bracketed = (pattern: string): string => raw`[([] ?${pattern} ?[)\]]`;
+
+/**
+ * A token ends only where no sign carries on. That settles a comma: `q=92,5 7/8` is 92.5, while in
+ * `q=92,5/8` the slash claims the 5, and the comma parts two tokens.
+ */
+const END = raw`(?=$|[\n,;|:@()[\]]|\.(?!\d)| (?![+/]|=(?! ?>)))`;
+const NO_REPEAT_COLON = raw`:(?!\|)`;
+
+const LETTER = raw`[a-z\u00c0-\u1fff\u3040-\ud7a3]`;
+const WORD = raw`${LETTER}${anyOf(LETTER, `[.'-]`)}{0,30}(?!${LETTER}),?`;
+const GRADUAL = raw`\b(?:(?:rit|rall|accel|allarg)(?:ard|ent|er)?(?:ando)?|string(?:endo)?)\b\.{0,3}`;
+
+const SUM = raw`\d+(?: ?\+ ?\d+)*`;
+const SIGNATURE = anyOf(raw`${anyOf(SUM, bracketed(SUM))} ?/ ?\d+`, '[c¢]');
+/** With a beat unit after them, the same figures would be the next bar. */
+const GROUPING = anyOf(
+  raw` ?${bracketed(raw`\d+(?:(?: ?[+,.-] ?| )\d+)+`)}(?! ?/)`,
+  raw` \d+(?:(?: ?\+ ?|-)\d+)+(?!\d| ?[+/])`,
+);
+const METRE = SIGNATURE + maybe(GROUPING);
+const BAR = raw`${METRE}(?: ?\+ ?${METRE})*${anyOf('(?=x)', END)}`;
+
+const NOTE_SYMBOL = raw`[♩-♬]|(?:\ud834[\udd00-\uddff]){1,4}`;
+/** Takes any word for a note, so that a wrong one can be named. */
+const NAMED_NOTE =
+  raw`(?:(?:dotted|double|triplet|thirty)[ -]?){0,2}` +
+  anyOf(raw`\d+(?:th|nd)`, `${LETTER}{1,20}`, NOTE_SYMBOL) +
+  raw`(?:[ -]notes?)?(?: ?\.)?\d?`;
+const NOTE = anyOf(NAMED_NOTE, raw`\d+(?: ?/ ?\d+)?(?: ?\.)?`);
+
+const FIGURE = raw`(?:(?:~|circa|ca?\.?) ?)?\d+(?:,\d+|\.\d*)?`;
+const CAPTION = raw`(?:bpm|tempo|m\. ?m\.?) ?[:=]? ?`;
+const LEAD = anyOf(`${maybe(CAPTION)}${NOTE} ?= ?`, CAPTION);
+const SIDE = `${maybe(LEAD)}${FIGURE}(?: ?bpm)?`;
+const STEADY = anyOf(`${LEAD}${FIGURE}(?: ?bpm)?`, `${FIGURE} ?bpm`);
+const ARROW = anyOf('(?:(?:--?|=) ?)?>', `to(?<=${GRADUAL} to)`);
+const RAMP = `${maybe(`${SIDE} ?`)}${ARROW} ?${SIDE}`;
+const RETURN = anyOf('(?:a )?tempo (?:primo|[i1][º°o]?)', 'a tempo');
+const MARK = anyOf(RETURN, RAMP, `${STEADY} ?- ?${SIDE}`, STEADY, `${NOTE} ?= ?${NAMED_NOTE}`);
+const TEMPO = `${anyOf(bracketed(MARK), MARK)}${END}`;
+const AT = raw`(?:@|at\b)`;
+const TEMPO_OF_ROW = `${AT} ?${anyOf(TEMPO, FIGURE + END)}`;
+
+const TIMES = raw`\d+ ?(?:x|times)`;
+/** "4x" can follow its bar or lead the next, so it is a count only where no bar can follow. */
+const COUNT = anyOf(
+  raw`x ?\d+(?:\.\d+)?${END}`,
+  raw`${bracketed(anyOf(raw`x ?\d+`, TIMES))}(?! ?/)`,
+  raw`${TIMES}(?= ?(?:$|[\n,;)]|:\|))`,
+);
+/** "|1 ", "|1,2 ", "|1-3 " or "| 2. ", unless the figure opens a bar or a tempo. */
+const ENDING =
+  anyOf(raw`(?<=\|)`, raw`(?<=\| )(?=[\d,-]{1,20}\.)`) +
+  raw`(?!(?=\d\d)${TEMPO})\d\d?(?:(?:\.?, ?|\.?-|\.)\d\d?){0,98}\.?(?=$|\n| (?![+/=.x]))`;
+
+const NAME_WORD = raw`(?!c?x ?\d|${TIMES}\b)(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d))+`;
+/** Within a row, a C before a name is a bar. */
+const NAME = raw`(?!¢|c(?<!(?:^|[\n,;]) ?c) [^:])${NAME_WORD}(?: ${NAME_WORD}){0,20} ?`;
+
+/** All up to the next separator. A space beside a sign parts nothing. */
+const ANYTHING = raw`[^ \n,;|]+(?:(?:(?<=[+/=>]) | (?=[+/=]))[^ \n,;|]+)*`;
+
+const rule = <Kind extends string>(kind: Kind, pattern: string, flags = 'i'): [Kind, RegExp] => [
+  kind,
+  new RegExp(pattern, `y${flags}`),
+];
+
+/** The first rule that matches makes the token. */
+export const VOCABULARY = [
+  // Phone keyboards turn two spaces into a full stop.
+  rule('filler', raw` |\.(?!\d)|-(?= (?!>))`),
+  rule('rowEnd', raw`[\n,;]`),
+  rule('open', raw`\|:|(?<=\|):`),
+  rule('close', raw`:\|{1,2}|[)\]]`),
+  rule('barLine', raw`\|]?`),
+  rule('ending', ENDING),
+  rule('count', COUNT),
+  rule('barOrTempo', raw`(?<=(?:^|\n) ?)3 ?/ ?\d+ ?= ?${FIGURE}(?: ?bpm)?(?=[ ,;.]*(?:$|\n))`),
+  // A small c in this place stands for "circa".
+  rule('bar', raw`C(?= \d+(?:[.,]\d+)? ?(?:[bB]|>))`, ''),
+  rule('tempo', `${TEMPO}:?`),
+  rule('tempoOfRow', TEMPO_OF_ROW + maybe(NO_REPEAT_COLON)),
+  rule('barNumber', raw`(?:bar|measure|m\.?) ?\d+${END}${maybe(NO_REPEAT_COLON)}`),
+  rule('pickup', raw`(?:pick[ -]?up|anacrusis)\b:?`),
+  rule('cue', raw`(?:(?:until|on) )?cue\b(?!(?: \d+)? ?${NO_REPEAT_COLON})`),
+  rule('name', NAME + NO_REPEAT_COLON),
+  rule('bar', BAR),
+  rule('label', raw`\[(?! ?])[^\n|=>/+()[\]]+](?! ?/)`),
+  rule('open', '[([]'),
+
+  rule('looseCount', raw`(?:${TIMES}|\d+ (?:bars?|measures?)(?: of)?|x(?= ?${BAR}))(?: ?${BAR})?`),
+  rule('count', raw`x(?!${LETTER})(?: ?[\d.-]+)?`),
+  rule('noTarget', raw`${GRADUAL}(?!\.|(?: ${WORD}){0,4}[ (-]{0,9}${RAMP})`),
+  rule('looseNote', raw`${anyOf(...NOTE_NAMES, 'note', 'triplet')}s?\.?(?= ?(?:[\d>]|${AT}|trip))`),
+  rule('jump', raw`(?:d\. ?[cs]|da capo|dal segno|repeat|twice)\b\.?`),
+  rule('fermata', raw`fermata\b|\ud834\udd10`),
+  // The words of "Allegro ma non troppo q=120" add nothing to its figure.
+  rule('filler', `${WORD}(?=(?: ${WORD}){0,12}[ -]{0,9}${anyOf(TEMPO, TEMPO_OF_ROW)})`),
+  rule('unknown', ANYTHING),
+] as const;
+
+export type TokenKind = (typeof VOCABULARY)[number][0];
