@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
 
-import { ACCENTS, MARKS, SOUNDS } from '@/lib/model/beat';
-import { CURVE_TYPES } from '@/lib/model/tempo';
+import { ACCENTS, KRIYAS, plainBeat, SOUNDS } from '@/lib/model/beat';
+import { plainGrid } from '@/lib/model/grid';
 import { LAYER_KINDS } from '@/lib/model/layer';
-import { EMPTY_LIBRARY, withRecords } from '@/lib/model/libraryEdits';
 import * as limits from '@/lib/model/limits';
 import { tidyName } from '@/lib/model/name';
-import { BEAT_UNITS, PULSES } from '@/lib/model/pattern';
-import { FORMAT_VERSION } from '@/lib/model/record';
+import { PATTERN_VERSION } from '@/lib/model/pattern';
+import { beatPulse, PULSES } from '@/lib/model/pulse';
+import { SEQUENCE_VERSION } from '@/lib/model/sequence';
+import { compareAt, CURVE_TYPES, TUPLETS } from '@/lib/model/tempo';
 
 const oneOf = (values) => fc.constantFrom(...values);
 
@@ -41,26 +42,30 @@ export const anyName = fc
   )
   .map((text) => tidyName(text, 'Unnamed').trim());
 
-const common = {
-  version: fc.constant(FORMAT_VERSION),
-  id,
-  name: anyName,
-  createdAt: timestamp,
-  updatedAt: timestamp,
-};
+const common = { id, name: anyName, createdAt: timestamp, updatedAt: timestamp };
 
-const beat = fields(
-  { id, accent, subAccents: listOf(accent, limits.SUBDIVISIONS) },
-  {
-    firstSetApart: fc.boolean(),
-    sound: oneOf(SOUNDS),
-    hold: within(limits.HOLD, 1 / limits.HOLD_STEP),
-    mark: oneOf(MARKS),
-  },
-).map((made) => ({ ...made, subdivisions: made.subAccents.length }));
+const beat = fc.oneof(
+  accent.map(plainBeat),
+  within(limits.SUBDIVISIONS).chain((count) =>
+    fields(
+      {
+        accent,
+        subdivisions: fc.constant(count),
+        subAccents: listOf(accent, { min: count, max: count }),
+      },
+      {
+        firstSetApart: fc.boolean(),
+        spread: within(limits.BEATS),
+        splits: listOf(within(limits.SUBDIVISIONS), { min: count, max: count }),
+        sound: oneOf(SOUNDS),
+        hold: fc.oneof(within(limits.HOLD, 1 / limits.HOLD_STEP), fc.constant('cue')),
+        kriya: oneOf(KRIYAS),
+      },
+    ),
+  ),
+);
 
 const layer = fields({
-  id,
   kind: oneOf(LAYER_KINDS),
   accents: listOf(accent, limits.LAYER_HITS),
   sound: oneOf(SOUNDS),
@@ -71,52 +76,89 @@ function groupsAddingUpTo(length, [size = length, ...sizes]) {
   return size >= length ? [length] : [size, ...groupsAddingUpTo(length - size, sizes)];
 }
 
-export const anyPattern = fields(
+/** Half of them have the accents of their groups, which a sequence does not store. */
+const grid = fields(
   {
+    isPlain: fc.boolean(),
+    beatUnit: within(limits.BEAT_UNIT),
+    beats: listOf(beat, limits.BEATS),
+    groups: fc.array(within({ min: 1, max: 4 })),
+  },
+  {
+    layers: listOf(layer, { min: 0, max: limits.MAX_LAYERS }),
+    swing: within(limits.SWING_PERCENT),
+    lilt: within(limits.LILT_PERCENT, 3),
+    longBeat: within(limits.LONG_BEAT, 100),
+  },
+).map(({ isPlain, ...made }) => {
+  const groups = groupsAddingUpTo(made.beats.length, made.groups);
+  return { ...made, groups, ...(isPlain && plainGrid(groups, made.beatUnit)) };
+});
+
+const pulse = fc.oneof(oneOf(PULSES), within(limits.BEAT_UNIT).map(beatPulse));
+
+const pattern = fields(
+  {
+    version: fc.constant(PATTERN_VERSION),
     ...common,
     ...curve,
-    beatUnit: oneOf(BEAT_UNITS),
+    grid,
     baseBpm: bpm,
     rampEnabled: fc.boolean(),
     rampStartBpm: bpm,
     rampEndBpm: bpm,
-    beats: listOf(beat, limits.BEATS),
   },
+  { pulse },
+).map(({ grid: rhythm, ...rest }) => ({ ...rest, ...rhythm }));
+
+const note = fields({ value: oneOf(PULSES) }, { tuplet: oneOf(TUPLETS) });
+
+const mark = fields(
+  { at: fields({ bar: within({ min: 0, max: 3 }), beat: within({ min: 0, max: 6 }, 3) }) },
   {
-    pulse: oneOf(PULSES),
-    groups: fc.array(within({ min: 1, max: 4 })),
-    layers: listOf(layer, { min: 0, max: limits.MAX_LAYERS }),
+    start: fc.oneof(bpm, oneOf(['aTempo', 'tempoPrimo']), fields({ old: note, new: note })),
+    pulse: fc.oneof(pulse, fc.constant('own')),
+    ramp: fields({ ...curve, toBpm: bpm }),
   },
-).map((made) =>
-  made.groups ? { ...made, groups: groupsAddingUpTo(made.beats.length, made.groups) } : made,
 );
 
-const stepTempo = fields(
-  { ...curve, spanSteps: within({ min: 1, max: 8 }) },
-  { startBpm: bpm, endBpm: bpm },
-);
+const marks = fc
+  .uniqueArray(mark, { selector: ({ at }) => `${at.bar} ${at.beat}`, maxLength: 3 })
+  .map((made) => made.toSorted((one, other) => compareAt(one.at, other.at)));
 
-/** Its steps play the given patterns, of which there must be at least one. */
-export function anySequenceOf(patterns) {
+function sequenceOf(patterns) {
+  const barPart = fc.oneof(grid, fields({ patternId: oneOf(patterns.map(byId)) }));
   const step = fields(
-    { id, patternId: oneOf(patterns.map(byId)), repeats: within(limits.REPEATS) },
-    { continues: fc.boolean(), tempo: stepTempo },
+    { id, bar: listOf(barPart, { min: 1, max: 2 }), repeats: within(limits.REPEATS) },
+    {
+      tempo: fc.oneof(fc.constant('pattern'), marks),
+      label: anyName,
+      barNumber: within(limits.BAR_NUMBER),
+      pickup: fc.boolean(),
+      onPasses: fc.uniqueArray(within(limits.PASSES), { minLength: 1, maxLength: 3 }),
+    },
+  );
+  const section = fields(
+    {
+      id,
+      plays: fc.oneof(within(limits.PASSES), fc.constant('cue')),
+      steps: fc.array(step, { maxLength: 4 }),
+    },
+    { name: anyName },
   );
   return fields({
+    version: fc.constant(SEQUENCE_VERSION),
     ...common,
     loop: fc.boolean(),
     carryTempo: fc.boolean(),
-    steps: fc.uniqueArray(step, { selector: byId, maxLength: 8 }),
+    sections: listOf(section, { min: 1, max: 2 }),
   });
 }
 
-export const anyLibrary = fc
-  .uniqueArray(anyPattern, { selector: byId, minLength: 1, maxLength: 4 })
-  .chain((patterns) =>
-    fc
-      .uniqueArray(anySequenceOf(patterns), { selector: byId, maxLength: 3 })
-      .map((sequences) => withRecords(EMPTY_LIBRARY, { patterns, sequences })),
-  );
+/** Patterns, and then sequences that link them. Between them they use every field. */
+export const anyRecords = listOf(pattern, { min: 1, max: 3 }).chain((patterns) =>
+  listOf(sequenceOf(patterns), { min: 1, max: 2 }).map((sequences) => [...patterns, ...sequences]),
+);
 
 const oddValue = fc.oneof(fc.jsonValue(), oneOf([undefined, null, '', 0, -1, 2, 1e9, [], {}]));
 

@@ -1,64 +1,72 @@
-import { createBackups } from '@/services/backups';
-import { createLibraryStore } from '@/services/stores/libraryStore';
+import { writeBackup } from '@/lib/backup/backupFile';
+import { bundled, recordsIn } from '@/lib/model/library';
+import { bundleOf, refTo } from '@/lib/model/libraryEdits';
+import { createServices } from '@/services/createServices';
+import { entriesOf, keyOf } from '@/services/storage/entries';
 
 import { fakeMint } from './builders';
-import { fakeFiles } from './fakes/fakeFiles';
+import { fakeDevice } from './fakes/fakeDevice';
 import { fakeStorage } from './fakes/fakeStorage';
+
+// Drafts are written on a timer.
+jest.useFakeTimers();
 
 /** Shared by all launches, so that no id is minted twice. */
 const mint = fakeMint('minted');
 
-export const refTo = (record) => ({ kind: record.beats ? 'pattern' : 'sequence', id: record.id });
-export const keyFor = (record) => `${refTo(record).kind}:${record.id}`;
-
-export const bundled = (...records) => ({
-  patterns: records.filter((record) => record.beats),
-  sequences: records.filter((record) => record.steps),
-});
-
-export const storageWith = (...records) =>
-  fakeStorage(new Map(records.map((record) => [keyFor(record), JSON.stringify(record)])));
+export const keyFor = (record) => keyOf(refTo(record));
+export const storageWith = (...records) => fakeStorage(new Map(entriesOf(bundled(records))));
+export const backupOf = (...records) => writeBackup(bundled(records));
+export const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 /** What a copy shares with its original. */
 export function musicOf({ name, createdAt, updatedAt, ...music }) {
   return JSON.parse(JSON.stringify(music, (key, value) => (key === 'id' ? undefined : value)));
 }
 
-/** The library and its backups, just after the app has started on this storage. */
+/** The app's services, just after it has started on this storage. */
 export async function launchOn(storage = fakeStorage()) {
+  const device = fakeDevice({ storage, mint });
+  const services = createServices(device);
+  const { library, drafts, backups } = services;
   const messages = [];
-  const notices = { post: ({ message }) => messages.push(message) };
-  const files = fakeFiles();
-  const library = createLibraryStore({ storage, mint, notices });
-  const backups = createBackups({ library, files, mint, notices });
-  await library.load();
+  let showing = [];
+  services.notices.showWith(
+    (notice) => [messages.push(notice.message), showing.push(notice)],
+    (topic) => (showing = showing.filter((notice) => notice.topic !== topic)),
+  );
+  await services.load();
+  const saved = () => recordsIn(bundleOf(library.state.getState()));
 
   return {
-    storage,
-    files,
-    library,
-    backups,
+    ...device,
+    ...services,
+    /** Every notice that was posted, and those that were not withdrawn. */
     messages,
-    save: (...records) => library.save(bundled(...records)),
+    showing: () => showing,
+    save: (...records) => library.save(bundled(records)),
     remove: (record) => library.remove(refTo(record)),
+    restore: (record) => library.restore(refTo(record)),
     duplicate: (record) => library.duplicate(refTo(record)),
-    importText(text) {
-      files.offer(text);
-      return backups.importFile();
-    },
+    importText: (text) => backups.importBackup(new TextEncoder().encode(text)),
+    draftOf: (record) => drafts[refTo(record).kind].find(record.id),
+    edit: (record, fields, amends) =>
+      drafts[refTo(record).kind].edit(record.id, (draft) => ({ ...draft, ...fields }), amends),
     /** Patterns and sequences together, by key. */
-    records() {
-      const { patterns, sequences } = library.state.getState();
-      const all = [...patterns.values(), ...sequences.values()];
-      return Object.fromEntries(all.map((record) => [keyFor(record), record]));
-    },
-    names() {
-      return Object.values(this.records())
+    records: () => Object.fromEntries(saved().map((record) => [keyFor(record), record])),
+    names: () =>
+      saved()
         .map((record) => record.name)
-        .sort();
-    },
-    named(name) {
-      return Object.values(this.records()).find((record) => record.name === name);
+        .sort(),
+    named: (name) => saved().find((record) => record.name === name),
+    /** Seconds from the first click to each click of the first minute. */
+    async hear(record) {
+      const before = device.clock.heard.length;
+      await services.openMusic.play(refTo(record));
+      device.clock.advance(61);
+      services.transport.stop();
+      const heard = device.clock.heard.slice(before);
+      return heard.map(({ time }) => Number((time - heard[0].time).toFixed(6)));
     },
     /** A new launch on what has reached storage so far. */
     restart: () => launchOn(fakeStorage(storage.data)),

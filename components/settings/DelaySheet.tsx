@@ -25,10 +25,10 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
   const delay = useSettings(({ lightDelayMs }) => lightDelayMs);
   const [testClick] = useState(() => ({ ...newPattern(mint, TEST_BPM), name: 'Test click' }));
   // Music that is already playing serves as well as the test click.
-  const heard = usePlayback((state) => (isRunning(state) ? state.place?.grid.pattern : undefined));
+  const heard = usePlayback((state) => (isRunning(state) ? state.position : undefined));
   const [size, measured] = useSize();
   const preview = usePreview();
-  const lane = beatLane(heard ?? testClick);
+  const lane = beatLane(heard?.grid ?? testClick, heard ?? { stepId: testClick.id, part: 0 });
 
   return (
     <Sheet title="Light delay" height={390} onClose={onClose}>
@@ -52,9 +52,7 @@ export function DelaySheet({ onClose }: { readonly onClose: () => void }): React
         icon="play"
         variant="primary"
         disabled={heard !== undefined}
-        onPress={() =>
-          preview({ patterns: [testClick], sequences: [] }, { kind: 'pattern', id: testClick.id })
-        }
+        onPress={() => preview(testClick)}
       />
     </Sheet>
   );

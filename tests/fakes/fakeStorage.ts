@@ -6,11 +6,15 @@ export function fakeStorage(initial = {}) {
   const data = new Map(initial instanceof Map ? initial : Object.entries(initial));
   let refusesRead = never;
   let refusesWrite = never;
+  let room = Infinity;
 
-  function change(key, apply) {
+  function change(key, value) {
+    const growth = (value?.length ?? 0) - (data.get(key)?.length ?? 0);
     storage.written.push(key);
-    if (refusesWrite(key)) return false;
-    apply();
+    if (refusesWrite(key) || growth > room) return false;
+    room -= growth;
+    if (value === undefined) data.delete(key);
+    else data.set(key, value);
     return true;
   }
 
@@ -28,11 +32,11 @@ export function fakeStorage(initial = {}) {
       return keys.filter((key) => data.has(key)).map((key) => [key, data.get(key)]);
     },
     async multiSet(entries) {
-      const landed = entries.map(([key, value]) => change(key, () => data.set(key, value)));
+      const landed = entries.map(([key, value]) => change(key, value));
       if (landed.includes(false)) throw new Error('Storage is full');
     },
     async remove(key) {
-      if (!change(key, () => data.delete(key))) throw new Error('Storage cannot be changed');
+      if (!change(key, undefined)) throw new Error('Storage cannot be changed');
     },
 
     /** Fails every read and the listing of keys, or only the reads that include one of `keys`. */
@@ -48,8 +52,10 @@ export function fakeStorage(initial = {}) {
       let left = count;
       refusesWrite = () => left-- <= 0;
     },
+    /** Lets the values grow by this many characters in all. */
+    leaveRoom: (characters) => void (room = characters),
     recover() {
-      [refusesRead, refusesWrite] = [never, never];
+      [refusesRead, refusesWrite, room] = [never, never, Infinity];
     },
   };
   return storage;

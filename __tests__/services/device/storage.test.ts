@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import { times } from '@/lib/lists';
-import { MAX_STEPS } from '@/lib/model/limits';
+import { MAX_STORED_LENGTH } from '@/lib/model/limits';
 import { createStorage } from '@/services/device/storage';
-import { aSequence, aStepTempo } from '@/tests/builders';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';
 
 jest.mock('react-native', () => ({ Platform: {} }));
@@ -69,15 +67,7 @@ describe.each([
 
 test('the adapter takes the longest sequence, but no value that Android could not read back', async () => {
   const storage = adapterOnLocalStorage();
-  const tempo = aStepTempo({ startBpm: 400 / 3, endBpm: 400 / 3, curveTension: -1 / 3 });
-  const steps = times(MAX_STEPS, () => ({
-    id: crypto.randomUUID(),
-    patternId: crypto.randomUUID(),
-    repeats: 99,
-    continues: false,
-    tempo,
-  }));
-  await storage.multiSet([['longest', JSON.stringify(aSequence(steps))]]);
+  await storage.multiSet([['longest', 'त'.repeat(MAX_STORED_LENGTH)]]);
   await expect(storage.multiSet([['huge', 'त'.repeat(700_000)]])).rejects.toThrow('too long');
   expect(await storage.keys()).toEqual(['longest']);
 });

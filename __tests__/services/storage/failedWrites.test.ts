@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { writeBackup } from '@/lib/backup/backupFile';
 import { times } from '@/lib/lists';
+import { refTo } from '@/lib/model/libraryEdits';
+import { stepsOf } from '@/lib/model/sequence';
 import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';
-import { bundled, keyFor, launchOn, musicOf, storageWith } from '@/tests/storedLibrary';
+import { backupOf, keyFor, launchOn, musicOf, storageWith, wait } from '@/tests/storedLibrary';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const five = aPattern({ name: 'Five', beats: 5 });
@@ -12,12 +13,13 @@ const nine = aPattern({ name: 'Nine', beats: 9 });
 const piece = aSequence([aLink(seven), aLink(five)]);
 const solo = aSequence([aLink(seven)], { name: 'Solo' });
 const study = aSequence([aLink(nine), aLink(five)], { name: 'Study' });
-const backup = writeBackup(bundled(seven, { ...five, baseBpm: 60 }, nine, piece, study));
+const backup = backupOf(seven, { ...five, baseBpm: 60 }, nine, piece, study);
 const launch = () => launchOn(storageWith(seven, five, piece, solo));
 
 const ACTIONS = {
   'saving a pattern': (app) => app.save({ ...seven, baseBpm: 90 }),
-  'saving a sequence with a new pattern': (app) => app.save(nine, { ...piece, steps: study.steps }),
+  'saving a sequence with a new pattern': (app) =>
+    app.save(nine, { ...piece, sections: study.sections }),
   'duplicating a pattern': (app) => app.duplicate(seven),
   'duplicating a sequence': (app) => app.duplicate(solo),
   'deleting a used pattern': (app) => app.remove(seven),
@@ -28,11 +30,12 @@ const ACTIONS = {
 /** The library by name, steps included, since each run mints other ids. */
 function contents(app) {
   const { patterns } = app.library.state.getState();
-  const named = (step) => ({ ...step, patternId: patterns.get(step.patternId)?.name ?? 'missing' });
+  const named = (key, value) =>
+    key === 'patternId' ? (patterns.get(value)?.name ?? 'missing') : value;
   return Object.fromEntries(
     Object.values(app.records()).map((record) => [
       record.name,
-      musicOf({ ...record, steps: record.steps?.map(named) }),
+      musicOf(JSON.parse(JSON.stringify(record, named))),
     ]),
   );
 }
@@ -92,6 +95,44 @@ describe.each(Object.entries(ACTIONS))('%s', (_, act) => {
   });
 });
 
+test('a delete that is cut short says what the next launch finds', async () => {
+  for (const count of [0, 1, 2, 3]) {
+    const app = await launch();
+    app.storage.cutAfter(count);
+    const deleted = await app.remove(seven);
+    expect(app.messages).toEqual(deleted ? [] : ["Couldn't delete. Try again"]);
+    expect((await app.restart()).records()).toEqual(app.records());
+  }
+});
+
+test('a repair that is cut short keeps the damaged bytes, and can be tried again', async () => {
+  for (const count of [0, 1, 2]) {
+    const storage = storageWith(five, piece);
+    storage.data.set(keyFor(seven), '{"vers');
+    const app = await launchOn(storage);
+    storage.cutAfter(count);
+    await app.importText(backupOf(seven));
+    expect([...storage.data.values()]).toContain('{"vers');
+    const restarted = await app.restart();
+    await restarted.importText(backupOf(seven));
+    expect(restarted.names()).toEqual(['Five', 'Piece', 'Seven']);
+  }
+});
+
+test('a kept draft whose save is cut short is found saved, or still a draft', async () => {
+  for (const count of [0, 1, 2]) {
+    const app = await launch();
+    app.edit(seven, { baseBpm: 90 });
+    await wait(1);
+    app.storage.cutAfter(count);
+    await app.drafts.save(refTo(seven));
+    await wait(1);
+    const { drafts, named, messages } = await app.restart();
+    const tempos = [named('Seven'), ...drafts.waiting()].map(({ baseBpm }) => baseBpm);
+    expect([tempos, messages]).toEqual([count === 0 ? [120, 90] : [90], []]);
+  }
+});
+
 test('loading finishes a delete that was cut short, even if that is cut short too', async () => {
   const app = await launch();
   app.storage.cutAfter(1);
@@ -102,7 +143,7 @@ test('loading finishes a delete that was cut short, even if that is cut short to
     storage.cutAfter(count);
     const second = await launchOn(storage);
     expect(second.names()).toEqual(['Five', 'Piece', 'Solo']);
-    expect(second.named('Solo').steps).toEqual([]);
+    expect(stepsOf(second.named('Solo'))).toEqual([]);
     expect(second.messages).toEqual([]);
 
     const third = await second.restart();
@@ -117,8 +158,8 @@ test('an import does not drop the tombstone of a delete that loading could not f
   await app.remove(seven);
   const second = await launchOn(app.storage);
   second.storage.recover();
-  await second.importText(writeBackup(bundled(five)));
-  expect((await second.restart()).named('Solo').steps).toEqual([]);
+  await second.importText(backupOf(five));
+  expect(stepsOf((await second.restart()).named('Solo'))).toEqual([]);
 });
 
 test('whatever failed before, storage matches the library on screen once a save succeeds', () => {

@@ -1,57 +1,131 @@
-import * as fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 
-import { settingsSchema } from '@/lib/model/settings';
-import { readSettings } from '@/services/storage/storedSettings';
-import { anyDamageTo } from '@/tests/arbitraries';
+import { times } from '@/lib/lists';
+import { MAX_STEPS } from '@/lib/model/limits';
+import { stepsOf } from '@/lib/model/sequence';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';
 import backup from '@/tests/fixtures/version1/backup.json';
 import values from '@/tests/fixtures/version1/storage.json';
 import { launchOn } from '@/tests/storedLibrary';
 
 // Phones hold data like these fixtures. When a test here fails, mend the reader, never the fixture.
-const entries = Object.entries(values);
-const texts = Object.fromEntries(entries.map(([key, value]) => [key, JSON.stringify(value)]));
-const records = Object.fromEntries(entries.filter(([, value]) => value.name));
+const texts = new Map(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]));
+const [plain] = backup.patterns;
+const [suite] = backup.sequences;
 
-test('a version 1 library opens whole', async () => {
+/** Random patterns, and then random sequences of them with the clicks that release 1.0.0 played. */
+const [patterns, ...recorded] = readFileSync('tests/fixtures/version1/clicks.jsonl', 'utf8')
+  .trim()
+  .split('\n')
+  .map((line) => JSON.parse(line));
+
+const aSpan = (fields) => ({ curveType: 'linear', curveTension: 0, spanSteps: 1, ...fields });
+const aPattern = (name, fields) => ({ ...plain, id: name, name, ...fields });
+
+function aSequence(steps, fields) {
+  const numbered = steps.map((step, index) => ({ id: `${index}`, repeats: 1, ...step }));
+  return { ...suite, name: 'Piece', carryTempo: false, steps: numbered, ...fields };
+}
+
+function storageWith(...records) {
+  const keyOf = ({ steps, id }) => `${steps ? 'sequence' : 'pattern'}:${id}`;
+  return fakeStorage(new Map(records.map((record) => [keyOf(record), JSON.stringify(record)])));
+}
+
+test('a library opens whole, with its settings, and no record is written', async () => {
   const app = await launchOn(fakeStorage(texts));
-  expect(app.records()).toEqual(records);
+  for (const { beats, layers, ...pattern } of backup.patterns) {
+    expect(app.named(pattern.name)).toEqual({
+      groups: [beats.length],
+      ...pattern,
+      version: 2,
+      beats: beats.map(({ id, firstSetApart, mark, ...beat }) => ({ ...beat, kriya: mark })),
+      layers: layers?.map(({ id, ...layer }) => layer),
+    });
+  }
+  const links = suite.steps.map(({ patternId }) => ({ patternId }));
+  expect(app.named(suite.name)).toMatchObject({ id: suite.id, loop: false, carryTempo: true });
+  expect(stepsOf(app.named(suite.name))).toMatchObject([
+    { bar: [links[0]], repeats: 8, tempo: [{ start: 120, pulse: 'own', ramp: { toBpm: 88.5 } }] },
+    { bar: [links[1], links[2]], repeats: 2 },
+    { bar: [links[3]], repeats: 99, tempo: [{ ramp: { toBpm: 60, curveTension: 1 } }] },
+    { bar: [links[4]], repeats: 1, tempo: [{ start: 96 }] },
+  ]);
+  expect(stepsOf(app.named('Empty'))).toEqual([]);
+  expect(app.settings.state.getState()).toEqual(values.settings);
   expect(app.messages).toEqual([]);
+  expect(app.storage.written.filter((key) => !values[key].deleted)).toEqual([]);
 });
 
-test('version 1 settings open whole', async () => {
-  expect(await readSettings(fakeStorage(texts))).toMatchObject({
-    condition: 'intact',
-    settings: values.settings,
+test('a backup imports whole, and adds nothing to the library that it was made from', async () => {
+  const [app, original] = [await launchOn(), await launchOn(fakeStorage(texts))];
+  await app.importText(JSON.stringify(backup));
+  await original.importText(JSON.stringify(backup));
+  expect((await app.restart()).records()).toEqual(original.records());
+});
+
+test('every sequence plays the clicks that were recorded', async () => {
+  expect(recorded).toHaveLength(160);
+  for (const { steps, carryTempo, microseconds } of recorded) {
+    const app = await launchOn(storageWith(...patterns, aSequence(steps, { carryTempo })));
+    const heard = await app.hear(app.named('Piece'));
+    expect(heard).toEqual(microseconds.map((time) => expect.closeTo(time / 1e6, 5)));
+  }
+});
+
+test.each([
+  ['strong', 'muted', 'muted'],
+  ['muted', 'strong', 'muted'],
+  ['none', 'strong', 'strong'],
+])('an undivided %s beat whose subdivision is %s becomes %s', async (accent, first, sounded) => {
+  const beats = [{ id: 'beat', accent, subdivisions: 1, subAccents: [first] }];
+  const app = await launchOn(storageWith(aPattern('A', { beats })));
+  expect(app.named('A').beats).toEqual([
+    { accent: sounded, subdivisions: 1, subAccents: [sounded] },
+  ]);
+});
+
+test('the longest sequence opens, imports and takes an edit', async () => {
+  const tempo = aSpan({ startBpm: 400 / 3, endBpm: 400 / 3, curveTension: -1 / 3 });
+  const step = { patternId: plain.id, repeats: 99, tempo };
+  const longest = aSequence(times(MAX_STEPS, () => ({ ...step, id: crypto.randomUUID() })));
+  const app = await launchOn();
+  await app.importText(JSON.stringify({ ...backup, sequences: [longest] }));
+  expect(stepsOf(app.named('Piece'))).toHaveLength(MAX_STEPS);
+  expect(app.edit(app.named('Piece'), { loop: true })).toBe(true);
+});
+
+describe('a span that began at the tempo of its pattern', () => {
+  const [slow, fast] = [aPattern('Slow', { baseBpm: 60 }), aPattern('Fast', { baseBpm: 240 })];
+  const piece = aSequence([
+    { patternId: 'Slow', tempo: aSpan({ spanSteps: 2 }) },
+    { patternId: 'Fast' },
+  ]);
+
+  test.each([0, 1, 2])('keeps it when that is saved anew, cut after %d writes', async (writes) => {
+    const app = await launchOn(storageWith(slow, fast, piece));
+    app.storage.cutAfter(writes);
+    await app.save({ ...app.named('Slow'), baseBpm: 120 });
+    expect(await app.hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
+    expect(await (await app.restart()).hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
+  });
+
+  test('keeps it when the next launch finishes deleting that pattern', async () => {
+    const app = await launchOn(storageWith(slow, fast, piece));
+    app.storage.cutAfter(1);
+    await app.remove(app.named('Slow'));
+    expect(await (await app.restart()).hear(app.named('Piece'))).toEqual([0, 1]);
   });
 });
 
-test('a version 1 backup imports whole', async () => {
-  const app = await launchOn();
-  await app.importText(JSON.stringify(backup));
-  expect(app.records()).toEqual(records);
-});
-
-test('a record damaged in any way is usable or reported, keeps its bytes and hides no other', () => {
-  const damagedEntry = fc
-    .constantFrom(...Object.keys(records))
-    .chain((key) => fc.tuple(fc.constant(key), anyDamageTo(texts[key])));
-  return fc.assert(
-    fc.asyncProperty(damagedEntry, async ([key, text]) => {
-      const app = await launchOn(fakeStorage({ ...texts, [key]: text }));
-      const loaded = app.records()[key];
-      expect(app.records()).toEqual({ ...records, [key]: loaded });
-      expect(app.storage.data.get(key)).toBe(text);
-      if (loaded) expect(await app.save(loaded)).toBe(true);
-      else expect(app.messages).toEqual([expect.stringContaining("Couldn't read 1 saved item")]);
-    }),
+test('a delete that version 1 left unfinished is finished, and its tempo handed on', async () => {
+  const tempo = aSpan({ startBpm: 60, spanSteps: 2 });
+  const storage = storageWith(
+    plain,
+    aSequence([{ patternId: 'gone', tempo }, { patternId: plain.id }]),
   );
+  storage.data.set('pattern:gone', '{"version":1,"deleted":true}');
+  const app = await (await launchOn(storage)).restart();
+  expect(stepsOf(app.named('Piece'))).toHaveLength(1);
+  expect([await app.hear(app.named('Piece')), storage.data.size]).toEqual([[0, 1], 2]);
 });
-
-test('settings damaged in any way give valid settings', () =>
-  fc.assert(
-    fc.asyncProperty(anyDamageTo(texts.settings), async (text) => {
-      const { settings } = await readSettings(fakeStorage({ settings: text }));
-      expect(settingsSchema.parse(settings)).toEqual(settings);
-    }),
-  ));

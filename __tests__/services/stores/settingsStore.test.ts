@@ -10,7 +10,10 @@ const storedIn = (storage) => JSON.parse(storage.data.get('settings'));
 
 function storeOn(storage) {
   const messages = [];
-  const notices = { post: ({ message }) => messages.push(message) };
+  const notices = {
+    post: ({ message }) => messages.push(message),
+    withdraw: () => messages.splice(0),
+  };
   return { ...createSettingsStore({ storage, notices }), messages };
 }
 
@@ -63,18 +66,19 @@ test('a change made while loading joins the stored settings', async () => {
   expect(storedIn(storage)).toEqual({ ...saved, countInBars: 1 });
 });
 
-test('a failing write is reported once for each control, and the next write makes up for it', async () => {
+test('every failed write is reported, until one that works makes up for them', async () => {
   const storage = storageWith(saved);
   const store = await loadedFrom(storage);
   storage.failWrites();
   for (const patch of [{ volume: 0.1 }, { volume: 0.2 }, { flash: true }]) {
     await change(store, patch);
   }
-  expect(store.messages).toEqual(["Couldn't save. Try again", "Couldn't save. Try again"]);
+  expect(store.messages).toEqual(Array(3).fill("Couldn't save. Try again"));
 
   storage.recover();
   await change(store, { haptics: true });
   expect(storedIn(storage)).toEqual({ ...saved, volume: 0.2, flash: true, haptics: true });
+  expect(store.messages).toEqual([]);
 });
 
 test('a damaged field costs no other, and the bytes are set aside before they are replaced', async () => {
