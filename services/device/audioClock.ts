@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { TimedClick } from '@/lib/sound/mixer';
 import type { Samples } from '@/lib/sound/waves';
 import { seconds } from '@/lib/timing/units';
@@ -9,9 +11,12 @@ import { loadSamples } from './samples';
 import { watchForStall, type StallWatch } from './stallWatch';
 
 const START_TIMEOUT_MS = 4000;
+const START_TRIES = 2;
 
-/** Opens an output at launch, and another after a stall. Each counts time from zero. */
+/** Keeps one output for as long as it works. Each new one counts time from zero. */
 export function createAudioClock(): AudioClock {
+  // When headphones come or go, Android starts a suspended output, and nothing can suspend it again.
+  const closesAtRest = Platform.OS === 'android';
   const stallListeners = new Set<() => void>();
   let output: AudioOutput | undefined;
   let track: ClickTrack | undefined;
@@ -28,18 +33,30 @@ export function createAudioClock(): AudioClock {
 
   /** Spares the first Play this work. An output at rest renders nothing and takes no audio focus. */
   function standBy(loaded: Samples): void {
-    if (output || inUse) return;
+    if (output || inUse || closesAtRest) return;
     output = openAudioOutput();
     output.rest();
     track = createClickTrack(output, loaded);
   }
 
+  /** An output that refuses to start never will, but a new one may. */
+  async function wakeOrReplace(triesLeft: number): Promise<AudioOutput> {
+    const opened = (output ??= openAudioOutput());
+    try {
+      await opened.wake();
+      return opened;
+    } catch (error) {
+      if (triesLeft === 1 || output !== opened) throw error;
+      closeOutput();
+      return wakeOrReplace(triesLeft - 1);
+    }
+  }
+
   async function wakeOutput(): Promise<void> {
     watch?.stop();
     try {
-      const opened = (output ??= openAudioOutput());
       samples = samples.catch(loadSamples);
-      const [loaded] = await inTime(Promise.all([samples, opened.wake()]));
+      const [loaded, opened] = await inTime(Promise.all([samples, wakeOrReplace(START_TRIES)]));
       track ??= createClickTrack(opened, loaded);
       watch = watchForStall(opened.now, giveUp);
       opened.setVolume(volume);
@@ -55,7 +72,8 @@ export function createAudioClock(): AudioClock {
     if (!output || !track) return;
     output.setAlarm(Math.max(output.now() + LINGER_SECONDS, track.endTime()), () => {
       watch?.stop();
-      output?.rest();
+      if (closesAtRest) closeOutput();
+      else output?.rest();
     });
   }
 
@@ -76,6 +94,8 @@ export function createAudioClock(): AudioClock {
     async start() {
       const wasInUse = inUse;
       inUse = true;
+      // Android stops timers behind a locked screen, so the watch may not have seen a stall yet.
+      if (watch?.isBehind()) closeOutput();
       if (!waking && output?.isRunning()) {
         if (!wasInUse) output.clearAlarm();
         output.setVolume(volume);
@@ -120,7 +140,7 @@ export function createAudioClock(): AudioClock {
     },
     setVolume(level) {
       volume = level;
-      // A phone keeps only 64 changes while it is not rendering, so those wait for the next start.
+      // An output at rest is given its volume at the next start.
       if (output?.isRunning()) output.glideToVolume(volume);
     },
     onStall(listener) {

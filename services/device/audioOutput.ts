@@ -107,6 +107,15 @@ export function openAudioOutput(): AudioOutput {
     alarm = undefined;
   }
 
+  /** A phone keeps 64 changes that it has not worked off, and drops the later ones. */
+  function glideToVolume(volume: number): void {
+    const { currentTime } = context;
+    // While the music waits for Go, nothing else feeds the gain.
+    if (!alarm) setAlarm(currentTime + 1, () => {});
+    master.gain.cancelScheduledValues(currentTime);
+    master.gain.setTargetAtTime(volume, currentTime, VOLUME_GLIDE_SECONDS);
+  }
+
   /** Resolves to the time that the clock stood at. */
   async function resume(): Promise<number> {
     const { currentTime } = context;
@@ -141,7 +150,6 @@ export function openAudioOutput(): AudioOutput {
     setAlarm,
     clearAlarm,
     setVolume: (volume) => void master.gain.setValueAtTime(volume, context.currentTime),
-    glideToVolume: (volume) =>
-      void master.gain.setTargetAtTime(volume, context.currentTime, VOLUME_GLIDE_SECONDS),
+    glideToVolume,
   };
 }

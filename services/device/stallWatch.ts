@@ -7,6 +7,8 @@ const STILL_MS = 250;
 export interface StallWatch {
   /** Looks at the clock now, besides the regular looks. */
   look(): void;
+  /** Whether the clock has lost time since it was last seen to move. It needs no timer. */
+  isBehind(): boolean;
   stop(): void;
 }
 
@@ -31,10 +33,15 @@ export function watchForStall(readClock: () => number, onStall: () => void): Sta
     }
   }
 
+  function isBehind(): boolean {
+    const movedMs = (readClock() - reading) * 1000;
+    return watching && performance.now() - since - movedMs >= STILL_MS;
+  }
+
   function stop(): void {
     watching = false;
     clearInterval(timer);
   }
 
-  return { look, stop };
+  return { look, isBehind, stop };
 }

@@ -1,4 +1,5 @@
-// Stands in for react-native-audio-api:
+// Stands in for react-native-audio-api, and for React Native's `Platform`:
+//   jest.mock('react-native', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 //   jest.mock('react-native-audio-api', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 import { setImmediate } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
@@ -11,11 +12,12 @@ import { fakeAudioSystem } from './fakeAudioSystem';
 
 let current;
 
+export const Platform = {};
 export const AudioManager = {};
 export const PlaybackNotificationManager = {};
 
 export function AudioContext() {
-  const engine = fakeAudioEngine(current);
+  const engine = current.createEngine(current);
   current.engines.push(engine);
   return engine.context;
 }
@@ -28,7 +30,7 @@ export async function decodeAudioData(path, rate) {
 }
 
 /** Puts a fresh phone behind the library. Its time moves only when told, with Jest's fake timers. */
-export function fakePhone({ os = 'android', burst = 512, ...options } = {}) {
+export function fakePhone({ os = 'ios', version = 33, burst = 512, ...options } = {}) {
   const events = [];
 
   function renderBurst() {
@@ -45,6 +47,7 @@ export function fakePhone({ os = 'android', burst = 512, ...options } = {}) {
   }
 
   const phone = {
+    createEngine: fakeAudioEngine,
     sampleRate: 48_000,
     /** Seconds from `resume` until the clock moves. */
     wakeTime: 0,
@@ -92,21 +95,29 @@ export function fakePhone({ os = 'android', burst = 512, ...options } = {}) {
     },
     /** The latest context's clock stops for good, while its state says "running". */
     stall: () => void (phone.engine().wakesAt = Infinity),
+    /** Headphones come or go, and Android starts the stream of every open context. */
+    changeRoute() {
+      for (const engine of phone.engines) engine.runsWild = engine.state === 'suspended';
+    },
     async collectGarbage() {
       await setImmediate();
       setFlagsFromString('--expose-gc');
       runInNewContext('gc')();
     },
-    /** All that the latest context has rendered. */
+    /** All that the latest context has rendered, since `forgetSound` if that was called. */
     sound() {
-      const { frame, recording } = phone.engine();
-      const frames = new Float32Array(frame);
+      const { recording } = phone.engine();
+      const frames = new Float32Array(recording.length * burst);
       recording.forEach((block, index) => frames.set(block, index * burst));
       return frames;
     },
+    forgetSound: () => void (phone.engine().recording = []),
   };
 
   current = phone;
+  // It goes on while timers are stopped, and while JavaScript is frozen.
+  performance.now = () => phone.time * 1000;
+  Object.assign(Platform, { OS: os, Version: version });
   Object.assign(AudioManager, phone.system.AudioManager);
   Object.assign(PlaybackNotificationManager, phone.system.PlaybackNotificationManager);
   return phone;

@@ -25,8 +25,8 @@ export function fakeAudioEngine(phone) {
     if (++graphEdits > QUEUE_PLACES) throw new Error('JavaScript hangs on a full graph queue');
   }
 
-  function changeGain(change) {
-    send(() => gain.changes.length < PARAM_PLACES && gain.changes.push(change));
+  function changeGain(time, change) {
+    send(() => gain.changes.length < PARAM_PLACES && gain.changes.push({ time, ...change }));
   }
 
   function createBufferSource() {
@@ -106,14 +106,17 @@ export function fakeAudioEngine(phone) {
     createGain: () => ({
       connect: editGraph,
       gain: {
-        setValueAtTime: (value) => changeGain({ value, target: value }),
-        setTargetAtTime: (target, _start, timeConstant) =>
-          changeGain({ target, glide: exp(-1 / (timeConstant * sampleRate)) }),
+        setValueAtTime: (value, time) => changeGain(time, { value, target: value }),
+        setTargetAtTime: (target, time, timeConstant) =>
+          changeGain(time, { target, glide: exp(-1 / (timeConstant * sampleRate)) }),
+        cancelScheduledValues: (from) =>
+          send(() => (gain.changes = gain.changes.filter(({ time }) => time < from))),
       },
     }),
     async resume() {
       if (phone.resume === 'hangs') await new Promise(() => {});
-      if (phone.resume === 'fails' || engine.state === 'closed') throw new Error('Cannot resume');
+      const refused = phone.resume === 'fails' || engine.state === 'closed' || engine.runsWild;
+      if (refused) throw new Error('Cannot resume');
       if (engine.state !== 'running') engine.wakesAt = phone.time + phone.wakeTime;
       engine.state = 'running';
     },
@@ -124,6 +127,7 @@ export function fakeAudioEngine(phone) {
     },
     async close() {
       engine.state = 'closed';
+      engine.runsWild = false;
       engine.sources.clear();
     },
   };
@@ -134,6 +138,8 @@ export function fakeAudioEngine(phone) {
     frame: 0,
     /** The clock stands still until then, though the state says "running". */
     wakesAt: 0,
+    /** Its stream runs though the state says "suspended", and cannot be started a second time. */
+    runsWild: false,
     /** Started and not yet ended. One without a connection or a buffer never ends. */
     sources: new Set(),
     listeners: new Map(),

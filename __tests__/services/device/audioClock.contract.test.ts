@@ -3,6 +3,7 @@ import { fakePhone } from '@/tests/fakes/fakeAudioApi';
 import { fakeClock } from '@/tests/fakes/fakeClock';
 import { onsetsOf } from '@/tests/sound';
 
+jest.mock('react-native', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.mock('react-native-audio-api', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.useFakeTimers();
 

@@ -2,6 +2,7 @@ import { createAudioClock } from '@/services/device/audioClock';
 import { fakePhone } from '@/tests/fakes/fakeAudioApi';
 import { onsetsOf } from '@/tests/sound';
 
+jest.mock('react-native', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.mock('react-native-audio-api', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -44,8 +45,8 @@ function launched(options) {
 
 function expectNothingRunning({ engines }) {
   expect(jest.getTimerCount()).toBe(0);
-  for (const { state, sources, listeners } of engines) {
-    expect(state).not.toBe('running');
+  for (const { state, runsWild, sources, listeners } of engines) {
+    expect(state === 'running' || runsWild).toBe(false);
     expect(sources.size + listeners.size).toBe(0);
   }
 }
@@ -78,9 +79,9 @@ describe('starting', () => {
     expect(phone.engines).toHaveLength(1);
   });
 
-  test('works at any moment around the output going to rest', async () => {
+  test.each(['ios', 'android'])('works on %s just as the output goes to rest', async (os) => {
     for (let delay = 2.97; delay < 3.06; delay += 0.01) {
-      const { phone, play, stop, clicksHeard } = launched();
+      const { phone, play, stop, clicksHeard } = launched({ os });
       await play();
       stop();
       await phone.advance(delay);
@@ -99,6 +100,16 @@ describe('starting', () => {
     await play();
     await phone.advance(0.5);
     expect(clicksHeard()).toBe(2);
+  });
+
+  test('takes a new output if the one at hand refuses', async () => {
+    const { phone, play, clicksHeard } = launched();
+    await phone.advance(0.1);
+    phone.changeRoute();
+    await play();
+    await phone.advance(1);
+    expect(phone.engines.map(({ state }) => state)).toEqual(['closed', 'running']);
+    expect(clicksHeard()).toBe(4);
   });
 
   test.each([
@@ -160,6 +171,19 @@ describe('after a release', () => {
     expectNothingRunning(phone);
   });
 
+  test('on Android, as after launch, headphones find no output to set running', async () => {
+    const { phone, play, stop, clicksHeard } = launched({ os: 'android' });
+    for (let plays = 0; plays < 2; plays++) {
+      await phone.advance(3.1);
+      phone.changeRoute();
+      expectNothingRunning(phone);
+      await play();
+      await phone.advance(1);
+      expect(clicksHeard()).toBe(4);
+      stop();
+    }
+  });
+
   test('an output that was still waking goes to rest too', async () => {
     const { phone, clock, stop } = launched({ wakeTime: 0.3 });
     void clock.start();
@@ -196,6 +220,23 @@ describe('a stall', () => {
     await phone.advance(2);
     expect(phone.engines.map(({ state }) => state)).toEqual(['closed', 'running']);
     expect(clicksHeard()).toBe(8);
+  });
+
+  test.each([
+    ['before', 0],
+    ['after', 1],
+  ])('just %s Pause behind a locked screen is found at Play', async (_when, runsOnFor) => {
+    const { phone, play, stop, clicksHeard } = launched({ os: 'android', timersStopped: true });
+    await play();
+    await phone.advance(2);
+    stop();
+    await phone.advance(runsOnFor);
+    phone.stall();
+    await phone.advance(0.3);
+    await play();
+    await phone.advance(1);
+    expect(phone.engines.map(({ state }) => state)).toEqual(['closed', 'running']);
+    expect(clicksHeard()).toBe(4);
   });
 
   test('in a drag is found before the command queue overflows', async () => {

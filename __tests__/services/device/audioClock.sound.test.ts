@@ -5,6 +5,7 @@ import { createAudioClock } from '@/services/device/audioClock';
 import { fakePhone } from '@/tests/fakes/fakeAudioApi';
 import { largestDifference, onsetsOf, peakOf, plainSum, SAMPLES } from '@/tests/sound';
 
+jest.mock('react-native', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.mock('react-native-audio-api', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -158,6 +159,20 @@ describe('the volume', () => {
     const levelAt = (frame) => phone.sound()[frame] / SAMPLES.click[0];
     expect(levelAt(start)).toBeGreaterThan(0.8);
     expect(levelAt(start + 24_000)).toBeCloseTo(0.5);
+  });
+
+  test.each([
+    ['within one render', 0],
+    ['in a drag while nothing sounds', 0.01],
+  ])('ends at the last of 81 changes %s', async (_how, interval) => {
+    const { phone, clock, handOver } = await started();
+    for (let percent = 90; percent >= 10; percent--) {
+      clock.setVolume(percent / 100);
+      await phone.advance(interval);
+    }
+    handOver(run(1, clock.now() + 0.2, 0));
+    await phone.advance(0.3);
+    expect(peakOf(phone.sound())).toBeCloseTo(0.1 * peakOf(SAMPLES.click), 5);
   });
 
   test.each([

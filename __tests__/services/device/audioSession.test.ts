@@ -1,10 +1,8 @@
-import { Platform } from 'react-native';
-
 import { createAudioSession } from '@/services/device/audioSession';
 import { fakePhone } from '@/tests/fakes/fakeAudioApi';
 import { fakeSession } from '@/tests/fakes/fakeSession';
 
-jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('react-native', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.mock('react-native-audio-api', () => jest.requireActual('@/tests/fakes/fakeAudioApi'));
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -16,6 +14,7 @@ const SYSTEM_EVENTS = {
   headphonesPulled: ['routeChange', { reason: 'OldDeviceUnavailable' }],
   remotePlay: ['playbackNotificationPlay'],
   remotePause: ['playbackNotificationPause'],
+  remoteNext: ['playbackNotificationNextTrack'],
 };
 
 function onFake() {
@@ -31,9 +30,8 @@ function onFake() {
   };
 }
 
-function on(os) {
-  Platform.OS = os;
-  const { system, advance } = fakePhone({ os });
+function on(os, version) {
+  const { system, advance } = fakePhone({ os, version });
   return {
     system,
     advance,
@@ -112,6 +110,18 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     }
   });
 
+  test('Next comes and goes as it is offered, but never brings up the lock screen', async () => {
+    const { session, system, shown } = on(os);
+    session.offerNext(true);
+    expect(await shown()).toBeUndefined();
+    await session.activate(SEVEN);
+    await shown();
+    expect([...system.controls]).toEqual(['play', 'pause', 'nextTrack']);
+    session.offerNext(false);
+    expect(await shown()).toEqual({ title: 'Seven', state: 'playing' });
+    expect([...system.controls]).toEqual(['play', 'pause']);
+  });
+
   test('a lock screen that fails does not keep the music from playing', async () => {
     const { session, system, shown } = on(os);
     system.refusesLockScreen = true;
@@ -120,6 +130,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     await shown();
     await expect(session.activate(SEVEN)).resolves.toBeUndefined();
   });
+});
+
+test('Android 12 shows what plays, and none of the buttons that would be dead there', async () => {
+  const { session, system, shown } = on('android', 32);
+  await session.activate(SEVEN);
+  session.offerNext(true);
+  expect(await shown()).toEqual({ title: 'Seven', state: 'playing' });
+  expect([...system.controls]).toEqual([]);
 });
 
 test('the end of an interruption and new headphones are not reported', async () => {
