@@ -1,7 +1,8 @@
+import type { NonEmpty } from '@/lib/lists';
 import type { Seconds } from '@/lib/timing/units';
 
 import type { Voice } from './voices';
-import type { Wave, Waves } from './waves';
+import type { Instrument } from './waves';
 
 /** No mix passes this level. */
 const CEILING = 0.98;
@@ -12,24 +13,23 @@ const CHORD_SECONDS = 0.002;
 /** A click rings until this many have followed it, which bounds the work for each frame. */
 const POLYPHONY = 8;
 
+/** Clicks are turned down by steps of half a decibel, so that the same few waves recur. */
+const LEVEL_STEP = 10 ** (-0.5 / 20);
+
 export interface TimedClick {
   readonly voice: Voice;
   readonly time: Seconds;
   readonly gain: number;
 }
 
-/** A click as it will sound: its wave times `level`, from frame `start` up to frame `end`. */
+/** The clicks of one instant as they will sound: `wave`, from frame `start` up to frame `end`. */
 export interface Stroke {
   readonly time: Seconds;
   readonly start: number;
   readonly end: number;
-  readonly wave: Wave;
+  readonly clicks: readonly TimedClick[];
   readonly level: number;
-}
-
-export interface Instrument {
-  readonly waves: Waves;
-  readonly sampleRate: number;
+  readonly wave: Float32Array;
 }
 
 /**
@@ -40,27 +40,30 @@ export interface Instrument {
 export function strike(
   clicks: readonly TimedClick[],
   earlier: readonly Stroke[],
-  { waves, sampleRate }: Instrument,
+  { sampleRate, lengthOf, peakFrom, waveOf }: Instrument,
 ): Stroke[] {
   const frameOf = (click?: TimedClick): number =>
     click ? Math.round(click.time * sampleRate) : Infinity;
   const strokes: Stroke[] = [];
   let previous = earlier;
+  let struck = 0;
 
   for (const chord of runsWithin(CHORD_SECONDS, clicks)) {
     const onset = frameOf(chord[0]);
     const ringing = ringingAt(onset, previous);
     let headroom = CEILING;
-    for (const { wave, level, start } of ringing) headroom -= level * peakFrom(onset - start, wave);
-    let wanted = 0;
-    for (const { voice, gain } of chord) wanted += gain * peakFrom(0, waves[voice]);
-    const scale = wanted > headroom ? Math.max(0, headroom / wanted) : 1;
+    for (const stroke of ringing) {
+      headroom -= stroke.level * peakFrom(Math.max(0, onset - stroke.start), stroke.clicks);
+    }
+    const level = levelWithin(headroom / peakFrom(0, chord));
 
-    for (const click of chord) {
-      const wave = waves[click.voice];
-      const start = frameOf(click);
-      const end = Math.min(start + wave.frames.length, frameOf(clicks[strokes.length + POLYPHONY]));
-      const stroke = { time: click.time, start, end, wave, level: click.gain * scale };
+    for (const together of runsWithin(0, chord)) {
+      const start = frameOf(together[0]);
+      const end = Math.min(start + lengthOf(together), frameOf(clicks[struck + POLYPHONY]));
+      struck += together.length;
+      if (end <= start) continue;
+      const wave = waveOf(together, level, end - start);
+      const stroke = { time: together[0].time, start, end, clicks: together, level, wave };
       strokes.push(stroke);
       ringing.push(stroke);
     }
@@ -69,16 +72,19 @@ export function strike(
   return strokes;
 }
 
-/** Adds the strokes to `mix`, whose first frame is frame `from` of the clock. */
+/** Writes the strokes to `mix`, which is silent, and whose first frame is frame `from` of the clock. */
 export function mixInto(mix: Float32Array, from: number, strokes: readonly Stroke[]): void {
-  for (const { start, end, wave, level } of strokes) {
-    const { frames } = wave;
-    // `| 0` keeps the inner loop on integers, however large the clock's frame count grows.
-    const offset = (start - from) | 0;
-    const until = (end - from) | 0;
-    for (let at = Math.max(0, offset); at < until; at++) {
-      mix[at] = (mix[at] ?? 0) + level * (frames[at - offset] ?? 0);
-    }
+  const to = from + mix.length;
+  let silentFrom = from;
+  for (const { start, end, wave } of strokes) {
+    const first = Math.max(start, from);
+    const until = Math.min(end, to);
+    if (first >= until) continue;
+    // Phones have no JIT, so adding is slow. Only what overlaps is added, and the rest is copied.
+    const alone = Math.min(Math.max(silentFrom, first), until);
+    add(wave.subarray(first - start, alone - start), mix.subarray(first - from));
+    mix.set(wave.subarray(alone - start, until - start), alone - from);
+    silentFrom = Math.max(silentFrom, until);
   }
 }
 
@@ -91,25 +97,25 @@ export function endOf(strokes: readonly Stroke[]): number {
   return strokes.reduce((latest, stroke) => Math.max(latest, stroke.end), 0);
 }
 
-/** Splits a list that is in order of time into runs shorter than `span` seconds. */
+/** Splits a list that is in order of time into runs of at most `span` seconds. */
 export function runsWithin<T extends { readonly time: Seconds }>(
   span: number,
   items: readonly T[],
-): T[][] {
-  const runs: T[][] = [];
-  let run: T[] = [];
-  let until = -Infinity;
+): NonEmpty<T>[] {
+  const runs: NonEmpty<T>[] = [];
+  let run: [T, ...T[]] | undefined;
   for (const item of items) {
-    if (item.time >= until) {
-      until = item.time + span;
-      run = [];
-      runs.push(run);
-    }
-    run.push(item);
+    if (run && item.time <= run[0].time + span) run.push(item);
+    else runs.push((run = [item]));
   }
   return runs;
 }
 
-function peakFrom(frame: number, { peaks }: Wave): number {
-  return peaks[Math.max(0, frame)] ?? 0;
+function levelWithin(limit: number): number {
+  if (limit >= 1) return 1;
+  return limit > 0 ? LEVEL_STEP ** Math.ceil(Math.log(limit) / Math.log(LEVEL_STEP)) : 0;
+}
+
+function add(frames: Float32Array, mix: Float32Array): void {
+  for (let at = frames.length - 1; at >= 0; at--) (mix[at] as number) += frames[at] as number;
 }

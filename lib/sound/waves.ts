@@ -10,16 +10,66 @@ const STRONG_PITCH = 4 / 3;
 /** Slowed this much, the high ping becomes a beep, lower and longer than any other voice. */
 const COUNT_IN_PITCH = 0.3;
 
+/** About 3 MB of waves. */
+const WAVES_KEPT = 500;
+
 export type Samples = Readonly<Record<Sound, Float32Array>>;
 
 /** A voice at the output's rate. */
-export interface Wave {
+interface Wave {
   readonly frames: Float32Array;
   /** For each frame, the highest level that the wave reaches from there on. */
   readonly peaks: Float32Array;
 }
 
-export type Waves = Readonly<Record<Voice, Wave>>;
+type Waves = Readonly<Record<Voice, Wave>>;
+
+type Clicks = readonly { readonly voice: Voice; readonly gain: number }[];
+
+/** The voices at one rate. Each function takes clicks that are struck together. */
+export interface Instrument {
+  readonly sampleRate: number;
+  /** The frames that they ring for. */
+  lengthOf(clicks: Clicks): number;
+  /** A level that they do not pass from `frame` on. */
+  peakFrom(frame: number, clicks: Clicks): number;
+  /** At least the first `length` frames of their sound. The result is shared: never change it. */
+  waveOf(clicks: Clicks, level: number, length: number): Float32Array;
+}
+
+export function createInstrument(samples: Samples, sampleRate: number): Instrument {
+  const waves = deriveWaves(samples, sampleRate);
+  const kept = new Map<string, Float32Array>();
+
+  function blend(clicks: Clicks, level: number, length: number): Float32Array {
+    const blended = new Float32Array(length);
+    for (const { voice, gain } of clicks) {
+      const { frames } = waves[voice];
+      const factor = level * gain;
+      for (let at = Math.min(length, frames.length) - 1; at >= 0; at--) {
+        (blended[at] as number) += factor * (frames[at] as number);
+      }
+    }
+    return blended;
+  }
+
+  return {
+    sampleRate,
+    lengthOf: (clicks) =>
+      clicks.reduce((longest, { voice }) => Math.max(longest, waves[voice].frames.length), 0),
+    peakFrom: (frame, clicks) =>
+      clicks.reduce((peak, { voice, gain }) => peak + gain * (waves[voice].peaks[frame] ?? 0), 0),
+    waveOf(clicks, level, length) {
+      const key = clicks.reduce((text, { voice, gain }) => text + voice + gain, `${level}`);
+      let wave = kept.get(key);
+      if (!wave || wave.length < length) {
+        if (kept.size >= WAVES_KEPT) kept.clear();
+        kept.set(key, (wave = blend(clicks, level, length)));
+      }
+      return wave;
+    },
+  };
+}
 
 export function deriveWaves({ click, wood, high }: Samples, outputRate: number): Waves {
   function pitched(sample: Float32Array, pitch: number): Wave {

@@ -7,7 +7,7 @@ import {
   type TimedClick,
   type Stroke,
 } from '@/lib/sound/mixer';
-import { deriveWaves, type Samples } from '@/lib/sound/waves';
+import { createInstrument, type Samples } from '@/lib/sound/waves';
 import type { Seconds } from '@/lib/timing/units';
 
 import { QUANTUM, type AudioOutput, type Playing } from './audioOutput';
@@ -34,7 +34,7 @@ export interface ClickTrack {
 
 export function createClickTrack(output: AudioOutput, samples: Samples): ClickTrack {
   const { sampleRate } = output;
-  const instrument = { sampleRate, waves: deriveWaves(samples, sampleRate) };
+  const instrument = createInstrument(samples, sampleRate);
   let chunks: Chunk[] = [];
 
   /** Plays what the strokes sound between two frames. False if it was too late for that. */

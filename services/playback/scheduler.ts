@@ -1,3 +1,4 @@
+import { lastIndexWhere } from '@/lib/lists';
 import { barAfterStep, nextBar, type Bar } from '@/lib/timing/bar';
 import {
   beatAfter,
@@ -16,6 +17,13 @@ const COMMITTED = 0.1;
 /** The output holds this much, so JavaScript can freeze for the reserve less one refill. */
 const RESERVE = 2.8;
 const REFILL_EVERY = 0.5;
+/**
+ * Past this many events a second, a phone cannot mix the whole reserve as often as a held stepper
+ * edits. An edit then mixes a little, and the rest in a lull.
+ */
+const DENSE = 64;
+const DENSE_RESERVE = 0.5;
+const LULL = 0.15;
 /** Time for the first click to reach the output. */
 const START_LEAD = 0.02;
 /** Beats are kept this long after they end, for lights that run behind the sound. */
@@ -82,19 +90,19 @@ export function startScheduler(
     handedOver = Math.max(handedOver, until);
   }
 
-  function refill(): void {
+  function refill(reserve = RESERVE, wait = REFILL_EVERY): void {
     const now = clock.now();
     handedOver = Math.max(handedOver, now);
-    handOver(now + RESERVE);
+    handOver(now + reserve);
     timeline = timeline.filter((beat) => beat.end > now - HISTORY);
-    const nextRefill = seconds(now + REFILL_EVERY);
+    const nextRefill = seconds(now + wait);
     if (runEnds && last.end <= nextRefill) clock.wakeAt(last.end, () => onEnd(last));
     else clock.wakeAt(nextRefill, refill);
   }
 
   function beatAt(time: number): TimedBeat {
     planThrough(time);
-    return timeline.find((beat) => time < beat.end) ?? last;
+    return timeline[lastIndexWhere(timeline, (beat) => beat.end <= time) + 1] ?? last;
   }
 
   function replan(next: Performance): void {
@@ -104,14 +112,18 @@ export function startScheduler(
     if (committed.end <= committedUntil && !waits) return;
     performance = next;
     if (waits) return;
+    const dropped = timeline.splice(timeline.indexOf(committed) + 1);
+    const plannedUntil = last.end;
     last = committed;
-    timeline.length = timeline.indexOf(committed) + 1;
     runEnds = false;
-    clock.revokeFrom(committed.end);
-    handedOver = Math.min(handedOver, committed.end);
+    const changed = dropped.find((beat) => !soundsAlike(beat, beatAt(beat.start)));
+    const changesAt = changed?.start ?? plannedUntil;
+    clock.revokeFrom(changesAt);
+    handedOver = Math.min(handedOver, changesAt);
     // The next clicks go out first, so that mixing the whole reserve cannot make them late.
     handOver(committedUntil + COMMITTED);
-    refill();
+    if (isDense(committed)) refill(DENSE_RESERVE, LULL);
+    else refill();
   }
 
   begin(START_LEAD);
@@ -127,4 +139,23 @@ export function startScheduler(
       timeline.find(({ bar }) => bar.cursor.visit > cursor.visit)?.bar ??
       barAfterStep(last.bar, performance),
   };
+}
+
+function isDense({ events, start, end }: TimedBeat): boolean {
+  return events.length > DENSE * (end - start);
+}
+
+function soundsAlike(one: TimedBeat, other: TimedBeat): boolean {
+  return (
+    one.end === other.end &&
+    one.events.length === other.events.length &&
+    one.events.every(({ phase, click }, at) => {
+      const twin = other.events[at];
+      return (
+        phase === twin?.phase &&
+        click?.voice === twin.click?.voice &&
+        click?.gain === twin.click?.gain
+      );
+    })
+  );
 }

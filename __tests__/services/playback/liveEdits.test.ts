@@ -63,6 +63,8 @@ test('under any edits, pauses and freezes, what is heard and shown is what the m
         const both = appAndModel(music, { countInBars });
         await both.play();
         for (const [delay, then] of script) {
+          // A dense grid has its whole reserve again only this long after an edit.
+          if (delay[0] === 'freeze') both.wait(200);
           perform(both, delay);
           expectSameState(both);
           expectSameLight(both);

@@ -1,4 +1,4 @@
-import { aLayer, aPattern } from '@/tests/builders';
+import { aBeat, aLayer, aPattern } from '@/tests/builders';
 import { fakeClock } from '@/tests/fakes/fakeClock';
 import { playing, sequenceOf } from '@/tests/player';
 
@@ -122,9 +122,9 @@ describe('an edit to the playing grid', () => {
     const player = await playing(pattern);
     player.advance(2.5);
     player.changePattern(pattern, { baseBpm: 70 });
-    expect(player.state().waiting).toBe('edit');
+    expect(player.state().pending).toBe('edit');
     player.advance(2);
-    expect(player.state().waiting).toBeUndefined();
+    expect(player.state().pending).toBeUndefined();
   });
 
   test.each([
@@ -136,7 +136,7 @@ describe('an edit to the playing grid', () => {
     const player = await playing(pattern);
     player.advance(time);
     player.changePattern(pattern, fields);
-    expect(player.state().waiting).toBeUndefined();
+    expect(player.state().pending).toBeUndefined();
   });
 });
 
@@ -162,7 +162,8 @@ describe('a slow device', () => {
     const pattern = aPattern({ beats: 1, subdivisions: 9, bpm: 400 });
     const player = await playing(pattern, { clock: slowClock(0.0007) });
     for (let edit = 0; edit < 20; edit++) {
-      player.changePattern(pattern, { name: `Take ${edit}` });
+      const beats = [aBeat({ subdivisions: 9, sound: edit % 2 ? 'high' : 'wood' })];
+      player.changePattern(pattern, { beats });
     }
     expect(new Set(player.gaps().slice(10))).toEqual(new Set([0.016667]));
   });
@@ -197,7 +198,7 @@ describe('straight after a freeze that outlasts the reserve', () => {
   test('Pause keeps the place that the clock has reached', async () => {
     const player = await thawed();
     player.transport.pause();
-    expect(player.state().place.index).toBe(1);
+    expect(player.transport.currentBeat().index).toBe(1);
   });
 });
 
