@@ -94,6 +94,8 @@ export function marked(sequence) {
 export function form({ sections }) {
   const word = (step) => [letterOf(step), step.onPasses].filter(Boolean).join(':');
   return sections
-    .map(({ plays, steps }) => [...(plays === 1 ? [] : [`x${plays}`]), ...steps.map(word)].join(' '))
+    .map(({ plays, steps }) =>
+      [...(plays === 1 ? [] : [`x${plays}`]), ...steps.map(word)].join(' '),
+    )
     .join(' | ');
 }

@@ -14,13 +14,17 @@ async function openPage(page, number, name) {
   await row(sheet(page), name).tap();
 }
 
-test('a removed bar hands its tempo on, and a moved one takes the tempo where it lands', async ({ page, ear }) => {
+test('a removed bar hands its tempo on, and a moved one takes the tempo where it lands', async ({
+  page,
+  ear,
+}) => {
   await openPiece(page, []);
   await typePassage(page, 'q=60 2/4 q=160 5/8 4/4 3/4 q=100 4/4 1/4');
   await openPage(page, 2, 'Remove step');
   await openStep(page, 5);
   // On its way the bar passes into the first tempo, which must leave no trace.
-  for (const way of ['up', 'up', 'up', 'up', 'down', 'down']) await button(page, `Move ${way}`).tap();
+  for (const way of ['up', 'up', 'up', 'up', 'down', 'down'])
+    await button(page, `Move ${way}`).tap();
   await closeSheet(page);
   await play(page);
   await expectToHearOnly(ear, [...steady(2, 60), ...steady(8, 160), ...steady(4, 100)]);
@@ -77,7 +81,9 @@ test('inside a ritardando, the tempo page edits that ritardando', async ({ page,
   await expectToHearOnly(ear, [...steady(3, 241), ...ritardando, ...steady(2, 241)]);
 });
 
-test('a modulation is chosen by its notes, and refused where it leaves the limits', async ({ page }) => {
+test('a modulation is chosen by its notes, and refused where it leaves the limits', async ({
+  page,
+}) => {
   await openPiece(page, [aStep('4/4', at(120)), aStep('3/4')]);
   const note = (side, name) => option(page.getByRole('radiogroup', { name: side }), name);
   await openPage(page, 2, 'Tempo');

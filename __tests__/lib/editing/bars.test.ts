@@ -6,7 +6,7 @@ import {
   withPickup,
   withRepeats,
 } from '@/lib/editing/bars';
-import { copyOfSequence } from '@/lib/model/copies';
+import { copyOf } from '@/lib/model/copies';
 import { signatureOf } from '@/lib/model/grid';
 import { withBeat } from '@/lib/model/gridEdits';
 import { stepsOf } from '@/lib/model/sequence';
@@ -17,8 +17,10 @@ import { playing } from '@/tests/player';
 const bar = (metre) => ({ bar: [aGrid(metre)] });
 const retyped = (sequence, ids, metre) =>
   withBarsChanged(sequence, ids, retypedAs([aGrid(metre)]), context);
-const metres = (sequence) => programOf(sequence).steps.items.map(({ grids }) => signatureOf(grids[0]));
-const places = (sequence, id) => stepOf(sequence, id).tempo.map(({ at, start }) => [at.bar, at.beat, start]);
+const metres = (sequence) =>
+  programOf(sequence).steps.items.map(({ grids }) => signatureOf(grids[0]));
+const places = (sequence, id) =>
+  stepOf(sequence, id).tempo.map(({ at, start }) => [at.bar, at.beat, start]);
 const opening = aMark({ start: 120, pulse: '1/4' });
 
 async function clicksOf(sequence) {
@@ -31,7 +33,11 @@ describe('in 7/8 5/8 7/8', () => {
   const before = piece('e=200 A B C', { A: bar('7/8'), B: bar('5/8'), C: bar('7/8') });
 
   test('retyping the last bar changes it alone, and no copy of the piece', () => {
-    expect(metres(retyped(copyOfSequence(before, context.mint), ['C'], '6/8'))).toEqual(['7/8', '5/8', '6/8']);
+    expect(metres(retyped(copyOf(before, [], context.mint), ['C'], '6/8'))).toEqual([
+      '7/8',
+      '5/8',
+      '6/8',
+    ]);
     expect(metres(before)).toEqual(['7/8', '5/8', '7/8']);
   });
 
@@ -44,7 +50,11 @@ describe('in 7/8 5/8 7/8', () => {
 test('a retyped bar keeps its fermata', () => {
   const held = withBeat(aGrid('4/4'), 1, (beat) => ({ ...beat, hold: 2 }));
   const after = retyped(piece('A', { A: { bar: [held] } }), ['A'], '3/4');
-  expect(stepOf(after, 'A').bar[0].beats.map(({ hold }) => hold)).toEqual([undefined, 2, undefined]);
+  expect(stepOf(after, 'A').bar[0].beats.map(({ hold }) => hold)).toEqual([
+    undefined,
+    2,
+    undefined,
+  ]);
 });
 
 test.each([
@@ -93,5 +103,8 @@ test('repeats run from 1 to 99, and a ramp stretches over them', () => {
 
 test('only the first bar of a step becomes a pickup', () => {
   const steps = stepsOf(withPickup(piece('Ax3'), 'A', true, context));
-  expect(steps.map(({ repeats, pickup }) => [repeats, pickup])).toEqual([[1, true], [2, undefined]]);
+  expect(steps.map(({ repeats, pickup }) => [repeats, pickup])).toEqual([
+    [1, true],
+    [2, undefined],
+  ]);
 });

@@ -56,7 +56,10 @@ describe('moving a mark', () => {
     expect(room.bars).toEqual([barRef('A'), barRef('B'), barRef('B', 1)]);
     expect(room.nearest(barRef('A'), 0)).toEqual(point('A', 0, 1));
     expect(room.nearest(barRef('B', 1), 2.5)).toEqual(point('B', 1, 2.5));
-    expect(roomAround(programOf(piece('Lx2 A q=90 B')), point('B')).bars).toEqual([barRef('A'), barRef('B')]);
+    expect(roomAround(programOf(piece('Lx2 A q=90 B')), point('B')).bars).toEqual([
+      barRef('A'),
+      barRef('B'),
+    ]);
   });
 });
 

@@ -34,7 +34,11 @@ const anyMark = (place) =>
   }).map((fields) => aMark({ ...place, ...fields }));
 
 const anyMarks = fc
-  .tuple(sometimes(anyMark({}), 3), sometimes(anyMark({ beat: 2.5 }), 8), sometimes(anyMark({ bar: 1 }), 8))
+  .tuple(
+    sometimes(anyMark({}), 3),
+    sometimes(anyMark({ beat: 2.5 }), 8),
+    sometimes(anyMark({ bar: 1 }), 8),
+  )
   .map((marks) => marks.filter(Boolean));
 
 const anyStep = record({
@@ -53,13 +57,22 @@ function built({ bar, repeats, marks, ownTempo, onPasses }) {
 
 const anySections = (most) =>
   fc
-    .array(record({ plays: constantFrom(1, 1, 2, 3, 'cue'), steps: fc.array(anyStep, { maxLength: most + 1 }) }), {
-      minLength: 1,
-      maxLength: most,
-    })
+    .array(
+      record({
+        plays: constantFrom(1, 1, 2, 3, 'cue'),
+        steps: fc.array(anyStep, { maxLength: most + 1 }),
+      }),
+      {
+        minLength: 1,
+        maxLength: most,
+      },
+    )
     .map((sections) =>
       sections.map(({ plays, steps }) =>
-        aSection(steps.map((step) => built(plays === 1 ? { ...step, onPasses: undefined } : step)), { plays }),
+        aSection(
+          steps.map((step) => built(plays === 1 ? { ...step, onPasses: undefined } : step)),
+          { plays },
+        ),
       ),
     );
 
@@ -68,11 +81,17 @@ const EDITS = {
   remove: (piece, { step }) => withoutStep(piece, step.id, context),
   duplicate: (piece, { step }) => withStepDuplicated(piece, step.id, context),
   insert: (piece, { step, number, added }) =>
-    withInserted(piece, added, ['end', { before: step.id }, { after: step.id }][number % 3], context),
+    withInserted(
+      piece,
+      added,
+      ['end', { before: step.id }, { after: step.id }][number % 3],
+      context,
+    ),
   move: (piece, { step, section, number }) =>
     withStepMoved(piece, step.id, { sectionId: section.id, index: number }, context),
   repeats: (piece, { step, number }) => withRepeats(piece, step.id, number, context),
-  retype: (piece, { step }) => withBarsChanged(piece, [step.id], retypedAs([aGrid('2/8')]), context),
+  retype: (piece, { step }) =>
+    withBarsChanged(piece, [step.id], retypedAs([aGrid('2/8')]), context),
   passes: (piece, { step, number }) => withPasses(piece, step.id, [[1], [2]][number], context),
   deletePattern: (piece) => withoutPattern(piece, PATTERNS.R.id, context),
   removeSection: (piece, { section }) => withoutSection(piece, section.id, context),

@@ -39,7 +39,9 @@ test.each([
 
 test('a removed section hands its last mark on, and the only one leaves an empty piece', () => {
   expect(tempos(withoutSection(piece('q=60 A | q=144 B | C'), 's2', context))).toBe('A 60, C 144');
-  expect(withoutSection(piece('x2 A'), 's1', context).sections).toMatchObject([{ plays: 1, steps: [] }]);
+  expect(withoutSection(piece('x2 A'), 's1', context).sections).toMatchObject([
+    { plays: 1, steps: [] },
+  ]);
 });
 
 test("both halves of a split keep the count, and a join takes the upper one's", () => {

@@ -17,7 +17,8 @@ import {
 } from '@/tests/letters';
 
 const remove = (id) => (sequence) => withoutStep(sequence, id, context);
-const insert = (text, place) => (sequence) => withInserted(sequence, sectionsOf(text), place, context);
+const insert = (text, place) => (sequence) =>
+  withInserted(sequence, sectionsOf(text), place, context);
 const type = (text) => insert(text, 'end');
 const duplicate = (id) => (sequence) => withStepDuplicated(sequence, id, context);
 const move =
@@ -37,7 +38,11 @@ describe.each(
       ['move E to the top', move('E', 0), 'E 60, A 60, B 60, C 144, D 144'],
       ['insert X before C', insert('X', { before: 'C' }), 'A 60, B 60, X 144, C 144, D 144, E 144'],
       ['insert X after B', insert('X', { after: 'B' }), 'A 60, B 60, X 60, C 144, D 144, E 144'],
-      ['insert q=90 X after C', insert('q=90 X', { after: 'C' }), 'A 60, B 60, C 144, X 90, D 144, E 144'],
+      [
+        'insert q=90 X after C',
+        insert('q=90 X', { after: 'C' }),
+        'A 60, B 60, C 144, X 90, D 144, E 144',
+      ],
     ],
     'q=120>60 A B C q=100 D': [
       ['no edit', (sequence) => sequence, 'A 120, B 100, C 80, D 100'],
@@ -162,7 +167,13 @@ test('a step that leaves its section is no longer an ending', () => {
 test('the arrows cross into the next section, and stop at the ends of the piece', () => {
   const sequence = piece('A B | C');
   const beside = (id, by) => destinationBeside(sequence, findStep(sequence, id), by);
-  expect([beside('A', -1), beside('A', 1), beside('B', 1), beside('C', -1), beside('C', 1)]).toEqual([
+  expect([
+    beside('A', -1),
+    beside('A', 1),
+    beside('B', 1),
+    beside('C', -1),
+    beside('C', 1),
+  ]).toEqual([
     undefined,
     { sectionId: 's1', index: 1 },
     { sectionId: 's2', index: 0 },

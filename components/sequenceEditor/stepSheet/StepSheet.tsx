@@ -45,13 +45,12 @@ export function StepSheet({ sequenceId, stepId: openedId, onClose }: Props): Rea
 
   const step = stepById(program, stepId);
   const props = { sequence, program, found, edits, onPage, onClose };
-  const { title, height, back } = step
+  const { back, ...frame } = step
     ? frameOf(page, barsLabel(step), 5 + linkedIds(found.step).length)
     : frameOf(MAIN, 'Missing pattern', 1);
   return (
     <Sheet
-      title={title}
-      height={height}
+      {...frame}
       isList={page.name === 'patterns'}
       onBack={back && (() => goBack(back))}
       onDone={page.name === 'metre' && page.unreadable ? commitEntry : undefined}

@@ -47,8 +47,9 @@ export interface PageProps extends SheetProps {
 
 interface Frame {
   readonly title: string;
-  readonly height: number;
+  readonly height?: number;
   readonly back?: Page;
+  readonly doneLabel?: 'Cancel';
 }
 
 /** `bars` names the step, and `rows` counts those of its main page. */
@@ -61,22 +62,22 @@ export function frameOf(page: Page, bars: string, rows: number): Frame {
     case 'tempo':
       return { title: 'Tempo', height: 760, back: MAIN };
     case 'form':
-      return { title: 'Mark, number and section', height: 640, back: MAIN };
+      return { title: 'Mark, number and section', back: MAIN };
     case 'insert':
-      return { title: `Insert ${page.edge}`, height: 640, back: MAIN };
+      return { title: `Insert ${page.edge}`, doneLabel: 'Cancel', back: MAIN };
     case 'patterns':
-      return { title: 'Saved patterns', height: 640, back: { ...page, name: 'insert' } };
+      return { title: 'Saved patterns', doneLabel: 'Cancel', back: { ...page, name: 'insert' } };
     case 'scope':
     case 'beats':
-      return { title: 'Beats and accents', height: 640, back: MAIN };
+      return { title: 'Beats and accents', back: MAIN };
     case 'beat':
-      return { title: `Beat ${page.index + 1}`, height: 640, back: { ...page, name: 'beats' } };
+      return { title: `Beat ${page.index + 1}`, back: { ...page, name: 'beats' } };
     case 'tuplet':
-      return { title: 'Tuplet', height: 640, back: { ...page, name: 'beat' } };
+      return { title: 'Tuplet', back: { ...page, name: 'beat' } };
     case 'layers':
-      return { title: 'Layers', height: 640, back: { ...page, name: 'beats' } };
+      return { title: 'Layers', back: { ...page, name: 'beats' } };
     case 'save':
-      return { title: 'Save as a pattern', height: 340, back: { ...page, name: 'beats' } };
+      return { title: 'Save as a pattern', doneLabel: 'Cancel', back: { ...page, name: 'beats' } };
   }
 }
 
