@@ -1,6 +1,6 @@
 import { times } from '@/lib/lists';
 import { plainBeat, withSubdivisions, type Kriya } from '@/lib/model/beat';
-import { barGrids } from '@/lib/notation/splitBar';
+import { metreGrids } from '@/lib/notation/metre';
 import { groupingLabel, metreLabel } from '@/lib/text/gridLabels';
 import { joinedByDots } from '@/lib/text/labels';
 
@@ -58,7 +58,7 @@ interface Tala {
 
 /** The claps are the stresses, so the first beat is strong only where it is clapped. */
 export function talaPreset({ name, groups, kriyaOn, subdivisions = 1, bpm = 80 }: Tala): Preset {
-  const bar = withBeats(barGrids(groups, 4), (number) => {
+  const bar = withBeats(metreGrids([{ groups, unit: 4 }]), (number) => {
     const kriya = kriyaOn(number);
     const stress = number === 1 ? 'strong' : 'normal';
     const beat = withSubdivisions(plainBeat(kriya === 'clap' ? stress : 'none'), subdivisions);
