@@ -1,6 +1,17 @@
-import { aPattern } from '../builders';
-import { button, closeSheet, sheet } from './support/app';
-import { DRAGS, handle, notice, openSequence, openStep, play, row, steps } from './support/editors';
+import { aPattern, aMark, aStep } from '../builders';
+import { button, closeSheet, open, sheet } from './support/app';
+import {
+  DRAGS,
+  handle,
+  notice,
+  openPiece,
+  openSequence,
+  openStep,
+  play,
+  row,
+  step,
+  steps,
+} from './support/editors';
 import { touchDrag } from './support/gestures';
 import { expectToHear, steady } from './support/score';
 import { expect, test } from './support/test';
@@ -11,7 +22,6 @@ const many = named(
   Array.from({ length: 16 }, (_, index) => `Part ${index + 1}.`),
   { beats: 1, bpm: 400 },
 );
-const step = (page, number) => steps(page).filter({ has: handle(page, number) });
 
 async function expectAbove(page, ...numbers) {
   async function rowsApart() {
@@ -27,17 +37,16 @@ for (const [pointer, drag] of DRAGS) {
     ear,
   }) => {
     await openSequence(page, many, { loop: true });
-    await play(page);
-
-    await drag(page, [handle(page, 2), { dy: 550 }], {
-      async midDrag() {
-        await ear.waitForOnsets((await ear.onsets()).length + 2);
-        await expectAbove(page, 16, 2);
-      },
-    });
+    await drag(page, [handle(page, 2), { dy: 550 }], { midDrag: () => expectAbove(page, 16, 2) });
     await expect(step(page, 16)).toContainText('Part 2.');
 
-    await drag(page, [handle(page, 16), { dy: -500 }], { midDrag: () => expectAbove(page, 16, 1) });
+    await drag(page, [handle(page, 16), { dy: -570 }], {
+      async midDrag() {
+        await button(page, 'Play').press('Enter');
+        await ear.waitForOnsets(3);
+        await expectAbove(page, 16, 1);
+      },
+    });
     await expect(step(page, 1)).toContainText('Part 2.');
     await expect(sheet(page)).toBeHidden();
     await expectToHear(ear, steady((await ear.onsets()).length + 1, 400));
@@ -46,13 +55,44 @@ for (const [pointer, drag] of DRAGS) {
   test(`a swipe by ${pointer} removes a step, and Undo puts it back`, async ({ page }) => {
     await openSequence(page, three);
     await drag(page, [row(page, 'Alap'), { dx: -40 }]);
-    await drag(page, [row(page, 'Repeats of step 2'), { dx: -180 }]);
+    await drag(page, [step(page, 2), { dx: -180 }]);
     await expect(steps(page)).toHaveText([/Alap/, /Gat/]);
     await button(notice(page, 'Step 2 removed'), 'Undo')[pointer === 'touch' ? 'tap' : 'click']();
     await expect(steps(page)).toHaveText([/Alap/, /Jor/, /Gat/]);
     await expect(sheet(page)).toBeHidden();
   });
 }
+
+test('the first drag after Add step or Undo lands where it is dropped', async ({ page }) => {
+  await open(page, '/sequences', { patterns: three });
+  await button(page, 'New').tap();
+  for (const { name } of three) {
+    await button(page, 'Add step').tap();
+    await row(sheet(page), name).tap();
+  }
+  await touchDrag(page, [handle(page, 3), { dy: -60 }]);
+  await expect(steps(page)).toHaveText([/Alap/, /Gat/, /Jor/]);
+
+  await touchDrag(page, [step(page, 3), { dx: -180 }]);
+  await button(notice(page, 'Step 3 removed'), 'Undo').tap();
+  await touchDrag(page, [handle(page, 3), { dy: -60 }]);
+  await expect(steps(page)).toHaveText([/Alap/, /Jor/, /Gat/]);
+});
+
+test('the list follows play, but not from under a finger', async ({ page }) => {
+  const opening = aStep('1/4', { tempo: [aMark({ start: 400 })] });
+  const run = Array.from({ length: 30 }, () => aStep('1/16'));
+  await openPiece(page, [opening, ...run, aStep('4/4', { repeats: 99 })]);
+
+  await touchDrag(page, [handle(page, 3), { dy: 10 }], {
+    async midDrag() {
+      await button(page, 'Play').press('Enter');
+      await expect(page.getByText('Step 32/32')).toBeVisible();
+      await expect(handle(page, 1)).toBeInViewport();
+    },
+  });
+  await expect(step(page, 32)).toBeInViewport();
+});
 
 test('the tap that follows a brisk drag is not lost', async ({ page }) => {
   await openSequence(page, many);

@@ -5,20 +5,16 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE, TOUCH } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
-import { sectionLabels, stepLabels, type UnderWay } from '@/lib/text/listLabels';
-import type { Program } from '@/lib/timing/program';
+import { sectionLabels, stepLabels } from '@/lib/text/listLabels';
 
 import { Grip } from './DragHandle';
-import type { Row } from './rows';
+import type { Row, RowSetting } from './rows';
 import { SectionSummary } from './SectionHeading';
 import { StepSummary } from './StepRow';
 
 /** What moves under a finger is a copy of the row, which takes no touches. */
-interface Props {
+interface Props extends RowSetting {
   readonly row: Row;
-  readonly program: Program;
-  readonly underWay: UnderWay | undefined;
-  readonly height: number;
   readonly shift: SharedValue<number>;
 }
 
@@ -49,12 +45,12 @@ export function SwipedRow({ height, shift, ...copy }: Props): ReactNode {
   );
 }
 
-function Copy({ row, program, underWay }: Omit<Props, 'height' | 'shift'>): ReactNode {
+function Copy({ row, program, underWay, pictured }: Omit<Props, 'height' | 'shift'>): ReactNode {
   const styles = useStyles();
   return (
     <>
       {row.kind === 'step' ? (
-        <StepSummary {...stepLabels(row.step, program, underWay)} />
+        <StepSummary {...stepLabels(row.step, program, underWay)} pictured={pictured} />
       ) : (
         <View style={styles.heading}>
           <SectionSummary {...sectionLabels({ ...row, folded: true }, underWay)} />

@@ -6,17 +6,16 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { usePlayback } from '@/components/hooks/services';
 import { useSize } from '@/components/hooks/useSize';
+import { RADIUS } from '@/components/theme/tokens';
 import { LETS_SCROLL } from '@/components/ui/touchScroll';
-import { insertAt } from '@/lib/lists';
-import { sectionLabels, stepLabels, type UnderWay } from '@/lib/text/listLabels';
+import type { UnderWay } from '@/lib/text/listLabels';
 import type { Program } from '@/lib/timing/program';
 import type { PlaybackState } from '@/services/playback/playbackState';
 
 import type { RowActions } from './DragHandle';
 import { LiftedRow, SwipedRow } from './MovingRow';
-import { isSameRow, rowsOf, type Row, type RowRef } from './rows';
-import { SectionHeading } from './SectionHeading';
-import { StepRow } from './StepRow';
+import { NearRows } from './NearRows';
+import { rowsOf, type RowRef } from './rows';
 import { useKeepInView } from './useKeepInView';
 import { useReorder } from './useReorder';
 import { useRowEdits } from './useRowEdits';
@@ -24,6 +23,8 @@ import { useRowWindow } from './useRowWindow';
 import { useSwipeToRemove } from './useSwipeToRemove';
 
 const ROW_HEIGHT = 52;
+/** A narrower list leaves the pictures out, to make room for the text. */
+const ROOM_FOR_PICTURES = 300;
 const STATUS = { playing: 'Playing', paused: 'Paused', countIn: 'Count-in' };
 
 interface Props {
@@ -39,9 +40,10 @@ export function StepList({ sequenceId, program, opened, onOpen }: Props): ReactN
   const screen = useWindowDimensions();
   const [size, measured] = useSize();
   const height = ROW_HEIGHT * Math.max(1, screen.fontScale);
+  const pictured = (size ?? screen).width / screen.fontScale >= ROOM_FOR_PICTURES;
   const focused = useIsFocused();
   const underWay = usePlayback(useShallow((state) => (focused ? underWayIn(state) : undefined)));
-  const { moved, move, drop, remove, fold, isFolded } = useRowEdits(sequenceId);
+  const { handled, move, drop, remove, fold, isFolded } = useRowEdits(sequenceId);
   const rows = rowsOf(sections, isFolded);
   const [window, near, scrollProps] = useRowWindow(
     rows.length,
@@ -55,46 +57,17 @@ export function StepList({ sequenceId, program, opened, onOpen }: Props): ReactN
   const held = hover?.row ?? swiped;
   const revealAdded = useKeepInView(rows, window, {
     sections,
-    moved,
+    handled,
     opened,
     playing: held ? undefined : underWay?.position,
   });
   const actions: RowActions = { open: (row) => isSwiping() || onOpen(row), move, remove, fold };
+  const setting = { program, underWay, pictured, height };
 
-  const shown = hover ? insertAt(hover.others, hover.slot, hover.row) : rows;
-  const slots = new Map(
-    shown.slice(near.from, near.to + 1).map((row, index) => [row, near.from + index]),
-  );
-  if (hover) slots.set(hover.row, hover.slot);
-  // Rows keep their stored order here, since moving one would drop the touch that holds it.
-  const drawn = [...slots].sort(([one], [other]) => one.slot - other.slot);
-
-  function draw([row, slot]: [Row, number]): ReactNode {
-    const { kind, id, number } = row;
-    const common = { id, number, slot, height, vacant: isSameRow(row, held), actions };
-    return kind === 'section' ? (
-      <SectionHeading
-        key={kind + id}
-        {...common}
-        {...sectionLabels(row, underWay)}
-        folded={row.folded}
-      />
-    ) : (
-      <StepRow
-        key={kind + id}
-        {...common}
-        {...stepLabels(row.step, program, underWay)}
-        first={shown[slot - 1]?.kind !== 'step'}
-        last={shown[slot + 1]?.kind !== 'step'}
-      />
-    );
-  }
-
-  const moving = { program, underWay, height };
   return (
     <View style={styles.fill} {...measured}>
       <ScrollView
-        style={styles.fill}
+        style={styles.scroller}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={revealAdded}
         {...scrollProps}
@@ -107,12 +80,19 @@ export function StepList({ sequenceId, program, opened, onOpen }: Props): ReactN
             style={{ height: rows.length * height }}
             {...LETS_SCROLL}
           >
-            {drawn.map(draw)}
+            <NearRows
+              rows={rows}
+              {...near}
+              hover={hover}
+              held={held}
+              actions={actions}
+              {...setting}
+            />
           </View>
         </GestureDetector>
-        {swiped && <SwipedRow row={swiped} shift={shift} {...moving} />}
+        {swiped && <SwipedRow row={swiped} shift={shift} {...setting} />}
       </ScrollView>
-      {hover && <LiftedRow row={hover.row} shift={top} {...moving} />}
+      {hover && <LiftedRow row={hover.row} shift={top} {...setting} />}
     </View>
   );
 }
@@ -122,4 +102,7 @@ function underWayIn({ status, position, nextStep }: PlaybackState): UnderWay | u
   return { status: STATUS[status], position, nextStep };
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scroller: { flex: 1, borderRadius: RADIUS.card },
+});

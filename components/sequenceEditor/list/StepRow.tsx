@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Thumbnail } from '@/components/grid/Thumbnail';
-import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { screenReaderProps } from '@/components/ui/access';
@@ -16,7 +15,11 @@ import type { StepLabels } from '@/lib/text/listLabels';
 import { DragHandle, namedActions, type RowActions } from './DragHandle';
 import { Slot, type SlotProps } from './Slot';
 
-interface Props extends StepLabels, SlotProps {
+interface SummaryProps extends StepLabels {
+  readonly pictured: boolean;
+}
+
+interface Props extends SummaryProps, SlotProps {
   readonly id: string;
   readonly number: number;
   /** Whether it opens and closes its section's card. */
@@ -48,10 +51,9 @@ export const StepRow = memo(function StepRow(props: Props): ReactNode {
   );
 });
 
-export function StepSummary(labels: StepLabels): ReactNode {
+export function StepSummary(labels: SummaryProps): ReactNode {
   const { barNumber, beats, title, label, remarks, tempo, repeats, current, marked } = labels;
   const styles = useStyles();
-  const cramped = useIsCramped();
   const accent = current ? 'action' : undefined;
 
   return (
@@ -59,7 +61,7 @@ export function StepSummary(labels: StepLabels): ReactNode {
       <Text variant={current ? 'label' : 'caption'} tone={accent} style={styles.barNumber}>
         {barNumber}
       </Text>
-      {!cramped && <Thumbnail beats={beats} scale={0.75} />}
+      {labels.pictured && <Thumbnail beats={beats} scale={0.75} />}
       <View style={styles.text}>
         <View style={styles.title}>
           <Text

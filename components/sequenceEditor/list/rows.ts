@@ -1,6 +1,9 @@
+import type { Destination } from '@/lib/editing/move';
 import type { Section } from '@/lib/model/sequence';
 import type { Step } from '@/lib/model/step';
 import { clamp } from '@/lib/numbers';
+import type { UnderWay } from '@/lib/text/listLabels';
+import type { Program } from '@/lib/timing/program';
 
 /** Names a step or a section, wherever it stands. */
 export interface RowRef {
@@ -19,6 +22,21 @@ interface AnyRow extends RowRef {
 export type Row =
   | (AnyRow & { readonly kind: 'section'; readonly folded: boolean })
   | (AnyRow & { readonly kind: 'step'; readonly step: Step });
+
+/** A lifted row, and the slot among the others where it would land. */
+export interface Hover {
+  readonly row: Row;
+  readonly others: readonly Row[];
+  readonly slot: number;
+}
+
+/** What every row is drawn from. */
+export interface RowSetting {
+  readonly program: Program;
+  readonly underWay: UnderWay | undefined;
+  readonly height: number;
+  readonly pictured: boolean;
+}
 
 /** One section that has no name and plays once is just a list of steps. */
 export function hasHeadings(sections: readonly Section[]): boolean {
@@ -71,21 +89,18 @@ export function nearestSlot(others: readonly Row[], lifted: Row, wanted: number)
   );
 }
 
-/** Where a step goes that is dropped in a slot. Under a folded heading, that is the section's end. */
-export function stepPlaceAt(
-  others: readonly Row[],
-  lifted: Row,
-  slot: number,
-): { sectionId: string; index: number } {
-  const heading = others.slice(0, slot).findLastIndex(({ kind }) => kind === 'section');
-  const above = others[heading];
-  if (above?.kind !== 'section') return { sectionId: lifted.section.id, index: slot };
+/** Where a dropped step goes. Under a folded heading, that is the end of the section. */
+export function stepDestination({ row, others, slot }: Hover): Destination {
+  const heading = others.slice(0, slot).findLast((above) => above.kind === 'section');
+  if (!heading) return { sectionId: row.section.id, index: slot };
+  const stepsBetween = slot - others.indexOf(heading) - 1;
   return {
-    sectionId: above.id,
-    index: above.folded ? above.section.steps.length : slot - heading - 1,
+    sectionId: heading.id,
+    index: heading.folded ? heading.section.steps.length : stepsBetween,
   };
 }
 
-export function sectionIndexAt(others: readonly Row[], slot: number): number {
+/** The index that a dropped section takes. */
+export function sectionDestination({ others, slot }: Hover): number {
   return others.slice(0, slot).filter(({ kind }) => kind === 'section').length;
 }

@@ -8,7 +8,7 @@ import type { RowWindow } from './useRowWindow';
 
 interface Interest {
   readonly sections: readonly Section[];
-  readonly moved: RowRef | undefined;
+  readonly handled: RowRef | undefined;
   /** The row whose sheet is open, and may move it. */
   readonly opened: RowRef | undefined;
   /** Nothing while a row is held, or the list would slip from under the finger. */
@@ -22,7 +22,7 @@ interface Interest {
 export function useKeepInView(
   rows: readonly Row[],
   window: RowWindow,
-  { sections, moved, opened, playing }: Interest,
+  { sections, handled, opened, playing }: Interest,
 ): () => void {
   const lastSeen = useRef(sections);
   const slotOf = (wanted: RowRef | undefined): number | undefined =>
@@ -41,7 +41,7 @@ export function useKeepInView(
     if (slot !== undefined) window.follow(slot);
   });
 
-  useEffect(() => reveal(moved), [moved]);
+  useEffect(() => reveal(handled), [handled]);
   useEffect(() => reveal(opened), [opened, openedSlot]);
   useEffect(() => playing && follow(playing), [playing]);
 

@@ -6,19 +6,12 @@ import { useServices } from '@/components/hooks/services';
 import { clamp } from '@/lib/numbers';
 
 import { HANDLE_WIDTH } from './DragHandle';
-import { nearestSlot, rowsWithout, type Row } from './rows';
+import { nearestSlot, rowsWithout, type Hover, type Row } from './rows';
 import type { RowWindow } from './useRowWindow';
 
 /** Points scrolled in a frame, for each row's height that the finger has gone into an edge. */
 const EDGE_SCROLL = 18;
 const EDGE_DEPTH = { min: -2, max: 2 };
-
-/** A lifted row, and the slot among the others where it would land. */
-export interface Hover {
-  readonly row: Row;
-  readonly others: readonly Row[];
-  readonly slot: number;
-}
 
 interface Grip extends Omit<Hover, 'slot'> {
   /** Where the row's top stood in the viewport, and the finger on the screen. */

@@ -7,12 +7,11 @@ import type { Section } from '@/lib/model/sequence';
 
 import { useSequenceEdits } from '../useSequenceEdits';
 import type { RowActions } from './DragHandle';
-import { sectionIndexAt, stepPlaceAt, type RowRef } from './rows';
-import type { Hover } from './useReorder';
+import { sectionDestination, stepDestination, type Hover, type RowRef } from './rows';
 
 interface RowEdits extends Omit<RowActions, 'open'> {
-  /** The row that was moved last. */
-  readonly moved: RowRef | undefined;
+  /** The row that was moved or folded last. */
+  readonly handled: RowRef | undefined;
   drop(hover: Hover): void;
   isFolded(section: Section): boolean;
 }
@@ -21,8 +20,8 @@ interface RowEdits extends Omit<RowActions, 'open'> {
 export function useRowEdits(sequenceId: string): RowEdits {
   const { drafts } = useServices();
   const edits = useSequenceEdits(sequenceId);
-  const [moved, setMoved] = useState<RowRef>();
-  const [sizeWhenFolded, setSizeWhenFolded] = useState<ReadonlyMap<string, number | undefined>>();
+  const [handled, setHandled] = useState<RowRef>();
+  const [foldedAway, setFoldedAway] = useState<ReadonlyMap<string, Set<string> | undefined>>();
   const sectionsNow = (): readonly Section[] => drafts.sequence.find(sequenceId)?.sections ?? [];
 
   function move({ kind, id }: RowRef, by: -1 | 1): void {
@@ -34,13 +33,14 @@ export function useRowEdits(sequenceId: string): RowEdits {
       const destination = found && destinationBeside({ sections }, found, by);
       if (destination) edits.moveStep(id, destination);
     }
-    setMoved({ kind, id });
+    setHandled({ kind, id });
   }
 
-  function drop({ row, others, slot }: Hover): void {
-    if (row.kind === 'section') edits.moveSection(row.id, sectionIndexAt(others, slot));
-    else edits.moveStep(row.id, stepPlaceAt(others, row, slot));
-    setMoved(row);
+  function drop(hover: Hover): void {
+    const { row } = hover;
+    if (row.kind === 'section') edits.moveSection(row.id, sectionDestination(hover));
+    else edits.moveStep(row.id, stepDestination(hover));
+    setHandled(row);
   }
 
   function remove({ kind, id }: RowRef): void {
@@ -49,16 +49,17 @@ export function useRowEdits(sequenceId: string): RowEdits {
   }
 
   function fold(id: string, folded: boolean): void {
-    const size = folded
-      ? sectionsNow().find((section) => section.id === id)?.steps.length
-      : undefined;
-    setSizeWhenFolded((sizes) => new Map(sizes).set(id, size));
+    const steps = sectionsNow().find((section) => section.id === id)?.steps;
+    const stepIds = folded ? new Set(steps?.map((step) => step.id)) : undefined;
+    setFoldedAway((before) => new Map(before).set(id, stepIds));
+    setHandled({ kind: 'section', id });
   }
 
   /** A section unfolds when it gains a step, so that nothing arrives unseen. */
   function isFolded({ id, steps }: Section): boolean {
-    return steps.length <= (sizeWhenFolded?.get(id) ?? -1);
+    const stepIds = foldedAway?.get(id);
+    return stepIds !== undefined && steps.every((step) => stepIds.has(step.id));
   }
 
-  return { moved, move, drop, remove, fold, isFolded };
+  return { handled, move, drop, remove, fold, isFolded };
 }
