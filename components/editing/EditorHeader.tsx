@@ -9,6 +9,7 @@ import { SPACE, TYPE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import type { Music } from '@/lib/model/library';
 import { fitName } from '@/lib/model/name';
 import type { RecordRef } from '@/lib/model/record';
 
@@ -19,20 +20,26 @@ const PASSAGE_LEFT_OUT = 'The passage you typed is not added yet. Everything els
 interface Props {
   readonly subject: RecordRef;
   readonly title: string;
-  /** As typed, so it may be blank. */
-  readonly name: string;
-  readonly onRename: (name: string) => void;
   /** Further actions, such as Share. */
   readonly children?: ReactNode;
 }
 
-export function EditorHeader({ subject, title, name, onRename, children }: Props): ReactNode {
+export function EditorHeader({ subject, title, children }: Props): ReactNode {
   const { drafts, draftKeeper, notices } = useServices();
   const styles = useStyles();
   const { kind, id } = subject;
+  const name = useDrafts((all) => all[kind].find(id)?.name);
   const isNew = useLibrary((library) => !library[`${kind}s`].has(id));
   const changed = useDrafts((all) => all[kind].hasChanges(id));
   const notKept = useStore(draftKeeper.state, ({ failing }) => failing);
+
+  function rename(text: string): void {
+    drafts[kind].edit(
+      id,
+      <T extends Music>(draft: T): T => ({ ...draft, name: fitName(text) }),
+      'name',
+    );
+  }
 
   async function save(): Promise<void> {
     if (!(await drafts.save(subject))) return;
@@ -46,7 +53,7 @@ export function EditorHeader({ subject, title, name, onRename, children }: Props
       placeholder="Name"
       value={name}
       enterKeyHint="done"
-      onChangeText={(text) => onRename(fitName(text))}
+      onChangeText={rename}
       style={styles.name}
     />
   );

@@ -74,12 +74,7 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
 
   return (
     <Screen title={title} wide={landscape}>
-      <EditorHeader
-        subject={subject}
-        title={title}
-        name={pattern.name}
-        onRename={(name) => edit((draft) => ({ ...draft, name }))}
-      />
+      <EditorHeader subject={subject} title={title} />
       {landscape ? (
         <Columns main={<Form>{beats}</Form>}>
           <Form>{options}</Form>

@@ -52,12 +52,7 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
 
   return (
     <Screen title={title} wide={landscape}>
-      <EditorHeader
-        subject={subject}
-        title={title}
-        name={sequence.name}
-        onRename={(name) => edit((draft) => ({ ...draft, name }), 'name')}
-      />
+      <EditorHeader subject={subject} title={title} />
       <Columns main={list} stacked={!landscape}>
         <Form>
           <AddSteps sequenceId={id} program={program} />
