@@ -6,6 +6,9 @@ const shared = {
   setupFilesAfterEnv: ['<rootDir>/tests/setup/fastCheck.ts'],
 };
 
+/** Packages that ship only ES modules, which Jest must compile. */
+const ES_MODULES = ['@exodus/bytes', 'saxen'];
+
 /** Packages that ship source which Node cannot run as it is. Each name is a prefix. */
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
@@ -13,6 +16,7 @@ const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'standard-navigation',
+  ...ES_MODULES,
 ];
 
 const logic = {
@@ -24,6 +28,7 @@ const logic = {
     '\\.[jt]s$': '@swc/jest',
     '\\.wav$': '<rootDir>/tests/setup/assetPath.js',
   },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 };
 
 function screensOn(platform) {

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createBackups, type Backups } from './backups';
+import { createImportFile, type ImportFile } from './importFile';
 import { createNotices, type Notices } from './notices';
 import { createOutput } from './playback/output';
 import { createPlayhead, type PlayheadState } from './playback/playhead';
@@ -25,6 +26,7 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly draftKeeper: DraftKeeper;
   readonly programOf: ProgramOf;
   readonly backups: Backups;
+  readonly importFile: ImportFile;
   readonly openMusic: OpenMusic;
   readonly transport: Transport;
   readonly practice: PracticeAids;
@@ -44,6 +46,7 @@ export function createServices(device: Device): Services {
   const library = createLibraryStore(base);
   const drafts = createDrafts({ library, notices });
   const draftKeeper = createDraftKeeper({ ...base, drafts, storedDrafts });
+  const backups = createBackups({ ...base, library, drafts, settings });
   const transport = createTransport({ ...base, output: createOutput(base) });
   const programOf = createPrograms(drafts);
   const openMusic = createOpenMusic({ transport, drafts, programOf, notices });
@@ -64,7 +67,8 @@ export function createServices(device: Device): Services {
     drafts,
     draftKeeper,
     programOf,
-    backups: createBackups({ ...base, library, drafts, settings }),
+    backups,
+    importFile: createImportFile({ ...base, backups }),
     openMusic,
     transport,
     practice,

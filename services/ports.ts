@@ -83,9 +83,11 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
 }
 
-interface PickedFile {
-  readonly bytes: number;
-  text(): Promise<string>;
+export interface PickedFile {
+  readonly name: string;
+  /** In bytes. It is known before any of them is read. */
+  readonly size: number;
+  bytes(): Promise<Uint8Array>;
 }
 
 export interface FileExchange {

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { useNewRecord } from '@/components/editing/useNewRecord';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
+import { ImportOverlay } from '@/components/importing/ImportOverlay';
+import { useImport } from '@/components/importing/useImport';
 import { openEditor } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { themed } from '@/components/theme/theme';
@@ -21,12 +23,20 @@ import { Touch } from '@/components/ui/Touch';
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
   const landscape = useIsLandscape();
+  const importing = useImport();
   return (
     <Screen title="Library">
       <View style={styles.header}>
         <Text role="heading" variant="title" style={styles.fill}>
           Library
         </Text>
+        <IconButton
+          label="Import from a file"
+          icon="download-outline"
+          variant="plain"
+          aria-busy={importing.stage?.is === 'storingBackup'}
+          onPress={importing.start}
+        />
         <IconButton
           label="Settings"
           icon="settings-outline"
@@ -52,6 +62,7 @@ export function LibraryLayout(): ReactNode {
           <TabSlot style={styles.fill} />
         </View>
       </Tabs>
+      <ImportOverlay {...importing} />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ interface Props {
   readonly onBack?: () => void;
   /** Stays in view below the content, as for the sheet's main action. */
   readonly footer?: ReactNode;
-  readonly doneLabel?: 'Done' | 'Cancel';
+  readonly doneLabel?: 'Done' | 'Cancel' | 'OK';
   /** Takes the place of closing when Done is pressed. */
   readonly onDone?: () => void;
   readonly onClose: () => void;

@@ -17,10 +17,10 @@ export function createFileExchange(): FileExchange {
     async pick() {
       // Any type, since mail and chat programs rename files and guess at their types.
       const { assets } = await getDocumentAsync({ type: '*/*' });
-      const uri = assets?.[0]?.uri;
-      if (!uri) return undefined;
-      const file = new File(uri);
-      return { bytes: file.size, text: () => file.text() };
+      const picked = assets?.[0];
+      if (!picked) return undefined;
+      const file = new File(picked.uri);
+      return { name: picked.name, size: file.size, bytes: () => file.bytes() };
     },
   };
 }

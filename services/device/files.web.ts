@@ -21,7 +21,9 @@ export function createFileExchange(): FileExchange {
       const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
       const { file, uri } = assets?.[0] ?? {};
       if (uri) URL.revokeObjectURL(uri);
-      return file && { bytes: file.size, text: () => file.text() };
+      if (!file) return undefined;
+      const { name, size } = file;
+      return { name, size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
     },
   };
 }

@@ -14,13 +14,15 @@ export function fakeFiles() {
     },
     pick: async () => offered.shift(),
 
-    /** The user will pick a file with this text. */
-    offer(text, { bytes = new TextEncoder().encode(text).length } = {}) {
+    /** The user will pick a file with this text, or these bytes. */
+    offer(content, { name = 'Picked file', size } = {}) {
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
       offered.push({
-        bytes,
-        async text() {
+        name,
+        size: size ?? bytes.length,
+        async bytes() {
           if (files.failing) throw new Error('The file cannot be read');
-          return text;
+          return bytes;
         },
       });
     },

@@ -1,0 +1,173 @@
+import { imported } from '@/tests/importing';
+import {
+  barline,
+  close,
+  direction,
+  ending,
+  musicXml,
+  note,
+  OPEN,
+  sound,
+  tag,
+  tempo,
+  time,
+  words,
+} from '@/tests/scoreFiles';
+
+const BAR = note(4);
+const [SEGNO, CODA] = [sound({ segno: 's' }), sound({ coda: 'c' })];
+const [DC, DS] = [sound({ dacapo: 'yes' }), sound({ dalsegno: 's' })];
+const [FINE, TO_CODA] = [sound({ fine: 'yes' }), sound({ tocoda: 'c' })];
+
+const read = ([first, ...rest]) => imported(musicXml([time('4/4') + tempo(120) + first, ...rest]));
+const plays = ({ sequence }) => sequence.sections.map((section) => section.plays);
+
+describe('repeats', () => {
+  test('a repeat with endings is one section', () => {
+    const piece = read([BAR, OPEN + BAR, ending('1, 2', BAR) + close(), ending('3', BAR), BAR]);
+    expect(piece.order).toBe('1 2 3 2 3 2 4 5');
+    expect(plays(piece)).toEqual([1, 3, 1]);
+    expect(piece.sequence.sections[1].steps.map(({ onPasses }) => onPasses)).toEqual([
+      undefined,
+      [1, 2],
+      [3],
+    ]);
+  });
+
+  test('a repeat within a repeat is written out round its section', () => {
+    const piece = read([OPEN + BAR, OPEN + BAR + close({ times: 3 }), BAR + close(), BAR]);
+    expect(piece.order).toBe('1 2 2 2 3 1 2 2 2 3 4');
+    expect(plays(piece)).toEqual([1, 3, 1, 3, 1]);
+  });
+
+  test('more passes than a section holds go on in the next', () => {
+    expect(plays(read([BAR + close({ times: 120 })]))).toEqual([99, 21]);
+  });
+
+  test.each([
+    ['never opened', [BAR, BAR + close(), BAR, BAR + close()], '1 2 1 2 3 4 3 4'],
+    [
+      'never opened, after endings',
+      [BAR, ending('1', BAR) + close(), ending('2', BAR), BAR + close()],
+      '1 2 1 3 4 4',
+    ],
+    [
+      'three endings',
+      [BAR, ending('1', BAR) + close(), ending('2', BAR) + close(), ending('3', BAR)],
+      '1 2 1 3 1 4',
+    ],
+    [
+      'endings in turn',
+      [BAR, ending('1,3', BAR) + close(), ending('2', BAR) + close(), ending('4', BAR)],
+      '1 2 1 3 1 2 1 4',
+    ],
+    ['no bracket for the last ending', [BAR, ending('1-2', BAR) + close(), BAR], '1 2 1 2 1 3'],
+    [
+      'a short bracket on a long ending',
+      [BAR, ending('1', BAR), BAR + close(), ending('2', BAR)],
+      '1 2 3 1 4',
+    ],
+    [
+      'a last ending that opens a repeat',
+      [BAR, ending('1', BAR) + close(), OPEN + ending('2', BAR), BAR + close()],
+      '1 2 1 3 4 3 4',
+    ],
+    [
+      'opened on the bar line before',
+      [BAR + barline('<repeat direction="forward"/>'), BAR + close()],
+      '1 2 2',
+    ],
+    [
+      'opened only for the sound',
+      [BAR, sound({ 'forward-repeat': 'yes' }) + BAR + close()],
+      '1 2 2',
+    ],
+  ])('%s', (_, measures, order) => {
+    expect(read(measures)).toMatchObject({ order, remarks: [] });
+  });
+});
+
+describe('jumps are written out', () => {
+  test.each([
+    ['D.C.', [BAR, BAR + DC], '1 2 1 2'],
+    ['D.C. al Fine', [BAR + FINE, BAR + DC], '1 2 1'],
+    ['D.S. al Coda', [BAR, SEGNO + BAR + TO_CODA, BAR + DS, CODA + BAR], '1 2 3 2 4'],
+    [
+      'a minuet, without its repeats the second time',
+      [BAR + close(), OPEN + BAR + FINE + close(), OPEN + BAR + DC + close()],
+      '1 1 2 2 3 3 1 2',
+    ],
+    [
+      'the last ending after a jump',
+      [BAR, ending('1', BAR) + close(), ending('2', BAR + FINE), BAR + DC],
+      '1 2 1 3 4 1 3',
+    ],
+    [
+      'a repeat that is taken after a jump',
+      [BAR + FINE + close({ 'after-jump': 'yes' }), BAR + DC],
+      '1 1 2 1 1',
+    ],
+    ['a repeat in the coda', [BAR + TO_CODA, BAR + DC, CODA + OPEN + BAR + close()], '1 2 1 3 3'],
+    ['a coda that follows the Fine', [BAR + FINE, BAR + DC, BAR], '1 2 1 3'],
+    ['an ending that jumps', [BAR, ending('1', BAR + DC), ending('2', BAR)], '1 2 1 3'],
+    [
+      'a jump that is taken twice',
+      [BAR, BAR + sound({ dacapo: 'yes', 'time-only': '1,2' })],
+      '1 2 1 2 1 2',
+    ],
+    [
+      'two segnos, by name',
+      [SEGNO + BAR, sound({ segno: 't' }) + BAR, BAR + sound({ dalsegno: 't' }), BAR + DS],
+      '1 2 3 2 3 4 1 2 3 4',
+    ],
+  ])('%s', (_, measures, order) => {
+    expect(read(measures)).toMatchObject({ order, remarks: [] });
+  });
+
+  test('in sections that say where they came from', () => {
+    const { sequence } = read([SEGNO + BAR + TO_CODA, BAR + DS, CODA + BAR]);
+    expect(sequence.sections.map(({ name }) => name)).toEqual([undefined, 'D.S.', 'Coda']);
+  });
+});
+
+describe('jumps that are only printed', () => {
+  const [segno, coda] = [direction(tag('segno')), direction(tag('coda'))];
+
+  test.each([
+    ['D.C. al Fine', [BAR + words('Fine'), BAR + words('D.C. al Fine')], '1 2 1'],
+    [
+      'two coda signs',
+      [BAR, segno + BAR + coda, BAR + words('D.S. al Coda'), coda + BAR],
+      '1 2 3 2 4',
+    ],
+    [
+      'a minuet without a Fine',
+      [BAR, words('Trio') + BAR, BAR + words('Menuetto da capo')],
+      '1 2 3 1',
+    ],
+    ['with repeats', [BAR + close(), BAR + words('D.C. con ripetizione')], '1 1 2 1 1 2'],
+    ['words about a jump', [BAR + words('Tacet on D.C.'), BAR], '1 2'],
+  ])('%s', (_, measures, order) => {
+    expect(read(measures)).toMatchObject({ order, remarks: [] });
+  });
+});
+
+test('signs that lead nowhere are passed over, and listed', () => {
+  const piece = read([BAR, BAR + DS, OPEN + BAR]);
+  expect(piece.order).toBe('1 2 3');
+  expect(piece.remarks).toEqual([
+    expect.stringMatching(/^“D.S.” at bar 2, and a repeat sign at bar 3 have no matching sign/),
+  ]);
+});
+
+test('bars that nothing leads to are listed', () => {
+  const piece = read([BAR + TO_CODA, BAR + DC, BAR, CODA + BAR]);
+  expect(piece.remarks).toEqual([
+    expect.stringMatching(/^The music at bar 3 has no repeat or jump that leads to it/),
+  ]);
+});
+
+test('jumps that never end are refused', () => {
+  expect(() => read([CODA + BAR, BAR + TO_CODA, BAR + DC])).toThrow('jumps never reach an end');
+  expect(() => read([BAR + close({ times: 1e9 })])).toThrow('more than 198,000 bars');
+});

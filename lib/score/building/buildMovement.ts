@@ -1,0 +1,93 @@
+import { QUARTER } from '@/lib/model/pulse';
+import type { Mint } from '@/lib/model/record';
+import { newSequence, sizeProblem, type Sequence } from '@/lib/model/sequence';
+import { metreText } from '@/lib/notation/metre';
+import { sum } from '@/lib/numbers';
+import { Refusal } from '@/lib/score/refusal';
+import type { Movement, ScoreBar, ScoreTempo } from '@/lib/score/score';
+import { counted, durationLabel, joinedByDots, tempoLabel } from '@/lib/text/labels';
+import { pieceDuration } from '@/lib/timing/length';
+import { sequenceProgram } from '@/lib/timing/program';
+
+import { formOf } from './form';
+import { withinLimits } from './marks';
+import { playingOrder } from './playingOrder';
+import { remarksOn } from './remarks';
+import { buildSections } from './sections';
+import { timedBars, type TimedBar } from './timedBars';
+
+const TOO_LARGE = 'It has too many tempos and metres to save as one sequence.';
+
+export interface BuildOptions {
+  readonly defaultBpm: number;
+  readonly mint: Mint;
+}
+
+interface Rendition {
+  readonly sequence: Sequence;
+  /** "180 bars · 31 metres · 64 tempos · 9:48" */
+  readonly summary: string;
+}
+
+export interface BuiltMovement {
+  /** With its fermatas, and without them. */
+  readonly held: Rendition;
+  readonly inTime: Rendition;
+  readonly fermatas: number;
+  /** What the click does not follow, or had to assume. */
+  readonly remarks: readonly string[];
+}
+
+/** Throws a `Refusal` if no sequence can hold the movement. */
+export function buildMovement(
+  movement: Movement,
+  name: string,
+  { defaultBpm, mint }: BuildOptions,
+): BuiltMovement {
+  const assumed = movement.assumedTempo ?? { quartersPerMinute: defaultBpm, pulse: QUARTER };
+  const bars = timedBars(movement.bars, assumed);
+  const { runs, omissions } = playingOrder(bars);
+  const form = formOf(runs, bars);
+  const contents = contentsLabel(movement.bars);
+
+  function render(played: readonly TimedBar[]): Rendition {
+    const sections = buildSections(played, form, mint);
+    const sequence = { ...newSequence(mint), name, loop: false, sections };
+    if (sizeProblem(sequence)) throw new Refusal(TOO_LARGE);
+    const duration = pieceDuration(sequenceProgram(sequence, () => undefined));
+    return { sequence, summary: joinedByDots(contents, durationLabel(duration)) };
+  }
+
+  const fermatas = sum(bars.map((bar) => bar.fermatas?.length ?? 0));
+  const held = render(bars);
+  return {
+    held,
+    inTime: fermatas > 0 ? render(bars.map((bar) => ({ ...bar, fermatas: [] }))) : held,
+    fermatas,
+    remarks: [...remarksOnOpening(movement.bars, assumed), ...remarksOn(bars, omissions)],
+  };
+}
+
+/** Counts what is on the page. A metre or a tempo counts each time that it sets in. */
+function contentsLabel(bars: readonly ScoreBar[]): string {
+  const metres = bars.map(({ signature }) => signature?.map(metreText).join() ?? '');
+  const tempos = bars.flatMap((bar) => bar.tempos.map((tempo) => tempo.quartersPerMinute));
+  return joinedByDots(
+    counted(bars.filter(({ number }) => number !== undefined).length, 'bar'),
+    counted(runsIn(metres), 'metre'),
+    counted(Math.max(1, runsIn(tempos)), 'tempo'),
+  );
+}
+
+function runsIn<T>(values: readonly T[]): number {
+  return values.filter((value, index) => value !== values[index - 1]).length;
+}
+
+function remarksOnOpening(bars: readonly ScoreBar[], assumed: ScoreTempo): string[] {
+  if (bars[0]?.tempos[0]?.at === 0) return [];
+  const { start, pulse } = withinLimits(assumed);
+  const tempo = tempoLabel(start, start, pulse);
+  return bars.some(({ tempos }) => tempos.length > 0)
+    ? [`The file gives no tempo at the start, so the click sets out at ${tempo}.`]
+    : [`The file gives no tempo, so the click takes the default of ${tempo}.`];
+}

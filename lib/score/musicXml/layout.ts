@@ -1,0 +1,143 @@
+import { times } from '@/lib/lists';
+import { PASSES } from '@/lib/model/limits';
+import { isLess, signatureLength, SLIVER, type ScoreBar } from '@/lib/score/score';
+
+import { symbolAmong, type Direction } from './direction';
+import type { Measure } from './measures';
+import { find, numberOf, textOf, type XmlElement } from './xml';
+
+/** Programs round the lengths of tuplets, so that a measure can miss its length by this much. */
+const TUPLET_ERROR = 1 / 500;
+const SHORTEST_NOTE = 1 / 64;
+
+/** A bar as it stands on the page, before its words and numbers are made sense of. */
+export interface PrintedBar
+  extends
+    Pick<Measure, 'name' | 'implicit' | 'opensPage' | 'hasUnreadableSignature' | 'fermatas'>,
+    Pick<ScoreBar, 'signature' | 'length'> {
+  readonly directions: Direction[];
+  opensRepeat?: boolean;
+  closesRepeat?: ScoreBar['closesRepeat'];
+  opensEnding?: readonly number[];
+  closesEnding?: boolean;
+  /** It ends with a thin line and a thick one. */
+  final?: boolean;
+}
+
+export function layOut(measures: readonly Measure[]): PrintedBar[] {
+  const halves = measures.flatMap(splitAtRepeats);
+  const bars = halves.map(({ bar }) => bar);
+  halves.forEach(({ bar, barlines }, index) => {
+    const [previous = bar, next = bar] = [bars[index - 1], bars[index + 1]];
+    for (const { at, element } of barlines) {
+      const { location = 'right' } = element.attributes;
+      if (location === 'middle' && at > 0) continue;
+      readEnd(element, location === 'right' ? bar : previous);
+      readStart(element, location === 'right' && at > 0 ? next : bar);
+      readEnding(find(element, 'ending'), bar);
+    }
+    bar.opensRepeat ||= bar.directions.some(({ sound }) => sound['forward-repeat']);
+  });
+  return bars;
+}
+
+/** Where parts differ in signature, the first whose notes fill its own sets the bar. */
+function shapeOf({ contents }: Measure): Pick<ScoreBar, 'signature' | 'length'> {
+  const shapes = contents.map(({ signature, length }) => {
+    const full = signature ? signatureLength(signature) : 1;
+    const fills = length === 0 || Math.abs(length - full) < SLIVER;
+    const round = Math.max(1, Math.round(length / SHORTEST_NOTE)) * SHORTEST_NOTE;
+    const real = Math.abs(length - round) < TUPLET_ERROR ? round : length;
+    const rank = Number(!!signature) + 2 * Number(length > 0) + Number(!!signature && fills);
+    return { signature, length: fills ? full : real, rank };
+  });
+  const { signature, length } = shapes.reduce((best, one) => (one.rank > best.rank ? one : best));
+  return { signature, length };
+}
+
+/** A repeat sign within a measure makes two bars of it. */
+function splitAtRepeats(measure: Measure): { bar: PrintedBar; barlines: Measure['barlines'] }[] {
+  const { signature, length } = shapeOf(measure);
+  const { name, implicit, opensPage, hasUnreadableSignature } = measure;
+  const cut = measure.barlines.find(
+    ({ at, element }) =>
+      element.attributes.location === 'middle' &&
+      find(element, 'repeat') &&
+      at > 0 &&
+      isLess(at, length),
+  )?.at;
+
+  function half(start: number, end: number): { bar: PrintedBar; barlines: Measure['barlines'] } {
+    const within = <T extends { readonly at: number }>(things: readonly T[]): T[] =>
+      things
+        .filter(({ at }) => cut === undefined || isLess(at, cut) === (start === 0))
+        .map((thing) => ({ ...thing, at: thing.at - start }));
+    const bar = {
+      name,
+      implicit: implicit || start > 0,
+      opensPage: opensPage && start === 0,
+      hasUnreadableSignature,
+      signature,
+      length: end - start,
+      directions: within(measure.directions),
+      fermatas: within(measure.fermatas),
+    };
+    return { bar, barlines: within(measure.barlines) };
+  }
+
+  return cut === undefined ? [half(0, length)] : [half(0, cut), half(cut, length)];
+}
+
+/** What a bar line says of the bar before it. */
+function readEnd(barline: XmlElement, bar: PrintedBar): void {
+  const repeat = find(barline, 'repeat')?.attributes;
+  if (repeat?.direction === 'backward') {
+    const plays = numberOf(repeat.times) ?? bar.closesRepeat?.plays;
+    bar.closesRepeat = { plays, afterJump: repeat['after-jump'] === 'yes' };
+  }
+  bar.final ||= textOf(find(barline, 'bar-style')) === 'light-heavy';
+  if (find(barline, 'fermata')) bar.fermatas.push({ at: bar.length - SLIVER, length: SLIVER });
+}
+
+/** What a bar line says of the bar after it. */
+function readStart(barline: XmlElement, bar: PrintedBar): void {
+  bar.opensRepeat ||= find(barline, 'repeat')?.attributes.direction === 'forward';
+  const { segno, coda } = barline.attributes;
+  const symbol = symbolAmong(barline.children);
+  if (segno || coda || symbol) {
+    bar.directions.push({ at: 0, words: '', rehearsal: '', symbol, sound: { segno, coda } });
+  }
+}
+
+function readEnding(ending: XmlElement | undefined, bar: PrintedBar): void {
+  if (!ending) return;
+  const { type, number } = ending.attributes;
+  if (type === 'start') bar.opensEnding ??= passesIn(number) ?? passesIn(textOf(ending));
+  else bar.closesEnding = true;
+}
+
+/** Reads "1, 2" and "1.–3.". Undefined if the text names no pass. */
+export function passesIn(text: string = ''): number[] | undefined {
+  const ranges = [...text.slice(0, 4 * PASSES.max).matchAll(/(\d+)(?:\.? ?[-–] ?(\d+))?/g)];
+  const passes = times(PASSES.max, (index) => index + 1).filter((pass) =>
+    ranges.some(([, from, to = from]) => Number(from) <= pass && pass <= Number(to)),
+  );
+  return passes.length > 0 ? passes : undefined;
+}
+
+/** For each bar, the passes of the ending that it lies in. */
+export function endingsOf(bars: readonly PrintedBar[]): ScoreBar['ending'][] {
+  const endings = bars.map((): ScoreBar['ending'] => undefined);
+  bars.forEach(({ opensEnding }, first) => {
+    if (!opensEnding) return;
+    let next = first + 1;
+    while (next < bars.length && !bars[next]?.opensEnding && !bars[next]?.opensRepeat) next++;
+    const reach = bars.slice(first, next);
+    const repeat = reach.findIndex(({ closesRepeat }) => closesRepeat);
+    const stop = reach.findIndex(({ closesRepeat, closesEnding }) => closesRepeat || closesEnding);
+    // The bracket of a long first ending is often drawn over its opening bars only.
+    const meetsNext = repeat === reach.length - 1 && bars[next]?.opensEnding;
+    endings.fill(opensEnding, first, first + 1 + (meetsNext ? repeat : Math.max(stop, 0)));
+  });
+  return endings;
+}
