@@ -12,6 +12,7 @@ import { CAPTION, CELL_GAP, type GridLayout, type Rect } from './layout';
 import { placed, type CellShape } from './shapes';
 
 const ROOM_FOR_A_WORD = 54;
+const ROOM_FOR_A_HOLD = 30;
 const OVERHANG = 10;
 const SIGN_STROKE = 3.5;
 
@@ -33,6 +34,7 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
   const palette = usePalette();
   const slots = shapes.flatMap((shape) => slotsUnder(shape, lane.beats));
   const signs = slots.map(({ beat, box }) => (beat.kriya ? sign(beat.kriya, box) : '')).join('');
+  const firstNumber = (lane.beatsBefore ?? 0) + 1;
   const fermataDrop = CAPTION.number + (signs ? CAPTION.kriya : 0);
 
   return (
@@ -40,11 +42,15 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
       {slots.map(({ beat: { kriya, hold }, box }, index) => (
         <Fragment key={index}>
           <Caption box={box}>
-            {kriya && box.width >= ROOM_FOR_A_WORD ? `${index + 1} ${kriya}` : `${index + 1}`}
+            {kriya && box.width >= ROOM_FOR_A_WORD
+              ? `${firstNumber + index} ${kriya}`
+              : `${firstNumber + index}`}
           </Caption>
           {hold && (
             <Caption box={{ ...box, y: box.y + fermataDrop, height: CAPTION.fermata }}>
-              {`${FERMATA} ${hold === 'cue' ? 'Go' : `×${hold}`}`}
+              {box.width >= ROOM_FOR_A_HOLD
+                ? `${FERMATA} ${hold === 'cue' ? 'Go' : `×${hold}`}`
+                : FERMATA}
             </Caption>
           )}
         </Fragment>

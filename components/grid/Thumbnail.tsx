@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/components/theme/theme';
-import { ACCENTS, type Accent } from '@/lib/model/beat';
+import { ACCENTS, type Accent, type Beat } from '@/lib/model/beat';
+import { cellsOf, type BeatCell } from '@/lib/model/cells';
 
 import { ACCENT_HEIGHT, accentColour } from './cells';
 
@@ -13,36 +14,40 @@ const HEIGHT = 26;
 const STROKE = 1.5;
 
 interface Props {
-  readonly beats?: readonly { readonly accent: Accent }[];
+  readonly beats?: readonly Beat[];
   readonly scale?: number;
 }
 
 /** A bar's accents in miniature, for a list. */
 export function Thumbnail({ beats = [], scale = 1 }: Props): ReactNode {
   const palette = usePalette();
+  const cells = cellsOf({ beats });
   const pitch = WIDTH / Math.max(4, beats.length);
   const width = Math.max(0, pitch - STROKE - Math.min(1.5, pitch / 4));
 
   function outline(accent: Accent): string {
     const height = accent === 'muted' ? 0.5 : HEIGHT * ACCENT_HEIGHT[accent] - STROKE;
-    const bar = (index: number): string =>
-      `M${index * pitch + STROKE / 2} ${HEIGHT - STROKE / 2}v${-height}h${width}v${height}z`;
-    return beats.map((beat, index) => (beat.accent === accent ? bar(index) : '')).join('');
+    const bar = ({ first, span }: BeatCell): string =>
+      `M${first * pitch + STROKE / 2} ${HEIGHT - STROKE / 2}` +
+      `v${-height}h${width + (span - 1) * pitch}v${height}z`;
+    return cells.map((cell) => (cell.beat.accent === accent ? bar(cell) : '')).join('');
   }
 
   return (
     <View aria-hidden>
       <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {ACCENTS.filter((accent) => beats.some((beat) => beat.accent === accent)).map((accent) => (
-          <Path
-            key={accent}
-            d={outline(accent)}
-            fill={accentColour(accent, palette)}
-            stroke={accentColour(accent, palette)}
-            strokeWidth={STROKE}
-            strokeLinejoin="round"
-          />
-        ))}
+        {ACCENTS.filter((accent) => cells.some(({ beat }) => beat.accent === accent)).map(
+          (accent) => (
+            <Path
+              key={accent}
+              d={outline(accent)}
+              fill={accentColour(accent, palette)}
+              stroke={accentColour(accent, palette)}
+              strokeWidth={STROKE}
+              strokeLinejoin="round"
+            />
+          ),
+        )}
       </Svg>
     </View>
   );

@@ -34,6 +34,8 @@ export interface Lane {
   readonly groups: readonly number[];
   /** The beats to caption. A lane of subdivisions or hits has none. */
   readonly beats: readonly Beat[];
+  /** The beats of a long bar that come before these, which the captions count on from. */
+  readonly beatsBefore?: number;
   /** What a screen reader calls a cell. */
   readonly noun: string;
   litCell(light: Light): number | undefined;
@@ -55,7 +57,7 @@ export function accentColour(accent: Accent, palette: Palette): string {
   return accent === 'normal' ? palette.normalBeat : palette.softBeat;
 }
 
-export function beatLane(grid: Grid, address: GridAddress): Lane {
+export function beatLane(grid: Grid, address: GridAddress, beatsBefore?: number): Lane {
   const cells = cellsOf(grid).map((cell) => ({
     accent: cell.beat.accent,
     ticks: ticksOf(grid, cell),
@@ -67,6 +69,7 @@ export function beatLane(grid: Grid, address: GridAddress): Lane {
     cells,
     groups: grid.groups,
     beats: grid.beats,
+    beatsBefore,
     noun: 'Beat',
     litCell: (light) => (fallsOn(light, address) ? light.cell : undefined),
   };

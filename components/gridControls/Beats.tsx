@@ -54,10 +54,12 @@ export function Beats(props: Props): ReactNode {
   return (
     <>
       <View style={styles.line}>
-        <Text variant="title">{metreLabel([grid])}</Text>
-        <Text variant="caption" numberOfLines={2} style={styles.fill}>
-          {joinedByDots(groupingLabel([grid]), feelLabel(grid))}
-        </Text>
+        <View style={[styles.fill, styles.metre]}>
+          <Text variant="title">{metreLabel([grid])}</Text>
+          <Text variant="caption" numberOfLines={1}>
+            {joinedByDots(groupingLabel([grid]), feelLabel(grid))}
+          </Text>
+        </View>
         <Stepper
           label="Beats"
           buttonLabels={['Remove beat', 'Add beat']}
@@ -69,7 +71,7 @@ export function Beats(props: Props): ReactNode {
         />
       </View>
       <EditableGrid lane={lane} onTap={cycleAccent} onHold={openSheet} />
-      <View style={[styles.line, styles.hint]}>
+      <View style={styles.line}>
         <Text variant="caption" style={styles.fill}>
           Tap a beat to change its accent. Hold it for more.
         </Text>
@@ -89,8 +91,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.s,
-    paddingVertical: SPACE.m,
+    paddingVertical: SPACE.xs,
   },
-  hint: { paddingVertical: SPACE.xs },
+  metre: { minWidth: 120, minHeight: 60, justifyContent: 'center' },
   fill: { flex: 1, minWidth: 0 },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { beatLane } from '@/components/grid/cells';
 import { Picture } from '@/components/grid/Picture';
-import { ChoiceRow } from '@/components/ui/Choice';
+import { ChoiceTable } from '@/components/ui/Choice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { times } from '@/lib/lists';
@@ -30,14 +30,17 @@ export function TupletForm(props: BeatProps): ReactNode {
   return (
     <>
       <Picture lane={beatLane(grid, props)} height={128} />
-      <ChoiceRow
+      <ChoiceTable
         label="Notes"
+        columns={5}
         options={upTo(SUBDIVISIONS.max)}
         value={beat.subdivisions}
         onChange={(count) => change((old) => withSubdivisions(old, count))}
       />
-      <ChoiceRow
+      <ChoiceTable
         label="Over beats"
+        hint={`From beat ${first + 1}`}
+        columns={5}
         options={upTo(grid.beats.length - first)}
         value={span}
         onChange={(count) => onEdit((draft) => withSpread(draft, first, count))}

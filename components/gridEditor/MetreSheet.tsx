@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FeelForm } from '@/components/gridControls/FeelForm';
 import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
-import { Choice } from '@/components/ui/Choice';
+import { ChoiceTable } from '@/components/ui/Choice';
 import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -39,7 +39,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   return (
     <Sheet
       title="Metre and pulse"
-      height={560}
+      height={580}
       onDone={unreadable ? commitEntry : undefined}
       onClose={onClose}
     >
@@ -59,10 +59,10 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
         onBlur={commitEntry}
       />
       <FeelForm grid={pattern} onEdit={edit} />
-      <Text style={styles.label}>Pulse</Text>
-      <Text variant="caption">The note that BPM counts.</Text>
-      <Choice
+      <ChoiceTable
         label="Pulse"
+        hint="The note that BPM counts"
+        columns={3}
         options={[...new Set([undefined, ...PULSES, pattern.pulse])]}
         value={pattern.pulse}
         textOf={pulseName}

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { layersLabel } from '@/components/gridControls/LayersForm';
 import { BpmRow } from '@/components/tempo/BpmRow';
 import { Card } from '@/components/ui/Card';
-import { ChoiceRow } from '@/components/ui/Choice';
+import { Choice } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { Row } from '@/components/ui/Row';
 import { startBpm, withStartBpm } from '@/lib/model/pattern';
 import { feelLabel, groupingLabel } from '@/lib/text/gridLabels';
 import { joinedByDots, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
@@ -12,7 +13,7 @@ import { joinedByDots, patternTempoLabel, pulseSymbol } from '@/lib/text/labels'
 import type { PatternProps } from './patternProps';
 import { TapTempo } from './TapTempo';
 
-/** Any other unit is typed as part of the metre, and then has a button too. */
+/** Any other unit is typed as part of the metre. */
 const BEAT_UNITS = [2, 4, 8, 16];
 
 export type OptionSheet = 'ramp' | 'metre' | 'layers';
@@ -22,7 +23,7 @@ interface Props extends PatternProps {
 }
 
 export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
-  const { rampEnabled, pulse } = pattern;
+  const { rampEnabled, pulse, beatUnit } = pattern;
   const setBpm = (bpm: number): void => edit((draft) => withStartBpm(draft, bpm));
 
   return (
@@ -36,12 +37,17 @@ export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
       >
         <TapTempo onTempo={setBpm} />
       </BpmRow>
-      <ChoiceRow
+      <Row
         label="Beat unit"
-        options={[...new Set([...BEAT_UNITS, pattern.beatUnit])]}
-        value={pattern.beatUnit}
-        onChange={(beatUnit) => edit((draft) => ({ ...draft, beatUnit }))}
-      />
+        hint={BEAT_UNITS.includes(beatUnit) ? undefined : `Typed: ${beatUnit}`}
+      >
+        <Choice
+          label="Beat unit"
+          options={BEAT_UNITS}
+          value={beatUnit}
+          onChange={(unit) => edit((draft) => ({ ...draft, beatUnit: unit }))}
+        />
+      </Row>
       <LinkRow
         label="Tempo ramp"
         value={rampEnabled ? patternTempoLabel(pattern) : 'Off'}

@@ -8,7 +8,7 @@ import { openEditor } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
-import { accentsOfGroups } from '@/lib/model/grid';
+import { plainGrid } from '@/lib/model/grid';
 import type { Pattern } from '@/lib/model/pattern';
 import type { RecordKind } from '@/lib/model/record';
 import type { Sequence } from '@/lib/model/sequence';
@@ -22,7 +22,7 @@ const WHEN_EMPTY = {
   pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a grid' },
   sequence: { text: 'No sequences yet. Link grids into a piece.', action: 'Create a sequence' },
 };
-const EMBLEM = accentsOfGroups([2, 2, 3]).map((accent) => ({ accent }));
+const EMBLEM = plainGrid([2, 2, 3], 8).beats;
 
 export function LibraryTab({ kind }: { readonly kind: RecordKind }): ReactNode {
   const records = useLibrary<ReadonlyMap<string, Pattern | Sequence>>((all) => all[`${kind}s`]);

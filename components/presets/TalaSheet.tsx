@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { useIsPlaying, useServices } from '@/components/hooks/services';
-import { MusicSummary } from '@/components/grid/MusicSummary';
 import { Sheet } from '@/components/shell/Sheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Choice, ChoiceRow } from '@/components/ui/Choice';
-import { SectionTitle } from '@/components/ui/SectionTitle';
+import { ChoiceRow, ChoiceTable } from '@/components/ui/Choice';
+import { Text } from '@/components/ui/Text';
 import { refTo } from '@/lib/model/libraryEdits';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Sequence } from '@/lib/model/sequence';
@@ -59,30 +58,29 @@ export function TalaSheet({ adding, onPreview, onAdd, onClose }: Props): ReactNo
 
   return (
     <Sheet title="Choose a tāla" doneLabel="Cancel" footer={footer} onClose={onClose}>
-      <MusicSummary
-        grid={preset.steps[0].bar[0]}
-        title={preset.name}
-        detail={preset.summary}
-        clipped
-      />
-      <SectionTitle>Family</SectionTitle>
-      <Choice
+      <Text variant="strong" tone="action" numberOfLines={1} aria-live="polite">
+        {preset.summary}
+      </Text>
+      <ChoiceTable
         label="Family"
+        columns={4}
         options={FAMILIES}
         value={tala.family}
         onChange={(family) => choose({ family })}
       />
-      <SectionTitle>Jāti: beats in a laghu</SectionTitle>
-      <Choice
+      <ChoiceTable
         label="Jāti"
+        hint="Beats in a laghu"
+        columns={3}
         options={JATIS}
         value={tala.jati}
         textOf={jatiText}
         onChange={(jati) => choose({ jati })}
       />
-      <SectionTitle>Nadai: notes in a beat</SectionTitle>
-      <Choice
+      <ChoiceTable
         label="Nadai"
+        hint="Notes in a beat"
+        columns={3}
         options={[undefined, ...JATIS]}
         value={tala.nadai}
         textOf={jatiText}

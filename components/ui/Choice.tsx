@@ -5,6 +5,7 @@ import { SPACE } from '@/components/theme/tokens';
 
 import { Chip } from './Chip';
 import { Row } from './Row';
+import { Text } from './Text';
 
 interface Props<Value> {
   readonly label: string;
@@ -16,17 +17,10 @@ interface Props<Value> {
 
 /** One of a few options, all in view. */
 export function Choice<Value>(props: Props<Value>): ReactNode {
-  const { label, options, value, onChange, textOf = String } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <Chip
-          key={String(option)}
-          role="radio"
-          aria-checked={option === value}
-          text={textOf(option)}
-          onPress={() => onChange(option)}
-        />
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {props.options.map((option) => (
+        <Option key={String(option)} {...props} option={option} />
       ))}
     </View>
   );
@@ -40,6 +34,53 @@ export function ChoiceRow<Value>(props: Props<Value>): ReactNode {
   );
 }
 
+interface TableProps<Value> extends Props<Value> {
+  readonly hint?: string;
+  /** Large text makes do with fewer. */
+  readonly columns: number;
+}
+
+/** For more options than fit beside their label. */
+export function ChoiceTable<Value>({ hint, columns, ...props }: TableProps<Value>): ReactNode {
+  const share = { minWidth: `${Math.floor(100 / columns)}%` } as const;
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Text>{props.label}</Text>
+        {hint && <Text variant="caption">{hint}</Text>}
+      </View>
+      <View role="radiogroup" aria-label={props.label} style={styles.table}>
+        {props.options.map((option) => (
+          <View key={String(option)} style={[styles.place, share]}>
+            <Option {...props} option={option} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function Option<Value>(props: Props<Value> & { readonly option: Value }): ReactNode {
+  const { option, value, onChange, textOf = String } = props;
+  return (
+    <Chip
+      role="radio"
+      aria-checked={option === value}
+      text={textOf(option)}
+      onPress={() => onChange(option)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.s,
+    paddingVertical: SPACE.s,
+  },
+  table: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs / 2 },
+  place: { maxWidth: '100%', padding: SPACE.xs / 2 },
 });

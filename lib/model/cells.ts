@@ -23,7 +23,7 @@ const cellsOfBeats = cached((beats: readonly Beat[]): readonly BeatCell[] => {
 });
 
 /** A beat under a tuplet has no cell. It keeps its settings for when the tuplet is taken away. */
-export function cellsOf({ beats }: Grid): readonly BeatCell[] {
+export function cellsOf({ beats }: Pick<Grid, 'beats'>): readonly BeatCell[] {
   return cellsOfBeats(beats);
 }
 

@@ -158,7 +158,8 @@ test('a typed metre sets beats, unit and accents, and a bad one is named', async
 
 test('beats that are removed and added again come back as they were', async ({ page }) => {
   await openPattern(page, aGrid('3+2+2/8'));
-  for (const name of ['Remove beat', 'Remove beat', 'Add beat', 'Add beat']) await button(page, name).tap();
+  for (const name of ['Remove beat', 'Remove beat', 'Add beat', 'Add beat'])
+    await button(page, name).tap();
   await expect(screen(page)).toContainText('3+2+2');
   expect(await accentsOf(beats(page))).toBe('strong none none normal none normal none');
 });

@@ -71,11 +71,16 @@ test('a triplet within a triplet is set in the Tuplet page', async ({ page, ear 
   await expectToHear(ear, [1 / 3, 1 / 3, 1 / 9, 1 / 9, 1 / 9]);
 });
 
-test('a typed metre offers the feel that suits it, and a sheet says that it waits', async ({ page }) => {
+test('a typed metre offers the feel that suits it, and a sheet says that it waits', async ({
+  page,
+}) => {
   await openPattern(page, { beats: 20, bpm: 20 });
   await play(page);
   await row(page, 'Metre and pulse').tap();
-  const fields = () => sheet(page).getByRole('textbox').evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
+  const fields = () =>
+    sheet(page)
+      .getByRole('textbox')
+      .evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
   await expect.poll(fields).toEqual(['Metre']);
   await enter(page, 'Metre', '6/8');
   await expect.poll(fields).toEqual(['Metre', 'Lilt']);
