@@ -1,12 +1,16 @@
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { Providers } from '@/components/shell/Providers';
+import { stepsOf } from '@/lib/model/sequence';
+import { linkedIds } from '@/lib/model/step';
 import { createServices } from '@/services/createServices';
 import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeDevice } from '@/tests/fakes/fakeDevice';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
-const five = aPattern({ name: 'Five', beats: 5, ramp: [60, 110] });
+const five = aPattern({ name: 'Five', beats: 5, ramp: [60, 110], pulse: '1/4' });
 const piece = aSequence([aLink(seven), aLink(five, { repeats: 2 })]);
 
 async function launch(initialUrl) {
@@ -37,6 +41,7 @@ async function layOut() {
   }
 }
 
+const linksIn = (sequence) => stepsOf(sequence).flatMap(linkedIds);
 const control = (name, role = 'button') => screen.findByRole(role, { name });
 const press = async (name, role) => fireEvent.press(await control(name, role));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -66,7 +71,7 @@ test("a screen reader opens a beat's sheet, and the other sheets edit the grid",
   await press(/Tempo ramp/);
   await press('Tempo change across grid', 'switch');
   await layOut();
-  await actOn('Curve handle', 'increment', 'slider');
+  await actOn('Curve handle', 'increment', 'adjustable');
   await press(/Metre and pulse/);
   await type('Metre', '2+2+3/8');
   await press(/Layers/);
@@ -95,8 +100,47 @@ test('a screen reader reorders steps', async () => {
   const app = await launch(`/sequence/${piece.id}`);
   await actOn('Reorder step 2', 'Move up');
   await press('Save');
-  const { steps } = app.stored(`sequence:${piece.id}`);
-  expect(steps.map(({ patternId }) => patternId)).toEqual([five.id, seven.id]);
+  expect(linksIn(app.stored(`sequence:${piece.id}`))).toEqual([five.id, seven.id]);
+});
+
+test('a screen reader says a note by its name', async () => {
+  await launch(`/sequence/${piece.id}`);
+  const row = await control('Five, saved pattern, bar 2, quarter note = 60 → 110, ×2');
+  expect(within(row).getByText('♩ = 60 → 110')).toHaveAccessibleName('quarter note = 60 → 110');
+});
+
+/**
+ * iOS drops a touch if its view, or one round it, is remounted, reordered, wrapped to clip a shadow
+ * or flattened into its parent. A view that cannot be flattened may still move, fade or be rounded.
+ */
+function structureOver(view) {
+  if (!view.parent) return [];
+  const isFree = (key) => view.props.collapsable === false && /transform|opacity|Radius/.test(key);
+  const style = Object.entries(StyleSheet.flatten([view.props.style])).filter(
+    ([key]) => !isFree(key),
+  );
+  const place = view.parent.children.indexOf(view);
+  return [{ type: view.type, place, style }, ...structureOver(view.parent)];
+}
+
+test.each([
+  ['reorder', 'Reorder step 1', { absoluteY: 160 }, [five.id, seven.id]],
+  ['swipe', /^Seven/, { translationX: -200 }, [five.id]],
+])('no view under a finger changes its structure in a %s', async (name, target, moved, links) => {
+  const app = await launch(`/sequence/${piece.id}`);
+  const touched = await control(target);
+  const atRest = structureOver(touched);
+  const finger = createGestureController(name);
+
+  await act(() => finger.begin({ y: 10, absoluteY: 10 }));
+  await act(() => finger.activate(moved));
+  await act(() => finger.update(moved));
+  expect(screen.getAllByText('Seven', { includeHiddenElements: true })).toHaveLength(2);
+  expect(touched).toBeOnTheScreen();
+  expect(structureOver(touched)).toEqual(atRest);
+
+  await act(() => finger.end(moved));
+  expect(linksIn(app.drafts.sequence.find(piece.id))).toEqual(links);
 });
 
 test('the Player follows the sound, and reports an interruption', async () => {
@@ -108,7 +152,7 @@ test('the Player follows the sound, and reports an interruption', async () => {
   expect(screen.getByTestId('live-bpm')).toHaveTextContent('70');
   await act(() => app.session.emit('interrupted'));
   expect(await screen.findByText('Playback interrupted')).toBeOnTheScreen();
-  await actOn('Volume', 'decrement', 'slider');
+  await actOn('Volume', 'decrement', 'adjustable');
   expect(app.stored('settings').volume).toBe(0.75);
 });
 
@@ -117,7 +161,7 @@ test('a screen reader deletes a used pattern, after the warning', async () => {
   await actOn(/Five · 5 beats/, 'Delete');
   expect(await screen.findByText(/Used in 1 sequence/)).toBeOnTheScreen();
   await press('Delete');
-  expect(app.stored(`sequence:${piece.id}`).steps).toHaveLength(1);
+  expect(linksIn(app.stored(`sequence:${piece.id}`))).toEqual([seven.id]);
 });
 
 test('a preset becomes an ordinary pattern', async () => {
