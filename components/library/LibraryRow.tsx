@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
 import { useServices } from '@/components/hooks/services';
-import { useInset, useIsNarrow } from '@/components/hooks/useIsCramped';
+import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openEditor } from '@/components/shell/navigation';
 import { themed } from '@/components/theme/theme';
 import { SPACE, TOUCH } from '@/components/theme/tokens';
@@ -38,7 +38,6 @@ interface RowAction extends NamedAction {
 export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props): ReactNode {
   const { library, backups, openMusic, notices } = useServices();
   const styles = useStyles();
-  const inset = useInset();
   const labelled = !useIsNarrow();
   const actionWidth = labelled ? ACTION_WIDTH : TOUCH;
   const held = useRef(false);
@@ -92,7 +91,7 @@ export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props)
       }
     >
       {(swiping) => (
-        <View style={[inset, styles.row]}>
+        <View style={styles.row}>
           <Touch
             style={styles.summary}
             onPress={() => swiping || (swiped ? show(false) : openEditor(subject))}
@@ -129,7 +128,7 @@ export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props)
 }
 
 const useStyles = themed((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m },
   summary: { flex: 1, marginRight: SPACE.xs },
   more: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   action: { alignItems: 'center', justifyContent: 'center', gap: 2 },

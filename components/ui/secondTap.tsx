@@ -11,37 +11,41 @@ import { TOUCH } from '@/components/theme/tokens';
 const COVERED_MS = 400;
 const REACH = TOUCH / 2;
 
-interface Point {
+interface Tap {
   readonly x: number;
   readonly y: number;
+  readonly time: number;
 }
 
-const useCover = create<{ readonly spot?: Point }>(() => ({}));
+/** The `last` tap that was covered, and that same tap as `spot` for as long as its cover lies. */
+const useCover = create<{ readonly last?: Tap; readonly spot?: Tap }>(() => ({}));
 
 /**
  * Whether a press may act. A control that takes fast taps gives its view as `rapid`, and is left
  * uncovered for as long as it stays under the finger.
  */
-export function takeTap(
-  { nativeEvent }: GestureResponderEvent,
-  rapid?: HostInstance | null,
-): boolean {
-  const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+export function takeTap(event: GestureResponderEvent, rapid?: HostInstance | null): boolean {
+  const tap = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, time: event.timeStamp };
   // A key or a screen reader presses at no point of the screen.
   if (!tap.x && !tap.y) return true;
 
-  // On a phone, the second touch can begin before the cover is drawn.
-  const { spot } = useCover.getState();
-  if (spot && Math.abs(tap.x - spot.x) < REACH && Math.abs(tap.y - spot.y) < REACH) return false;
+  // While the app is busy, a second tap can come before the cover is drawn.
+  const { last } = useCover.getState();
+  if (last && follows(tap, last)) return false;
 
-  const cover = (): void => useCover.setState({ spot: tap });
+  const cover = (): void => useCover.setState({ last: tap, spot: tap });
   if (rapid) requestAnimationFrame(() => liesUnder(tap, rapid) || cover());
   else cover();
   return true;
 }
 
+function follows(tap: Tap, last: Tap): boolean {
+  const distance = Math.max(Math.abs(tap.x - last.x), Math.abs(tap.y - last.y));
+  return distance < REACH && tap.time - last.time < COVERED_MS;
+}
+
 /** A view that is gone has no size. */
-function liesUnder({ x, y }: Point, view: HostInstance): boolean {
+function liesUnder({ x, y }: Tap, view: HostInstance): boolean {
   const { left, right, top, bottom } = view.getBoundingClientRect();
   return x >= left - 1 && x <= right + 1 && y >= top - 1 && y <= bottom + 1;
 }
@@ -50,7 +54,7 @@ function liesUnder({ x, y }: Point, view: HostInstance): boolean {
 export function SecondTapCover(): ReactNode {
   const tapped = useCover(({ spot }) => spot);
   // A browser would give the tap to what lies beneath, if the cover went while a finger is on it.
-  const [touched, setTouched] = useState<Point>();
+  const [touched, setTouched] = useState<Tap>();
   const spot = tapped ?? touched;
 
   useEffect(() => {

@@ -17,10 +17,12 @@ export async function tap(page, place) {
 /** Two taps on one spot, whatever is there by the second. */
 export async function doubleTap(page, place, gapMs = 60) {
   const point = await startOf(page, place);
-  const finger = await fingerOn(page);
-  // Nothing waits for the page to answer, so a busy one gets the taps as a hand would give them.
+  // The taps carry their own times and wait for no answer, so a busy machine changes nothing.
+  let time = Date.now();
+  const finger = await fingerOn(page, () => time / 1000);
   const first = [finger.down(point), finger.lift()];
   await sleep(gapMs);
+  time += gapMs;
   await Promise.all([...first, finger.down(point), finger.up()]);
 }
 
