@@ -70,7 +70,7 @@ export function beatsOf(bar) {
 }
 
 function ownClicks({ accent, subAccents, sound }) {
-  if (accent === 'muted') return [];
+  if (accent === 'muted' || subAccents.length === 1) return click(0, accent, sound);
   return subAccents.flatMap((each, at) =>
     click(at / subAccents.length, each, sound, at > 0 ? SUBDIVISION_GAINS : GAINS),
   );

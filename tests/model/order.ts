@@ -123,7 +123,12 @@ function afterDrag(music, bar) {
   const latest = withId(stepsOf(music), bar.stepId) ? music : bar.music;
   if (withId(stepsOf(latest), bar.stepId).sectionId === bar.pass.sectionId) return bar;
   const { grids, stated, carries, carried, isEnding } = bar;
-  return { ...arriveAt(latest, bar), grids, stated, carries, carried, isEnding };
+  const there = arriveAt(latest, bar);
+  const { sectionId, plays } = there.pass;
+  const splitOrJoined =
+    !bar.known.includes(sectionId) || !withId(sectionsOf(latest), bar.pass.sectionId);
+  const pass = splitOrJoined ? { ...bar.pass, sectionId, plays } : there.pass;
+  return { ...there, pass, grids, stated, carries, carried, isEnding };
 }
 
 /** A bar's first playing. Carry comes from the steps above it, endings that lead back aside. */
