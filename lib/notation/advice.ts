@@ -12,13 +12,21 @@ const ADVICE: Partial<Record<Token['kind'], string>> = {
   cue: 'needs brackets before it, round the bars that repeat until Go, as in (7/8x2)cue',
   noTarget: 'needs the tempo that it leads to, as in rit. >88 or accel. >140',
   looseNote: 'needs = between the note and its tempo, as in e=200',
+  barRange: 'needs a first bar and a count, as in bar 9 4/4x8',
+  metreInWords: 'needs its sign or its figures; write C, ¢, 4/4 or 2/2',
+  figure: 'could be a count or a tempo; write 4/4x8 or 4/4 @ 120',
   jump: 'cannot be typed; put |: and :| round the bars that repeat, or type them again',
   fermata: 'cannot be typed; add the bar, and then set the fermata on its beat',
 };
 
 /** For a token that cannot be read where it stands. It is worded to follow a quotation. */
 export function adviceOn({ kind, text }: Token): string {
-  const parse = /[=>@]|bpm/.test(text) ? parseTempoMark : /[+/]/.test(text) && parseMetres;
-  const attempt = parse && parse(text);
-  return ADVICE[kind] ?? (attempt && !attempt.ok ? attempt.problem : NEITHER);
+  return ADVICE[kind] ?? problemWith(text) ?? NEITHER;
+}
+
+/** Its signs show whether a tempo or a bar was meant. */
+function problemWith(text: string): string | undefined {
+  if (!/[=>@+/]|bpm/.test(text)) return undefined;
+  const attempt = /[=>@]|bpm/.test(text) ? parseTempoMark(text) : parseMetres(text);
+  return attempt.ok ? undefined : attempt.problem;
 }

@@ -16,7 +16,7 @@ const NO_REPEAT_COLON = raw`:(?!\|)`;
 
 const LETTER = raw`[a-z\u00c0-\u1fff\u3040-\ud7a3]`;
 const WORD = raw`${LETTER}${anyOf(LETTER, `[.'-]`)}{0,30}(?!${LETTER}),?`;
-const GRADUAL = raw`\b(?:(?:rit|rall|accel|allarg)(?:ard|ent|er)?(?:ando)?|string(?:endo)?)\b\.{0,3}`;
+const GRADUAL = raw`\b(?:(?:rit|rall|accel|allarg)(?:ard|ent|er)?(?:ando)?|stringendo)\b\.{0,3}`;
 
 const SUM = raw`\d+(?: ?\+ ?\d+)*`;
 const SIGNATURE = anyOf(raw`${anyOf(SUM, bracketed(SUM))} ?/ ?\d+`, '[c¢]');
@@ -61,9 +61,16 @@ const ENDING =
   anyOf(raw`(?<=\|)`, raw`(?<=\| )(?=[\d,-]{1,20}\.)`) +
   raw`(?!(?=\d\d)${TEMPO})\d\d?(?:(?:\.?, ?|\.?-|\.)\d\d?){0,98}\.?(?=$|\n| (?![+/=.x]))`;
 
-const NAME_WORD = raw`(?!c?x ?\d|${TIMES}\b)(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d))+`;
-/** Within a row, a C before a name is a bar. */
-const NAME = raw`(?!¢|c(?<!(?:^|[\n,;]) ?c) [^:])${NAME_WORD}(?: ${NAME_WORD}){0,20} ?`;
+const LOOSE_COUNT = anyOf(TIMES, raw`\d+ (?:bars?|measures?)(?: of)?`);
+const BAR_RANGE = raw`(?:(?:bars?|measures?|mm?\.?) ?)?\d+ ?- ?\d+`;
+const JUMP = raw`(?:d\. ?[cs]|da capo|dal segno)\b\.?`;
+const FERMATA = raw`fermata\b|\ud834\udd10`;
+/** What changes the music must not pass for part of a name. */
+const INSTRUCTION = anyOf(raw`c?x ?\d`, raw`\d+ ?(?:x|times|bars|bpm)\b`, GRADUAL, JUMP, FERMATA);
+
+const NAME_WORD = raw`(?!${INSTRUCTION})(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d))+`;
+/** Within a row, a C or a figure before a name belongs to the music before it. */
+const NAME = raw`(?!¢|(?<!(?:^|[\n,;]) ?)(?:c|\d+) [^:])${NAME_WORD}(?: ${NAME_WORD}){0,20} ?`;
 
 /** All up to the next separator. A space beside a sign parts nothing. */
 const ANYTHING = raw`[^ \n,;|]+(?:(?:(?<=[+/=>]) | (?=[+/=]))[^ \n,;|]+)*`;
@@ -91,19 +98,24 @@ export const VOCABULARY = [
   rule('barNumber', raw`(?:bar|measure|m\.?) ?\d+${END}${maybe(NO_REPEAT_COLON)}`),
   rule('pickup', raw`(?:pick[ -]?up|anacrusis)\b:?`),
   rule('cue', raw`(?:(?:until|on) )?cue\b(?!(?: \d+)? ?${NO_REPEAT_COLON})`),
+  rule('barRange', `${BAR_RANGE}(?= ?:| ${BAR})`),
   rule('name', NAME + NO_REPEAT_COLON),
   rule('bar', BAR),
-  rule('label', raw`\[(?! ?])[^\n|=>/+()[\]]+](?! ?/)`),
+  rule('label', raw`\[(?! ?(?:]|${INSTRUCTION}))[^\n|=>/+()[\]]+](?! ?/)`),
   rule('open', '[([]'),
 
-  rule('looseCount', raw`(?:${TIMES}|\d+ (?:bars?|measures?)(?: of)?|x(?= ?${BAR}))(?: ?${BAR})?`),
+  rule('looseCount', raw`(?:${LOOSE_COUNT}|x(?= ?${BAR}))(?: ?${BAR})?`),
   rule('count', raw`x(?!${LETTER})(?: ?[\d.-]+)?`),
   rule('noTarget', raw`${GRADUAL}(?!\.|(?: ${WORD}){0,4}[ (-]{0,9}${RAMP})`),
   rule('looseNote', raw`${anyOf(...NOTE_NAMES, 'note', 'triplet')}s?\.?(?= ?(?:[\d>]|${AT}|trip))`),
-  rule('jump', raw`(?:d\. ?[cs]|da capo|dal segno|repeat|twice)\b\.?`),
-  rule('fermata', raw`fermata\b|\ud834\udd10`),
+  rule('jump', anyOf(JUMP, raw`repeat\b`, 'twice')),
+  rule('fermata', FERMATA),
+  rule('metreInWords', '(?:common|cut) time'),
+
+  rule('name', NAME + anyOf(raw`:(?=\|:)`, `(?=${TEMPO}:)`)),
   // The words of "Allegro ma non troppo q=120" add nothing to its figure.
   rule('filler', `${WORD}(?=(?: ${WORD}){0,12}[ -]{0,9}${anyOf(TEMPO, TEMPO_OF_ROW)})`),
+  rule('figure', raw`\d+${END}`),
   rule('unknown', ANYTHING),
 ] as const;
 

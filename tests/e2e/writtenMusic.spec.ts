@@ -1,9 +1,10 @@
 import { aLayer, aPattern } from '../builders';
 import { button, field, open, option, sheet, tab, toggle } from './support/app';
-import { beat, openPattern, openSequence, play, row, screen, steps } from './support/editors';
+import { beat, openPattern, openPiece, openSequence, play, row, screen, steps, typePassage } from './support/editors';
 import {
   divided,
   expectToHear,
+  expectToHearOnly,
   gapsBetween,
   loudest,
   ramped,
@@ -68,7 +69,7 @@ test.describe('from the Library to sound', () => {
     await row(page, 'Layers').tap();
     await button(page, 'Add layer').tap();
     await expect(option(page, 'Polyrhythm')).toBeChecked();
-    await field(page, 'Pulses').fill('5');
+    await field(page, 'Hits').fill('5');
     await button(page, 'Done').tap();
     await play(page);
 
@@ -82,13 +83,50 @@ test.describe('from the Library to sound', () => {
     await button(page, 'Add Adi tāla').tap();
     await play(page);
 
-    const marks = ['clap', 'finger', 'finger', 'finger', 'clap', 'wave', 'clap', 'wave'];
-    for (const [index, mark] of marks.entries()) {
-      await expect(beat(page, index + 1)).toHaveAccessibleName(RegExp(mark));
+    const kriyas = ['clap', 'finger', 'finger', 'finger', 'clap', 'wave', 'clap', 'wave'];
+    for (const [index, kriya] of kriyas.entries()) {
+      await expect(beat(page, index + 1)).toHaveAccessibleName(RegExp(kriya));
     }
     await expectToHear(ear, steady(1, Number(await field(page, 'BPM').inputValue())));
     expect(await taps()).toBe(3);
   });
+});
+
+test('the keys type at the caret and leave the keyboard open, and a mistake adds nothing', async ({ page }) => {
+  await openPiece(page, []);
+  await button(page, 'Type a passage').tap();
+  const passage = field(page, 'Passage');
+  await expect(passage).toBeFocused();
+  await page.keyboard.type('223');
+  await button(page, 'Slash').tap();
+  await page.keyboard.type('8');
+  await expect(sheet(page).getByRole('alert')).toContainText('“223/8” (bar 1)');
+  await expect(button(page, 'Add bars')).toBeDisabled();
+
+  await page.keyboard.press('Home');
+  await button(page, 'Eighth note').tap();
+  await button(page, 'Equals').tap();
+  await page.keyboard.type('200 ');
+  for (const press of ['tap', 'click']) {
+    await page.keyboard.press('ArrowRight');
+    await button(page, 'Plus')[press]();
+  }
+  await expect(passage).toHaveValue('e=200 2+2+3/8');
+  await expect(passage).toBeFocused();
+  await expect(page.getByRole('group', { name: 'Preview' })).toContainText('♪ = 200');
+
+  await button(page, 'Done').tap();
+  await expect(steps(page)).toContainText(['2+2+3']);
+});
+
+test('a typed modulation follows the music before it, in any beat unit', async ({ page, ear }) => {
+  await openPiece(page, []);
+  await typePassage(page, 'q=120 2/6');
+  await typePassage(page, '4/12 5/32 e3=e 2/4');
+  await play(page);
+
+  const before = [...repeated(2, 1 / 3), ...repeated(4, 1 / 6), ...repeated(5, 0.0625)];
+  await expectToHearOnly(ear, [...before, ...steady(2, 180)]);
 });
 
 test('the pulse sets the length of a beat, and a fermata multiplies it', async ({ page, ear }) => {

@@ -31,6 +31,7 @@ test.each([
   ['(4/4 |1 3/4 |2 5/4)cue', ['xcue: 4/4 3/4@1 5/4@2']],
 
   ['Verse: 4/4x8 Chorus 2: (3/4 2/4)x2', ['Verse x1: 4/4x8', 'Chorus 2 x2: 3/4 2/4']],
+  ['12 bar blues: 4/4x12 String solo: 3/4', ['12 bar blues x1: 4/4x12', 'String solo x1: 3/4']],
   ['C: C Coda: |:C:|', ['C x1: 4/4', 'Coda x2: 4/4']],
   ['C x4 2nd verse: 3/4\nC part: 2/4', ['x1: 4/4x4', '2nd verse x1: 3/4', 'C part x1: 2/4']],
   ['(7/8)cue Solo/Break: 4/4, Cue 3: 3/4', ['xcue: 7/8', 'Solo/Break x1: 4/4', 'Cue 3 x1: 3/4']],
