@@ -1,6 +1,16 @@
 import { aLayer, aPattern } from '../builders';
 import { button, field, open, option, sheet, tab, toggle } from './support/app';
-import { beat, openPattern, openPiece, openSequence, play, row, screen, steps, typePassage } from './support/editors';
+import {
+  beat,
+  openPattern,
+  openPiece,
+  openSequence,
+  play,
+  row,
+  screen,
+  steps,
+  typePassage,
+} from './support/editors';
 import {
   divided,
   expectToHear,
@@ -59,7 +69,7 @@ test.describe('from the Library to sound', () => {
     await play(page);
 
     await expectToHear(ear, ramped(16, [400, 320]));
-    await expect(steps(page)).toContainText(['400 → 320 BPM']);
+    await expect(steps(page)).toContainText(['♩ = 400 → 320']);
     expect(await taps()).toBeLessThanOrEqual(12);
   });
 
@@ -92,7 +102,9 @@ test.describe('from the Library to sound', () => {
   });
 });
 
-test('the keys type at the caret and leave the keyboard open, and a mistake adds nothing', async ({ page }) => {
+test('the keys type at the caret and leave the keyboard open, and a mistake adds nothing', async ({
+  page,
+}) => {
   await openPiece(page, []);
   await button(page, 'Type a passage').tap();
   const passage = field(page, 'Passage');
@@ -113,10 +125,12 @@ test('the keys type at the caret and leave the keyboard open, and a mistake adds
   }
   await expect(passage).toHaveValue('e=200 2+2+3/8');
   await expect(passage).toBeFocused();
-  await expect(page.getByRole('group', { name: 'Preview' })).toContainText('♪ = 200');
+  await expect(page.getByRole('group', { name: 'Preview' })).toContainText(
+    /♪ = 200.*7\/8.*2\+2\+3/,
+  );
 
   await button(page, 'Done').tap();
-  await expect(steps(page)).toContainText(['2+2+3']);
+  await expect(steps(page)).toContainText([/7\/8.*♪ = 200/]);
 });
 
 test('a typed modulation follows the music before it, in any beat unit', async ({ page, ear }) => {

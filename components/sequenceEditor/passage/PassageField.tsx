@@ -35,7 +35,7 @@ export function PassageField({ text, problem, onChangeText }: Props): ReactNode 
       <Keys onPress={insert} />
       <TextField
         label="Passage"
-        placeholder="♩=126 3/16 2/8×2 2+2+3/8 rit. >88 4/4×8"
+        placeholder="q=126 3/16 2/8×2 2+2+3/8 rit. >88 4/4×8"
         value={text}
         selection={caret === undefined ? undefined : { start: caret, end: caret }}
         problem={problem}

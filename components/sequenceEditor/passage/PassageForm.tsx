@@ -4,22 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useServices, useSettings } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import type { Section } from '@/lib/model/sequence';
 import { buildPassage } from '@/lib/notation/buildPassage';
 import { readPassage, type Destination, type Passage } from '@/lib/notation/passage';
 import { counted } from '@/lib/text/labels';
 
+import { Hint } from './Hint';
 import { PassageField } from './PassageField';
 import { Preview } from './Preview';
-
-const HINT = [
-  'Bars: 7/8, 2+2+3/8, 4/4×8, pickup 1/8',
-  'Tempo: ♩=120, rit. >88, a tempo, ♩.=♩',
-  'Repeats: (7/8 11/8)×4, (7/8×2)cue',
-  'Endings: |: 4/4 |1 3/4 :|2 5/4',
-  'Places: Verse:, [A], bar 142',
-].join('\n');
 
 export interface PassageProps extends Pick<Destination, 'program' | 'place'> {
   readonly text: string;
@@ -48,10 +40,11 @@ export function useReading({ text, program, place, onAdd }: PassageProps): Readi
 
 /** For a page of another sheet. */
 export function PassageForm(props: PassageProps): ReactNode {
-  return <PassageFields {...props} {...useReading(props)} />;
+  return <FormWithReading {...props} {...useReading(props)} />;
 }
 
-export function PassageFields(props: PassageProps & Reading): ReactNode {
+/** For a sheet whose own buttons need the reading too. */
+export function FormWithReading(props: PassageProps & Reading): ReactNode {
   const { text, problem, passage, add, onChangeText } = props;
   return (
     <>
@@ -64,7 +57,7 @@ export function PassageFields(props: PassageProps & Reading): ReactNode {
         onPress={() => add?.()}
       />
       {passage && <Preview passage={passage} />}
-      <Text variant="caption">{HINT}</Text>
+      <Hint />
     </>
   );
 }

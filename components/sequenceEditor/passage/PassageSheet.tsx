@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/shell/Sheet';
 
-import { PassageFields, useReading, type PassageProps } from './PassageForm';
+import { FormWithReading, useReading, type PassageProps } from './PassageForm';
 
 interface Props extends PassageProps {
   readonly onClose: () => void;
@@ -15,7 +15,7 @@ export function PassageSheet({ onClose, ...props }: Props): ReactNode {
   const done = reading.problem ? (): void => Keyboard.dismiss() : reading.add;
   return (
     <Sheet title="Type a passage" height={520} onDone={done} onClose={onClose}>
-      <PassageFields {...props} {...reading} />
+      <FormWithReading {...props} {...reading} />
     </Sheet>
   );
 }

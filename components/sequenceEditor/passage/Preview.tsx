@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
+import { isLink, type Step } from '@/lib/model/step';
 import type { Passage } from '@/lib/notation/passage';
-import { counted, joinedByDots } from '@/lib/text/labels';
-import { sectionLabels, stepLabels, type StepLabels } from '@/lib/text/listLabels';
+import { counted, groupsLabel, joinedByDots } from '@/lib/text/labels';
+import { sectionLabels, stepLabels } from '@/lib/text/listLabels';
+import type { Program } from '@/lib/timing/program';
 
 const PREVIEWED_STEPS = 40;
 
@@ -29,7 +31,7 @@ export function Preview({ passage }: { readonly passage: Passage }): ReactNode {
               {heading}
             </Text>
           )}
-          <PreviewedStep {...stepLabels(step, passage.program)} opens={index === 0} />
+          <PreviewedStep step={step} program={passage.program} opens={index === 0} />
         </Fragment>
       ))}
       {unshown > 0 && <Text variant="caption">{`and ${counted(unshown, 'more step')}`}</Text>}
@@ -37,9 +39,18 @@ export function Preview({ passage }: { readonly passage: Passage }): ReactNode {
   );
 }
 
-function PreviewedStep(props: StepLabels & { readonly opens: boolean }): ReactNode {
-  const { label, tempo, marked, opens, title, repeats, remarks } = props;
+interface StepProps {
+  readonly step: Step;
+  readonly program: Program;
+  /** The first step shows its tempo even if none was typed. */
+  readonly opens: boolean;
+}
+
+function PreviewedStep({ step, program, opens }: StepProps): ReactNode {
   const styles = useStyles();
+  const { label, tempo, marked, title, repeats, remarks } = stepLabels(step, program);
+  const groups = step.bar.map((part) => !isLink(part) && groupsLabel(part));
+  const details = joinedByDots(...groups, remarks);
   return (
     <View style={styles.step}>
       {label !== undefined && <Text variant="label">{`[${label}]`}</Text>}
@@ -49,7 +60,7 @@ function PreviewedStep(props: StepLabels & { readonly opens: boolean }): ReactNo
         </Text>
       )}
       <Text variant="label">{repeats > 1 ? `${title} ×${repeats}` : title}</Text>
-      {remarks !== '' && <Text variant="caption">{remarks}</Text>}
+      {details !== '' && <Text variant="caption">{details}</Text>}
     </View>
   );
 }
