@@ -36,6 +36,8 @@ interface Props {
   readonly isList?: boolean;
   /** Makes this a page of the sheet, with a way back to the page before. */
   readonly onBack?: () => void;
+  /** Tells apart pages with the same title, so that each opens afresh at its top. */
+  readonly pageKey?: number;
   /** Stays in view below the content, as for the sheet's main action. */
   readonly footer?: ReactNode;
   readonly doneLabel?: 'Done' | 'Cancel' | 'OK';
@@ -116,7 +118,7 @@ export function Sheet(props: Props): ReactNode {
               {isList ? (
                 children
               ) : (
-                <Form key={onBack && title} contentContainerStyle={styles.form}>
+                <Form key={onBack && (props.pageKey ?? title)} contentContainerStyle={styles.form}>
                   {children}
                 </Form>
               )}

@@ -17,10 +17,14 @@ interface Props<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-export function ModulationFields({ value, onChange }: Props<Modulation>): ReactNode {
+/** `result` is the tempo that the modulation comes to. */
+export function ModulationFields(
+  props: Props<Modulation> & { readonly result: string },
+): ReactNode {
+  const { value, result, onChange } = props;
   return (
     <View style={styles.fields}>
-      <Text variant="heading">{relativeStartLabel({ start: value })}</Text>
+      <Text variant="heading">{`${relativeStartLabel({ start: value })} (${result})`}</Text>
       <Text variant="caption">The old note lasts as long as the new one.</Text>
       <View style={styles.pickers}>
         <NotePicker
@@ -45,6 +49,7 @@ function NotePicker(props: Props<Note> & { readonly label: string }): ReactNode 
       <Text variant="label">{label}</Text>
       <Choice
         label={label}
+        large
         options={PULSES}
         value={note.value}
         textOf={pulseSymbol}

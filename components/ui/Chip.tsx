@@ -6,12 +6,18 @@ import { RADIUS, TOUCH } from '@/components/theme/tokens';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
-export function Chip({ text, ...props }: TouchProps & { readonly text: string }): ReactNode {
+interface Props extends TouchProps {
+  readonly text: string;
+  /** For a symbol, such as a note whose flags must be counted. */
+  readonly large?: boolean;
+}
+
+export function Chip({ text, large, ...props }: Props): ReactNode {
   const styles = useStyles();
   const chosen = props['aria-checked'];
   return (
     <Touch style={[styles.chip, chosen && styles.chosen]} {...props}>
-      <Text variant="label" tone={chosen ? 'onAction' : 'text'}>
+      <Text variant={large ? 'heading' : 'label'} tone={chosen ? 'onAction' : 'text'}>
         {text}
       </Text>
     </Touch>

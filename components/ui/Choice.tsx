@@ -13,6 +13,7 @@ interface Props<Value> {
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   readonly textOf?: (value: Value) => string;
+  readonly large?: boolean;
 }
 
 /** One of a few options, all in view. */
@@ -61,12 +62,13 @@ export function ChoiceTable<Value>({ hint, columns, ...props }: TableProps<Value
 }
 
 function Option<Value>(props: Props<Value> & { readonly option: Value }): ReactNode {
-  const { option, value, onChange, textOf = String } = props;
+  const { option, value, onChange, textOf = String, large } = props;
   return (
     <Chip
       role="radio"
       aria-checked={option === value}
       text={textOf(option)}
+      large={large}
       onPress={() => onChange(option)}
     />
   );

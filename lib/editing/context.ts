@@ -1,8 +1,10 @@
-import { DEFAULT_BPM } from '@/lib/model/limits';
+import { isEqual } from '@/lib/equality';
+import { plainGrid } from '@/lib/model/grid';
+import { BEATS, DEFAULT_BPM } from '@/lib/model/limits';
 import { newPattern, type FindPattern } from '@/lib/model/pattern';
 import type { Mint } from '@/lib/model/record';
 import { lastPassOf, type Section } from '@/lib/model/sequence';
-import { gridsOf, playsOn } from '@/lib/model/step';
+import { beatsIn, gridsOf, playsOn, type Step } from '@/lib/model/step';
 import { sequenceProgram, type Piece, type Program } from '@/lib/timing/program';
 
 import { mapSteps } from './steps';
@@ -18,12 +20,24 @@ export interface EditContext extends Patterns {
   readonly defaultBpm: number;
 }
 
-const STAND_IN = newPattern({ id: () => '', timestamp: () => '' }, DEFAULT_BPM);
+/** Takes the place of a missing pattern. It is long enough to have the beat of any mark. */
+const STAND_IN = {
+  ...newPattern({ id: () => '', timestamp: () => '' }, DEFAULT_BPM),
+  ...plainGrid([BEATS.max], 16),
+};
+
+function orStandIn({ findPattern }: Patterns): FindPattern {
+  return (id) => findPattern(id) ?? STAND_IN;
+}
 
 /** The program that edits read. A step whose pattern is missing keeps its place under a mark. */
 export function programToEdit(piece: Piece, context: Patterns): Program {
   const sections = withoutSilentLinks(piece.sections, context);
-  return sequenceProgram({ ...piece, sections }, (id) => context.findPattern(id) ?? STAND_IN);
+  return sequenceProgram({ ...piece, sections }, orStandIn(context));
+}
+
+export function beatsOf(step: Step, context: Patterns): number {
+  return beatsIn(gridsOf(step, orStandIn(context)) ?? []);
 }
 
 /** By id, the step whose tempo each goes on from. An ending that leads back hands nothing on. */
@@ -37,7 +51,8 @@ export function precedingSteps(
     const lastPass = lastPassOf(section);
     section.steps.forEach((step, index) => {
       const above = section.steps[index - 1];
-      const before = String(above?.onPasses) === step.onPasses?.join() ? above?.id : onward;
+      const continuesEnding = step.onPasses && isEqual(step.onPasses, above?.onPasses);
+      const before = continuesEnding ? above?.id : onward;
       if (before) preceding.set(step.id, before);
       if (playsOn(step, lastPass)) onward = step.id;
     });

@@ -107,7 +107,8 @@ function spliced(
   }
   if (above.length === 0) return replacing(...added, host);
   const rest = below.length > 0 ? [{ ...newSection(mint, below), plays: host.plays }] : [];
-  return replacing(...appended(appended([{ ...host, steps: above }], added), rest, isPlain));
+  const leading = appended([{ ...host, steps: above }], added);
+  return replacing(...appended(leading, rest, isPlain));
 }
 
 /** Plain bars go on in the last section, unless they would be repeated there. */

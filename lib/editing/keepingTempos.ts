@@ -19,6 +19,7 @@ export function keepingTempos(before: Sequence, edited: Sequence, context: Patte
  */
 export function withPortions(edited: Sequence, portions: Portions, context: Patterns): Sequence {
   const runs = runsOf(edited.sections, portions, context);
+  // Each round states a figure or a pulse that was left unsaid, so the rounds come to an end.
   for (;;) {
     const marked = withMarksOfRuns(edited, runs, portions);
     const corrections = firstCorrections(runs, programToEdit(marked, context));
@@ -62,7 +63,7 @@ function firstCorrections(runs: readonly Run[], program: Program): Correction[] 
 /** Undefined if the run sounds as it should. */
 function correctedMark(run: Run, heard: Stretch, opensPiece: boolean): TempoMark | undefined {
   const { at, pulse, mark } = run;
-  const samePulse = heard.pulse === pulse;
+  const samePulse = (mark?.pulse ?? heard.pulse) === pulse;
   if (typeof mark?.start === 'number') return samePulse ? undefined : { ...mark, pulse };
 
   const stated = { ...mark, at, start: startOf(run), pulse };

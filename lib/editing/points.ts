@@ -1,7 +1,7 @@
 import { lastOf, times } from '@/lib/lists';
 import { marksOf } from '@/lib/model/step';
 import { compareAt, STEP_START, type TempoMark } from '@/lib/model/tempo';
-import { compareBars, lastBarOf, type BarRef } from '@/lib/timing/barNumbers';
+import { compareBars, type BarRef } from '@/lib/timing/barNumbers';
 import { stepById, type Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { tempoOn, type Stretch } from '@/lib/timing/tempo';
@@ -58,15 +58,6 @@ export function stretchBefore(program: Program, { stepId, at }: Point): Stretch 
     precedingSteps(program.written.sections, context).get(stepId) ?? '',
   );
   return above && lastOf(above.spans).stretch;
-}
-
-/** The last bar that has any of the music before this point. */
-export function barBefore(program: Program, point: Point): BarRef | undefined {
-  const { stepId, at } = point;
-  if (at.beat > 0) return barOf(point);
-  if (at.bar > 0) return { stepId, repeat: at.bar - 1 };
-  const above = program.steps.items[(program.steps.indexById.get(stepId) ?? 0) - 1];
-  return above && lastBarOf(above);
 }
 
 /** Where a step has room for one more mark: at its start, or else after its last mark. */

@@ -1,10 +1,10 @@
 import { stepsOf, type Section } from '@/lib/model/sequence';
-import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
+import type { Step } from '@/lib/model/step';
 import { compareAt, type TempoMark } from '@/lib/model/tempo';
 import { tempoAt } from '@/lib/timing/curves';
 import type { Stretch } from '@/lib/timing/tempo';
 
-import { precedingSteps, type Patterns } from './context';
+import { beatsOf, precedingSteps, type Patterns } from './context';
 import type { Portion, Portions } from './portions';
 
 /** Portions of one stretch that follow each other after an edit, so that one mark serves them. */
@@ -52,8 +52,7 @@ function continues(run: Run, { stretch, pulse, fixed }: Portion): boolean {
 /** A mark whose beat is cut away moves to the next beat that exists, unless a mark stands there. */
 function fitted(portions: readonly Portion[], step: Step, context: Patterns): readonly Portion[] {
   if (portions.length < 2) return portions;
-  const grids = gridsOf(step, context.findPattern);
-  const beats = grids ? beatsIn(grids) : Infinity;
+  const beats = beatsOf(step, context);
   return portions
     .map((portion) => {
       const { bar, beat } = portion.at;

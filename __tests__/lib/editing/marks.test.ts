@@ -1,11 +1,5 @@
-import {
-  atPatternTempo,
-  atTempoReached,
-  roomAround,
-  withMark,
-  withMarkMoved,
-  withoutMark,
-} from '@/lib/editing/marks';
+import { atPatternTempo, atTempoReached, withMark, withoutMark } from '@/lib/editing/marks';
+import { roomAround, withMarkMoved } from '@/lib/editing/markMoves';
 import { reachOf, withReach } from '@/lib/editing/reach';
 import { aMark } from '@/tests/builders';
 import { context, marked, piece, programOf, stepOf, tempos } from '@/tests/letters';

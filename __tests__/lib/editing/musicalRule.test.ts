@@ -4,6 +4,8 @@ import * as v from 'valibot';
 import { retypedAs, withBarsChanged, withRepeats } from '@/lib/editing/bars';
 import { withInserted, withStepDuplicated } from '@/lib/editing/insert';
 import { withSectionMoved, withStepMoved } from '@/lib/editing/move';
+import { markPointOf } from '@/lib/editing/points';
+import { reachOf, withReach } from '@/lib/editing/reach';
 import { withoutPattern, withoutSection, withoutStep } from '@/lib/editing/remove';
 import {
   withPasses,
@@ -180,6 +182,21 @@ test("an edit changes no other bar's steady tempo, pulse, metre or accents, and 
       }
       while (drafts.sequence.canUndo(ref.id)) drafts.sequence.undo(ref.id);
       expect(sequence()).toBe(first);
+    }),
+  );
+});
+
+test('a mark holds until whichever bar is chosen for it', () => {
+  fc.assert(
+    fc.property(anySections(4), nat(), nat(), (sections, markAt, barAt) => {
+      const piece = aSequence(sections);
+      const spans = programOf(piece).steps.items.flatMap((step) => step.spans);
+      const points = spans.flatMap(({ stretch }) => markPointOf(stretch) ?? []);
+      fc.pre(points.length > 0);
+      const point = points[markAt % points.length];
+      const { bars } = reachOf(programOf(piece), point);
+      const last = bars[barAt % bars.length];
+      expect(reachOf(programOf(withReach(piece, point, last, context)), point).last).toEqual(last);
     }),
   );
 });

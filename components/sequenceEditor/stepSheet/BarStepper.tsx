@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { StepperRow } from '@/components/ui/StepperRow';
-import { barOf, type Point } from '@/lib/editing/points';
-import { roundTo } from '@/lib/numbers';
 import { compareBars, numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
 import { stepById, type Program } from '@/lib/timing/program';
 
@@ -36,11 +34,4 @@ export function BarStepper({ label, hint, program, bars, value, onChange }: Prop
   }
 
   return <StepperRow label={label} hint={hint} value={current} limits={limits} onChange={choose} />;
-}
-
-/** "bar 6", "bar 6, beat 3", "the pickup" */
-export function pointLabel(program: Program, point: Point): string {
-  const number = numberOfBar(program, barOf(point));
-  const bar = number === undefined ? 'the pickup' : `bar ${number}`;
-  return point.at.beat > 0 ? `${bar}, beat ${roundTo(point.at.beat + 1, 2)}` : bar;
 }

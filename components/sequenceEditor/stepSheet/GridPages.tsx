@@ -13,7 +13,8 @@ import { withBarsChanged, type BarChange } from '@/lib/editing/bars';
 import { mapEach } from '@/lib/lists';
 import { isLink } from '@/lib/model/step';
 
-import { barsLabel, type GridPage, type PageProps } from './pages';
+import { barsLabel } from './labels';
+import type { GridPage, PageProps } from './pages';
 import { SavePatternForm } from './SavePatternForm';
 
 /** The Grid Editor's own controls, on one part of a bar that the step owns. */

@@ -12,16 +12,13 @@ import { StepperRow } from '@/components/ui/StepperRow';
 import { withRepeats } from '@/lib/editing/bars';
 import { withStepDuplicated } from '@/lib/editing/insert';
 import { destinationBeside } from '@/lib/editing/move';
-import { markPointOf } from '@/lib/editing/points';
 import { REPEATS } from '@/lib/model/limits';
 import { metreLabel } from '@/lib/text/gridLabels';
-import { tempoLabel } from '@/lib/text/labels';
-import type { Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
-import { isPattern, openingTempo } from '@/lib/timing/tempo';
+import { isPattern } from '@/lib/timing/tempo';
 
-import { pointLabel } from './BarStepper';
 import { EditPatternRow } from './EditPatternRow';
+import { tempoSummary } from './labels';
 import type { SheetProps } from './pages';
 import { beatsPageOf } from './scopes';
 
@@ -75,7 +72,7 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
             <LinkRow
               label="Tempo"
               value={tempoSummary(program, step)}
-              onPress={() => onPage({ name: 'tempo' })}
+              onPress={() => onPage({ name: 'tempo', turns: 0 })}
             />
             <Rule />
             <LinkRow
@@ -133,14 +130,6 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
       </View>
     </View>
   );
-}
-
-/** "♪ = 210, from bar 1": the tempo in force as the step begins, and where it was set. */
-function tempoSummary(program: Program, step: ProgramStep): string {
-  const { stretch, pulse } = openingTempo(step);
-  const tempo = tempoLabel(stretch.ramp.from, stretch.ramp.to, pulse);
-  const point = stretch.stepId !== step.id && markPointOf(stretch);
-  return point ? `${tempo}, from ${pointLabel(program, point)}` : tempo;
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 
 import { StepperRow } from '@/components/ui/StepperRow';
-import { roomAround, withMarkMoved } from '@/lib/editing/marks';
+import { roomAround, withMarkMoved } from '@/lib/editing/markMoves';
 import { barOf, markAt, type Point } from '@/lib/editing/points';
 import { reachOf, withReach } from '@/lib/editing/reach';
 import { roundTo } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
 import { compareBars, type BarRef } from '@/lib/timing/barNumbers';
 
+import type { SequenceEdits } from '../useSequenceEdits';
 import { BarStepper } from './BarStepper';
-import type { MarkProps } from './MarkFields';
+import type { MarkProps } from './markChanges';
 
 interface Props extends MarkProps {
+  /** In the bar where the mark stands. */
+  readonly beats: number;
+  readonly edits: SequenceEdits;
   /** Says where the mark now stands, so that the page stays with it. */
   readonly onPoint: (point: Point) => void;
 }
 
 /** From which bar and beat a mark holds, and until which bar. */
-export function MarkPlace({ program, step, point, edits, onPoint }: Props): ReactNode {
+export function MarkPlace({ program, point, beats, edits, onPoint }: Props): ReactNode {
   const room = roomAround(program, point);
   const reach = markAt(program, point) && reachOf(program, point);
   const beat = roundTo(point.at.beat + 1, 2);
@@ -45,7 +49,7 @@ export function MarkPlace({ program, step, point, edits, onPoint }: Props): Reac
       <StepperRow
         label="From beat"
         value={beat}
-        limits={{ min: 1, max: Math.max(step.beats, beat) }}
+        limits={{ min: 1, max: Math.max(beats, beat) }}
         decimals={2}
         onChange={(wanted) => move(barOf(point), roundTo(wanted - 1, 2))}
       />

@@ -13,9 +13,10 @@ import { capitalised, counted } from '@/lib/text/labels';
 import { firstBarOf } from '@/lib/timing/barNumbers';
 import { isPattern } from '@/lib/timing/tempo';
 
-import { BarStepper, pointLabel } from './BarStepper';
+import { BarStepper } from './BarStepper';
 import { EditPatternRow } from './EditPatternRow';
-import { barsLabel, type PageProps } from './pages';
+import { barsLabel, pointLabel } from './labels';
+import type { PageProps } from './pages';
 import { gridPageOf, scopeName, scopesOf, targetOf, type Scope } from './scopes';
 
 /** Asks which bars are meant, before their beats are edited. */

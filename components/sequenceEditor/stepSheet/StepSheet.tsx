@@ -4,7 +4,6 @@ import { useDrafts, useProgram } from '@/components/hooks/services';
 import { Sheet } from '@/components/shell/Sheet';
 import { commitEntry } from '@/components/ui/pendingEntry';
 import { findStep } from '@/lib/editing/steps';
-import { linkedIds } from '@/lib/model/step';
 import { stepById } from '@/lib/timing/program';
 
 import { useSequenceEdits } from '../useSequenceEdits';
@@ -13,7 +12,7 @@ import { GridPages } from './GridPages';
 import { InsertPages } from './InsertPages';
 import { MainPage } from './MainPage';
 import { MetrePage } from './MetrePage';
-import { barsLabel, frameOf, MAIN, type Page, type PageProps } from './pages';
+import { frameOf, MAIN, type Page, type PageProps } from './pages';
 import { ScopePage } from './ScopePage';
 import { TempoPage } from './TempoPage';
 
@@ -45,9 +44,7 @@ export function StepSheet({ sequenceId, stepId: openedId, onClose }: Props): Rea
 
   const step = stepById(program, stepId);
   const props = { sequence, program, found, edits, onPage, onClose };
-  const { back, ...frame } = step
-    ? frameOf(page, barsLabel(step), 5 + linkedIds(found.step).length)
-    : frameOf(MAIN, 'Missing pattern', 1);
+  const { back, ...frame } = frameOf(page, step);
   return (
     <Sheet
       {...frame}
@@ -68,7 +65,7 @@ function PageOf({ page, ...props }: PageProps & { readonly page: Page }): ReactN
     case 'metre':
       return <MetrePage {...props} />;
     case 'tempo':
-      return <TempoPage {...props} />;
+      return <TempoPage {...props} page={page} />;
     case 'form':
       return <FormPage {...props} />;
     case 'scope':

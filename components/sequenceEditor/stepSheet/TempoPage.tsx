@@ -1,53 +1,49 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Choice } from '@/components/ui/Choice';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { atPatternTempo, atTempoReached, withoutMark } from '@/lib/editing/marks';
-import {
-  comparePoints,
-  freePointIn,
-  markAt,
-  markPointOf,
-  stretchBefore,
-  type Point,
-} from '@/lib/editing/points';
-import { isEqual } from '@/lib/equality';
+import { Text } from '@/components/ui/Text';
+import { atPatternTempo, atTempoReached, withMark, withoutMark } from '@/lib/editing/marks';
+import { freePointIn, markAt, markPointOf, stretchBefore, type Point } from '@/lib/editing/points';
+import { marksOf } from '@/lib/model/step';
 import { STEP_START } from '@/lib/model/tempo';
 import { patternTempoLabel } from '@/lib/text/labels';
 import { stepById } from '@/lib/timing/program';
-import { isSteady } from '@/lib/timing/tempo';
+import type { ProgramStep } from '@/lib/timing/programStep';
+import { isSteady, tempoOn } from '@/lib/timing/tempo';
 import { arePatterns } from '@/lib/timing/tempoMap';
 
-import { pointLabel } from './BarStepper';
+import { pointLabel, stretchLabel } from './labels';
+import { impliedMark, type MarkProps } from './markChanges';
 import { MarkFields } from './MarkFields';
 import { MarkPlace } from './MarkPlace';
-import type { PageProps } from './pages';
+import { MAIN, type MarkPage, type PageProps } from './pages';
+import { StartFields } from './StartFields';
 
-/**
- * Edits one mark at a time. It opens on the ramp that the step lies in, and otherwise at the step's
- * start, where the first change writes a mark.
- */
-export function TempoPage({ sequence, program, step, edits }: PageProps): ReactNode {
-  const [chosen, setChosen] = useState<Point>();
+/** Edits one mark at a time, and lists the others that bear on the step. */
+export function TempoPage(props: PageProps & { readonly page: MarkPage }): ReactNode {
+  const { sequence, program, step, edits, page, onPage } = props;
+  const [chosen, setChosen] = useState(page.point);
   const { id, grids, spans } = step;
-  const { stretch } = spans[0];
-  const rampPoint = stretch.mark?.ramp && markPointOf(stretch);
-  const point = chosen ?? rampPoint ?? { stepId: id, at: STEP_START };
-  const owner = stepById(program, point.stepId);
-  if (!owner) return null;
-
-  const marked = spans.flatMap((span) => markPointOf(span.stretch) ?? []);
-  const points = [...marked.filter((one) => !isEqual(one, point)), point].sort((one, other) =>
-    comparePoints(program, one, other),
-  );
-  const isWritten = markAt(program, point) !== undefined;
-  const canRemove = isWritten && (arePatterns(owner.grids) || stretchBefore(program, point));
-  const free = isWritten && freePointIn(step);
-  // A pattern's own ramp is shaped in its editor.
-  const hasFields = !step.atPatternTempo || spans.every((span) => isSteady(span.stretch));
-  const place = { sequence, program, step: owner, point, edits };
+  const point = chosen ?? firstPointOf(step);
+  const owner = stepById(program, point.stepId) ?? step;
+  const written = markAt(program, point);
+  const now = tempoOn(owner, point.at.bar, point.at.beat);
+  const fields: MarkProps = {
+    sequence,
+    program,
+    point,
+    now,
+    mark: written ?? impliedMark(owner, point, now),
+    onMark(mark) {
+      edits.edit((draft, context) => withMark(draft, owner.id, mark, context));
+      setChosen(point);
+    },
+  };
 
   function setPatternTempo(on: boolean): void {
     const change = on ? atPatternTempo : atTempoReached;
@@ -55,11 +51,18 @@ export function TempoPage({ sequence, program, step, edits }: PageProps): ReactN
     setChosen(undefined);
   }
 
-  function remove(): void {
-    edits.edit((draft, context) => withoutMark(draft, point, context));
-    setChosen(undefined);
+  function turnTo(other: Point): void {
+    onPage({ ...page, point: other, turns: page.turns + 1 });
   }
 
+  function remove(): void {
+    edits.edit((draft, context) => withoutMark(draft, point, context));
+    onPage(MAIN);
+  }
+
+  const free = written && freePointIn(step);
+  const canRemove = written && (arePatterns(owner.grids) || stretchBefore(program, point));
+  const hasPatternRamp = step.atPatternTempo && spans.some(({ stretch }) => !isSteady(stretch));
   return (
     <>
       {arePatterns(grids) && (
@@ -70,24 +73,51 @@ export function TempoPage({ sequence, program, step, edits }: PageProps): ReactN
           onChange={setPatternTempo}
         />
       )}
-      {points.length > 1 && (
-        <Choice
-          label="Tempo mark"
-          options={points.map((_, index) => index)}
-          value={points.indexOf(point)}
-          textOf={(index) => `From ${pointLabel(program, points[index] ?? point)}`}
-          onChange={(index) => setChosen(points[index])}
-        />
+      {hasPatternRamp ? (
+        <Text variant="caption">
+          Switch this off to give the step a tempo, or edit the pattern to shape its ramp.
+        </Text>
+      ) : (
+        <>
+          <Text variant="caption">
+            {`${written ? 'The mark' : 'A change makes a new mark'} at ${pointLabel(program, point)}`}
+          </Text>
+          <MarkFields {...fields}>
+            {!step.atPatternTempo && (
+              <MarkPlace {...fields} beats={owner.beats} edits={edits} onPoint={setChosen} />
+            )}
+          </MarkFields>
+          {spans.map(({ stretch, beat }) => {
+            const other = stretch.mark !== written && markPointOf(stretch);
+            const label = other && `The mark at ${pointLabel(program, other)}`;
+            return (
+              label && (
+                <LinkRow
+                  key={beat}
+                  label={label}
+                  value={stretchLabel(stretch)}
+                  onPress={() => turnTo(other)}
+                />
+              )
+            );
+          })}
+          <StartFields {...fields} />
+          <View style={styles.actions}>
+            <ButtonRow>
+              {free && <Button label="Add a mark" onPress={() => turnTo(free)} />}
+              {canRemove && <Button label="Remove mark" variant="danger" onPress={remove} />}
+            </ButtonRow>
+          </View>
+        </>
       )}
-      {hasFields && (
-        <MarkFields {...place}>
-          {!step.atPatternTempo && <MarkPlace {...place} onPoint={setChosen} />}
-        </MarkFields>
-      )}
-      <ButtonRow>
-        {free && <Button label="Add a mark" icon="add" onPress={() => setChosen(free)} />}
-        {canRemove && <Button label="Remove mark" variant="danger" onPress={remove} />}
-      </ButtonRow>
     </>
   );
 }
+
+/** The ramp that the step begins in, or else its own first mark, or else its start. */
+function firstPointOf({ id, written, spans: [{ stretch }] }: ProgramStep): Point {
+  const ramp = stretch.mark?.ramp && markPointOf(stretch);
+  return ramp ?? { stepId: id, at: marksOf(written)[0]?.at ?? STEP_START };
+}
+
+const styles = StyleSheet.create({ actions: { paddingTop: SPACE.l } });

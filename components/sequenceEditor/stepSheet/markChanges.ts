@@ -1,18 +1,36 @@
+import type { Point } from '@/lib/editing/points';
 import { BPM_DECIMALS } from '@/lib/model/limits';
 import { firstRampEnd } from '@/lib/model/pattern';
+import type { Sequence } from '@/lib/model/sequence';
 import { LINEAR, type Modulation, type TempoMark } from '@/lib/model/tempo';
 import { roundTo } from '@/lib/numbers';
-import type { Tempo } from '@/lib/timing/tempo';
+import type { Program } from '@/lib/timing/program';
+import type { ProgramStep } from '@/lib/timing/programStep';
+import { isPattern, type Tempo } from '@/lib/timing/tempo';
 
-export const START_NAMES = {
+/** What each part of the tempo page is given. */
+export interface MarkProps {
+  readonly sequence: Sequence;
+  readonly program: Program;
+  readonly point: Point;
+  /** Where none is written yet, this is the one that the first change writes. */
+  readonly mark: TempoMark;
+  /** The tempo at `point`. */
+  readonly now: Tempo;
+  readonly onMark: (mark: TempoMark) => void;
+}
+
+export const START_KINDS = ['bpm', 'reached', 'aTempo', 'tempoPrimo', 'modulation'] as const;
+
+type StartKind = (typeof START_KINDS)[number];
+
+export const START_NAMES: Readonly<Record<StartKind, string>> = {
   bpm: 'BPM',
-  reached: 'As before',
+  reached: 'Same',
   aTempo: 'a tempo',
   tempoPrimo: 'Tempo I',
   modulation: 'Modulation',
-} as const;
-
-export type StartKind = keyof typeof START_NAMES;
+};
 
 const NO_CHANGE: Modulation = { old: { value: '1/4' }, new: { value: '1/4' } };
 
@@ -23,6 +41,14 @@ interface SwitchedOff {
 
 /** What each mark has had, so that switching something off and on brings it back. */
 const switchedOff = new WeakMap<TempoMark, SwitchedOff>();
+
+/** The mark that would change nothing. A link's states its pattern's tempo, unless that is carried. */
+export function impliedMark(step: ProgramStep, { at }: Point, now: Tempo): TempoMark {
+  if (!step.atPatternTempo) return { at };
+  const isCarried = step.carryTempo && step.reached !== undefined;
+  const pulse = step.grids.find(isPattern)?.pulse ?? 'own';
+  return isCarried ? { at, pulse: 'own' } : { at, start: now.bpm, pulse };
+}
 
 export function changed(mark: TempoMark, fields: Partial<TempoMark>): TempoMark {
   const { ramp, starts } = switchedOff.get(mark) ?? {};
@@ -40,6 +66,7 @@ export function startKindOf({ start }: TempoMark): StartKind {
 }
 
 export function withStartKind(mark: TempoMark, kind: StartKind, now: Tempo): TempoMark {
+  if (kind === startKindOf(mark)) return mark;
   const start = {
     bpm: roundTo(now.bpm, BPM_DECIMALS),
     reached: undefined,
@@ -47,7 +74,6 @@ export function withStartKind(mark: TempoMark, kind: StartKind, now: Tempo): Tem
     tempoPrimo: 'tempoPrimo' as const,
     modulation: NO_CHANGE,
   }[kind];
-  if (kind === startKindOf(mark)) return mark;
   const fresh = { start, pulse: kind === 'bpm' ? now.stretch.pulse : undefined };
   return changed(mark, switchedOff.get(mark)?.starts?.[kind] ?? fresh);
 }

@@ -1,11 +1,15 @@
 import type { SetStateAction } from 'react';
 
+import { ROW_HEIGHT } from '@/components/theme/tokens';
+import type { Point } from '@/lib/editing/points';
 import type { FoundStep } from '@/lib/editing/steps';
 import type { Sequence } from '@/lib/model/sequence';
+import { linkedIds } from '@/lib/model/step';
 import type { Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
 
 import type { SequenceEdits } from '../useSequenceEdits';
+import { barsLabel } from './labels';
 
 /** The pages for typed bars and for a saved pattern, beside one bar of the step. */
 export interface InsertPage {
@@ -22,8 +26,16 @@ export interface GridPage {
   readonly index: number;
 }
 
+/** The tempo page. `turns` counts how often it has gone on to another `point`. */
+export interface MarkPage {
+  readonly name: 'tempo';
+  readonly point?: Point;
+  readonly turns: number;
+}
+
 export type Page =
-  | { readonly name: 'main' | 'tempo' | 'scope' | 'form' }
+  | { readonly name: 'main' | 'scope' | 'form' }
+  | MarkPage
   | { readonly name: 'metre'; readonly unreadable?: boolean }
   | InsertPage
   | GridPage;
@@ -52,17 +64,17 @@ interface Frame {
   readonly doneLabel?: 'Cancel';
 }
 
-/** `bars` names the step, and `rows` counts those of its main page. */
-export function frameOf(page: Page, bars: string, rows: number): Frame {
+export function frameOf(page: Page, step: ProgramStep | undefined): Frame {
+  if (!step) return { title: 'Unreadable pattern', height: 220 };
   switch (page.name) {
     case 'main':
-      return { title: bars, height: 272 + 57 * rows };
+      return { title: barsLabel(step), height: 556 + ROW_HEIGHT * linkedIds(step.written).length };
     case 'metre':
       return { title: 'Metre', height: 340, back: MAIN };
     case 'tempo':
-      return { title: 'Tempo', height: 760, back: MAIN };
+      return { title: 'Tempo', pageKey: page.turns, height: 760, back: MAIN };
     case 'form':
-      return { title: 'Mark, number and section', back: MAIN };
+      return { title: barsLabel(step), back: MAIN };
     case 'insert':
       return { title: `Insert ${page.edge}`, doneLabel: 'Cancel', back: MAIN };
     case 'patterns':
@@ -79,10 +91,4 @@ export function frameOf(page: Page, bars: string, rows: number): Frame {
     case 'save':
       return { title: 'Save as a pattern', doneLabel: 'Cancel', back: { ...page, name: 'beats' } };
   }
-}
-
-/** "Bar 6", "Bars 3–5", "Pickup" */
-export function barsLabel({ written, firstBar, repeats }: ProgramStep): string {
-  if (written.pickup) return 'Pickup';
-  return repeats > 1 ? `Bars ${firstBar}–${firstBar + repeats - 1}` : `Bar ${firstBar}`;
 }
