@@ -176,3 +176,11 @@ test('a setting is stored as it is chosen', async () => {
   await press('2 bars', 'radio');
   expect(app.stored('settings').countInBars).toBe(2);
 });
+
+test('the sound stops when the app is swiped away', async () => {
+  const { session, transport } = await launch(`/player?pattern=${seven.id}`);
+  await press('Play');
+  expect(session.state).toBe('playing');
+  await screen.unmount();
+  expect([transport.state.getState().status, session.state]).toEqual(['idle', 'inactive']);
+});
