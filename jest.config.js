@@ -7,7 +7,7 @@ const shared = {
 };
 
 /** Packages that ship only ES modules, which Jest must compile. */
-const ES_MODULES = ['@exodus/bytes', 'saxen'];
+const ES_MODULES = ['@exodus/bytes', 'saxen', 'uuid'];
 
 /** Packages that ship source which Node cannot run as it is. Each name is a prefix. */
 const UNCOMPILED_PACKAGES = [

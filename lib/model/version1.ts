@@ -4,7 +4,7 @@ import { isComplete, mapEach, type NonEmpty } from '@/lib/lists';
 import { sum } from '@/lib/numbers';
 
 import { BPM, MAX_STEPS } from './limits';
-import type { FindPattern } from './pattern';
+import { startBpm, type FindPattern } from './pattern';
 import { idSchema, integerWithin, listOf, numberWithin } from './record';
 import { curveSchema, STEP_START, type TempoMark } from './tempo';
 
@@ -93,8 +93,7 @@ function upgradedSteps(bars: readonly Bar[], carry: boolean, findPattern: FindPa
   /** Undefined for a bar that lacks a pattern, which play skips. */
   function ownStart(bar: Bar): number | undefined {
     const patterns = mapEach(bar, ({ patternId }) => findPattern(patternId));
-    if (!isComplete(patterns)) return undefined;
-    return patterns[0].rampEnabled ? patterns[0].rampStartBpm : patterns[0].baseBpm;
+    return isComplete(patterns) ? startBpm(patterns[0]) : undefined;
   }
 
   /** A span without a start began at the carried tempo, or else at that of its first bar heard. */

@@ -35,8 +35,8 @@ export function createDraftKeeper({ drafts, storedDrafts, appLife, notices }: Ne
     return drafts.unsaved().map((record) => ({ record, passage: drafts.passageOf(record.id) }));
   }
 
-  function write(): void {
-    void storedDrafts.write(unsaved()).then((kept) => state.setState({ failing: !kept }));
+  async function write(): Promise<void> {
+    state.setState({ failing: !(await storedDrafts.write(unsaved())) });
   }
 
   return {
@@ -63,23 +63,32 @@ export function createDraftKeeper({ drafts, storedDrafts, appLife, notices }: Ne
         writeSoon();
       });
       storedDrafts.onGivingWay(writeSoon);
-      appLife.onLeavingScreen(write);
+      appLife.onLeavingScreen(() => void write());
     },
   };
 }
 
-function throttled(job: () => void): () => void {
+function throttled(job: () => Promise<void>): () => void {
   let wanted = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = false;
 
-  function runIfWanted(): void {
-    timer = wanted ? setTimeout(runIfWanted, BETWEEN_WRITES_MS) : undefined;
-    if (wanted) job();
-    wanted = false;
+  async function run(): Promise<void> {
+    running = true;
+    await pause(FIRST_WRITE_MS);
+    while (wanted) {
+      wanted = false;
+      await job();
+      await pause(BETWEEN_WRITES_MS);
+    }
+    running = false;
   }
 
   return () => {
     wanted = true;
-    timer ??= setTimeout(runIfWanted, FIRST_WRITE_MS);
+    if (!running) void run();
   };
+}
+
+function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
 }

@@ -1,5 +1,5 @@
 import { aPattern } from '../builders';
-import { button, closeSheet, enter, field, open, sheet, toggle } from './support/app';
+import { button, enter, field, open, sheet, toggle } from './support/app';
 import {
   answer,
   beat,
@@ -20,7 +20,8 @@ const seven = aPattern({ name: 'Seven', beats: 7 });
 async function leavePassageUnadded(page, text) {
   await button(page, 'Type a passage').tap();
   await field(page, 'Passage').fill(text);
-  await closeSheet(page);
+  await page.keyboard.press('Escape');
+  await sheet(page).waitFor({ state: 'detached' });
 }
 
 /** Each is an edit, and what shows that it was made. */
