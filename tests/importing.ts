@@ -1,14 +1,15 @@
-import { barsHeard, previewAtOnce } from '@/dev/scores/reading';
+import { atOnce, barsHeard } from '@/dev/scores/reading';
 import { stepsOf } from '@/lib/model/sequence';
 import { marksOf } from '@/lib/model/step';
 import { roundTo } from '@/lib/numbers';
+import { previewScore } from '@/lib/score/preview';
 
 import { fakeMint } from './builders';
 import { bytesOf } from './scoreFiles';
 
 export function previewOf(file, options = {}) {
   const defaults = { fileName: 'My file.xml', defaultBpm: 120, mint: fakeMint('imported') };
-  return previewAtOnce(bytesOf(file), { ...defaults, ...options });
+  return atOnce(previewScore(bytesOf(file), { ...defaults, ...options }));
 }
 
 /** One movement of a file, with ways to look at it. Throws if it was refused. */

@@ -29,27 +29,34 @@ export function ScorePreview({ preview: { movements }, choices, onChange }: Prop
   const { holdFermatas, leftOut } = choices;
   const fermatas = sum(builtOf(movements).map((built) => built.fermatas));
 
-  function choose(movement: MovementPreview, taken: boolean): void {
+  function rowOf(movement: MovementPreview): ReactNode {
+    const { title, built } = movement;
+    if (!built.ok)
+      return (
+        <Row label={title} problem={`Can't be imported. ${built.problem}`}>
+          {null}
+        </Row>
+      );
+    const { summary } = renditionOf(built.value, choices);
+    if (movements.length === 1) return <Row label={summary}>{null}</Row>;
     const others = leftOut.filter((one) => one !== movement);
-    onChange({ holdFermatas, leftOut: taken ? others : [...others, movement] });
+    return (
+      <SwitchRow
+        label={title}
+        hint={summary}
+        value={!leftOut.includes(movement)}
+        onChange={(taken) =>
+          onChange({ holdFermatas, leftOut: taken ? others : [...others, movement] })
+        }
+      />
+    );
   }
 
   return (
     <>
       {movements.map((movement, index) => (
         <Fragment key={index}>
-          {movement.built.ok ? (
-            <SwitchRow
-              label={movement.title}
-              hint={renditionOf(movement.built.value, choices).summary}
-              value={!leftOut.includes(movement)}
-              onChange={(taken) => choose(movement, taken)}
-            />
-          ) : (
-            <Row label={movement.title} problem={`Can't be imported. ${movement.built.problem}`}>
-              {null}
-            </Row>
-          )}
+          {rowOf(movement)}
           <Rule />
         </Fragment>
       ))}

@@ -1,15 +1,13 @@
 import type { Sequence } from '@/lib/model/sequence';
-import type { Result } from '@/lib/result';
-import { previewScore, type Preview, type PreviewOptions } from '@/lib/score/preview';
 import { firstBar, nextBar } from '@/lib/timing/bar';
 import { numberOfBar } from '@/lib/timing/barNumbers';
 import { barDuration } from '@/lib/timing/length';
 import { AS_WRITTEN } from '@/lib/timing/practice';
 import { sequenceProgram } from '@/lib/timing/program';
+import type { Work } from '@/lib/work';
 
-/** Reads a file without the pauses that the app makes. */
-export function previewAtOnce(bytes: Uint8Array, options: PreviewOptions): Result<Preview> {
-  const work = previewScore(bytes, options);
+/** Does a long job without the pauses that the app makes. */
+export function atOnce<Outcome>(work: Work<Outcome>): Outcome {
   for (;;) {
     const slice = work.next();
     if (slice.done) return slice.value;

@@ -5,10 +5,10 @@ import { join, resolve } from 'node:path';
 import { DEFAULT_BPM } from '@/lib/model/limits';
 import type { Mint } from '@/lib/model/record';
 import { failure, success, type Result } from '@/lib/result';
-import type { Preview } from '@/lib/score/preview';
+import { previewScore, type Preview } from '@/lib/score/preview';
 import { counted } from '@/lib/text/labels';
 
-import { barsHeard, previewAtOnce } from './reading';
+import { atOnce, barsHeard } from './reading';
 
 const EXPECTED = 'expected.json';
 const NOT_MUSIC = /^\.|^(?:readme|licen[cs]e)|^expected\.json$/i;
@@ -38,7 +38,7 @@ function readFolder(folder: string): void {
 function read(path: string, fileName: string, expected?: ExpectedBars): void {
   if (statSync(path).isDirectory()) return readFolder(path);
   const options = { fileName, defaultBpm: DEFAULT_BPM, mint };
-  const preview = previewAtOnce(readFileSync(path), options);
+  const preview = atOnce(previewScore(readFileSync(path), options));
   tally[preview.ok ? 'read' : 'refused']++;
   if (!preview.ok) return console.log(`${fileName}\n  Refused: ${preview.problem}`);
 

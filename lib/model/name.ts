@@ -43,7 +43,7 @@ export function suffixedName(name: string, word: string, number: number): string
 }
 
 /** Leaves out the middle, since long names often differ only in a number at the end. */
-export function abridged(name: string, length: number): string {
+function abridged(name: string, length: number): string {
   const characters = [...splitGraphemes(name)];
   if (characters.length <= length) return name;
   const [start, end] = [characters.slice(0, length - KEPT_END - 1), characters.slice(-KEPT_END)];

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/lib/model/limits';
-import { abridged, fitName, tidyName } from '@/lib/model/name';
+import { fitName, tidyName } from '@/lib/model/name';
+import { clamp, type Limits } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 import type { Work } from '@/lib/work';
 
@@ -10,6 +11,7 @@ import type { Movement, Score } from './score';
 
 const MAX_MOVEMENTS = 500;
 const LONGEST_TITLE = 120;
+const NAME_END: Limits = { min: ', VIII'.length, max: MAX_NAME_LENGTH / 2 };
 const NO_BARS = 'This file has no bars.';
 const TOO_MANY_MOVEMENTS = `This file has more than ${MAX_MOVEMENTS} movements. Export a part of it.`;
 
@@ -65,7 +67,7 @@ function previewMovement(
   const title = number ? tidyName(movement.title ?? '', `Movement ${number}`) : work;
   const name = number
     ? nameWithin(work, movement.title ? title : String(number))
-    : abridged(work, MAX_NAME_LENGTH);
+    : shortened(work, MAX_NAME_LENGTH);
   try {
     return { title, built: success(buildMovement(movement, name, options)) };
   } catch (error) {
@@ -73,10 +75,17 @@ function previewMovement(
   }
 }
 
-/** "Quartet No. 2, II. Presto". Where that is too long, the movement's first word always stays. */
+/** "Quartet No. 2, II. Presto". Where that is too long, the movement keeps only its first word. */
 function nameWithin(work: string, movement: string): string {
   const whole = `${work}, ${movement}`;
   if (fitName(whole) === whole) return whole;
-  const end = `, ${fitName(movement.replace(/\.?( .*)?$/, ''), MAX_NAME_LENGTH / 2)}`;
-  return fitName(abridged(work, MAX_NAME_LENGTH - end.length) + end);
+  const end = fitName(`, ${movement.replace(/\.?( .*)?$/, '')}`, NAME_END.max);
+  // Every numeral gets the same room, so that the movements' names begin alike.
+  return shortened(work, MAX_NAME_LENGTH - clamp(end.length, NAME_END)) + end;
+}
+
+/** Cuts between two words, if it can. */
+function shortened(title: string, length: number): string {
+  if (fitName(title, length) === title) return title;
+  return fitName(fitName(title, length + 1).replace(/[\s,:–-]+\S*$/, '') || title, length);
 }

@@ -1,6 +1,12 @@
+import fc from 'fast-check';
+
+import { atOnce } from '@/dev/scores/reading';
+import { playingOrder } from '@/lib/score/building/playingOrder';
+import { readScore } from '@/lib/score/readScore';
 import { imported } from '@/tests/importing';
 import {
   barline,
+  bytesOf,
   close,
   direction,
   ending,
@@ -170,4 +176,44 @@ test('bars that nothing leads to are listed', () => {
 test('jumps that never end are refused', () => {
   expect(() => read([CODA + BAR, BAR + TO_CODA, BAR + DC])).toThrow('jumps never reach an end');
   expect(() => read([BAR + close({ times: 1e9 })])).toThrow('more than 198,000 bars');
+});
+
+test('the sections play any form bar for bar, each bar at its tempo on the page', () => {
+  const sign = fc.constantFrom(
+    '',
+    OPEN,
+    close(),
+    close({ times: 3 }),
+    SEGNO,
+    DS,
+    DC,
+    FINE,
+    TO_CODA,
+  );
+  const bar = fc.record({
+    signs: fc.array(sign, { maxLength: 2 }),
+    passes: fc.constantFrom('', '', '', '1', '2', '1,2', '3'),
+    bpm: fc.constantFrom(undefined, undefined, 60, 80, 120),
+  });
+  fc.assert(
+    fc.property(fc.array(bar, { minLength: 1 }), (bars) => {
+      const measures = bars.map(({ signs, passes, bpm }) => {
+        const music = time('4/4') + tempo(bpm) + BAR + signs.join('');
+        return passes ? ending(passes, music) : music;
+      });
+      const file = musicXml(measures);
+      const written = atOnce(readScore(bytesOf(file))).movements[0].bars;
+      const played = playingOrder(written).runs.flatMap((run) => run.bars);
+      fc.pre(played.length > 0);
+      const tempoAt = (index) =>
+        written
+          .slice(0, index + 1)
+          .flatMap(({ tempos }) => tempos)
+          .at(-1)?.quartersPerMinute ?? 120;
+      expect(imported(file)).toMatchObject({
+        order: played.map((index) => index + 1).join(' '),
+        lengths: played.map((index) => 240 / tempoAt(index)),
+      });
+    }),
+  );
 });

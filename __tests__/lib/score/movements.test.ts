@@ -73,7 +73,7 @@ test('a movement begins where the numbers start again, with its pickup', () => {
 test('a heading after a final bar line begins one too, and a long name keeps its numeral', () => {
   const header = titled('String Quartet No. 13 in B flat major, Op. 130');
   const [, second] = movementsOf([BAR + FINAL, words('II. Presto') + BAR], { header });
-  expect(second).toMatchObject({ name: 'String Quartet No. 13 in…r, Op. 130, II', order: '2' });
+  expect(second).toMatchObject({ name: 'String Quartet No. 13 in B flat, II', order: '2' });
 });
 
 test('a trio that counts from 1 stays with the minuet that it leads back to', () => {

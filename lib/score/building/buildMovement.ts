@@ -48,14 +48,15 @@ export function buildMovement(
   const bars = timedBars(movement.bars, assumed);
   const { runs, omissions } = playingOrder(bars);
   const form = formOf(runs, bars);
-  const contents = contentsLabel(movement.bars);
+  const changes = changesLabel(movement.bars);
 
   function render(played: readonly TimedBar[]): Rendition {
     const sections = buildSections(played, form, mint);
     const sequence = { ...newSequence(mint), name, loop: false, sections };
     if (sizeProblem(sequence)) throw new Refusal(TOO_LARGE);
-    const duration = pieceDuration(sequenceProgram(sequence, () => undefined));
-    return { sequence, summary: joinedByDots(contents, durationLabel(duration)) };
+    const program = sequenceProgram(sequence, () => undefined);
+    const length = durationLabel(pieceDuration(program));
+    return { sequence, summary: joinedByDots(counted(program.barCount, 'bar'), changes, length) };
   }
 
   const fermatas = sum(bars.map((bar) => bar.fermatas?.length ?? 0));
@@ -68,12 +69,11 @@ export function buildMovement(
   };
 }
 
-/** Counts what is on the page. A metre or a tempo counts each time that it sets in. */
-function contentsLabel(bars: readonly ScoreBar[]): string {
+/** A metre or a tempo counts each time that it sets in on the page. */
+function changesLabel(bars: readonly ScoreBar[]): string {
   const metres = bars.map(({ signature }) => signature?.map(metreText).join() ?? '');
   const tempos = bars.flatMap((bar) => bar.tempos.map((tempo) => tempo.quartersPerMinute));
   return joinedByDots(
-    counted(bars.filter(({ number }) => number !== undefined).length, 'bar'),
     counted(runsIn(metres), 'metre'),
     counted(Math.max(1, runsIn(tempos)), 'tempo'),
   );

@@ -144,7 +144,9 @@ function omissionOf(
   if (sound.tempo && sound['time-only']) return { what: 'the tempo', why: 'somePasses' };
   const gradual = gradualChangeIn(words);
   if (gradual) {
-    const isPlayed = goesOn || !isLess(tempos.at(-1)?.at ?? -1, at);
+    const last = tempos.at(-1);
+    const changes = tempos.length > 1 || last?.quartersPerMinute !== inForce?.quartersPerMinute;
+    const isPlayed = goesOn || (last && changes && !isLess(last.at, at));
     return isPlayed ? undefined : { what: `“${gradual}”`, why: 'noTempo' };
   }
   if (tempos.length > 0) return undefined;
