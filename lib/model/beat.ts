@@ -53,6 +53,12 @@ export function plainBeat(accent: Accent): Beat {
   return { accent, subdivisions: 1, subAccents: [accent] };
 }
 
+/** Its accent says all that there is to say of it. */
+export function isPlainBeat({ accent, subdivisions, subAccents, ...extras }: Beat): boolean {
+  const hasExtras = Object.values(extras).some((extra) => extra !== undefined);
+  return subdivisions === 1 && subAccents[0] === accent && !hasExtras;
+}
+
 export function accentAfter(accent: Accent): Accent {
   return ACCENTS[ACCENTS.indexOf(accent) + 1] ?? ACCENTS[0];
 }

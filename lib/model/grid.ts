@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 
-import { isEqual } from '@/lib/equality';
 import { times } from '@/lib/lists';
 import { sum } from '@/lib/numbers';
 
-import { accentSchema, beatSchema, plainBeat, type Accent, type Beat } from './beat';
+import { accentSchema, beatSchema, isPlainBeat, plainBeat, type Accent, type Beat } from './beat';
 import { layerSchema } from './layer';
 import { BEAT_UNIT, BEATS, LILT_PERCENT, LONG_BEAT, MAX_LAYERS, SWING_PERCENT } from './limits';
 import { integerWithin, listOf, numberWithin } from './record';
@@ -60,9 +59,7 @@ export function signatureOf({ beats, beatUnit }: Grid): string {
 export type ShortGrid = Omit<Grid, 'beats'> & { readonly beats?: readonly (Beat | Accent)[] };
 
 export function shortGrid(grid: Grid): ShortGrid {
-  const beats = grid.beats.map((beat) =>
-    isEqual(beat, plainBeat(beat.accent)) ? beat.accent : beat,
-  );
+  const beats = grid.beats.map((beat) => (isPlainBeat(beat) ? beat.accent : beat));
   const followGroups = accentsOfGroups(grid.groups).every((accent, at) => accent === beats[at]);
   return { ...gridOf(grid), beats: followGroups ? undefined : beats };
 }

@@ -1,18 +1,31 @@
 import { cached } from '@/lib/cached';
 import { times } from '@/lib/lists';
+import type { Step } from '@/lib/model/step';
 import { sum } from '@/lib/numbers';
 
 import { lengthFactor } from './events';
 import type { Program, ProgramSection } from './program';
-import { asPlayed, type ProgramStep } from './programStep';
+import { asPlayed, haveSameBar, haveSameTempo, type ProgramStep } from './programStep';
 import { isSteady, writtenLength } from './tempo';
 import { seconds, type Seconds } from './units';
 
 /** Past this many bars, hours of music, a ramp over repeats is timed by its middle one. */
 const MOST_BARS_TIMED = 10_000;
 
-/** One bar of a step, as written. */
+const lastTimed = new WeakMap<Step, { step: ProgramStep; repeat: number; duration: Seconds }>();
+
+/** One bar of a step, as written. An edit leaves most bars as they were, and those are not retimed. */
 export function barDuration(step: ProgramStep, repeat: number): Seconds {
+  const last = lastTimed.get(step.written);
+  if (last?.repeat === repeat && haveSameBar(step, last.step) && haveSameTempo(step, last.step)) {
+    return last.duration;
+  }
+  const duration = sumOfBeats(step, repeat);
+  lastTimed.set(step.written, { step, repeat, duration });
+  return duration;
+}
+
+function sumOfBeats(step: ProgramStep, repeat: number): Seconds {
   let [total, inBar] = [0, 0];
   for (const grid of step.grids) {
     for (let index = 0; index < grid.beats.length; index++) {
