@@ -1,3 +1,4 @@
+import { cached } from '@/lib/cached';
 import { isEqual } from '@/lib/equality';
 import { plainGrid } from '@/lib/model/grid';
 import { BEATS, DEFAULT_BPM } from '@/lib/model/limits';
@@ -59,6 +60,10 @@ export function precedingSteps(
   }
   return preceding;
 }
+
+export const precedingIn = cached(({ written, patterns }: Program) =>
+  precedingSteps(written.sections, { findPattern: (id) => patterns.get(id) }),
+);
 
 /** A link at the tempo of a missing pattern has no bearing on any bar. */
 function withoutSilentLinks(sections: readonly Section[], { findPattern }: Patterns): Section[] {

@@ -6,7 +6,7 @@ import { stepById, type Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { tempoOn, type Stretch } from '@/lib/timing/tempo';
 
-import { precedingSteps } from './context';
+import { precedingIn } from './context';
 
 /** A place in the piece where a mark stands, or could. */
 export interface Point {
@@ -52,11 +52,7 @@ export function stretchBefore(program: Program, { stepId, at }: Point): Stretch 
   if (step && compareAt(at, STEP_START) > 0) {
     return step.spans.findLast(({ beat }) => beat < at.bar * step.beats + at.beat)?.stretch;
   }
-  const context = { findPattern: (id: string) => program.patterns.get(id) };
-  const above = stepById(
-    program,
-    precedingSteps(program.written.sections, context).get(stepId) ?? '',
-  );
+  const above = stepById(program, precedingIn(program).get(stepId) ?? '');
   return above && lastOf(above.spans).stretch;
 }
 

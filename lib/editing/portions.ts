@@ -25,10 +25,13 @@ export function portionsOf(program: Program): Portions {
   for (const step of program.steps.items) {
     if (step.atPatternTempo) continue;
     const ofStep = step.spans.map(({ stretch, beat, pulsesBefore }, index) => {
-      const { pulse, pulses, mark } = stretch;
+      const { pulse, mark } = stretch;
       const end = step.spans[index + 1]?.beat ?? step.beats * step.repeats;
       const length = pulsesTo(end, step, pulse) - pulsesTo(beat, step, pulse);
-      const [from, to] = [pulsesBefore / pulses, (pulsesBefore + length) / pulses];
+      const [from, to] = [
+        progressAt(pulsesBefore, stretch),
+        progressAt(pulsesBefore + length, stretch),
+      ];
       const portion = { at: index > 0 && mark ? mark.at : STEP_START, stretch, pulse, from, to };
       // The later passes of a section count towards its last step.
       const before = latest.get(stretch);
@@ -39,6 +42,11 @@ export function portionsOf(program: Program): Portions {
     portions.set(step.id, ofStep);
   }
   return portions;
+}
+
+/** An ending that is never played adds nothing to the length of its stretch. */
+function progressAt(passed: number, { pulses }: Stretch): number {
+  return passed < pulses ? passed / pulses : 1;
 }
 
 /** The portion of a newcomer that joins `step` at one of its edges. */

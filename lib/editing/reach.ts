@@ -1,15 +1,12 @@
 import { isEqual } from '@/lib/equality';
-import { isNonEmpty, type NonEmpty } from '@/lib/lists';
 import type { Sequence } from '@/lib/model/sequence';
-import { marksOf, playsOn } from '@/lib/model/step';
-import { STEP_START, type TempoMark } from '@/lib/model/tempo';
+import { marksOf } from '@/lib/model/step';
+import { compareAt, type TempoMark } from '@/lib/model/tempo';
 import { compareBars, type BarRef } from '@/lib/timing/barNumbers';
-import { itemOf } from '@/lib/timing/order';
 import { stepById, type Program } from '@/lib/timing/program';
-import type { ProgramStep } from '@/lib/timing/programStep';
 import type { Stretch } from '@/lib/timing/tempo';
 
-import { precedingSteps, programToEdit, type Patterns } from './context';
+import { precedingIn, programToEdit, type Patterns } from './context';
 import { withMarkAt } from './marks';
 import {
   barOf,
@@ -35,50 +32,39 @@ export interface Reach {
 }
 
 export function reachOf(program: Program, point: Point): Reach | undefined {
-  const onward = program.steps.items.slice(program.steps.indexById.get(point.stepId));
   const stretch = stretchAt(program, point);
-  if (!stretch || !isNonEmpty(onward)) return undefined;
+  if (!stretch) return undefined;
   const { ramp, pulse } = stretchBefore(program, point) ?? stretch;
   const endMark = stretch.mark?.ramp ? {} : { start: ramp.to, pulse };
-  const { ends, limit } = marksAhead(program, onward, point, endMark);
-
-  const all = onward.flatMap(barsOf).slice(point.at.bar);
-  const last = all.findLast((bar) => stretchAt(program, pointIn(bar)) === stretch) ?? barOf(point);
-  const bars = all.filter(
-    (bar) =>
-      !limit ||
-      comparePoints(program, pointIn(bar), limit) < 0 ||
-      compareBars(program, bar, last) <= 0,
-  );
+  const { bars, ends } = wayAhead(program, point, endMark);
+  const last = bars.findLast((bar) => stretchAt(program, pointIn(bar)) === stretch) ?? barOf(point);
   return { stretch, bars, last, endMark, ends };
 }
 
-/** The marks after a point that only end its tempo, up to where that tempo must end in any case. */
-function marksAhead(
+/** Follows the piece from a point, into each ending, until it meets another tempo mark. */
+function wayAhead(
   program: Program,
-  onward: NonEmpty<ProgramStep>,
   point: Point,
   endMark: Reach['endMark'],
-): Pick<Reach, 'ends'> & { readonly limit?: Point } {
-  const [owner] = onward;
-  const lastPass = itemOf(program.sections, owner.sectionId)?.lastPass ?? 1;
+): Pick<Reach, 'bars' | 'ends'> {
+  const preceding = precedingIn(program);
+  const bars: BarRef[] = [];
   const ends = new Set<TempoMark>();
-  let pastLink = false;
-  for (const { id: stepId, sectionId, written, atPatternTempo } of onward) {
-    const sameEnding =
-      sectionId === owner.sectionId && isEqual(written.onPasses, owner.written.onPasses);
-    if (!sameEnding && !playsOn(owner.written, lastPass)) {
-      return { ends, limit: { stepId, at: STEP_START } };
-    }
-    pastLink ||= atPatternTempo;
-    for (const mark of marksOf(written)) {
-      const stands = { stepId, at: mark.at };
-      if (comparePoints(program, stands, point) <= 0) continue;
-      if (pastLink || !isEqual(mark, { ...endMark, at: mark.at })) return { ends, limit: stands };
-      ends.add(mark);
-    }
+  /** The steps that the way leads through, and whether it has passed a link by then. */
+  const passed = new Map<string | undefined, boolean>();
+  for (const step of program.steps.items) {
+    const linkAbove = step.id === point.stepId ? false : passed.get(preceding.get(step.id));
+    if (linkAbove === undefined) continue;
+    const ahead = marksOf(step.written).filter(
+      ({ at }) => comparePoints(program, { stepId: step.id, at }, point) > 0,
+    );
+    const stop = ahead.find((mark) => linkAbove || !isEqual(mark, { ...endMark, at: mark.at }));
+    const isOnTheWay = ({ at }: Pick<Point, 'at'>): boolean => !stop || compareAt(at, stop.at) < 0;
+    ahead.filter(isOnTheWay).forEach((mark) => ends.add(mark));
+    bars.push(...barsOf(step).filter((bar) => isOnTheWay(pointIn(bar))));
+    if (!stop) passed.set(step.id, linkAbove || step.atPatternTempo);
   }
-  return { ends };
+  return { bars: bars.slice(point.at.bar), ends };
 }
 
 /** Lets the mark at a point hold until this bar. Links that it comes to cover take its tempo. */
@@ -102,7 +88,7 @@ export function withReach(
   // Besides the next bar, each ending that goes on from a covered step needs an end of its own.
   const beyond = reach.bars.slice(within.length);
   const uncovered = new Set<string | undefined>(beyond.map(({ stepId }) => stepId));
-  const preceding = precedingSteps(sections, context);
+  const preceding = precedingIn(program);
   const exits = beyond.filter(
     ({ stepId, repeat }, index) =>
       index === 0 || (repeat === 0 && !uncovered.has(preceding.get(stepId))),

@@ -41,7 +41,12 @@ export function runsOf(sections: readonly Section[], portions: Portions, context
 
 /** The tempo at which a run set out before the edit. */
 export function startOf({ stretch, from }: Portion): number {
-  return tempoAt(stretch.ramp, from);
+  return figureAt(stretch, from);
+}
+
+/** A rounding error at the end of a ramp could leave the limits. */
+function figureAt({ ramp }: Stretch, progress: number): number {
+  return progress < 1 ? tempoAt(ramp, progress) : ramp.to;
 }
 
 function continues(run: Run, { stretch, pulse, fixed }: Portion): boolean {
@@ -84,7 +89,6 @@ function inheritedMark(run: Run): TempoMark | undefined {
   if (!stretch.mark || (from > 0 && !stretch.mark.ramp)) return undefined;
   const mark = compareAt(at, stretch.mark.at) === 0 ? stretch.mark : { ...stretch.mark, at };
   if (!mark.ramp || (from === 0 && to === 1)) return mark;
-  const toBpm = to === 1 ? mark.ramp.toBpm : tempoAt(stretch.ramp, to);
-  const ramp = from < to ? { ...mark.ramp, toBpm } : undefined;
+  const ramp = from < to ? { ...mark.ramp, toBpm: figureAt(stretch, to) } : undefined;
   return from === 0 ? { ...mark, ramp } : { at, start: startOf(run), pulse: run.pulse, ramp };
 }

@@ -75,6 +75,7 @@ describe('until which bar', () => {
   test('goes no further than the next tempo, or the end of a first ending', () => {
     const barsOf = (text, id) => reachOf(programOf(piece(text)), point(id)).bars;
     expect(barsOf('q=120>60 A hold B q=100 C', 'A')).toEqual([barRef('A'), barRef('B')]);
+    expect(barsOf('x2 q=120 A >60 B:1 C:2', 'A')).toEqual([barRef('A'), barRef('C')]);
     expect(barsOf('x2 q=120 A >60 B:1 C:2', 'B')).toEqual([barRef('B')]);
   });
 });

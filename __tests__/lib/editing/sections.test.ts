@@ -75,6 +75,10 @@ test('making a marked step an ending leaves the next bar its tempo', () => {
   expect([form(ended), tempos(ended)]).toEqual(['x2 A B:1 C', 'A 120, B 60, C 60']);
 });
 
+test('an ending that was never played gets its ramp back with its pass', () => {
+  expect(tempos(withPasses(piece('x2 q=120>60 Ax2:3'), 'A', [2], context))).toBe('A 120 90');
+});
+
 test('a name is tidied, and a blank one is none', () => {
   const nameAfter = (text) => withSectionName(piece('A'), 's1', text).sections[0].name;
   expect([nameAfter(' Chorus  2 '), nameAfter('  ')]).toEqual(['Chorus 2', undefined]);

@@ -8,7 +8,7 @@ interface Props {
   readonly label: string;
   readonly hint?: string;
   readonly program: Program;
-  /** Consecutive bars, among them `value`. */
+  /** In the order of the piece, and among them `value`. */
   readonly bars: readonly BarRef[];
   readonly value: BarRef;
   readonly onChange: (bar: BarRef) => void;

@@ -60,6 +60,7 @@ export interface PageProps extends SheetProps {
 interface Frame {
   readonly title: string;
   readonly height?: number;
+  readonly pageKey?: number;
   readonly back?: Page;
   readonly doneLabel?: 'Cancel';
 }
