@@ -1,11 +1,11 @@
 import type { Beat } from '@/lib/model/beat';
 import { patternName } from '@/lib/model/pattern';
 import type { Section } from '@/lib/model/sequence';
-import { firstPassOf, isLink, type Step } from '@/lib/model/step';
+import { isLink, type Step } from '@/lib/model/step';
 import { roundTo, sum } from '@/lib/numbers';
 import { itemOf } from '@/lib/timing/order';
 import type { Position } from '@/lib/timing/position';
-import { stepById, type Program } from '@/lib/timing/program';
+import { stepById, type Program, type ProgramSection } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import {
   closingTempo,
@@ -54,6 +54,7 @@ export interface StepLabels extends SectionLabels {
 export function stepLabels(written: Step, program: Program, underWay?: UnderWay): StepLabels {
   const { id, label, repeats, pickup, onPasses } = written;
   const step = stepById(program, id);
+  const section = step && itemOf(program.sections, step.sectionId);
   const here = underWay?.position.stepId === id ? underWay.position : undefined;
   const next = underWay?.nextStep?.stepId === id ? underWay.nextStep : undefined;
   // Carry, and a ramp through the passes, can make these two differ from a run from the top.
@@ -69,9 +70,8 @@ export function stepLabels(written: Step, program: Program, underWay?: UnderWay)
       here && underWay?.status,
       next && 'Next',
       pickup && 'pickup',
-      onPasses && passesLabel(onPasses),
-      step && isNeverReached(step, program) && 'not played',
-      holds.includes('cue') && 'until Go',
+      onPasses && section && endingLabel(onPasses, section),
+      holds.includes('cue') && 'waits for Go',
       clamped && `limited to ${bpmText(clamped.ramp.from)}`,
     ),
     current: here !== undefined,
@@ -86,9 +86,12 @@ export function stepLabels(written: Step, program: Program, underWay?: UnderWay)
   };
 }
 
-/** An ending can be for a pass that its section no longer has. */
-function isNeverReached({ written, sectionId }: ProgramStep, { sections }: Program): boolean {
-  return firstPassOf(written) > (itemOf(sections, sectionId)?.lastPass ?? 1);
+/** A section that waits has its last pass after Go. Any other can stop short of an ending. */
+function endingLabel(onPasses: readonly number[], { plays, lastPass }: ProgramSection): string {
+  const first = Math.min(...onPasses);
+  if (plays !== 'cue') return joinedByDots(passesLabel(onPasses), first > plays && 'not played');
+  if (first === lastPass) return 'after Go';
+  return lastPass === 2 && !onPasses.includes(lastPass) ? 'before Go' : passesLabel(onPasses);
 }
 
 /** The name of a linked pattern, or else the metre. */

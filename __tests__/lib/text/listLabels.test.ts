@@ -66,7 +66,7 @@ test('a fermata shows, and says so if it waits', () => {
   expect(rowsOf([held(undefined), held(2), held('cue')])).toMatchObject([
     { fermata: false },
     { fermata: true, remarks: '' },
-    { fermata: true, remarks: 'until Go' },
+    { fermata: true, remarks: 'waits for Go' },
   ]);
 });
 
@@ -83,6 +83,12 @@ test('an ending names its passes, and says when its section stops short of them'
   const remarks = rowsOf([aSection(endings, { plays: 3 })]).map((row) => row.remarks);
   expect(remarks).toEqual(['passes 1–2', 'pass 3', 'pass 4 · not played']);
   expect(passesLabel([7, 1, 2, 3, 5, 8])).toBe('passes 1–3, 5, 7–8');
+});
+
+test('the endings of a section that waits are named by the cue', () => {
+  const endings = [[1], [2]].map((onPasses) => aStep('4/4', { onPasses }));
+  const remarks = rowsOf([aSection(endings, { plays: 'cue' })]).map((row) => row.remarks);
+  expect(remarks).toEqual(['before Go', 'after Go']);
 });
 
 test('a heading counts the passes in play, and speaks for its steps when folded', () => {
