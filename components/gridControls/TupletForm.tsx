@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { beatLane } from '@/components/grid/cells';
-import { Picture } from '@/components/grid/Picture';
+import { Grid } from '@/components/grid/Grid';
+import { fittedLayout } from '@/components/grid/layout';
+import { useSize } from '@/components/hooks/useSize';
 import { ChoiceTable } from '@/components/ui/Choice';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StepperRow } from '@/components/ui/StepperRow';
@@ -16,11 +19,13 @@ import { gridShown, type BeatProps } from './gridProps';
 /** Spreads a beat's subdivisions over several beats, and divides them again. */
 export function TupletForm(props: BeatProps): ReactNode {
   const { index, onEdit } = props;
+  const [size, measured] = useSize();
   const [chosenNote, setChosenNote] = useState(1);
   const grid = gridShown(props);
   const cell = cellAt(grid, index);
   if (!cell) return null;
   const { beat, first, span } = cell;
+  const lane = beatLane(grid, props);
   const note = Math.min(chosenNote, beat.subdivisions);
 
   function change(update: (beat: Beat) => Beat): void {
@@ -29,7 +34,9 @@ export function TupletForm(props: BeatProps): ReactNode {
 
   return (
     <>
-      <Picture lane={beatLane(grid, props)} height={128} />
+      <View style={styles.picture} {...measured}>
+        {size && <Grid lane={lane} layout={fittedLayout(lane, size)} />}
+      </View>
       <ChoiceTable
         label="Notes"
         columns={5}
@@ -70,3 +77,6 @@ export function TupletForm(props: BeatProps): ReactNode {
 function upTo(last: number): number[] {
   return times(last, (index) => index + 1);
 }
+
+// The height is fixed, so that no control moves when the bar wraps differently.
+const styles = StyleSheet.create({ picture: { height: 128 } });

@@ -8,10 +8,10 @@ import { ChoiceTable } from '@/components/ui/Choice';
 import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { PULSES, type Pulse } from '@/lib/model/pulse';
+import { PULSES } from '@/lib/model/pulse';
 import { withMetre } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
-import { PULSE_NAMES } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/labels';
 
 import type { PatternSheetProps } from './patternProps';
 
@@ -39,7 +39,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   return (
     <Sheet
       title="Metre and pulse"
-      height={580}
+      height={540}
       onDone={unreadable ? commitEntry : undefined}
       onClose={onClose}
     >
@@ -62,19 +62,14 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
       <ChoiceTable
         label="Pulse"
         hint="The note that BPM counts"
-        columns={3}
+        columns={4}
         options={[...new Set([undefined, ...PULSES, pattern.pulse])]}
         value={pattern.pulse}
-        textOf={pulseName}
+        textOf={(pulse) => (pulse ? pulseSymbol(pulse) : 'Each beat')}
         onChange={(pulse) => edit((draft) => ({ ...draft, pulse }))}
       />
     </Sheet>
   );
-}
-
-function pulseName(pulse: Pulse | undefined): string {
-  const names: Partial<Record<Pulse, string>> = PULSE_NAMES;
-  return pulse ? (names[pulse] ?? pulse) : 'Each beat';
 }
 
 const styles = StyleSheet.create({ label: { marginTop: SPACE.m } });

@@ -17,6 +17,7 @@ export function TapTempo({ onTempo }: { readonly onTempo: (bpm: number) => void 
 
   return (
     <Chip
+      rapid
       text="Tap"
       aria-label="Tap tempo"
       // The beat is where the finger lands, and the event's own time is free of any lag in the app.

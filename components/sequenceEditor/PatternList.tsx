@@ -7,8 +7,8 @@ import { SPACE } from '@/components/theme/tokens';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
 import { Touch } from '@/components/ui/Touch';
-import { signatureOf } from '@/lib/model/grid';
 import { patternName } from '@/lib/model/pattern';
+import { metreLabel } from '@/lib/text/gridLabels';
 import { joinedByDots, patternTempoLabel } from '@/lib/text/labels';
 
 interface Props {
@@ -29,7 +29,7 @@ export function PatternList({ onPick }: Props): ReactNode {
           <MusicSummary
             grid={pattern}
             title={patternName(pattern)}
-            detail={joinedByDots(signatureOf(pattern), patternTempoLabel(pattern))}
+            detail={joinedByDots(metreLabel([pattern]), patternTempoLabel(pattern))}
           />
         </Touch>
       )}

@@ -2,7 +2,7 @@ import { isEqual } from '@/lib/equality';
 import { resize, updateAt } from '@/lib/lists';
 import { clamp, sum } from '@/lib/numbers';
 
-import { plainBeat, withAccent, type Beat, type Sound } from './beat';
+import { plainBeat, subAccentsOf, withAccent, withSubAccent, type Beat, type Sound } from './beat';
 import { accentsOfGroups, type Grid } from './grid';
 import { newLayer, type Layer } from './layer';
 import { BEATS, MAX_LAYERS } from './limits';
@@ -96,9 +96,10 @@ export function withSubdivisionEverywhere<G extends Grid>(grid: G, index: number
 
 /** As a pickup is heard. */
 export function withoutDownbeat<G extends Grid>(grid: G): G {
-  return withBeat(grid, 0, (beat) =>
-    beat.accent === 'strong' ? withAccent(beat, 'normal') : beat,
-  );
+  return withBeat(grid, 0, (beat) => {
+    const lighter = beat.accent === 'strong' ? withAccent(beat, 'normal') : beat;
+    return subAccentsOf(lighter)[0] === 'strong' ? withSubAccent(lighter, 0, 'normal') : lighter;
+  });
 }
 
 export function withNewLayer<G extends Grid>(grid: G): G {

@@ -60,7 +60,7 @@ export function GridPages(props: PageProps & { readonly page: GridPage }): React
               onChange={(at) => turn({ part: at, index: 0 })}
             />
           )}
-          <Beats {...beat} onIndex={onIndex} onOpen={() => turn({ name: 'beat' })} />
+          <Beats key={part} {...beat} onIndex={onIndex} onOpen={() => turn({ name: 'beat' })} />
           <FeelForm grid={grid} onEdit={onEdit} />
           <LinkRow
             label="Layers"
