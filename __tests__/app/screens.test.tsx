@@ -8,6 +8,13 @@ import { linkedIds } from '@/lib/model/step';
 import { createServices } from '@/services/createServices';
 import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeDevice } from '@/tests/fakes/fakeDevice';
+import { musicXml, mxl, note, time } from '@/tests/scoreFiles';
+
+const mockScoreCodeEvaluated = jest.fn();
+jest.mock('@/lib/score/score', () => {
+  mockScoreCodeEvaluated();
+  return jest.requireActual('@/lib/score/score');
+});
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const five = aPattern({ name: 'Five', beats: 5, ramp: [60, 110], pulse: '1/4' });
@@ -25,6 +32,7 @@ async function launch(initialUrl) {
     ...services,
     stored: (key) => JSON.parse(device.storage.data.get(key)),
     session: device.session,
+    files: device.files,
     advance: (duration) =>
       act(() => {
         device.clock.advance(duration);
@@ -183,4 +191,16 @@ test('the sound stops when the app is swiped away', async () => {
   expect(session.state).toBe('playing');
   await screen.unmount();
   expect([transport.state.getState().status, session.state]).toEqual(['idle', 'inactive']);
+});
+
+test('the code for scores waits for the first import, which opens its sequence', async () => {
+  const app = await launch('/');
+  await control('Import from a file');
+  expect(mockScoreCodeEvaluated).not.toHaveBeenCalled();
+
+  app.files.offer(mxl(musicXml([time('7/8') + note(3.5)])), { name: 'Horo.mxl' });
+  await press('Import from a file');
+  await press('Add 1 sequence');
+  expect(await screen.findByDisplayValue('Horo')).toBeOnTheScreen();
+  expect(mockScoreCodeEvaluated).toHaveBeenCalled();
 });

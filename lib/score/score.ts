@@ -68,6 +68,8 @@ export interface Signs {
 /** D.C. or, with a segno, D.S. */
 export interface Jump {
   readonly segno?: string;
+  /** The bar that D.C. returns to, by its place in the movement. Absent: the first. */
+  readonly top?: number;
   readonly until?: 'fine' | 'coda';
   readonly withRepeats?: boolean;
   /** The times through its bar on which it is taken. Absent: once, when the repeats are done. */

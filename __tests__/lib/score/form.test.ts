@@ -10,6 +10,7 @@ import {
   close,
   direction,
   ending,
+  FINAL,
   musicXml,
   note,
   OPEN,
@@ -152,10 +153,21 @@ describe('jumps that are only printed', () => {
       '1 2 3 1',
     ],
     ['with repeats', [BAR + close(), BAR + words('D.C. con ripetizione')], '1 1 2 1 1 2'],
+    ['words that begin a bar early', [BAR + words('Da capo'), BAR + FINAL], '1 2 1 2'],
     ['words about a jump', [BAR + words('Tacet on D.C.'), BAR], '1 2'],
   ])('%s', (_, measures, order) => {
     expect(read(measures)).toMatchObject({ order, remarks: [] });
   });
+});
+
+test('in movements that run together, a minuet goes back to its own start', () => {
+  const minuet = [
+    time('3/4') + words('Allegretto'),
+    words('Trio'),
+    words('Men. D.C.'),
+    time('2/4'),
+  ];
+  expect(read([...Array(100).fill(BAR), ...minuet]).order).toMatch(/ 100 101 102 103 101 104$/);
 });
 
 test('signs that lead nowhere are passed over, and listed', () => {

@@ -82,7 +82,7 @@ export function playingOrder(bars: readonly ScoreBar[]): PlayingOrder {
     if (!jump || (jumpsTaken.has(index) && !jump.onTimes)) return undefined;
     const above = segnos.slice(0, lastIndexWhere(segnos, (at) => at <= index) + 1);
     const segno = above.findLast((at) => bars[at]?.segno === jump.segno) ?? above.at(-1);
-    const to = jump.segno === undefined ? 0 : segno;
+    const to = jump.segno === undefined ? (jump.top ?? 0) : segno;
     if (to === undefined || !isTimeFor(index, jump.onTimes)) return undefined;
     jumpsTaken.add(index);
     back = { ...jump, from: index };

@@ -22,6 +22,7 @@ import type { Work } from '@/lib/work';
 import { readTracks, type Track } from './midiTracks';
 
 const MICROSECONDS_PER_MINUTE = 60_000_000;
+const STOCK_NAME = /^(?:master|tempo|conductor|untitled|seq-)? ?(?:track)? ?\d*$/i;
 /** What the format assumes where a file gives none. */
 const ASSUMED_TEMPO: ScoreTempo = { quartersPerMinute: 120, pulse: QUARTER };
 const ASSUMED_SIGNATURE = signatureAt(0, 4, 4);
@@ -48,9 +49,10 @@ interface PlacedBar extends ScoreBar {
 export function* readMidi(bytes: Uint8Array): Work<Score> {
   const { header, tracks } = yield* readTracks(bytes);
   if (header.format !== 2) {
-    // A track with notes is more often named for its instrument than for the piece.
-    const title = tracks[0]?.lastOnset === undefined ? textOf(tracks[0]?.name) : undefined;
-    return { title, movements: [movementOf(timelineOf(tracks, header), MAX_BARS)] };
+    return {
+      title: titleIn(tracks[0]),
+      movements: [movementOf(timelineOf(tracks, header), MAX_BARS)],
+    };
   }
   let room = MAX_BARS;
   const movements = tracks.map((track) => {
@@ -59,6 +61,12 @@ export function* readMidi(bytes: Uint8Array): Work<Score> {
     return { ...movement, title: textOf(track.name) };
   });
   return { movements };
+}
+
+/** A track with notes is more often named for its instrument than for the piece. */
+function titleIn(first: Track | undefined): string | undefined {
+  const name = first?.lastOnset === undefined ? textOf(first?.name) : undefined;
+  return name && !STOCK_NAME.test(name) ? name : undefined;
 }
 
 function timelineOf(tracks: readonly Track[], header: MidiHeader): Timeline {

@@ -2,10 +2,10 @@ import { BAR_NUMBER } from '@/lib/model/limits';
 import { clamp } from '@/lib/numbers';
 import { isLess, isSame, signatureLength, type Omission, type ScoreBar } from '@/lib/score/score';
 
+import { withWhatIsImplied } from './implied';
 import { endingsOf, type PrintedBar } from './layout';
-import { says, signsOf } from './signs';
+import { signsOf } from './signs';
 import { temposOf } from './tempos';
-import { TRIO } from './words';
 
 const UNREADABLE_SIGNATURE: Omission = { what: 'the time signature', why: 'unreadable' };
 
@@ -44,10 +44,7 @@ export function barsOf(printed: readonly PrintedBar[], literal: boolean): ScoreB
       omissions: bar.hasUnreadableSignature ? [...omissions, UNREADABLE_SIGNATURE] : omissions,
     };
   });
-  return withFineBeforeTrio(
-    withPickupInTempo(bars),
-    printed.findIndex((bar) => says(bar, TRIO)),
-  );
+  return withWhatIsImplied(bars, printed);
 }
 
 /** "12" and "12a" are 12. "X1" is no number. */
@@ -88,20 +85,4 @@ function fermatasOf({ fermatas }: PrintedBar): number[] {
     if (isLess(at, later) && !isLess(later, at + length)) places.push(Math.max(0, at));
   }
   return places.reverse();
-}
-
-/** The opening tempo can stand over the first full bar. */
-function withPickupInTempo(bars: ScoreBar[]): ScoreBar[] {
-  const [pickup, first] = bars;
-  const opening = pickup?.tempos[0] ?? first?.tempos.find(({ at }) => at === 0);
-  if (!pickup?.upbeat || !opening) return bars;
-  const tempos = [{ ...opening, at: 0 }, ...pickup.tempos.slice(1)];
-  return [{ ...pickup, tempos }, ...bars.slice(1)];
-}
-
-/** After "Menuetto D.C." the music ends where the trio began, whether or not it says Fine. */
-function withFineBeforeTrio(bars: ScoreBar[], heading: number): ScoreBar[] {
-  if (bars.some(({ fine, toCoda }) => fine ?? toCoda)) return bars;
-  const trio = bars[heading - 1]?.upbeat ? heading - 1 : heading;
-  return bars.map((bar, index) => (index === trio - 1 ? { ...bar, fine: true } : bar));
 }

@@ -22,6 +22,8 @@ export interface PrintedBar
   closesEnding?: boolean;
   /** It ends with a thin line and a thick one. */
   final?: boolean;
+  /** It ends with any kind of double line. */
+  double?: boolean;
 }
 
 export function layOut(measures: readonly Measure[]): PrintedBar[] {
@@ -95,7 +97,9 @@ function readEnd(barline: XmlElement, bar: PrintedBar): void {
     const plays = numberOf(repeat.times) ?? bar.closesRepeat?.plays;
     bar.closesRepeat = { plays, afterJump: repeat['after-jump'] === 'yes' };
   }
-  bar.final ||= textOf(find(barline, 'bar-style')) === 'light-heavy';
+  const style = textOf(find(barline, 'bar-style'));
+  bar.final ||= style === 'light-heavy';
+  bar.double ||= /^(?:light|heavy)-/.test(style) || !!repeat;
   if (find(barline, 'fermata')) bar.fermatas.push({ at: bar.length - SLIVER, length: SLIVER });
 }
 

@@ -53,25 +53,37 @@ function playedSigns(directions: readonly Direction[]): Signs {
 
 /** The same symbol sends the player to the coda, before the jump, and opens the coda, after it. */
 function printedSigns(bars: readonly PrintedBar[]): Signs[] {
-  const jumps = bars.map(({ directions }) =>
-    directions.map(({ words }) => jumpIn(words)).find(Boolean),
-  );
+  const jumps = printedJumps(bars);
   const firstJump = bars.findIndex(
     ({ directions }, index) => jumps[index] ?? playedSigns(directions).jump,
   );
   return bars.map((bar, index) => {
     const shows = (wanted: Direction['symbol']): boolean =>
       bar.directions.some(({ symbol }) => symbol === wanted);
-    const jump = jumps[index];
-    const leaves = !jump && (says(bar, TO_CODA) || (shows('coda') && index < firstJump));
-    const opensCoda = !jump && !leaves && index > firstJump && (shows('coda') || says(bar, CODA));
+    // The words of a jump can quote the symbols.
+    const quotes = bar.directions.some(({ words }) => jumpIn(words));
+    const leaves = !quotes && (says(bar, TO_CODA) || (shows('coda') && index < firstJump));
+    const opensCoda = !quotes && !leaves && index > firstJump && (shows('coda') || says(bar, CODA));
     return {
-      segno: shows('segno') && !jump ? '' : undefined,
+      segno: shows('segno') && !quotes ? '' : undefined,
       coda: opensCoda ? '' : undefined,
       toCoda: leaves ? { coda: '' } : undefined,
       fine: says(bar, FINE) || undefined,
-      // Each part can print the same jump in another bar. The last of them is its place.
-      jump: jumps[index + 1] ? undefined : jump,
+      jump: jumps[index],
     };
   });
+}
+
+/** Long words begin a bar or two before the double bar line that they belong to. */
+function printedJumps(bars: readonly PrintedBar[]): Signs['jump'][] {
+  const jumps = bars.map((): Signs['jump'] => undefined);
+  bars.forEach(({ directions }, index) => {
+    const jump = directions.map(({ words }) => jumpIn(words)).find(Boolean);
+    if (!jump) return;
+    const ahead = bars
+      .slice(index, index + 3)
+      .findIndex(({ double, closesEnding }) => double || closesEnding);
+    jumps[index + Math.max(ahead, 0)] = jump;
+  });
+  return jumps;
 }

@@ -1,4 +1,5 @@
 import { aLayer, aPattern, aSequence, aLink } from '../../builders';
+import { fermata, musicXml, note, words } from '../../scoreFiles';
 import { button, closeSheet, enter, field, open, openPlayer, sheet, tab, toggle } from './app';
 import { importFile, row, rowAction } from './libraryActions';
 
@@ -50,7 +51,12 @@ export const TOURS = {
     await look('delay sheet');
     await closeSheet(page);
     await importFile(page, '{"format":"aksak"');
-    await look('import dialog');
+    await button(page, 'OK').tap({ trial: true });
+    await look('refused import');
+    await button(page, 'OK').tap();
+    await importFile(page, musicXml([words('I. Lento') + fermata(4), note(4), [1, note(4)]]));
+    await button(page, 'Add 2 sequences').tap({ trial: true });
+    await look('preview of a score');
 
     await page.goto('/nowhere');
     await button(page, 'Open the Library').waitFor();
