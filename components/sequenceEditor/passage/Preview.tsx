@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
 import { isLink, type Step } from '@/lib/model/step';
 import type { Passage } from '@/lib/notation/passage';
-import { counted, groupsLabel, joinedByDots } from '@/lib/text/labels';
+import { counted, joinedByDots } from '@/lib/text/labels';
 import { sectionLabels, stepLabels } from '@/lib/text/listLabels';
 import type { Program } from '@/lib/timing/program';
 
@@ -49,7 +49,9 @@ interface StepProps {
 function PreviewedStep({ step, program, opens }: StepProps): ReactNode {
   const styles = useStyles();
   const { label, tempo, marked, title, repeats, remarks } = stepLabels(step, program);
-  const groups = step.bar.map((part) => !isLink(part) && groupsLabel(part));
+  const groups = step.bar.map(
+    (part) => !isLink(part) && part.groups.length > 1 && part.groups.join('+'),
+  );
   const details = joinedByDots(...groups, remarks);
   return (
     <View style={styles.step}>
