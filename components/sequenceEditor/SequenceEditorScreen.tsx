@@ -14,6 +14,7 @@ import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { Message } from '@/components/ui/Message';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
 import { counted, durationLabel, joinedByDots } from '@/lib/text/labels';
@@ -45,7 +46,13 @@ export function SequenceEditorScreen({ id }: { readonly id: string }): ReactNode
       {(!isEmpty || hasHeadings(sequence.sections)) && (
         <StepList sequenceId={id} program={program} opened={opened} onOpen={setOpened} />
       )}
-      {isEmpty && <Message text="Empty sequence" />}
+      {isEmpty && (
+        <Message text="Empty sequence">
+          <Text variant="caption" style={styles.hint}>
+            Add saved patterns as steps, or type bars such as 7/8x3 4/4.
+          </Text>
+        </Message>
+      )}
     </View>
   );
   const preview = <Preview subject={subject} program={program} />;
@@ -119,6 +126,7 @@ function Preview({ subject, program }: PreviewProps): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1, minHeight: 80 },
+  hint: { textAlign: 'center' },
   switches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   switch: { flexShrink: 1 },
 });

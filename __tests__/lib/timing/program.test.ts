@@ -75,6 +75,13 @@ describe("a piece's length", () => {
     expect(pieceDuration(programOf([aSection(steps, { plays: 3 })]))).toBe(3 * 8 + 2 * 3 + 4);
   });
 
+  test('follows an edit to the tempo that an unchanged step is under', () => {
+    const unchanged = aStep('3/4');
+    const lengthAt = (start) =>
+      pieceDuration(programOf([aStep('1/4', { tempo: [aMark({ start })] }), unchanged]));
+    expect([60, 120].map(lengthAt)).toEqual([4, 2]);
+  });
+
   test('follows a ramp through the passes', () => {
     const step = aStep('2/4', { tempo: [aMark({ start: 60, pulse: '1/4', to: 120 })] });
     const length = pieceDuration(programOf([aSection([step], { plays: 2 })]));
