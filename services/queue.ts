@@ -1,4 +1,4 @@
-export type Enqueue = <T>(job: () => Promise<T>) => Promise<T>;
+type Enqueue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one at a time, in the order given. A job that fails does not hold up the next. */
 export function createQueue(): Enqueue {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -15,6 +15,7 @@ import type { RecordRef } from '@/lib/model/record';
 
 import { UndoRedo } from './UndoRedo';
 
+const TOPIC = 'passage';
 const PASSAGE_LEFT_OUT = 'The passage you typed is not added yet. Everything else is saved';
 
 interface Props {
@@ -31,7 +32,10 @@ export function EditorHeader({ subject, title, children }: Props): ReactNode {
   const name = useDrafts((all) => all[kind].find(id)?.name);
   const isNew = useLibrary((library) => !library[`${kind}s`].has(id));
   const changed = useDrafts((all) => all[kind].hasChanges(id));
+  const hasPassage = useDrafts((all) => all.hasPassage(subject));
   const notKept = useStore(draftKeeper.state, ({ failing }) => failing);
+
+  useEffect(() => (hasPassage ? () => notices.withdraw(TOPIC) : undefined), [notices, hasPassage]);
 
   function rename(text: string): void {
     drafts[kind].edit(
@@ -43,7 +47,7 @@ export function EditorHeader({ subject, title, children }: Props): ReactNode {
 
   async function save(): Promise<void> {
     if (!(await drafts.save(subject))) return;
-    if (drafts.hasPassage(subject)) notices.post({ tone: 'info', message: PASSAGE_LEFT_OUT });
+    if (hasPassage) notices.post({ tone: 'info', message: PASSAGE_LEFT_OUT, topic: TOPIC });
     else notices.post({ tone: 'done', message: 'Saved' });
   }
 

@@ -1,5 +1,6 @@
 import { stringify } from 'safe-stable-stringify';
 
+import { cached } from '@/lib/cached';
 import { mapEach } from '@/lib/lists';
 import { storedForm, type Bundle, type Library, type Music } from '@/lib/model/library';
 import { refTo } from '@/lib/model/libraryEdits';
@@ -61,28 +62,29 @@ export function planImport(
 
 /** A twin has the same music, under the same name or the one that an earlier import gave it. */
 function twinFinder(held: readonly Music[]): (record: Music) => Music | undefined {
-  const alike = new Map<string, Music[]>();
+  const namesakes = new Map<string, Music[]>();
   // In the order of their ids, so that the order of loading does not choose among equals.
   for (const record of [...held].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const likeness = likenessOf(record);
-    const group = alike.get(likeness);
-    if (group) group.push(record);
-    else alike.set(likeness, [record]);
+    const stem = stemOf(record);
+    namesakes.set(stem, [...(namesakes.get(stem) ?? []), record]);
   }
   return (record) => {
-    const twins = alike
-      .get(likenessOf(record))
-      ?.filter(({ name }) => name === record.name || name.includes(SUFFIX));
-    return twins?.find(({ id }) => id === record.id) ?? twins?.[0];
+    const twins = (namesakes.get(stemOf(record)) ?? [])
+      .filter(({ name }) => name === record.name || name.includes(SUFFIX))
+      .filter((namesake) => musicOf(namesake) === musicOf(record));
+    return twins.find(({ id }) => id === record.id) ?? twins[0];
   };
 }
 
-/** The music, and as much of the name as the longest suffix would leave of it. */
-function likenessOf(record: Music): string {
-  const name = suffixedName(record.name, SUFFIX, HIGHEST_NUMBER);
-  const music = { ...storedForm(record), name, createdAt: undefined, updatedAt: undefined };
-  return stringify(music, (key, value: unknown) => (key === 'id' ? undefined : value)) ?? '';
+/** The same for a name and for all that imports make of it, even by shortening it. */
+function stemOf({ name }: Music): string {
+  return suffixedName(name, SUFFIX, HIGHEST_NUMBER);
 }
+
+const musicOf = cached((record: Music) => {
+  const music = { ...storedForm(record), name: '', createdAt: '', updatedAt: '' };
+  return stringify(music, (key, value: unknown) => (key === 'id' ? undefined : value));
+});
 
 /** Gives a name that the library holds a suffix, so that neither it nor the file has that name. */
 function nameFinder(held: readonly Music[], inFile: readonly Music[]): (name: string) => string {

@@ -60,5 +60,5 @@ function read<T extends Music>(value: unknown, schema: v.GenericSchema<unknown, 
 
 function issueText(issue: v.GenericIssue): string {
   const path = v.getDotPath(issue);
-  return path ? `${path}: ${issue.message}` : issue.message;
+  return path ? `damaged: "${path}" is missing or wrong` : 'damaged';
 }

@@ -28,6 +28,8 @@ export interface Reading extends Bundle {
   readonly unreadable: readonly Unreadable[];
   /** The tempos that an upgrade borrowed from patterns. */
   readonly dependencies: readonly Dependency[];
+  /** The sequences whose upgrade had to do without a pattern's tempo. */
+  readonly provisional: readonly RecordRef[];
 }
 
 /** Reads the stored records that `known` lacks. Rejects only if the keys cannot be listed. */
@@ -40,6 +42,7 @@ export async function readLibrary(storage: KeyValueStore, known: Library): Promi
   const tombstones: StoredTombstone[] = [];
   const unreadable: Unreadable[] = [];
   const dependencies: Dependency[] = [];
+  const provisional = new Set<RecordRef>();
 
   function usable<T extends Music>(ref: RecordRef, record: Result<T>): T[] {
     if (record.ok && record.value.id === ref.id) return [record.value];
@@ -60,10 +63,10 @@ export async function readLibrary(storage: KeyValueStore, known: Library): Promi
   const found = [...patterns, ...tombstones.flatMap(({ record }) => record ?? [])];
   const patternsById = new Map(found.map((pattern) => [pattern.id, pattern]));
 
-  function borrow(dependency: Dependency): Pattern | undefined {
-    const { patternId } = dependency;
+  function borrow(sequence: RecordRef, patternId: string): Pattern | undefined {
     const pattern = patternsById.get(patternId) ?? known.patterns.get(patternId);
-    if (pattern) dependencies.push(dependency);
+    if (pattern) dependencies.push({ sequenceId: sequence.id, patternId });
+    else provisional.add(sequence);
     return pattern;
   }
 
@@ -72,10 +75,15 @@ export async function readLibrary(storage: KeyValueStore, known: Library): Promi
     .flatMap((ref) =>
       usable(
         ref,
-        readSequence(parseJson(textAt(ref)), (patternId) =>
-          borrow({ sequenceId: ref.id, patternId }),
-        ),
+        readSequence(parseJson(textAt(ref)), (patternId) => borrow(ref, patternId)),
       ),
     );
-  return { patterns, sequences, tombstones, unreadable, dependencies };
+  return {
+    patterns,
+    sequences,
+    tombstones,
+    unreadable,
+    dependencies,
+    provisional: [...provisional],
+  };
 }

@@ -1,5 +1,5 @@
 import { bundled, isSequence, type Bundle, type Library, type Music } from '@/lib/model/library';
-import { recordAt, refTo } from '@/lib/model/libraryEdits';
+import { recordAt, refTo, withoutRecord } from '@/lib/model/libraryEdits';
 import { usesPattern, type Sequence } from '@/lib/model/sequence';
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
 
@@ -9,7 +9,7 @@ import { createWriter } from './writer';
 
 /** The library in storage. Calls must not overlap, and reject if storage fails. */
 interface StoredLibrary {
-  /** Reads the records that the library on screen lacks. */
+  /** Reads the records that the library on screen lacks, or has only provisionally. */
   read(): Promise<Reading>;
   /** A damaged record that is replaced has its bytes set aside. No other unreadable one is replaced. */
   write(bundle: Bundle): Promise<void>;
@@ -31,6 +31,7 @@ export function createStoredLibrary(
   const tombstones = new Map<string, string>();
   let unreadable = new Map<string, Unreadable>();
   let dependencies: Dependency[] = [];
+  let provisional: Reading['provisional'] = [];
 
   function addTombstone(patternId: string, text: string, sequences: Iterable<Sequence>): void {
     tombstones.set(keyOf({ kind: 'pattern', id: patternId }), text);
@@ -61,7 +62,8 @@ export function createStoredLibrary(
   return {
     async read() {
       await writer.repair();
-      const reading = await readLibrary(storage, onScreen());
+      const reading = await readLibrary(storage, provisional.reduce(withoutRecord, onScreen()));
+      provisional = reading.provisional;
       unreadable = new Map(reading.unreadable.map((record) => [keyOf(record), record]));
       dependencies = [...dependencies, ...reading.dependencies];
       reading.tombstones.forEach(({ id, text }) => addTombstone(id, text, reading.sequences));
@@ -76,7 +78,10 @@ export function createStoredLibrary(
       await writer.write(replaced.map((old): StoredEntry => [`damaged:${keyOf(old)}`, old.text]));
       await writeDependentsOf(keys);
       await writer.write(entries);
-      for (const key of keys) [tombstones, unreadable].forEach((held) => held.delete(key));
+      for (const key of keys) {
+        tombstones.delete(key);
+        unreadable.delete(key);
+      }
     },
 
     async remove(record) {

@@ -101,14 +101,14 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     return unreadable;
   }
 
-  async function readAgain(): Promise<void> {
-    // After a failure, `unreadable` still says what is missing.
-    if (readingProblem(getState())) await read().catch(() => {});
+  /** After a failure, `unreadable` still says what is missing. */
+  async function tryToRead(): Promise<void> {
+    await read().catch(() => {});
   }
 
   async function load(): Promise<void> {
     if (getState().loaded) return;
-    await readAgain();
+    await tryToRead();
     setState({ loaded: true });
     const message = readingProblem(getState());
     if (message) notices.post({ message, tone: 'error', topic: READING });
@@ -140,7 +140,7 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     const unreadable = await read();
     const plan = planImport(file, getState(), unreadable, mint);
     await put(plan.arrivals.map(({ record }) => record));
-    await readAgain();
+    await tryToRead();
     return plan;
   }
 
@@ -158,7 +158,7 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
   return {
     state,
     load: () => enqueue(load),
-    readAgain: () => enqueue(readAgain),
+    readAgain: () => enqueue(tryToRead),
     save: (bundle) => attempt('save', () => save(bundle)),
     duplicate: (ref) => attempt('save', () => duplicate(ref)),
     remove: (ref) => attempt('delete', () => remove(ref)),

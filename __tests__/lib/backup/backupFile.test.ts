@@ -47,7 +47,7 @@ test.each([
   ['the pattern “Plain”', /baseBpm/, { ...plain, id: 'other', baseBpm: 401 }],
   ['the pattern “Plain”', /newer version/, { ...plain, id: 'other', version: 3 }],
   ['the pattern “Plain”', /earlier one has its id/, plain],
-  ['a pattern', /Invalid/, null],
+  ['a pattern', /damaged/, null],
 ])('%s is left out with the cause %s, and the rest is read', (name, cause, bad) => {
   const { value } = readBackup(altered({ patterns: [plain, bad] }));
   expect(value.leftOut).toEqual([{ name, cause: expect.stringMatching(cause) }]);

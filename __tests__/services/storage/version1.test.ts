@@ -110,6 +110,13 @@ describe('a span that began at the tempo of its pattern', () => {
     expect(await (await app.restart()).hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
   });
 
+  test('gets it as soon as a backup repairs that pattern', async () => {
+    const storage = storageWith({ ...slow, beats: [] }, fast, piece);
+    const app = await launchOn(storage);
+    await app.importText(JSON.stringify({ ...backup, patterns: [slow, fast], sequences: [piece] }));
+    expect(await app.hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
+  });
+
   test('keeps it when the next launch finishes deleting that pattern', async () => {
     const app = await launchOn(storageWith(slow, fast, piece));
     app.storage.cutAfter(1);
