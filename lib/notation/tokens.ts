@@ -10,9 +10,13 @@ export interface Token {
   readonly end: number;
 }
 
+/** Any but the bar in "C 120 bpm", where a small c would stand for "circa". */
+const CAPITAL = /(?!\bC \d(?<![=>] ?C \d))[A-Z]/g;
+
 /** It is lazy, so reading can stop at the first mistake. */
 export function* tokensOf(typed: string): Generator<Token> {
-  const { text, origins } = plainText(typed);
+  const { text: plain, origins } = plainText(typed);
+  const text = plain.replace(CAPITAL, (letter) => letter.toLowerCase());
   const originOf = (index: number): number => origins[index] ?? typed.length;
   let index = 0;
   while (index < text.length) {

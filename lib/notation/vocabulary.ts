@@ -1,6 +1,7 @@
 import { NOTE_NAMES } from './notes';
 
-// These patterns only find where a token ends in plain text. Its meaning is read elsewhere.
+// These patterns only find where a token ends, in plain text of small letters. What it means is
+// read in `metre`, `tempoMark` and `markings`.
 
 const { raw } = String;
 const anyOf = (...patterns: string[]): string => `(?:${patterns.join('|')})`;
@@ -18,8 +19,10 @@ const LETTER = raw`[a-z\u00c0-\u1fff\u3040-\ud7a3]`;
 const WORD = raw`${LETTER}${anyOf(LETTER, `[.'-]`)}{0,30}(?!${LETTER}),?`;
 const GRADUAL = raw`\b(?:(?:rit|rall|accel|allarg)(?:ard|ent|er)?(?:ando)?|stringendo)\b\.{0,3}`;
 
+// Bars
+
 const SUM = raw`\d+(?: ?\+ ?\d+)*`;
-const SIGNATURE = anyOf(raw`${anyOf(SUM, bracketed(SUM))} ?/ ?\d+`, '[c¢]');
+const SIGNATURE = anyOf(raw`${anyOf(SUM, bracketed(SUM))} ?/ ?\d+`, '[cC¢]');
 /** With a beat unit after them, the same figures would be the next bar. */
 const GROUPING = anyOf(
   raw` ?${bracketed(raw`\d+(?:(?: ?[+,.-] ?| )\d+)+`)}(?! ?/)`,
@@ -27,6 +30,8 @@ const GROUPING = anyOf(
 );
 const METRE = SIGNATURE + maybe(GROUPING);
 const BAR = raw`${METRE}(?: ?\+ ?${METRE})*${anyOf('(?=x)', END)}`;
+
+// Tempos
 
 const NOTE_SYMBOL = raw`[♩-♬]|(?:\ud834[\udd00-\uddff]){1,4}`;
 /** Takes any word for a note, so that a wrong one can be named. */
@@ -42,12 +47,16 @@ const LEAD = anyOf(`${maybe(CAPTION)}${NOTE} ?= ?`, CAPTION);
 const SIDE = `${maybe(LEAD)}${FIGURE}(?: ?bpm)?`;
 const STEADY = anyOf(`${LEAD}${FIGURE}(?: ?bpm)?`, `${FIGURE} ?bpm`);
 const ARROW = anyOf('(?:(?:--?|=) ?)?>', `to(?<=${GRADUAL} to)`);
-const RAMP = `${maybe(`${SIDE} ?`)}${ARROW} ?${SIDE}`;
+const RAMP_START = maybe(`${SIDE} ?`) + ARROW;
+const STEADY_OR_RANGE = STEADY + maybe(` ?- ?${FIGURE}(?: ?bpm)?`);
 const RETURN = anyOf('(?:a )?tempo (?:primo|[i1][º°o]?)', 'a tempo');
-const MARK = anyOf(RETURN, RAMP, `${STEADY} ?- ?${SIDE}`, STEADY, `${NOTE} ?= ?${NAMED_NOTE}`);
+const MARK = anyOf(RETURN, `${RAMP_START} ?${SIDE}`, STEADY_OR_RANGE, `${NOTE} ?= ?${NAMED_NOTE}`);
 const TEMPO = `${anyOf(bracketed(MARK), MARK)}${END}`;
+const TEMPO_START = `[([]? ?${anyOf(RETURN, LEAD, `${maybe(`${FIGURE} ?`)}(?:bpm|${ARROW})`)}`;
 const AT = raw`(?:@|at\b)`;
 const TEMPO_OF_ROW = `${AT} ?${anyOf(TEMPO, FIGURE + END)}`;
+
+// Repeats
 
 const TIMES = raw`\d+ ?(?:x|times)`;
 /** "4x" can follow its bar or lead the next, so it is a count only where no bar can follow. */
@@ -59,13 +68,14 @@ const COUNT = anyOf(
 /** "|1 ", "|1,2 ", "|1-3 " or "| 2. ", unless the figure opens a bar or a tempo. */
 const ENDING =
   anyOf(raw`(?<=\|)`, raw`(?<=\| )(?=[\d,-]{1,20}\.)`) +
-  raw`(?!(?=\d\d)${TEMPO})\d\d?(?:(?:\.?, ?|\.?-|\.)\d\d?){0,98}\.?(?=$|\n| (?![+/=.x]))`;
+  raw`(?!\d${FIGURE} ${anyOf('bpm', ARROW)})\d\d?(?:(?:\.?, ?|\.?-|\.)\d\d?){0,98}\.?(?=$|\n| (?![+/=.x]))`;
+
+// Names, and what must not pass for one
 
 const LOOSE_COUNT = anyOf(TIMES, raw`\d+ (?:bars?|measures?)(?: of)?`);
 const BAR_RANGE = raw`(?:(?:bars?|measures?|mm?\.?) ?)?\d+ ?- ?\d+`;
 const JUMP = raw`(?:d\. ?[cs]|da capo|dal segno)\b\.?`;
 const FERMATA = raw`fermata\b|\ud834\udd10`;
-/** What changes the music must not pass for part of a name. */
 const INSTRUCTION = anyOf(raw`c?x ?\d`, raw`\d+ ?(?:x|times|bars|bpm)\b`, GRADUAL, JUMP, FERMATA);
 
 const NAME_WORD = raw`(?!${INSTRUCTION})(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d))+`;
@@ -75,10 +85,9 @@ const NAME = raw`(?!¢|(?<!(?:^|[\n,;]) ?)(?:c|\d+) [^:])${NAME_WORD}(?: ${NAME_
 /** All up to the next separator. A space beside a sign parts nothing. */
 const ANYTHING = raw`[^ \n,;|]+(?:(?:(?<=[+/=>]) | (?=[+/=]))[^ \n,;|]+)*`;
 
-const rule = <Kind extends string>(kind: Kind, pattern: string, flags = 'i'): [Kind, RegExp] => [
-  kind,
-  new RegExp(pattern, `y${flags}`),
-];
+function rule<Kind extends string>(kind: Kind, pattern: string): [Kind, RegExp] {
+  return [kind, new RegExp(pattern, 'y')];
+}
 
 /** The first rule that matches makes the token. */
 export const VOCABULARY = [
@@ -91,8 +100,6 @@ export const VOCABULARY = [
   rule('ending', ENDING),
   rule('count', COUNT),
   rule('barOrTempo', raw`(?<=(?:^|\n) ?)3 ?/ ?\d+ ?= ?${FIGURE}(?: ?bpm)?(?=[ ,;.]*(?:$|\n))`),
-  // A small c in this place stands for "circa".
-  rule('bar', raw`C(?= \d+(?:[.,]\d+)? ?(?:[bB]|>))`, ''),
   rule('tempo', `${TEMPO}:?`),
   rule('tempoOfRow', TEMPO_OF_ROW + maybe(NO_REPEAT_COLON)),
   rule('barNumber', raw`(?:bar|measure|m\.?) ?\d+${END}${maybe(NO_REPEAT_COLON)}`),
@@ -104,17 +111,19 @@ export const VOCABULARY = [
   rule('label', raw`\[(?! ?(?:]|${INSTRUCTION}))[^\n|=>/+()[\]]+](?! ?/)`),
   rule('open', '[([]'),
 
+  // Common mistakes, each of which gets advice of its own.
   rule('looseCount', raw`(?:${LOOSE_COUNT}|x(?= ?${BAR}))(?: ?${BAR})?`),
   rule('count', raw`x(?!${LETTER})(?: ?[\d.-]+)?`),
-  rule('noTarget', raw`${GRADUAL}(?!\.|(?: ${WORD}){0,4}[ (-]{0,9}${RAMP})`),
+  rule('noTarget', raw`${GRADUAL}(?!\.|(?: ${WORD}){0,4}[ (-]{0,9}${RAMP_START})`),
   rule('looseNote', raw`${anyOf(...NOTE_NAMES, 'note', 'triplet')}s?\.?(?= ?(?:[\d>]|${AT}|trip))`),
   rule('jump', anyOf(JUMP, raw`repeat\b`, 'twice')),
   rule('fermata', FERMATA),
   rule('metreInWords', '(?:common|cut) time'),
 
-  rule('name', NAME + anyOf(raw`:(?=\|:)`, `(?=${TEMPO}:)`)),
+  // "Verse:|:" and "Verse q=120:"
+  rule('name', NAME + anyOf(raw`:(?=\|:)`, raw`(?=${TEMPO_START}[\d.,> -]{0,20}(?:bpm)?[)\]]?:)`)),
   // The words of "Allegro ma non troppo q=120" add nothing to its figure.
-  rule('filler', `${WORD}(?=(?: ${WORD}){0,12}[ -]{0,9}${anyOf(TEMPO, TEMPO_OF_ROW)})`),
+  rule('filler', `${WORD}(?=(?: ${WORD}){0,12}[ -]{0,9}${anyOf(TEMPO_START, AT)})`),
   rule('figure', raw`\d+${END}`),
   rule('unknown', ANYTHING),
 ] as const;

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
-import { isLink, type Step } from '@/lib/model/step';
+import type { Step } from '@/lib/model/step';
 import type { Passage } from '@/lib/notation/passage';
+import { groupingLabel } from '@/lib/text/gridLabels';
 import { counted, joinedByDots } from '@/lib/text/labels';
 import { sectionLabels, stepLabels } from '@/lib/text/listLabels';
-import type { Program } from '@/lib/timing/program';
+import { stepById, type Program } from '@/lib/timing/program';
 
 const PREVIEWED_STEPS = 40;
 
@@ -49,10 +50,7 @@ interface StepProps {
 function PreviewedStep({ step, program, opens }: StepProps): ReactNode {
   const styles = useStyles();
   const { label, tempo, marked, title, repeats, remarks } = stepLabels(step, program);
-  const groups = step.bar.map(
-    (part) => !isLink(part) && part.groups.length > 1 && part.groups.join('+'),
-  );
-  const details = joinedByDots(...groups, remarks);
+  const details = joinedByDots(groupingLabel(stepById(program, step.id)?.grids ?? []), remarks);
   return (
     <View style={styles.step}>
       {label !== undefined && <Text variant="label">{`[${label}]`}</Text>}
