@@ -13,9 +13,9 @@ export function controlsOf(page) {
 export function measure(controls, { scroll = false } = {}) {
   return controls.evaluateAll((elements, scroll) => {
     const icons = /\p{Private_Use}/gu;
-    const scrollerOf = (element) =>
-      element && !/auto|scroll/.test(getComputedStyle(element).overflowY)
-        ? scrollerOf(element.parentElement)
+    const scrollerOf = (element, overflow = 'overflowY') =>
+      element && !/auto|scroll/.test(getComputedStyle(element)[overflow])
+        ? scrollerOf(element.parentElement, overflow)
         : element;
     const middleOf = (element) => {
       const { top, height } = element.getBoundingClientRect();
@@ -26,12 +26,15 @@ export function measure(controls, { scroll = false } = {}) {
       const scroller = (scroll && scrollerOf(element.parentElement)) || undefined;
       const scrolledTo = scroller?.scrollTop;
       scroller?.scrollBy(0, middleOf(element) - middleOf(scroller));
+      const row = (scroll && scrollerOf(element.parentElement, 'overflowX')) || undefined;
+      if (row) row.scrollLeft = element.offsetLeft;
       const { left, right, width, height } = element.getBoundingClientRect();
       const [x, y] = [left + width / 2, middleOf(element)];
       const hit = document
         .elementsFromPoint(x, y)
         .filter(({ dataset }) => dataset.testid !== 'second-tap-cover');
       if (scroller) scroller.scrollTop = scrolledTo;
+      if (row) row.scrollLeft = 0;
       return {
         name: element.ariaLabel ?? element.textContent.replace(icons, ''),
         isField: element.matches('input, textarea'),
