@@ -13,11 +13,11 @@ type Field = Pick<StepperRowProps, 'hint' | 'limits' | 'step' | 'decimals'>;
 const FIELDS: Readonly<Record<Feel, Field>> = {
   swing: { hint: '50% is even', limits: SWING_PERCENT },
   lilt: {
-    hint: 'The first of each three. 33% is even',
+    hint: 'First of three; 33% is even',
     limits: { ...LILT_PERCENT, min: Math.floor(LILT_PERCENT.min) },
   },
   longBeat: {
-    hint: 'A three against a two. 1.5 is even',
+    hint: 'Long to short; 1.5 is even',
     limits: LONG_BEAT,
     step: 0.05,
     decimals: 2,

@@ -72,7 +72,7 @@ function ownEvents(grid: Grid, index: number, voicing: Voicing, closest: number)
     if (subdivision % stride !== 0) return;
     const notes = splits?.[subdivision] ?? 1;
     const onset = onsetOf(grid, beatCell, subdivision);
-    const length = swungLength(grid, beatCell, subdivision);
+    const length = notes > 1 ? swungLength(grid, beatCell, subdivision) : 1;
     const muted = beat.accent === 'muted' || written === 'muted';
     // Dividing last keeps a note that falls on a beat exactly on it.
     const parts = subdivisions * notes;

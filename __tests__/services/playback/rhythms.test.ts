@@ -6,7 +6,7 @@ import { PRESETS_BY_TRADITION } from '@/lib/presets/catalogue';
 import { buildPreset } from '@/lib/presets/preset';
 import { ADI, suladiPreset } from '@/lib/presets/tala';
 import { mixInto, strike } from '@/lib/sound/mixer';
-import { deriveWaves } from '@/lib/sound/waves';
+import { createInstrument } from '@/lib/sound/waves';
 import { aLayer, aPattern, fakeMint } from '@/tests/builders';
 import { playing } from '@/tests/player';
 import { peakOf, SAMPLES } from '@/tests/sound';
@@ -119,7 +119,7 @@ test('clicks too close to tell apart are thinned out, and do not clip', async ()
   expect(heard.length).toBeLessThanOrEqual(4000);
 
   const sampleRate = 48_000;
-  const strokes = strike(heard, [], { sampleRate, waves: deriveWaves(SAMPLES, sampleRate) });
+  const strokes = strike(heard, [], createInstrument(SAMPLES, sampleRate));
   const mix = new Float32Array(sampleRate / 4);
   mixInto(mix, strokes[0].start, strokes);
   expect(peakOf(mix)).toBeGreaterThan(0.05);
