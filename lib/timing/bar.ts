@@ -1,3 +1,7 @@
+import { isEqual } from '@/lib/equality';
+import { times } from '@/lib/lists';
+import { gridOf } from '@/lib/model/grid';
+
 import { barsToCount, countInTo, type CountIn } from './countIn';
 import {
   firstCursor,
@@ -9,8 +13,8 @@ import {
 } from './cursor';
 import type { Plan, Practice } from './practice';
 import { stepById, type Program } from './program';
-import { haveSameBar, haveSameTempo, withEdits } from './programStep';
-import { tempoOn, type Bars } from './tempo';
+import { withEdits } from './programStep';
+import { tempoOn, writtenLength, type Bars } from './tempo';
 import { isGap, trainGaps, trainSpeed, type GapTraining, type SpeedTraining } from './trainers';
 
 /** One bar as it will be heard. Once it has started, no edit changes it. */
@@ -89,11 +93,19 @@ export function trainingAfterRun(last: Bar, plan: Plan): SpeedTraining | undefin
 }
 
 /** Whether `program` would play this bar differently. */
-export function isEdited({ cursor: { step, pass } }: Bar, program: Program): boolean {
+export function isEdited({ cursor: { step, repeat, pass } }: Bar, program: Program): boolean {
   const listed = stepById(program, step.id);
-  if (!listed) return false;
+  if (!listed || listed.revision === step.revision) return false;
   const edited = withEdits(step, listed, pass.number);
-  return !haveSameBar(step, edited) || !haveSameTempo(step, edited);
+  return !isEqual(soundOf(step, repeat), soundOf(edited, repeat));
+}
+
+/** A beat unit is heard only in how long the beats last. */
+function soundOf(bars: Bars, repeat: number): object {
+  return [
+    bars.grids.map((grid) => ({ ...gridOf(grid), beatUnit: undefined })),
+    times(bars.beats, (beat) => writtenLength(bars, repeat, beat)),
+  ];
 }
 
 function barAt(
