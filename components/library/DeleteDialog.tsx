@@ -5,7 +5,7 @@ import { Dialog } from '@/components/shell/Dialog';
 import { Button } from '@/components/ui/Button';
 import { sequencesUsing } from '@/lib/model/libraryEdits';
 import type { Sequence } from '@/lib/model/sequence';
-import { counted } from '@/lib/text/labels';
+import { counted, listed } from '@/lib/text/labels';
 
 import type { Entry } from './entries';
 
@@ -39,7 +39,6 @@ export function DeleteDialog({ entry: { subject, name }, onClose }: Props): Reac
 
 function warningOf(users: readonly Sequence[]): string {
   if (users.length === 0) return 'It will be removed from your library.';
-  const names = users.slice(0, MOST_NAMED).map(({ name }) => `“${name}”`);
-  const more = users.length > MOST_NAMED ? ` and ${users.length - MOST_NAMED} more` : '';
-  return `Used in ${counted(users.length, 'sequence')}: ${names.join(', ')}${more}. The steps that play it will be removed.`;
+  const names = users.map(({ name }) => `“${name}”`);
+  return `Used in ${counted(users.length, 'sequence')}: ${listed(names, MOST_NAMED)}. The steps that play it will be removed.`;
 }

@@ -1,5 +1,5 @@
 import { bundled } from '@/lib/model/library';
-import { counted } from '@/lib/text/labels';
+import { counted, listed } from '@/lib/text/labels';
 
 import type { LeftOut } from './backupFile';
 import type { Arrival, ImportPlan } from './importPlan';
@@ -26,14 +26,14 @@ export function importSummary(
       `${counted(renamed.length, 'item')} came under a new name, as you have other music under the old one.`,
     repaired.length > 0 && `Repaired ${namesOf(repaired)}.`,
     skipped > 0 && `Skipped ${counted(skipped, 'item')} already in your library.`,
-    leftOut.length > 0 && `Couldn't import ${listed(causes)}.`,
+    leftOut.length > 0 && `Couldn't import ${listed(causes, MOST_NAMED)}.`,
   ]
     .filter(Boolean)
     .join('\n\n');
 }
 
 export function exportWarning(leftOut: readonly string[]): string {
-  return `This backup leaves out ${listed(leftOut)}, which couldn't be read`;
+  return `This backup leaves out ${listed(leftOut, MOST_NAMED)}, which couldn't be read`;
 }
 
 function countsOf(arrivals: readonly Arrival[]): string {
@@ -47,13 +47,6 @@ function countsOf(arrivals: readonly Arrival[]): string {
 /** Sequences are named first, since a piece says more than the patterns that came with it. */
 function namesOf(arrivals: readonly Arrival[]): string {
   const { patterns, sequences } = bundled(arrivals.map(({ record }) => record));
-  return listed([...sequences, ...patterns].map(({ name }) => `“${name}”`));
-}
-
-/** "a, b and c", or "a, b, c, d, e and 7 more" */
-function listed(items: readonly string[]): string {
-  const more = items.length - MOST_NAMED;
-  const shown =
-    more > 1 ? [...items.slice(0, MOST_NAMED), `${more.toLocaleString('en')} more`] : items;
-  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join();
+  const names = [...sequences, ...patterns].map(({ name }) => `“${name}”`);
+  return listed(names, MOST_NAMED);
 }

@@ -120,6 +120,17 @@ export function joinedByDots(...parts: readonly (string | false | undefined)[]):
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "a, b and c", or "a, b and 7 more" if only two may be named. */
+export function listed(
+  items: readonly string[],
+  most: number = Infinity,
+  beforeLast: string = ' and ',
+): string {
+  const more = items.length - most;
+  const shown = more > 0 ? [...items.slice(0, most), `${more.toLocaleString('en')} more`] : items;
+  return [shown.slice(0, -1).join(', '), shown.at(-1)].filter(Boolean).join(beforeLast);
+}
+
 export function capitalised(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }

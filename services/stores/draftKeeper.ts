@@ -74,11 +74,11 @@ function throttled(job: () => Promise<void>): () => void {
 
   async function run(): Promise<void> {
     running = true;
-    await pause(FIRST_WRITE_MS);
+    await sleep(FIRST_WRITE_MS);
     while (wanted) {
       wanted = false;
       await job();
-      await pause(BETWEEN_WRITES_MS);
+      await sleep(BETWEEN_WRITES_MS);
     }
     running = false;
   }
@@ -89,6 +89,6 @@ function throttled(job: () => Promise<void>): () => void {
   };
 }
 
-function pause(ms: number): Promise<void> {
+function sleep(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms));
 }

@@ -1,5 +1,5 @@
 import type { Omission, ScoreBar } from '@/lib/score/score';
-import { capitalised } from '@/lib/text/labels';
+import { capitalised, listed } from '@/lib/text/labels';
 
 const MOST_BARS_LISTED = 40;
 
@@ -30,16 +30,10 @@ export function remarksOn(
     }
     const things = [...places].map(([what, numbers]) => `${what} at ${barsLabel([...numbers])}`);
     if (things.length === 0) return [];
-    return `${capitalised(listed(things, ', and '))} ${things.length > 1 ? 'have' : 'has'} ${rest}`;
+    return `${capitalised(listed(things, Infinity, ', and '))} ${things.length > 1 ? 'have' : 'has'} ${rest}`;
   });
 }
 
 function barsLabel(numbers: readonly number[]): string {
-  const shown = numbers.slice(0, MOST_BARS_LISTED).map(String);
-  if (numbers.length > shown.length) shown.push(`${numbers.length - shown.length} more`);
-  return `${numbers.length > 1 ? 'bars' : 'bar'} ${listed(shown, ' and ')}`;
-}
-
-function listed(items: readonly string[], beforeLast: string): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(beforeLast);
+  return `${numbers.length > 1 ? 'bars' : 'bar'} ${listed(numbers.map(String), MOST_BARS_LISTED)}`;
 }
