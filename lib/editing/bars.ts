@@ -113,7 +113,8 @@ export function withStepSplit(
     const later = marksOf(step)
       .slice(earlier.length)
       .map((mark) => ({ ...mark, at: { ...mark.at, bar: mark.at.bar - repeat } }));
-    const rest = { ...step, id: newId, label: undefined, barNumber: undefined };
+    const splitFrom = step.splitFrom ?? step.id;
+    const rest = { ...step, id: newId, splitFrom, label: undefined, barNumber: undefined };
     return [
       withMarks({ ...step, repeats: repeat }, earlier),
       withMarks({ ...rest, repeats: step.repeats - repeat }, later),

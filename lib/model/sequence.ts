@@ -92,6 +92,7 @@ export function lastPassOf({ plays, steps }: Section): number {
 
 const shortStep = cached((step: Step): object => ({
   ...step,
+  splitFrom: undefined,
   bar: step.bar.map((part) => (isLink(part) ? part : shortGrid(part))),
 }));
 

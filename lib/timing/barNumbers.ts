@@ -2,6 +2,7 @@ import { clamp } from '@/lib/numbers';
 
 import { stepById, type Program, type ProgramSection } from './program';
 import type { ProgramStep } from './programStep';
+import { barAfterSplit } from './splitSteps';
 
 /** Names a bar by its step, so that it follows the step through a reorder. */
 export interface BarRef {
@@ -100,6 +101,8 @@ export function rangeAfterEdit(
   after: Program,
 ): BarRange | undefined {
   const { from, to } = range;
+  const [newFrom, newTo] = [from, to].map((bar) => barAfterSplit(bar, before, after));
+  if (newFrom || newTo) return { from: newFrom ?? from, to: newTo ?? to };
   if (!hasBar(after, from) || !hasBar(after, to)) return undefined;
   const wasInside = ({ id }: ProgramStep): boolean => {
     const step = stepById(before, id);

@@ -15,6 +15,7 @@ import {
 import type { Plan, Skip } from './practice';
 import { stepById, type Program, type ProgramSection } from './program';
 import { asPlayed, withEdits, type ProgramStep } from './programStep';
+import { barAfterSplit } from './splitSteps';
 import { closingTempo } from './tempo';
 import type { Arrival } from './trainers';
 import type { Bpm } from './units';
@@ -49,12 +50,12 @@ export function firstCursor(plan: Plan): Cursor | undefined {
 
 /** Undefined when the music is over. */
 export function nextCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
-  return firstThatApplies(AFTER_A_BAR, cursor, plan);
+  return firstThatApplies(AFTER_A_BAR, acrossSplit(cursor, plan), plan);
 }
 
 /** The same bar as the music now stands, or the one that takes its place. */
 export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
-  return firstThatApplies(IN_PLACE_OF_A_BAR, cursor, plan);
+  return firstThatApplies(IN_PLACE_OF_A_BAR, acrossSplit(cursor, plan), plan);
 }
 
 export function refOf({ step, repeat }: Cursor): BarRef {
@@ -70,6 +71,21 @@ export function skipFrom({ visit }: Cursor, { skip, program }: Plan): Skip | und
 export function setsOutFromTop(cursor: Cursor, plan: Plan): boolean {
   const first = cursor.arrival === 'onward' ? undefined : top(plan, 0);
   return first?.step.id === cursor.step.id && first.repeat === cursor.repeat;
+}
+
+/** Splitting the playing step adds no bars: the music goes on in the part that has its bar. */
+function acrossSplit(cursor: Cursor, { program }: Plan): Cursor {
+  const bar = barAfterSplit(refOf(cursor), cursor.program, program);
+  const part = bar && stepById(program, bar.stepId);
+  const section = part && itemOf(program.sections, part.sectionId);
+  if (!bar || !part || !section) return cursor;
+  return {
+    ...cursor,
+    program,
+    step: asPlayed(part, cursor.pass.number, cursor.step.reached),
+    repeat: bar.repeat,
+    stepsPlayed: playedThrough(section.steps, part.id, cursor.stepsPlayed),
+  };
 }
 
 function firstThatApplies(rules: readonly Rule[], from: Cursor, plan: Plan): Cursor | undefined {

@@ -186,11 +186,13 @@ function unmarkedOpening(sections: readonly Section[], gridsOf: GridsOf): Reache
   return { stretch: { ramp, pulse, pulses: 0 }, pulses: 0, pulse };
 }
 
-function isUnderOneRamp({ steps: [first, ...rest] }: Section, inForce: OpenStretch): boolean {
+function isUnderOneRamp(section: Section, inForce: OpenStretch): boolean {
+  const [first, ...rest] = section.steps;
   if (!first || first.tempo === 'pattern') return false;
   if (rest.some((step) => step.tempo === 'pattern' || marksOf(step).length > 0)) return false;
   const own = marksOf(first).at(-1);
   if (own && compareAt(own.at, STEP_START) > 0) return false;
+  if (own && !playsOn(first, lastPassOf(section))) return false;
   return (own ?? inForce.mark)?.ramp !== undefined;
 }
 

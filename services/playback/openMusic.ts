@@ -6,6 +6,7 @@ import { sequenceName } from '@/lib/model/sequence';
 import { hasBar, rangeAfterEdit } from '@/lib/timing/barNumbers';
 import { AS_WRITTEN, type Practice } from '@/lib/timing/practice';
 import { EMPTY_PROGRAM, type Program } from '@/lib/timing/program';
+import { barAfterSplit } from '@/lib/timing/splitSteps';
 import type { Notices } from '@/services/notices';
 import type { Drafts } from '@/services/stores/drafts';
 
@@ -107,7 +108,8 @@ export function createOpenMusic({
 
 /** Drops a starting bar or a range that `program` no longer has. */
 function fittedTo(program: Program, practice: Practice, before: Program): Practice {
-  const start = practice.start && hasBar(program, practice.start) ? practice.start : undefined;
+  const bar = practice.start && (barAfterSplit(practice.start, before, program) ?? practice.start);
+  const start = bar && hasBar(program, bar) ? bar : undefined;
   const range = practice.range && rangeAfterEdit(practice.range, before, program);
   const intact = start === practice.start && range === practice.range;
   return intact ? practice : { ...practice, start, range };

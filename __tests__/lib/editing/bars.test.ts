@@ -10,6 +10,7 @@ import { copyOf } from '@/lib/model/copies';
 import { signatureOf } from '@/lib/model/grid';
 import { withBeat } from '@/lib/model/gridEdits';
 import { stepsOf } from '@/lib/model/sequence';
+import { numberOfBar } from '@/lib/timing/barNumbers';
 import { aGrid, aMark } from '@/tests/builders';
 import { context, PATTERNS, piece, programOf, stepOf, tempos } from '@/tests/letters';
 import { playing } from '@/tests/player';
@@ -77,6 +78,41 @@ test.each([
   expect(stepsOf(after)).toHaveLength(stepsOf(before).length + 2);
   expect(stepOf(after, 'X').repeats).toBe(1);
   expect(await clicksOf(after)).toEqual(await clicksOf(before));
+});
+
+describe('a bar that is retyped alone while its step plays', () => {
+  const retypeBar = (repeat) => (sequence) =>
+    retyped(withBarApart(sequence, { stepId: 'A', repeat }, 'X', context), ['X'], '3/4');
+
+  test.each([
+    ['ahead is heard in its place', 4, 23],
+    ['behind is not gone back to', 1, 24],
+  ])('%s', async (_, repeat, clicks) => {
+    const player = await playing(piece('q=120 Ax6'));
+    player.advance(5);
+    player.editSequence(retypeBar(repeat));
+    player.advanceToEnd();
+    expect(player.times()).toHaveLength(clicks);
+  });
+
+  test('can be taken back, and the step plays to its end', async () => {
+    const player = await playing(piece('q=120 Ax6'));
+    player.editSequence(retypeBar(1));
+    player.advance(6);
+    player.drafts.sequence.undo(player.ref.id);
+    player.advanceToEnd();
+    expect(player.times()).toHaveLength(23);
+  });
+
+  test('leaves the starting bar and the looped bars as they were', async () => {
+    const player = await playing(piece('q=120 Ax6'));
+    player.loopBars(1, 5);
+    player.startFromBar(4);
+    player.editSequence(retypeBar(1));
+    const { program, practice } = player.state();
+    const bars = [practice.range.from, practice.start, practice.range.to];
+    expect(bars.map((one) => numberOfBar(program, one))).toEqual([1, 4, 5]);
+  });
 });
 
 describe('a mark whose beat is cut away', () => {

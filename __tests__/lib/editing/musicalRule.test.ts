@@ -132,12 +132,10 @@ function reading(sequence) {
   return new Map(entries);
 }
 
-const valuesOf = (key, { moments }, isMeant) =>
-  moments.flatMap((moment, index) => (isMeant(index) ? moment[key] : [])).join();
-
 function expectKept(key, before, after, counts) {
-  const isMeant = (index) => counts(before.moments[index]);
-  expect(valuesOf(key, after, isMeant)).toBe(valuesOf(key, before, isMeant));
+  const valuesOf = ({ moments }) =>
+    moments.filter((_, index) => counts(before.moments[index])).map((moment) => moment[key]);
+  expect(valuesOf(after).join()).toBe(valuesOf(before).join());
 }
 
 function expectOnlyWhatWasMeant(name, { step, section }, piece, edited) {

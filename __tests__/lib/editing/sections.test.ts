@@ -79,6 +79,11 @@ test('an ending that was never played gets its ramp back with its pass', () => {
   expect(tempos(withPasses(piece('x2 q=120>60 Ax2:3'), 'A', [2], context))).toBe('A 120 90');
 });
 
+test('a ritardando stops with its first ending, also where that opens a section', () => {
+  const split = withSectionSplit(piece('x2 q=120 A >60 B:1 C:2'), 'B', context);
+  expect(tempos(split)).toBe('A 120, B 120, C 120');
+});
+
 test('a name is tidied, and a blank one is none', () => {
   const nameAfter = (text) => withSectionName(piece('A'), 's1', text).sections[0].name;
   expect([nameAfter(' Chorus  2 '), nameAfter('  ')]).toEqual(['Chorus 2', undefined]);
