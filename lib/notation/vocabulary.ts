@@ -78,9 +78,9 @@ const JUMP = raw`(?:d\. ?[cs]|da capo|dal segno)\b\.?`;
 const FERMATA = raw`fermata\b|\ud834\udd10`;
 const INSTRUCTION = anyOf(raw`c?x ?\d`, raw`\d+ ?(?:x|times|bars|bpm)\b`, GRADUAL, JUMP, FERMATA);
 
-const NAME_WORD = raw`(?!${INSTRUCTION})(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d))+`;
+const NAME_WORD = raw`(?!${INSTRUCTION})(?:[^ \n,;|:=>@/+()[\]]|[/+](?! ?\d)){1,200}`;
 /** Within a row, a C or a figure before a name belongs to the music before it. */
-const NAME = raw`(?!¢|(?<!(?:^|[\n,;]) ?)(?:c|\d+) [^:])${NAME_WORD}(?: ${NAME_WORD}){0,20} ?`;
+const NAME = raw`(?!¢|(?<!(?:^|[\n,;]) ?)(?:c|\d+) [^:])${NAME_WORD}(?: ${NAME_WORD}){0,20}? ?`;
 
 /** All up to the next separator. A space beside a sign parts nothing. */
 const ANYTHING = raw`[^ \n,;|]+(?:(?:(?<=[+/=>]) | (?=[+/=]))[^ \n,;|]+)*`;
@@ -121,7 +121,14 @@ export const VOCABULARY = [
   rule('metreInWords', '(?:common|cut) time'),
 
   // "Verse:|:" and "Verse q=120:"
-  rule('name', NAME + anyOf(raw`:(?=\|:)`, raw`(?=${TEMPO_START}[\d.,> -]{0,20}(?:bpm)?[)\]]?:)`)),
+  rule(
+    'name',
+    NAME +
+      anyOf(
+        raw`:(?=\|:)`,
+        raw`(?:(?<= )|(?=[([]))(?=${TEMPO_START}[\d.,> -]{0,20}(?:bpm)?[)\]]?:)`,
+      ),
+  ),
   // The words of "Allegro ma non troppo q=120" add nothing to its figure.
   rule('filler', `${WORD}(?=(?: ${WORD}){0,12}[ -]{0,9}${anyOf(TEMPO_START, AT)})`),
   rule('figure', raw`\d+${END}`),
