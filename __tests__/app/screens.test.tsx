@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { Providers } from '@/components/shell/Providers';
@@ -92,6 +92,30 @@ test("a screen reader opens a beat's sheet, and the other sheets edit the grid",
     groups: [2, 2, 3],
     layers: [{ kind: 'polyrhythm' }],
   });
+});
+
+test("an entry counts once Android's Back has hidden the keyboard", async () => {
+  const app = await launch(`/pattern/${seven.id}`);
+  await type('BPM', '96');
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } }));
+  expect(app.drafts.pattern.find(seven.id).baseBpm).toBe(96);
+});
+
+test('a press acts on what was typed, although the field keeps the focus', async () => {
+  const app = await launch(`/pattern/${seven.id}`);
+  await layOut();
+  await actOn(/^Beat 3,/, 'Edit beat');
+  await type('Beat', '2');
+  await press('Muted', 'radio');
+  const accents = app.drafts.pattern.find(seven.id).beats.map(({ accent }) => accent);
+  expect(accents.slice(0, 3)).toEqual(['strong', 'muted', 'normal']);
+});
+
+test('only the edge of a screen swipes back, which leaves other drags to the sliders', async () => {
+  await launch(`/player?pattern=${seven.id}`);
+  await control('Volume', 'adjustable');
+  const screens = screen.container.queryAll(({ type }) => type === 'RNSScreen');
+  expect(screens.at(-1).props.fullScreenSwipeEnabled).toBe('false');
 });
 
 test('leaving with changes asks first, and Discard keeps what was saved', async () => {

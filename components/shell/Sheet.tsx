@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { BackButton } from './Header';
 import { Overlay } from './Overlay';
 
-const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+const SLIDE = { duration: 160, easing: Easing.out(Easing.cubic) };
 const WIDEST = 560;
 
 // The sheet's input relies on a part of TextInput that browsers lack.

@@ -6,7 +6,6 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { themed } from '@/components/theme/theme';
 import { RADIUS, TOUCH } from '@/components/theme/tokens';
 import { sliderProps } from '@/components/ui/Slider';
-import { KEEPS_DRAG } from '@/components/ui/touchScroll';
 import type { Curve } from '@/lib/model/tempo';
 import { TENSION } from '@/lib/model/limits';
 import { roundTo } from '@/lib/numbers';
@@ -52,7 +51,6 @@ export function CurveHandle({ plot, curve, onTension }: Props): ReactNode {
     <GestureDetector gesture={drag}>
       <View
         style={[styles.target, { left: plot.x(MIDDLE), top: plot.y(MIDDLE) }]}
-        {...KEEPS_DRAG}
         {...sliderProps({ label: 'Curve handle', value, limits: TENSION, onChange: onTension })}
       >
         <Animated.View style={[styles.knob, lifted]} />

@@ -23,7 +23,7 @@ export function Form({ contentContainerStyle, ...props }: ScrollViewProps): Reac
       contentContainerStyle={[styles.content, contentContainerStyle]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      onFocus={({ target }) => (focused.current = target)}
+      onFocus={({ target }) => (focused.current = target as HostInstance)}
       onBlur={() => (focused.current = undefined)}
       onLayout={keepFocusInView}
       {...props}

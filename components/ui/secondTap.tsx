@@ -10,31 +10,34 @@ import { TOUCH } from '@/components/theme/tokens';
 
 const COVERED_MS = 400;
 const REACH = TOUCH / 2;
+/** A finger may lift a little outside the control that it pressed. */
+const SLIP = 8;
 
 interface Tap {
   readonly x: number;
   readonly y: number;
   readonly time: number;
+  /** The control that was tapped, if it takes fast taps. */
+  readonly rapid?: HostInstance | null;
 }
 
-/** The `last` tap that was covered, and that same tap as `spot` for as long as its cover lies. */
+/** The `last` tap that acted, and the `spot` that is covered now. */
 const useCover = create<{ readonly last?: Tap; readonly spot?: Tap }>(() => ({}));
 
-/**
- * Whether a press may act. A control that takes fast taps gives its view as `rapid`, and is left
- * uncovered for as long as it stays under the finger.
- */
-export function takeTap(event: GestureResponderEvent, rapid?: HostInstance | null): boolean {
-  const tap = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY, time: event.timeStamp };
+/** Whether a press may act. A control that takes fast taps gives its view as `rapid`. */
+export function takeTap(event: GestureResponderEvent, rapid?: Tap['rapid']): boolean {
+  const { pageX: x, pageY: y } = event.nativeEvent;
   // A key or a screen reader presses at no point of the screen.
-  if (!tap.x && !tap.y) return true;
+  if (!x && !y) return true;
 
-  // While the app is busy, a second tap can come before the cover is drawn.
+  const tap = { x, y, time: event.timeStamp, rapid };
   const { last } = useCover.getState();
-  if (last && follows(tap, last)) return false;
+  // While the app is busy, a second tap can come before the cover is drawn.
+  if (last && follows(tap, last) && !mayRepeat(last)) return false;
 
-  const cover = (): void => useCover.setState({ last: tap, spot: tap });
-  if (rapid) requestAnimationFrame(() => liesUnder(tap, rapid) || cover());
+  const cover = (): void => useCover.setState({ spot: tap });
+  useCover.setState({ last: tap });
+  if (rapid) requestAnimationFrame(() => mayRepeat(tap) || cover());
   else cover();
   return true;
 }
@@ -44,10 +47,11 @@ function follows(tap: Tap, last: Tap): boolean {
   return distance < REACH && tap.time - last.time < COVERED_MS;
 }
 
-/** A view that is gone has no size. */
-function liesUnder({ x, y }: Tap, view: HostInstance): boolean {
-  const { left, right, top, bottom } = view.getBoundingClientRect();
-  return x >= left - 1 && x <= right + 1 && y >= top - 1 && y <= bottom + 1;
+/** Whether the control takes fast taps and is still under the finger. One that is gone has no size. */
+function mayRepeat({ x, y, rapid }: Tap): boolean {
+  if (!rapid) return false;
+  const { left, right, top, bottom } = rapid.getBoundingClientRect();
+  return Math.max(left - x, x - right, top - y, y - bottom) < SLIP;
 }
 
 /** Stands in front of everything else. A modal needs one of its own. */

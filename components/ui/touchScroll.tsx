@@ -6,9 +6,6 @@ import type { Unsubscribe } from '@/services/ports';
 /** Props for the child of a gesture detector, so that a finger on it can still scroll the page. */
 export const LETS_SCROLL = { dataSet: { letsScroll: true } };
 
-/** Props for a handle, which keeps every drag that begins on it. */
-export const KEEPS_DRAG = { dataSet: { keepsDrag: true } };
-
 const TAP_SLOP = 10;
 const PRESSABLE = 'button, input, textarea, [role=switch], [role=radio], [role=tab]';
 const MARKED = '[data-lets-scroll]';

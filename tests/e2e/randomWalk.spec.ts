@@ -5,10 +5,10 @@ import fc from 'fast-check';
 import { writeBackup } from '@/lib/backup/backupFile';
 import { readPattern, readSequence } from '@/lib/model/readRecord';
 
-import { aLayer, aPattern, aSequence, aLink } from '../builders';
+import { aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../builders';
 import { open } from './support/app';
 import { canStop, controlsOf, measure } from './support/controls';
-import { tap, touchDrag } from './support/gestures';
+import { doubleTap, tap, touchDrag } from './support/gestures';
 import { readStorage } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -26,12 +26,19 @@ const patterns = [
   aPattern({ beats: 3, ramp: [250, 400], layers: [aLayer()] }),
   aPattern({ beats: 1, bpm: 300, subdivisions: 3 }),
 ];
-const sequences = [true, false].map((loop) =>
+const sequences = [
+  aSequence(patterns.map((pattern) => aLink(pattern, { repeats: 2 }))),
   aSequence(
-    patterns.map((pattern) => aLink(pattern, { repeats: 2 })),
-    { loop },
+    [
+      aSection([aStep('2+2+3/8', { tempo: [aMark({ start: 400 })] })], {
+        name: 'Vamp',
+        plays: 'cue',
+      }),
+      aSection([aStep('3/8', { label: 'A' }), aLink(patterns[1], { onPasses: [2] })], { plays: 2 }),
+    ],
+    { name: 'Song', loop: true },
   ),
-);
+];
 
 /** Each move has a weight, and resolves to the name of what it touched. */
 function movesOn(page, pick) {
@@ -41,11 +48,10 @@ function movesOn(page, pick) {
     if (control) await act(control);
     return control?.name;
   }
-  const press = (names) =>
-    withControl(
-      ({ name }) => names.test(name),
-      (control) => tap(page, control),
-    );
+  const once = (control) => tap(page, control);
+  const twice = (control) => doubleTap(page, control, pick([60, 150, 300]));
+  const press = (names, how = pick([once, twice, twice])) =>
+    withControl(({ name }) => names.test(name), how);
   const drag = (names, by) =>
     withControl(
       ({ name }) => names.test(name),
@@ -72,11 +78,17 @@ function movesOn(page, pick) {
   }
 
   return {
-    play: [0, () => press(/^Play(?! as| alongside)/)],
+    play: [0, () => press(/^Play(?! as| alongside)/, once)],
     tap: [8, () => press(/./)],
-    open: [4, () => press(/ · |^(Open Player|Add |Edit |Tempo|Layers|Practice opt)/)],
+    open: [
+      4,
+      () =>
+        press(
+          / · |^(Open Player|Add |Edit |Tempo|Metre|Layers|Tuplet|Beats and|Insert|Type a|Share|Go to|Practice opt|Continue)|, bar \d/,
+        ),
+    ],
     begin: [2, () => press(/^(Patterns|Sequences|Presets|New|Add .*)$/)],
-    settle: [4, () => press(/^(Save|Done|Delete|Discard|OK|Back)$/)],
+    settle: [4, () => press(/^(Save|Done|Delete|Discard|Cancel|OK|Back|Undo)$/)],
     type: [2, () => withControl(({ isField }) => isField, type)],
     key: [1, () => page.keyboard.press(pick(KEYS))],
     swipe: [3, swipe],
@@ -118,9 +130,42 @@ function noteDeletes() {
   addEventListener('click', note, true);
 }
 
+/**
+ * Throws in the page if a second tap changes anything that is shown or stored. Only the control that
+ * took the first tap may act again, and not if it adds or removes.
+ */
+function watchSecondTaps() {
+  const ACTS_ONCE = /^((Add|Remove) (?!beat)|Delete|Duplicate|Insert|New|Save|Split|Join)/;
+  const everything = () => document.body.innerHTML + JSON.stringify({ ...localStorage });
+  let first;
+
+  function watch({ target, x, y, timeStamp, isTrusted, detail }) {
+    if (!isTrusted || detail === 0) return;
+    const control = target.closest('[role]') ?? target;
+    const name = control.ariaLabel ?? control.textContent.replace(/\p{Private_Use}/gu, '');
+    const isSecond =
+      first && timeStamp - first.timeStamp < 310 && Math.hypot(x - first.x, y - first.y) < 2;
+    const mayAct = !isSecond || (control === first.control && !ACTS_ONCE.test(name));
+    first = isSecond ? undefined : { control, x, y, timeStamp };
+    if (mayAct) return;
+
+    const before = everything();
+    function compare() {
+      if (everything() !== before) throw new Error(`A second tap acted on "${name}"`);
+    }
+    // React listens here too, so this runs once the app has acted, rendered and stored.
+    target.closest('body > *').addEventListener('click', compare, { once: true });
+  }
+
+  addEventListener('click', watch, true);
+}
+
 async function expectNothingLost(page, before) {
   const now = await readStorage(page);
-  const readings = [...now.patterns.map(readPattern), ...now.sequences.map(readSequence)];
+  const readings = [
+    ...now.patterns.map(readPattern),
+    ...now.sequences.map((each) => readSequence(each, () => undefined)),
+  ];
   expect(readings.filter(({ ok }) => !ok)).toEqual([]);
 
   const kept = new Set(readings.map(({ value }) => value.id));
@@ -135,7 +180,7 @@ async function expectNothingLost(page, before) {
 
 test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async ({ page, ear }) => {
   test.setTimeout(test.info().timeout + STEPS * 3000);
-  const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 5 * STEPS });
+  const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 10 * STEPS });
   const pick = (options) => options[dice.shift() % options.length];
   const moves = movesOn(page, pick);
   const bag = Object.entries(moves).flatMap(([name, [weight]]) => Array(weight).fill(name));
@@ -150,6 +195,7 @@ test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async (
     chooser.setFiles({ name: 'backup.json', mimeType: 'text/plain', buffer }).catch(() => {}),
   );
   await page.addInitScript(noteDeletes);
+  await page.addInitScript(watchSecondTaps);
   await open(page, '/', { ...stored, settings: { defaultBpm: 400 } });
 
   async function make(move) {
