@@ -17,7 +17,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { RecordRef } from '@/lib/model/record';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
-import { counted, durationLabel, joinedByDots } from '@/lib/text/labels';
+import { capitalised, counted, durationLabel, joinedByDots } from '@/lib/text/labels';
+import { passLabel } from '@/lib/text/listLabels';
 import { pieceDuration } from '@/lib/timing/length';
 import type { Program } from '@/lib/timing/program';
 
@@ -114,11 +115,17 @@ interface PreviewProps {
 function Preview({ subject, program }: PreviewProps): ReactNode {
   const isOpen = useIsOpen(subject);
   const counter = usePlayback((state) => isOpen && state.status !== 'idle' && counterText(state));
+  // The heading that counts the passes of a long section can be out of view.
+  const pass = usePlayback(({ position }) => counter && position && passLabel(position));
   return (
     <TransportBar
       subject={subject}
       title={counter || 'Preview'}
-      detail={joinedByDots(counted(program.barCount, 'bar'), durationLabel(pieceDuration(program)))}
+      detail={joinedByDots(
+        pass && capitalised(pass),
+        counted(program.barCount, 'bar'),
+        durationLabel(pieceDuration(program)),
+      )}
       disabled={program.steps.items.length === 0}
     />
   );

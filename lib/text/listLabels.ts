@@ -176,6 +176,7 @@ function playsLabel(plays: Section['plays']): string | false {
   return plays === 'cue' ? 'until Go' : plays > 1 && `${plays} times`;
 }
 
-function passLabel({ pass, passes }: Position): string | false {
+/** "pass 2 of 4". Nothing in a section that plays once. */
+export function passLabel({ pass, passes }: Position): string | false {
   return passes === 'cue' ? `pass ${pass}, until Go` : passes > 1 && `pass ${pass} of ${passes}`;
 }
