@@ -1,7 +1,9 @@
-import { aLayer, aPattern, aSequence, aLink } from '../../builders';
+import { writeBackup } from '@/lib/backup/backupFile';
+
+import { aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../../builders';
 import { fermata, musicXml, note, words } from '../../scoreFiles';
-import { button, closeSheet, enter, field, open, openPlayer, sheet, tab, toggle } from './app';
-import { importFile, row, rowAction } from './libraryActions';
+import { button, closeSheet, enter, field, open, sheet, tab, toggle } from './app';
+import { importFile, rowAction } from './libraryActions';
 
 /** As much as a grid can hold, under as long a name as it can have. */
 export const densest = aPattern({
@@ -12,17 +14,43 @@ export const densest = aPattern({
   layers: [aLayer({ hits: 20 }), aLayer({ hits: 7, kind: 'polymetre' }), aLayer()],
 });
 const short = aPattern({ name: 'Short', beats: 3, bpm: 400 });
-const contrasting = aSequence([aLink(densest, { repeats: 99 }), aLink(short, { repeats: 2 })], {
-  name: 'A sequence whose name fills every letter',
-  loop: true,
+const slowing = aStep('2+2+3/8', {
+  repeats: 4,
+  label: 'A',
+  tempo: [aMark({ start: 397, to: 60 })],
 });
+const contrasting = aSequence(
+  [
+    aSection([slowing], { name: 'Introduction and vamp', plays: 'cue' }),
+    aSection([aLink(densest, { repeats: 99 }), aLink(short, { onPasses: [2] })], { plays: 2 }),
+  ],
+  { name: 'A sequence whose name fills every letter', loop: true },
+);
+const stored = { patterns: [densest, short], sequences: [contrasting] };
 
 const startingWith = (page, text) => page.getByRole('button', { name: new RegExp(`^${text}`) });
+const closer = (page) => startingWith(sheet(page), '(Done|Cancel)$');
 
 /** Resolves once the sheet has stopped sliding. */
 export async function openSheet(page, opener) {
   await opener.tap();
-  await button(sheet(page), 'Done').tap({ trial: true });
+  await closer(page).tap({ trial: true });
+}
+
+/** Opens the sheet behind a button, looks at it and at each of its further `pages`, and closes it. */
+async function visit(page, look, name, ...pages) {
+  await openSheet(page, startingWith(page, name));
+  await look(`${name} sheet`);
+  await turnTo(page, look, ...pages);
+  await closer(page).tap();
+  await sheet(page).waitFor({ state: 'detached' });
+}
+
+async function turnTo(page, look, ...pages) {
+  for (const name of pages) {
+    await startingWith(sheet(page), name).tap();
+    if (name !== 'Back') await look(`${name} page`);
+  }
 }
 
 /** Scrolling to an element waits for it to stand still. */
@@ -43,17 +71,20 @@ export const TOURS = {
     await button(page, 'Presets').tap();
     await button(page, 'Play Teental').waitFor();
     await look('Presets');
+    await visit(page, look, 'Choose a tāla');
     await button(page, 'Back').tap();
     await button(page, 'Settings').tap();
     await field(page, 'Default BPM').waitFor();
     await look('Settings');
-    await openSheet(page, startingWith(page, 'Light and haptic delay'));
-    await look('delay sheet');
-    await closeSheet(page);
+    await visit(page, look, 'Light and haptic delay');
     await importFile(page, '{"format":"aksak"');
     await button(page, 'OK').tap({ trial: true });
     await look('refused import');
     await button(page, 'OK').tap();
+    await importFile(page, writeBackup({ ...stored, settings: { version: 1, countInBars: 2 } }));
+    await button(page, 'Use its settings').waitFor();
+    await look('summary of a backup');
+    await button(page, 'Keep my settings').tap();
     await importFile(page, musicXml([words('I. Lento') + fermata(4), note(4), [1, note(4)]]));
     await button(page, 'Add 2 sequences').tap({ trial: true });
     await look('preview of a score');
@@ -69,44 +100,44 @@ export const TOURS = {
     await enter(page, 'Beats', 21);
     await toastAtRest(page);
     await look('Grid Editor with a toast');
-    for (const name of ['Edit beat', 'Tempo ramp', 'Metre and pulse', 'Layers']) {
-      await openSheet(page, startingWith(page, name));
-      await look(`${name} sheet`);
-      await closeSheet(page);
-    }
+    await visit(page, look, 'Edit beat', 'Tuplet');
+    for (const name of ['Tempo ramp', 'Metre and pulse', 'Layers']) await visit(page, look, name);
     await button(page, 'Back').tap();
     await sheet(page).waitFor();
     await look('leave dialog');
+
+    page.on('dialog', (leavePrompt) => leavePrompt.accept());
+    await page.goto('/');
+    await startingWith(page, 'Continue').waitFor();
+    await look('Library with unsaved work');
   },
 
-  async 'the Sequence Editor and the Player'(page, look) {
-    const stored = { patterns: [densest, short], sequences: [contrasting] };
+  async 'the Sequence Editor'(page, look) {
     await open(page, `/sequence/${contrasting.id}`, stored);
-    await openSheet(page, button(page, 'Add step'));
-    await look('pattern picker');
-    await closeSheet(page);
+    await visit(page, look, 'Add step');
+    await visit(page, look, 'Introduction');
     await openSheet(page, button(page, 'Type a passage'));
-    await field(page, 'Passage').fill('7/9');
+    await field(page, 'Passage').fill('7/8 seven');
     await look('passage sheet with a mistake');
     await page.keyboard.press('Escape');
     await sheet(page).waitFor({ state: 'detached' });
-    await openSheet(page, row(page, 'Short'));
-    await look('step sheet');
-    await openSheet(page, startingWith(sheet(page), 'Tempo'));
-    await look('step tempo sheet');
-    await closeSheet(page);
 
-    await openPlayer(page);
+    await openSheet(page, startingWith(page, '7/8'));
+    await look('step sheet');
+    for (const name of ['Metre', 'Tempo', 'Mark, number', 'Insert after']) {
+      await turnTo(page, look, name, 'Back');
+    }
+    await turnTo(page, look, 'Beats and accents', 'This step', 'Save as a', 'Back', 'Back');
+    await button(page, 'Remove step').tap();
+    await toastAtRest(page);
+    await look('Sequence Editor with Undo');
+  },
+
+  async 'the Player'(page, look) {
+    await open(page, `/player?sequence=${contrasting.id}`, stored);
     await look('Player');
     await openSheet(page, button(page, 'Practice options'));
     for (const aid of ['Loop bars', 'Speed trainer', 'Gap trainer']) await toggle(page, aid).tap();
     await look('practice sheet');
-    await closeSheet(page);
-
-    await button(page, 'Back').tap();
-    await openSheet(page, row(page, 'Short'));
-    await button(page, 'Remove step').tap();
-    await toastAtRest(page);
-    await look('Sequence Editor with Undo');
   },
 };
