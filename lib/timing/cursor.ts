@@ -58,6 +58,11 @@ export function sameCursor(cursor: Cursor, plan: Plan): Cursor | undefined {
   return firstThatApplies(IN_PLACE_OF_A_BAR, acrossSplit(cursor, plan), plan);
 }
 
+/** Where the music will go once it leaves this section. */
+export function cursorAfterSection(cursor: Cursor, plan: Plan): Cursor | undefined {
+  return firstThatApplies([nextSection, backToTop], whereItStands(cursor, plan), plan);
+}
+
 export function refOf({ step, repeat }: Cursor): BarRef {
   return { stepId: step.id, repeat };
 }

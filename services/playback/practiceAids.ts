@@ -31,8 +31,11 @@ export interface PracticeAids {
   setTempo(tempo: number): void;
   /** Sets where Play begins, or the top. Music under way goes there too. A loop elsewhere ends. */
   startFrom(bar: BarRef | undefined): void;
+  /** Has Play begin at the top of the piece or the loop again. */
+  clearStart(): void;
   /** A starting bar outside the loop is dropped. */
   loop(range: BarRange | undefined): void;
+  muteLayer(index: number, muted: boolean): void;
   /** What a pedal or a headset's Next does: Go in a piece with a cue, and otherwise a skip. */
   goOrSkip(): void;
   nextStep(): void;
@@ -118,10 +121,17 @@ export function createPracticeAids(transport: Transport): PracticeAids {
       });
     },
     startFrom,
+    clearStart: () => change({ start: undefined }),
     loop(range) {
       const { program, practice } = getState();
       const outside = range && practice.start && !isInRange(program, range, practice.start);
       change({ range, start: outside ? undefined : practice.start });
+    },
+    muteLayer(index, muted) {
+      const { position, practice } = getState();
+      const { [index]: _before, ...others } = practice.layersMuted ?? {};
+      const asWritten = muted === position?.step.grids[position.part]?.layers?.[index]?.muted;
+      change({ layersMuted: asWritten ? others : { ...others, [index]: muted } });
     },
     goOrSkip() {
       const { program, cue } = getState();

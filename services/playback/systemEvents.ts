@@ -10,6 +10,8 @@ import type { OpenMusic } from './openMusic';
 import type { PracticeAids } from './practiceAids';
 import type { Transport } from './transport';
 
+export const INTERRUPTED = 'Playback interrupted';
+
 interface Dependencies extends Pick<Device, 'clock' | 'session' | 'wakeLock'> {
   readonly transport: Transport;
   readonly openMusic: OpenMusic;
@@ -25,7 +27,7 @@ export function obeySystem(dependencies: Dependencies): void {
   function interrupt(): void {
     if (!isRunning(transport.state.getState())) return;
     transport.interrupt();
-    notices.post({ tone: 'error', message: 'Playback interrupted' });
+    notices.post({ tone: 'error', message: INTERRUPTED, topic: INTERRUPTED });
   }
 
   const reactions: Record<SessionEvent, () => void> = {
@@ -37,6 +39,9 @@ export function obeySystem(dependencies: Dependencies): void {
   };
   session.subscribe((event) => reactions[event]());
   clock.onStall(interrupt);
+  transport.state.subscribe(({ interrupted }, before) => {
+    if (before.interrupted && !interrupted) notices.withdraw(INTERRUPTED);
+  });
 }
 
 export function keepSessionCurrent({ session, transport, settings }: Dependencies): void {
