@@ -7,8 +7,7 @@ import {
   writeBackup,
   type Backup,
 } from '@/lib/backup/backupFile';
-import { byteLength } from '@/lib/backup/byteLength';
-import { backupFileName } from '@/lib/backup/fileName';
+import { fileNameOf } from '@/lib/backup/fileName';
 import { exportWarning, importSummary } from '@/lib/backup/summaries';
 import { isEqual } from '@/lib/equality';
 import { bundled, isSequence, withTidyName } from '@/lib/model/library';
@@ -64,10 +63,14 @@ export function createBackups({ library, drafts, settings, files, mint, notices 
 
   /** Resolves to what went wrong, if anything. */
   async function share(title: string, backup: Backup): Promise<string | undefined> {
-    const text = writeBackup(backup);
+    const bytes = new TextEncoder().encode(writeBackup(backup));
     // A file that could not be imported would only pass for a backup.
-    if (byteLength(text) > MAX_BACKUP_BYTES) return TOO_LARGE_TO_EXPORT;
-    return files.share(backupFileName(title), text).then(
+    if (bytes.length > MAX_BACKUP_BYTES) return TOO_LARGE_TO_EXPORT;
+    const shared = files.share(fileNameOf(title, 'json'), 'application/json', async (append) => {
+      append(bytes);
+      return true;
+    });
+    return shared.then(
       () => undefined,
       () => NOT_EXPORTED,
     );

@@ -12,6 +12,7 @@ import { createPrograms, type ProgramOf } from './playback/programs';
 import { keepAwakeWhileSounding, keepSessionCurrent, obeySystem } from './playback/systemEvents';
 import { createTransport, type Transport } from './playback/transport';
 import type { Device } from './ports';
+import { createSharing, type Sharing } from './sharing';
 import { createStoredDrafts } from './storage/storedDrafts';
 import { createDraftKeeper, type DraftKeeper } from './stores/draftKeeper';
 import { createDrafts, type Drafts } from './stores/drafts';
@@ -27,6 +28,7 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly programOf: ProgramOf;
   readonly backups: Backups;
   readonly importFile: ImportFile;
+  readonly sharing: Sharing;
   readonly openMusic: OpenMusic;
   readonly transport: Transport;
   readonly practice: PracticeAids;
@@ -69,6 +71,7 @@ export function createServices(device: Device): Services {
     programOf,
     backups,
     importFile: createImportFile({ ...base, backups }),
+    sharing: createSharing(base),
     openMusic,
     transport,
     practice,

@@ -1,5 +1,6 @@
 import type { Mint } from '@/lib/model/record';
 import type { Voice } from '@/lib/sound/voices';
+import type { Samples } from '@/lib/sound/waves';
 import type { Seconds } from '@/lib/timing/units';
 
 export type Unsubscribe = () => void;
@@ -90,9 +91,15 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** Resolves to whether the file is whole. `append` copies the bytes, or throws for want of room. */
+type WriteFile = (append: (bytes: Uint8Array<ArrayBuffer>) => void) => Promise<boolean>;
+
 export interface FileExchange {
-  /** Opens the share sheet, or downloads the file in a browser. */
-  share(fileName: string, text: string): Promise<void>;
+  /**
+   * Opens the share sheet, or downloads the file in a browser. Nothing is left of a file that was
+   * not written whole.
+   */
+  share(fileName: string, mimeType: string, write: WriteFile): Promise<void>;
   /** Resolves to nothing if the user cancels. */
   pick(): Promise<PickedFile | undefined>;
 }
@@ -108,4 +115,5 @@ export interface Device {
   readonly storage: KeyValueStore;
   readonly files: FileExchange;
   readonly mint: Mint;
+  readonly loadSamples: () => Promise<Samples>;
 }

@@ -1,12 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDrafts, useLibrary, useServices } from '@/components/hooks/services';
+import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { Header } from '@/components/shell/Header';
 import { themed } from '@/components/theme/theme';
 import { SPACE, TYPE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import type { Music } from '@/lib/model/library';
@@ -21,11 +23,9 @@ const PASSAGE_LEFT_OUT = 'The passage you typed is not added yet. Everything els
 interface Props {
   readonly subject: RecordRef;
   readonly title: string;
-  /** Further actions, such as Share. */
-  readonly children?: ReactNode;
 }
 
-export function EditorHeader({ subject, title, children }: Props): ReactNode {
+export function EditorHeader({ subject, title }: Props): ReactNode {
   const { drafts, draftKeeper, notices } = useServices();
   const styles = useStyles();
   const { kind, id } = subject;
@@ -34,6 +34,7 @@ export function EditorHeader({ subject, title, children }: Props): ReactNode {
   const changed = useDrafts((all) => all[kind].hasChanges(id));
   const hasPassage = useDrafts((all) => all.hasPassage(subject));
   const notKept = useStore(draftKeeper.state, ({ failing }) => failing);
+  const [sharing, setSharing] = useState(false);
 
   useEffect(() => (hasPassage ? () => notices.withdraw(TOPIC) : undefined), [notices, hasPassage]);
 
@@ -67,7 +68,12 @@ export function EditorHeader({ subject, title, children }: Props): ReactNode {
       <Header title={title} field={field} tab={kind}>
         <View style={styles.actions}>
           <UndoRedo {...subject} />
-          {children}
+          <IconButton
+            label="Share"
+            icon="share-outline"
+            variant="plain"
+            onPress={() => setSharing(true)}
+          />
           <Button
             label="Save"
             variant={isNew || changed ? 'plain' : 'quiet'}
@@ -80,6 +86,7 @@ export function EditorHeader({ subject, title, children }: Props): ReactNode {
           Storage may be full. These changes last only until Aksak closes.
         </Text>
       )}
+      {sharing && <ShareSheet subject={subject} title={title} onClose={() => setSharing(false)} />}
     </>
   );
 }

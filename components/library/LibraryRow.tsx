@@ -27,6 +27,7 @@ interface Props {
   /** Whether this is the one row whose actions show. */
   readonly swiped: boolean;
   readonly onSwiped: (id: string | undefined) => void;
+  readonly onShare: (entry: Entry) => void;
   readonly onDelete: (entry: Entry) => void;
 }
 
@@ -35,8 +36,9 @@ interface RowAction extends NamedAction {
   readonly danger?: boolean;
 }
 
-export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props): ReactNode {
-  const { library, backups, openMusic, notices } = useServices();
+export function LibraryRow(props: Props): ReactNode {
+  const { record, today, swiped, onSwiped, onShare, onDelete } = props;
+  const { library, openMusic, notices } = useServices();
   const styles = useStyles();
   const labelled = !useIsNarrow();
   const actionWidth = labelled ? ACTION_WIDTH : TOUCH;
@@ -56,7 +58,7 @@ export function LibraryRow({ record, today, swiped, onSwiped, onDelete }: Props)
   }
 
   const actions: RowAction[] = [
-    { label: 'Export', icon: 'share-outline', run: () => void backups.exportRecord(subject) },
+    { label: 'Share', icon: 'share-outline', run: () => onShare(entry) },
     { label: 'Duplicate', icon: 'copy-outline', run: () => void duplicate() },
     { label: 'Delete', icon: 'trash-outline', danger: true, run: () => onDelete(entry) },
   ];

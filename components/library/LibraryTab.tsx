@@ -4,6 +4,7 @@ import { useNewRecord } from '@/components/editing/useNewRecord';
 import { Thumbnail } from '@/components/grid/Thumbnail';
 import { useLibrary } from '@/components/hooks/services';
 import { useToday } from '@/components/hooks/useToday';
+import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { openEditor } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
@@ -27,6 +28,7 @@ const EMBLEM = plainGrid([2, 2, 3], 8).beats;
 export function LibraryTab({ kind }: { readonly kind: RecordKind }): ReactNode {
   const records = useLibrary<ReadonlyMap<string, Pattern | Sequence>>((all) => all[`${kind}s`]);
   const newRecord = useNewRecord();
+  const [shared, setShared] = useState<Entry>();
   const [doomed, setDoomed] = useState<Entry>();
   const [swipedId, setSwipedId] = useState<string>();
   const today = useToday();
@@ -47,9 +49,17 @@ export function LibraryTab({ kind }: { readonly kind: RecordKind }): ReactNode {
               today={today}
               swiped={record.id === swipedId}
               onSwiped={setSwipedId}
+              onShare={setShared}
               onDelete={setDoomed}
             />
           )}
+        />
+      )}
+      {shared && (
+        <ShareSheet
+          subject={shared.subject}
+          title={shared.name}
+          onClose={() => setShared(undefined)}
         />
       )}
       {doomed && <DeleteDialog entry={doomed} onClose={() => setDoomed(undefined)} />}

@@ -6,6 +6,7 @@ import { useServices, useSettings } from '@/components/hooks/services';
 import { Header } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { BpmRow } from '@/components/tempo/BpmRow';
+import { CountInRow } from '@/components/tempo/CountInRow';
 import { SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { Card } from '@/components/ui/Card';
@@ -15,10 +16,8 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { times } from '@/lib/lists';
 import { SOUNDS, type AudibleAccent, type Sound } from '@/lib/model/beat';
-import { COUNT_IN_BARS } from '@/lib/model/limits';
-import { capitalised, counted } from '@/lib/text/labels';
+import { capitalised } from '@/lib/text/labels';
 
 import { Backup } from './Backup';
 import { DelaySheet } from './DelaySheet';
@@ -50,11 +49,8 @@ export function SettingsScreen(): ReactNode {
             value={current.defaultBpm}
             onChange={(defaultBpm) => change({ defaultBpm })}
           />
-          <ChoiceRow
-            label="Count-in"
-            options={times(COUNT_IN_BARS.max + 1, (bars) => bars)}
+          <CountInRow
             value={current.countInBars}
-            textOf={(bars) => (bars === 0 ? 'Off' : counted(bars, 'bar'))}
             onChange={(countInBars) => change({ countInBars })}
           />
         </Card>

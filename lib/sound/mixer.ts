@@ -72,8 +72,11 @@ export function strike(
   return strokes;
 }
 
+/** Frames for the output, or for a file. */
+type Mix = Float32Array | Int16Array;
+
 /** Writes the strokes to `mix`, which is silent, and whose first frame is frame `from` of the clock. */
-export function mixInto(mix: Float32Array, from: number, strokes: readonly Stroke[]): void {
+export function mixInto(mix: Mix, from: number, strokes: readonly Stroke[]): void {
   const to = from + mix.length;
   let silentFrom = from;
   for (const { start, end, wave } of strokes) {
@@ -116,6 +119,6 @@ function levelWithin(limit: number): number {
   return limit > 0 ? LEVEL_STEP ** Math.ceil(Math.log(limit) / Math.log(LEVEL_STEP)) : 0;
 }
 
-function add(frames: Float32Array, mix: Float32Array): void {
+function add(frames: Float32Array, mix: Mix): void {
   for (let at = frames.length - 1; at >= 0; at--) (mix[at] as number) += frames[at] as number;
 }

@@ -168,7 +168,7 @@ export function sectionLabels(
   };
 }
 
-export function sectionTitle({ name }: Section, number: number): string {
+export function sectionTitle({ name }: Pick<Section, 'name'>, number: number): string {
   return name?.trim() || `Section ${number}`;
 }
 

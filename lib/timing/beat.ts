@@ -115,10 +115,15 @@ export function phaseAtTime({ start, end }: TimedBeat, time: Seconds): number {
   return (time - start) / (end - start);
 }
 
-function durationOf({ bar, part, index, inBar }: BarBeat, practice: Practice): number {
-  const written = writtenLength(musicOf(bar), bar.cursor.repeat, inBar);
-  const share = Math.min(1, endOf(bar) - inBar);
-  return (written * share * lengthFactor(writtenGrid(bar, part), index)) / speedOf(bar, practice);
+/** All of the beat, unless a pickup enters within it. */
+export function shareHeard({ bar, inBar }: BarBeat): number {
+  return Math.min(1, endOf(bar) - inBar);
+}
+
+function durationOf(beat: BarBeat, practice: Practice): number {
+  const { bar, part, index, inBar } = beat;
+  const written = writtenLength(musicOf(bar), bar.cursor.repeat, inBar) * shareHeard(beat);
+  return (written * lengthFactor(writtenGrid(bar, part), index)) / speedOf(bar, practice);
 }
 
 function writtenGrid(bar: Bar, part: number): Grid {

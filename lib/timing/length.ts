@@ -1,9 +1,10 @@
 import { cached } from '@/lib/cached';
 import { times } from '@/lib/lists';
-import type { Step } from '@/lib/model/step';
+import { playsOn, type Step } from '@/lib/model/step';
 import { sum } from '@/lib/numbers';
 
 import { lengthFactor } from './events';
+import { firstPass, writtenNumber } from './pass';
 import type { Program, ProgramSection } from './program';
 import { asPlayed, haveSameBar, haveSameTempo, type ProgramStep } from './programStep';
 import { isSteady, writtenLength } from './tempo';
@@ -56,15 +57,15 @@ export const pieceDuration = cached(({ sections }: Program): Seconds => {
   return seconds(sum(lengths));
 });
 
-function playingsIn({
-  steps,
-  plays,
-  lastPass,
-}: ProgramSection): { step: ProgramStep; passes: readonly number[] }[] {
-  const every = plays === 'cue' ? [lastPass] : times(plays, (index) => index + 1);
+function playingsIn(section: ProgramSection): { step: ProgramStep; passes: readonly number[] }[] {
+  const { steps, plays } = section;
+  const pass = { ...firstPass(section, 0), leaving: true };
+  const every = times(plays === 'cue' ? 1 : plays, (index) =>
+    writtenNumber({ ...pass, number: index + 1 }, section),
+  );
   return steps.items.map((step) => ({
     step,
-    passes: step.written.onPasses?.filter((pass) => every.includes(pass)) ?? every,
+    passes: step.written.onPasses ? every.filter((number) => playsOn(step.written, number)) : every,
   }));
 }
 

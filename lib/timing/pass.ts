@@ -77,7 +77,7 @@ export function entryFrom(from: Pass, section: ProgramSection, plan: Plan): Entr
 }
 
 /** The number that endings go by. The last pass takes the last ending, whatever its own number. */
-function writtenNumber(pass: Pass, { lastPass }: ProgramSection): number {
+export function writtenNumber(pass: Pass, { lastPass }: ProgramSection): number {
   return isLastPass(pass) ? lastPass : ((pass.number - 1) % Math.max(1, lastPass - 1)) + 1;
 }
 

@@ -116,11 +116,14 @@ export const hasTempoCurve = cached(({ steps }: Program): boolean =>
 
 /** Whether anything in the piece waits for Go. */
 export const hasCue = cached(
-  ({ sections, steps }: Program): boolean =>
-    sections.items.some(({ plays }) => plays === 'cue') ||
-    steps.items.some(({ grids }) =>
-      grids.some(({ beats }) => beats.some(({ hold }) => hold === 'cue')),
-    ),
+  (program: Program): boolean =>
+    program.sections.items.some(({ plays }) => plays === 'cue') || hasHoldForGo(program),
+);
+
+export const hasHoldForGo = cached(({ steps }: Program): boolean =>
+  steps.items.some(({ grids }) =>
+    grids.some(({ beats }) => beats.some(({ hold }) => hold === 'cue')),
+  ),
 );
 
 /** In whole notes. */

@@ -6,12 +6,21 @@ import type { FileExchange } from '@/services/ports';
 
 export function createFileExchange(): FileExchange {
   return {
-    async share(fileName, text) {
+    async share(fileName, _mimeType, write) {
       // Left for the system to clear: the receiving app may read it after the sheet has closed.
       const file = new File(Paths.cache, fileName);
       file.create({ overwrite: true });
-      await file.write(text);
-      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+      let isWhole = false;
+      try {
+        const handle = file.open();
+        isWhole = await write((bytes) => handle.writeBytesSync(bytes)).finally(() =>
+          handle.close(),
+        );
+      } finally {
+        if (!isWhole) file.delete();
+      }
+      // The name tells the type. Given one, iOS would add the extension that it prefers.
+      if (isWhole) await shareAsync(file.uri);
     },
 
     async pick() {

@@ -6,10 +6,17 @@ export function createFileExchange(): FileExchange {
   let lastDownload: string | undefined;
 
   return {
-    async share(fileName, text) {
+    async share(fileName, type, write) {
+      // The browser keeps each piece outside the page's memory, on disk if need be.
+      const pieces: Blob[] = [];
+      if (!(await write((bytes) => pieces.push(new Blob([bytes]))))) return;
+      const file = new Blob(pieces, { type });
+      // A blob that found no room says so only when it is read.
+      await file.slice(-1).arrayBuffer();
+
       // Nothing tells when a download has been read, so each is released by the next.
       if (lastDownload) URL.revokeObjectURL(lastDownload);
-      lastDownload = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+      lastDownload = URL.createObjectURL(file);
       const link = document.createElement('a');
       link.href = lastDownload;
       link.download = fileName;

@@ -7,6 +7,7 @@ import { createFileExchange } from './files';
 import { createFrameLoop } from './frameLoop';
 import { createHaptics } from './haptics';
 import { createMint } from './mint';
+import { loadSamples } from './samples';
 import { createStorage } from './storage';
 import { createWakeLock } from './wakeLock';
 
@@ -21,5 +22,6 @@ export function createDevice(): Device {
     storage: createStorage(),
     files: createFileExchange(),
     mint: createMint(),
+    loadSamples,
   };
 }

@@ -24,7 +24,8 @@ test('exported files bring a wiped library and its settings back, and add nothin
 }) => {
   await open(page, '/sequences', { ...stored, settings });
   const before = await readStorage(page);
-  const one = await downloaded(page, () => rowAction(page, piece.name, 'Export'));
+  await rowAction(page, piece.name, 'Share');
+  const one = await downloaded(page, () => button(page, 'Aksak file').tap());
   await button(page, 'Settings').tap();
   const all = await downloaded(page, () => button(page, 'Export library').tap());
   expect(one.name).toBe('Aksak Ръченица -7-8-.json');

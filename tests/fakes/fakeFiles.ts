@@ -3,14 +3,23 @@ export function fakeFiles() {
   const offered = [];
 
   const files = {
-    /** `{ fileName, text }` for each file shared. */
+    /** `{ fileName, bytes, text }` for each file shared. */
     shared: [],
     /** While true, sharing and reading a picked file fail. */
     failing: false,
 
-    async share(fileName, text) {
+    async share(fileName, _mimeType, write) {
       if (files.failing) throw new Error('The file cannot be shared');
-      files.shared.push({ fileName, text });
+      const pieces = [];
+      if (!(await write((piece) => pieces.push(piece.slice())))) return;
+      const bytes = Buffer.concat(pieces);
+      files.shared.push({
+        fileName,
+        bytes,
+        get text() {
+          return bytes.toString();
+        },
+      });
     },
     pick: async () => offered.shift(),
 

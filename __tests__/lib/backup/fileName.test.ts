@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { backupFileName } from '@/lib/backup/fileName';
+import { fileNameOf } from '@/lib/backup/fileName';
 import { anyName } from '@/tests/arbitraries';
 
 test.each([
@@ -10,16 +10,16 @@ test.each([
   ['Bar [A]', 'Aksak Bar -A-.json'],
   ['../CON', 'Aksak ..-CON.json'],
   ['two\nlines\u202e', 'Aksak two lines.json'],
-  ['\0\ud83e', 'Aksak backup.json'],
+  ['\0\ud83e', 'Aksak file.json'],
   ['👨‍👩‍👧‍👦'.repeat(40), `Aksak ${'👨‍👩‍👧‍👦'.repeat(8)}.json`],
 ])('%j is filed as %j', (title, fileName) => {
-  expect(backupFileName(title)).toBe(fileName);
+  expect(fileNameOf(title, 'json')).toBe(fileName);
 });
 
 test('any name gives a file name that every file system takes', () => {
   fc.assert(
     fc.property(anyName, (name) => {
-      const fileName = backupFileName(name);
+      const fileName = fileNameOf(name, 'json');
       expect(fileName).toMatch(/^Aksak [^<>:"/\\|?*\p{Cc}\p{Cs}]+\.json$/u);
       expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
     }),

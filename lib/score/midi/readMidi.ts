@@ -95,7 +95,8 @@ function timelineOf(tracks: readonly Track[], header: MidiHeader): Timeline {
     }
   }
   for (const { lastOnset, end } of tracks) {
-    const lastNote = lastOnset === undefined ? 0 : placeOf(lastOnset) + 2 * SLIVER;
+    // A note without length still opens the bar that it stands in, and no bar beyond.
+    const lastNote = lastOnset === undefined ? 0 : placeOf(lastOnset + 0.5) + SLIVER;
     timeline.end = Math.max(timeline.end, placeOf(end), lastNote);
   }
   return timeline;

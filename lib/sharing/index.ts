@@ -1,0 +1,3 @@
+export { writeMidi } from './midi';
+export { takeDuration, takeOf } from './take';
+export { writeWav } from './wav';
