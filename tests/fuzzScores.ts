@@ -41,7 +41,9 @@ function check(file) {
   tally[preview.ok ? 'imported' : 'refused']++;
   for (const result of preview.ok ? preview.value.movements.map(({ built }) => built) : [preview]) {
     if (!result.ok) assert.match(result.problem, /^(?!.*(undefined|NaN)).+\.$/s);
-    for (const { sequence, summary } of result.ok ? [result.value.held, result.value.inTime] : []) {
+    for (const { sequence, summary } of result.ok
+      ? [true, false].map(result.value.rendition)
+      : []) {
       v.parse(sequenceSchema, JSON.parse(JSON.stringify(shortSequence(sequence))));
       assert.doesNotMatch(summary, /NaN|Infinity/);
     }
@@ -123,6 +125,7 @@ check(musicXml(many((index) => [1 + (index % 2), ''])));
 check(musicXml([note(1)], { header: titled('𝄞 '.repeat(300_000)) }));
 check(`<score-partwise>${'<part>'.repeat(1e6)}`);
 check(`<score-partwise><a ${'b '.repeat(1e7)}`);
+check(`<score-partwise>${`<a/><!-- ${'<stem>'.repeat(10_000)} -->`.repeat(100)}`);
 check(midiFile([[midi.signature(0, 1, 64), midi.end(500_000)]]));
 
 console.log(JSON.stringify(tally));

@@ -17,7 +17,7 @@ export function imported(file, { movement = 0, holdFermatas = true, ...options }
   const preview = previewOf(file, options);
   const built = preview.ok ? preview.value.movements[movement].built : preview;
   if (!built.ok) throw new Error(built.problem);
-  const { sequence, summary } = holdFermatas ? built.value.held : built.value.inTime;
+  const { sequence, summary } = built.value.rendition(holdFermatas);
   const steps = stepsOf(sequence);
   const heard = barsHeard([sequence]);
   const gridText = ({ groups, beatUnit }) => `${groups.join('+')}/${beatUnit}`;

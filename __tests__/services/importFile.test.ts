@@ -37,7 +37,9 @@ test('a score is told by its content, and is previewed without storing anything'
   app.settings.state.setState({ defaultBpm: 90 });
   const { preview } = (await app.pick(SCORE, { name: 'Waltz.json' })).at(-1);
   expect(preview.title).toBe('Waltz');
-  expect(preview.movements[0].built.value.held.summary).toBe('1 bar · 1 metre · 1 tempo · 0:02');
+  expect(preview.movements[0].built.value.rendition(true).summary).toBe(
+    '1 bar · 1 metre · 1 tempo · 0:02',
+  );
   expect(await app.device.storage.keys()).toEqual([]);
 });
 

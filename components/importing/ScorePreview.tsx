@@ -37,7 +37,7 @@ export function ScorePreview({ preview: { movements }, choices, onChange }: Prop
           {null}
         </Row>
       );
-    const { summary } = renditionOf(built.value, choices);
+    const { summary } = built.value.rendition(holdFermatas);
     if (movements.length === 1) return <Row label={summary}>{null}</Row>;
     const others = leftOut.filter((one) => one !== movement);
     return (
@@ -102,7 +102,7 @@ function Remarks({ movement: { title, built }, named }: RemarksProps): ReactNode
 
 export function chosenSequences({ movements }: Preview, choices: Choices): Sequence[] {
   const chosen = movements.filter((movement) => !choices.leftOut.includes(movement));
-  return builtOf(chosen).map((built) => renditionOf(built, choices).sequence);
+  return builtOf(chosen).map((built) => built.rendition(choices.holdFermatas).sequence);
 }
 
 /** About what the preview needs. It scrolls if that is too little. */
@@ -115,10 +115,6 @@ export function previewHeight({ movements }: Preview): number {
 
 function builtOf(movements: readonly MovementPreview[]): BuiltMovement[] {
   return movements.flatMap(({ built }) => (built.ok ? built.value : []));
-}
-
-function renditionOf(built: BuiltMovement, { holdFermatas }: Choices): BuiltMovement['held'] {
-  return holdFermatas ? built.held : built.inTime;
 }
 
 const styles = StyleSheet.create({ remarks: { gap: SPACE.xs, paddingVertical: SPACE.xs } });

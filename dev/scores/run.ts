@@ -44,7 +44,7 @@ function read(path: string, fileName: string, expected?: ExpectedBars): void {
 
   console.log(`${fileName}: ${preview.value.title}`);
   for (const { title, built } of preview.value.movements) {
-    console.log(`  ${title}: ${built.ok ? built.value.inTime.summary : built.problem}`);
+    console.log(`  ${title}: ${built.ok ? built.value.rendition(false).summary : built.problem}`);
     if (built.ok) built.value.remarks.forEach((remark) => console.log(`    ${remark}`));
   }
   if (!expected) return;
@@ -56,7 +56,7 @@ function read(path: string, fileName: string, expected?: ExpectedBars): void {
 /** A pickup has no number in Aksak, and a measure such as "X1" none in the file. */
 function compare({ movements }: Preview, expected: ExpectedBars): Result<string> {
   const heard = barsHeard(
-    movements.flatMap(({ built }) => (built.ok ? built.value.inTime.sequence : [])),
+    movements.flatMap(({ built }) => (built.ok ? built.value.rendition(false).sequence : [])),
   );
   let worst = 0;
   for (const [index, [name, startMs]] of expected.entries()) {

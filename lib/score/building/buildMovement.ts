@@ -30,9 +30,7 @@ interface Rendition {
 }
 
 export interface BuiltMovement {
-  /** With its fermatas, and without them. */
-  readonly held: Rendition;
-  readonly inTime: Rendition;
+  readonly rendition: (holdFermatas: boolean) => Rendition;
   readonly fermatas: number;
   /** What the click does not follow, or had to assume. */
   readonly remarks: readonly string[];
@@ -61,9 +59,10 @@ export function buildMovement(
 
   const fermatas = sum(bars.map((bar) => bar.fermatas?.length ?? 0));
   const held = render(bars);
+  let inTime = fermatas === 0 ? held : undefined;
   return {
-    held,
-    inTime: fermatas > 0 ? render(bars.map((bar) => ({ ...bar, fermatas: [] }))) : held,
+    rendition: (holdFermatas) =>
+      holdFermatas ? held : (inTime ??= render(bars.map((bar) => ({ ...bar, fermatas: [] })))),
     fermatas,
     remarks: [...remarksOnOpening(movement.bars, assumed), ...remarksOn(bars, omissions)],
   };

@@ -16,8 +16,9 @@ export interface TimedBar extends ScoreBar {
 export function timedBars(bars: readonly ScoreBar[], assumed: ScoreTempo): TimedBar[] {
   let inForce = assumed;
   return bars.map((bar) => {
+    const { quartersPerMinute, pulse } = bar.tempos[0]?.at === 0 ? bar.tempos[0] : inForce;
     const tempos: TimedBar['tempos'] = [
-      { ...(bar.tempos[0]?.at === 0 ? bar.tempos[0] : inForce), at: 0 },
+      { quartersPerMinute, pulse, at: 0 },
       ...bar.tempos.filter(({ at }) => at > 0),
     ];
     inForce = lastOf(tempos);

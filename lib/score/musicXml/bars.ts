@@ -30,7 +30,6 @@ export function barsOf(printed: readonly PrintedBar[], literal: boolean): ScoreB
     if (!isPickup) latest = clamp(stated ?? implied, BAR_NUMBER);
     const omissions = tempos[index]?.omissions ?? [];
     return {
-      ...signs[index],
       number: isPickup ? undefined : latest,
       signature,
       length,
@@ -42,6 +41,7 @@ export function barsOf(printed: readonly PrintedBar[], literal: boolean): ScoreB
       closesRepeat,
       ending,
       omissions: bar.hasUnreadableSignature ? [...omissions, UNREADABLE_SIGNATURE] : omissions,
+      ...signs[index],
     };
   });
   return withWhatIsImplied(bars, printed);

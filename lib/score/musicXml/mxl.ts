@@ -14,8 +14,8 @@ import { find, readXml, type Vocabulary } from './xml';
 const CONTAINER = 'META-INF/container.xml';
 const CONTAINER_VOCABULARY: Vocabulary = {
   roots: ['container'],
-  elements: new Set(['rootfiles']),
-  elementsWithAttributes: new Set(['rootfile']),
+  elements: ['rootfiles'],
+  elementsWithAttributes: ['rootfile'],
 };
 const SCORE_NAME = /^(?!META-INF\/|__MACOSX\/).*\.(?:music)?xml$/i;
 /** This much can unpack to 4 MB at most. */
@@ -34,7 +34,7 @@ export function* readMxl(zip: Uint8Array): Work<Score> {
   const container = names.includes(CONTAINER)
     ? yield* readXml(unpacked(zip, CONTAINER, 0), CONTAINER_VOCABULARY)
     : undefined;
-  const path = find(container, 'rootfiles', 'rootfile')?.attributes['full-path'];
+  const path = find(find(container, 'rootfiles'), 'rootfile')?.attributes['full-path'];
   const score = names.find((name) => name === path) ?? names.find((name) => SCORE_NAME.test(name));
   if (score === undefined) throw new Refusal(NOT_A_SCORE);
   return yield* readMusicXml(unpacked(zip, score, 1));

@@ -57,7 +57,7 @@ function beatUnitsIn({ children }: XmlElement): number[] {
 function metronomeNoteLength(note: XmlElement): number {
   const dotted = 2 - 2 ** -findAll(note, 'metronome-dot').length;
   const [actual = 1, normal = 1] = ['actual-notes', 'normal-notes'].map((name) =>
-    positiveOf(find(note, 'metronome-tuplet', name)?.text),
+    positiveOf(find(find(note, 'metronome-tuplet'), name)?.text),
   );
   return (typeLength(find(note, 'metronome-type')) * dotted * normal) / actual;
 }

@@ -8,7 +8,12 @@ import { movementTitle, splitIntoMovements } from './movements';
 import type { Piece } from './pieces';
 import { find, findAll, readXml, textOf, type Vocabulary, type XmlElement } from './xml';
 
-const namesIn = (text: string): Set<string> => new Set(text.trim().split(/\s+/));
+const namesIn = (text: string): string[] => text.trim().split(/\s+/);
+
+/** Most of a score: what describes a note, if it holds no fermata and no comment. */
+const NOTE_DETAIL =
+  /(?:<(pitch|rest|tie|voice|type|dot|accidental|time-modification|stem|staff|beam|notations|lyric)(?: [^<>/]*)?(?:\/>|>[^<]*(?:<(?!fermata|!)[^<]*){0,30}?<\/\1>)\s*)+/g;
+const NOTE_TAG = /<note(?: [^<>/]*)?>\s*/g;
 
 const VOCABULARY: Vocabulary = {
   roots: ['score-partwise', 'score-timewise'],
@@ -21,6 +26,7 @@ const VOCABULARY: Vocabulary = {
     metronome-note metronome-type metronome-dot metronome-tuplet actual-notes normal-notes
   `),
   elementsWithAttributes: namesIn('credit part measure print sound offset barline repeat ending'),
+  thinOut: (text) => text.replace(NOTE_DETAIL, '').replace(NOTE_TAG, '<note>'),
 };
 
 /** What programs put where the writer gave no title. */
@@ -66,7 +72,7 @@ function creditText(credit: XmlElement): string {
 
 /** A file with one song of a cycle has the cycle as its work, and the song as its movement. */
 function titleOf(root: XmlElement, movementCount: number): string | undefined {
-  const work = textOf(find(root, 'work', 'work-title'));
+  const work = textOf(find(find(root, 'work'), 'work-title'));
   const movement = textOf(find(root, 'movement-title'));
   const printed = findAll(root, 'credit')
     .filter((credit) => textOf(find(credit, 'credit-type')) === 'title')

@@ -14,6 +14,7 @@ import type { Piece } from './pieces';
 
 /** The parser reads an unfinished tag or comment again with each piece, so none may go on for long. */
 const LONGEST_WITHOUT_TAG = 2_000_000;
+const NO_ATTRIBUTES = {};
 const DEEPEST = 100;
 const MOST_CHILDREN = 100_000;
 const DECLARED_ENCODING = /^<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i;
@@ -31,8 +32,10 @@ export interface XmlElement {
 /** The elements to keep. Any other is skipped with all that it holds, which is most of a score. */
 export interface Vocabulary {
   readonly roots: readonly string[];
-  readonly elements: ReadonlySet<string>;
-  readonly elementsWithAttributes: ReadonlySet<string>;
+  readonly elements: readonly string[];
+  readonly elementsWithAttributes: readonly string[];
+  /** Cuts some of what would be skipped out of the text, which is quicker than parsing it. */
+  readonly thinOut?: (text: string) => string;
 }
 
 /** Is offered each element as it closes. One that it takes is left out of the tree. */
@@ -44,6 +47,14 @@ export function* readXml(
   vocabulary: Vocabulary,
   take?: Take,
 ): Work<XmlElement> {
+  const { roots, elements, elementsWithAttributes } = vocabulary;
+  // Elements take their names from here, since names that are one string compare at once.
+  const kept = new Map(
+    [...roots, ...elements, ...elementsWithAttributes].map((name) => [
+      name,
+      { name, withAttributes: elementsWithAttributes.includes(name) },
+    ]),
+  );
   const open: XmlElement[] = [];
   let root: XmlElement | undefined;
   let current: XmlElement | undefined;
@@ -52,12 +63,13 @@ export function* readXml(
   function openTag(name: string, attributesOf: () => Record<string, string>): void {
     sinceTag = 0;
     if (open.length + skipped > DEEPEST || (root && !current)) throw new Refusal(DAMAGED);
-    if (!root && !vocabulary.roots.includes(name)) throw new Refusal(adviceOn(name) ?? NOT_A_SCORE);
+    if (!root && !roots.includes(name)) throw new Refusal(adviceOn(name) ?? NOT_A_SCORE);
     if (skipped > 0) return void skipped++;
-    const hasAttributes = vocabulary.elementsWithAttributes.has(name);
-    if (root && !hasAttributes && !vocabulary.elements.has(name)) return void skipped++;
+    const known = kept.get(name);
+    if (!known) return void skipped++;
     if (current) open.push(current);
-    current = { name, attributes: hasAttributes ? attributesOf() : {}, children: [], text: '' };
+    const attributes = known.withAttributes ? attributesOf() : NO_ATTRIBUTES;
+    current = { name: known.name, attributes, children: [], text: '' };
     root ??= current;
   }
 
@@ -93,7 +105,7 @@ export function* readXml(
       return decoder.decode(bytes, { stream: true });
     });
     sinceTag += text.length;
-    parser.write(text);
+    parser.write(vocabulary.thinOut?.(text) ?? text);
     if (sinceTag > LONGEST_WITHOUT_TAG) throw new Refusal(root ? DAMAGED : NOT_A_SCORE);
     if (root && !current) return root;
     yield progress;
@@ -109,9 +121,9 @@ function encodingOf(opening: Uint8Array): string {
   return getBOMEncoding(opening) ?? wide ?? normalizeEncoding(declared) ?? 'utf-8';
 }
 
-/** The first element along a path of names. */
-export function find(from: XmlElement | undefined, ...path: string[]): XmlElement | undefined {
-  return path.reduce((parent, name) => parent?.children.find((child) => child.name === name), from);
+/** The first child of this name. */
+export function find(parent: XmlElement | undefined, name: string): XmlElement | undefined {
+  return parent?.children.find((child) => child.name === name);
 }
 
 /** Every element along a path of names. */
