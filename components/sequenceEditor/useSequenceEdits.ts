@@ -10,7 +10,7 @@ type Change = (sequence: Sequence, context: EditContext) => Sequence;
 
 /** Those that can be refused, as too large to save, say whether they were made. */
 export interface SequenceEdits {
-  /** Consecutive edits with the same `amends` are one, worked out from the piece before the first. */
+  /** An edit with the same `amends` as the one before it takes that one's place. */
   edit(change: Change, amends?: string): boolean;
   insert(sections: readonly Section[], place?: Place): boolean;
   insertPattern(patternId: string, place?: Place): boolean;

@@ -123,7 +123,7 @@ export function withStepSplit(
 }
 
 /** Writes the tempo of links that play at their pattern's as marks. */
-export function withOwnTempos(
+function withOwnTempos(
   sequence: Sequence,
   stepIds: ReadonlySet<string>,
   context: Patterns,

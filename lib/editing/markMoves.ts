@@ -18,7 +18,7 @@ import {
 } from './points';
 
 /** The part of the piece in which a mark can move without passing another. */
-export interface Room {
+interface Room {
   readonly bars: readonly BarRef[];
   /** The point in a bar that is nearest to this beat. */
   nearest(bar: BarRef, beat: number): Point | undefined;

@@ -41,7 +41,7 @@ export function atPatternTempo(sequence: Sequence, stepId: string, context: Patt
   return withPortions(edited, portions, context);
 }
 
-/** A link leaves its pattern's tempo for the one reached. The first step has none, and states its own. */
+/** A link leaves its pattern's tempo for the one reached. As the first step, it states its own. */
 export function atTempoReached(sequence: Sequence, stepId: string, context: Patterns): Sequence {
   if (findStep(sequence, stepId)?.step.tempo !== 'pattern') return sequence;
   const [program, at] = [programToEdit(sequence, context), STEP_START];
@@ -69,7 +69,7 @@ export function withMarkAt(
   });
 }
 
-/** A later figure that names no note must not come to count that of a mark added or removed here. */
+/** A later figure that names no note keeps counting the same, whatever comes or goes here. */
 function withNextPulseStated(sequence: Sequence, point: Point, context: Patterns): Sequence {
   const program = programToEdit(sequence, context);
   for (const { stretch } of program.steps.items.flatMap(({ spans }) => spans)) {

@@ -4,7 +4,7 @@ import { sum } from '@/lib/numbers';
 
 import { findStep, mapSteps } from './steps';
 
-/** Takes steps out. The next step takes over their bar number, so an excerpt still starts at 142. */
+/** The next step takes over a bar number, so that an excerpt does not fall back to bar 1. */
 export function takenOut(sections: readonly Section[], leaves: (step: Step) => boolean): Section[] {
   let vacant: number | undefined;
   return mapSteps(sections, (step) => {
@@ -26,7 +26,7 @@ export function countedUpTo(opening: Step | undefined, sections: readonly Sectio
   );
 }
 
-/** A moved step leaves its number to the step that takes its place, and takes over the opening's. */
+/** A moved step leaves its number to the next. Moved to the top, it takes over the first one's. */
 export function numberedAfterMove(
   stepId: string,
   before: readonly Section[],

@@ -20,12 +20,12 @@ import {
 import { mapSteps, withMarks } from './steps';
 
 /** How far the mark at a point holds, and how far it could. */
-export interface Reach {
+interface Reach {
   readonly stretch: Stretch;
   /** From its own bar up to the next mark that does more than end it. */
   readonly bars: readonly BarRef[];
   readonly last: BarRef;
-  /** What ends it early: a ramp holds the tempo reached, and a steady tempo gives way to the old. */
+  /** What ends it early. After a ramp the tempo holds, and otherwise the old one returns. */
   readonly endMark: Omit<TempoMark, 'at'>;
   /** The marks that end it now. */
   readonly ends: ReadonlySet<TempoMark | undefined>;

@@ -32,7 +32,7 @@ export function mapSteps(
   });
 }
 
-/** Changes what is written and no more. Edits that can move a tempo go through `keepingTempos`. */
+/** Changes what is written and no more. An edit that can move a tempo needs `keepingTempos`. */
 export function withStep(
   sequence: Sequence,
   stepId: string,

@@ -14,7 +14,7 @@ interface Props {
   readonly onChange: (bar: BarRef) => void;
 }
 
-/** Chooses a bar by its number. A pickup goes by the number before that of the bar it leads into. */
+/** Chooses a bar by its number. A pickup counts as one less than the bar that it leads into. */
 export function BarStepper({ label, hint, program, bars, value, onChange }: Props): ReactNode {
   const numberOf = (bar: BarRef): number =>
     numberOfBar(program, bar) ?? (stepById(program, bar.stepId)?.firstBar ?? 1) - 1;

@@ -22,7 +22,7 @@ interface Props {
   readonly onClose: () => void;
 }
 
-/** One sheet serves all the pages, because iOS does not present a modal while it dismisses another. */
+/** One sheet serves all the pages: iOS does not present a modal while it dismisses another. */
 export function StepSheet({ sequenceId, stepId: openedId, onClose }: Props): ReactNode {
   const sequence = useDrafts((drafts) => drafts.sequence.find(sequenceId));
   const program = useProgram({ kind: 'sequence', id: sequenceId });

@@ -42,7 +42,7 @@ interface SwitchedOff {
 /** What each mark has had, so that switching something off and on brings it back. */
 const switchedOff = new WeakMap<TempoMark, SwitchedOff>();
 
-/** The mark that would change nothing. A link's states its pattern's tempo, unless that is carried. */
+/** The mark that would change nothing. On a link it states the tempo, unless that is carried. */
 export function impliedMark(step: ProgramStep, { at }: Point, now: Tempo): TempoMark {
   if (!step.atPatternTempo) return { at };
   const isCarried = step.carryTempo && step.reached !== undefined;
