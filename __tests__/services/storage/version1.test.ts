@@ -6,6 +6,7 @@ import { stepsOf } from '@/lib/model/sequence';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';
 import backup from '@/tests/fixtures/version1/backup.json';
 import values from '@/tests/fixtures/version1/storage.json';
+import { playing } from '@/tests/player';
 import { launchOn } from '@/tests/storedLibrary';
 
 // Phones hold data like these fixtures. When a test here fails, mend the reader, never the fixture.
@@ -135,4 +136,20 @@ test('a delete that version 1 left unfinished is finished, and its tempo handed 
   const app = await (await launchOn(storage)).restart();
   expect(stepsOf(app.named('Piece'))).toHaveLength(1);
   expect([await app.hear(app.named('Piece')), storage.data.size]).toEqual([[0, 1], 2]);
+});
+
+test('deleting the pattern on which a tempo began leaves the later bars that tempo', async () => {
+  const [common, five] = ['4/4', '5/8'].map((name) => aPattern(name, { baseBpm: 60 }));
+  const piece = aSequence([
+    { patternId: '4/4', tempo: aSpan({ startBpm: 60 }) },
+    { patternId: '5/8', tempo: aSpan({ startBpm: 160, spanSteps: 3 }) },
+    { patternId: '4/4' },
+    { patternId: '4/4' },
+  ]);
+  const app = await launchOn(storageWith(common, five, piece));
+  await app.library.remove({ kind: 'pattern', id: '5/8' });
+  const { named } = await launchOn(app.storage);
+  const player = await playing({ patterns: [named('4/4')], sequences: [named('Piece')] });
+  player.advanceToEnd();
+  expect(player.barTempos()).toEqual([60, 160, 160]);
 });
