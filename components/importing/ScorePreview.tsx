@@ -28,6 +28,7 @@ interface Props {
 export function ScorePreview({ preview: { movements }, choices, onChange }: Props): ReactNode {
   const { holdFermatas, leftOut } = choices;
   const fermatas = sum(builtOf(movements).map((built) => built.fermatas));
+  const manner = holdFermatas ? 'each for twice its length' : 'played in time';
 
   function rowOf(movement: MovementPreview): ReactNode {
     const { title, built } = movement;
@@ -62,11 +63,7 @@ export function ScorePreview({ preview: { movements }, choices, onChange }: Prop
       ))}
       <SwitchRow
         label="Hold fermatas"
-        hint={
-          fermatas > 0
-            ? `${fermatas} in this score, each for twice its length`
-            : 'None in this score'
-        }
+        hint={fermatas > 0 ? `${fermatas} in this score, ${manner}` : 'None in this score'}
         value={holdFermatas}
         onChange={(hold) => onChange({ holdFermatas: hold, leftOut })}
       />

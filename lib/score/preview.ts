@@ -84,8 +84,9 @@ function nameWithin(work: string, movement: string): string {
   return shortened(work, MAX_NAME_LENGTH - clamp(end.length, NAME_END)) + end;
 }
 
-/** Cuts between two words, if it can. */
+/** Cuts between two words if it can, and leaves no bracket or quotation open. */
 function shortened(title: string, length: number): string {
   if (fitName(title, length) === title) return title;
-  return fitName(fitName(title, length + 1).replace(/[\s,:–-]+\S*$/, '') || title, length);
+  const words = fitName(title, length + 1).replace(/ \S*$/, '');
+  return fitName(words.replace(/[\s,:–-]*(?:[(“][^)”]*)?$/, '') || title, length);
 }

@@ -44,6 +44,11 @@ test.each([
     tag('credit', tag('credit-type', 'title') + tag('credit-words', 'Air')),
     'Air',
   ],
+  [
+    'as many words as fit',
+    titled('String Quartet No. 2, “Intimate Letters to Kamila”'),
+    'String Quartet No. 2',
+  ],
   ['the file', titled('Untitled score'), 'My file'],
   [
     'text, whatever it holds',

@@ -64,7 +64,7 @@ export function buildMovement(
     rendition: (holdFermatas) =>
       holdFermatas ? held : (inTime ??= render(bars.map((bar) => ({ ...bar, fermatas: [] })))),
     fermatas,
-    remarks: [...remarksOnOpening(movement.bars, assumed), ...remarksOn(bars, omissions)],
+    remarks: [...remarksOnOpening(movement, assumed), ...remarksOn(bars, omissions)],
   };
 }
 
@@ -82,11 +82,10 @@ function runsIn<T>(values: readonly T[]): number {
   return values.filter((value, index) => value !== values[index - 1]).length;
 }
 
-function remarksOnOpening(bars: readonly ScoreBar[], assumed: ScoreTempo): string[] {
+function remarksOnOpening({ bars, assumedTempo }: Movement, assumed: ScoreTempo): string[] {
   if (bars[0]?.tempos[0]?.at === 0) return [];
   const { start, pulse } = withinLimits(assumed);
-  const tempo = tempoLabel(start, start, pulse);
-  return bars.some(({ tempos }) => tempos.length > 0)
-    ? [`The file gives no tempo at the start, so the click sets out at ${tempo}.`]
-    : [`The file gives no tempo, so the click takes the default of ${tempo}.`];
+  const where = bars.some(({ tempos }) => tempos.length > 0) ? ' at the start' : '';
+  const tempo = (assumedTempo ? '' : 'the default of ') + tempoLabel(start, start, pulse);
+  return [`The file gives no tempo${where}, so the click takes ${tempo}.`];
 }

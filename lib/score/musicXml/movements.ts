@@ -2,10 +2,21 @@ import { numberIn } from './bars';
 import type { PrintedBar } from './layout';
 import { printedTempoOf } from './printedTempo';
 import { says, signsOf } from './signs';
-import { MOVEMENT_HEADING, tempoWordIn, TRIO } from './words';
+import { CODA, MOVEMENT_HEADING, tempoWordIn, TRIO } from './words';
 
-/** A movement begins where the bar numbers start again, or at a heading after a final bar line. */
 export function splitIntoMovements(bars: readonly PrintedBar[]): PrintedBar[][] {
+  const pieces = splitAtNewStarts(bars);
+  const movements: PrintedBar[][][] = [];
+  pieces.forEach((one, index) => {
+    const [before, open] = [pieces[index - 1], movements.at(-1)];
+    if (before && open && belongsTo(one, before)) open.push(one);
+    else movements.push([one]);
+  });
+  return movements.map((movement) => movement.flat());
+}
+
+/** Splits where the bar numbers start again, and at a heading after a final bar line. */
+function splitAtNewStarts(bars: readonly PrintedBar[]): PrintedBar[][] {
   const pieces: PrintedBar[][] = [];
   let piece: PrintedBar[] = [];
   let latest = -1;
@@ -17,7 +28,8 @@ export function splitIntoMovements(bars: readonly PrintedBar[]): PrintedBar[][] 
       number !== undefined && number <= 1 && (number < latest || (number === latest && isOver));
     const isHeaded = previous?.final && bar.directions.some(({ words }) => isHeading(words));
     if (!previous || ((startsAgain || isHeaded) && !bar.opensEnding)) {
-      const isItsPickup = previous?.implicit && !previous.final && !previous.closesRepeat;
+      const isItsPickup =
+        previous?.implicit && !(previous.final || previous.closesRepeat || previous.closesEnding);
       piece = isItsPickup ? piece.splice(-1) : [];
       pieces.push(piece);
       latest = -1;
@@ -25,14 +37,7 @@ export function splitIntoMovements(bars: readonly PrintedBar[]): PrintedBar[][] 
     piece.push(bar);
     latest = number ?? latest;
   }
-
-  const movements: PrintedBar[][][] = [];
-  pieces.forEach((one, index) => {
-    const [before, open] = [pieces[index - 1], movements.at(-1)];
-    if (before && open && leadsBackInto(before, one)) open.push(one);
-    else movements.push([one]);
-  });
-  return movements.map((movement) => movement.flat());
+  return pieces;
 }
 
 /** A numeral without a full stop can be the string to play on. */
@@ -40,13 +45,14 @@ function isHeading(words: string): boolean {
   return MOVEMENT_HEADING.test(words) && words.includes('.');
 }
 
-/** A trio can count its bars from 1, and is still part of its minuet. */
-function leadsBackInto(before: readonly PrintedBar[], piece: readonly PrintedBar[]): boolean {
+/** A trio or a coda can count its bars from 1, and is still part of its minuet. */
+function belongsTo(piece: readonly PrintedBar[], before: readonly PrintedBar[]): boolean {
   const opening = piece.slice(0, 2);
   if (opening.some((bar) => says(bar, MOVEMENT_HEADING))) return false;
-  if (opening.some((bar) => says(bar, TRIO))) return true;
+  if (opening.some((bar) => says(bar, TRIO) || says(bar, CODA))) return true;
   const [theirs, own] = [signsOf(before), signsOf(piece)];
-  const waits = theirs.some(({ fine }) => fine) && !theirs.some(({ jump }) => jump);
+  const waits =
+    theirs.some(({ fine, toCoda }) => fine ?? toCoda) && !theirs.some(({ jump }) => jump);
   return waits && own.some(({ jump }) => jump) && !own.some(({ fine, toCoda }) => fine ?? toCoda);
 }
 

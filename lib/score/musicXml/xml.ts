@@ -129,7 +129,8 @@ export function find(parent: XmlElement | undefined, name: string): XmlElement |
 /** Every element along a path of names. */
 export function findAll(from: XmlElement, ...path: string[]): XmlElement[] {
   return path.reduce(
-    (parents, name) => parents.flatMap(({ children }) => children.filter((c) => c.name === name)),
+    (parents, name) =>
+      parents.flatMap(({ children }) => children).filter((child) => child.name === name),
     [from],
   );
 }
