@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDrafts, useLibrary, useServices } from '@/components/hooks/services';
+import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { Header } from '@/components/shell/Header';
 import { themed } from '@/components/theme/theme';
@@ -28,6 +29,7 @@ interface Props {
 export function EditorHeader({ subject, title }: Props): ReactNode {
   const { drafts, draftKeeper, notices } = useServices();
   const styles = useStyles();
+  const cramped = useIsCramped();
   const { kind, id } = subject;
   const name = useDrafts((all) => all[kind].find(id)?.name);
   const isNew = useLibrary((library) => !library[`${kind}s`].has(id));
@@ -62,18 +64,23 @@ export function EditorHeader({ subject, title }: Props): ReactNode {
       style={styles.name}
     />
   );
+  const tools = (
+    <>
+      <UndoRedo {...subject} />
+      <IconButton
+        label="Share"
+        icon="share-outline"
+        variant="plain"
+        onPress={() => setSharing(true)}
+      />
+    </>
+  );
 
   return (
     <>
       <Header title={title} field={field} tab={kind}>
         <View style={styles.actions}>
-          <UndoRedo {...subject} />
-          <IconButton
-            label="Share"
-            icon="share-outline"
-            variant="plain"
-            onPress={() => setSharing(true)}
-          />
+          {!cramped && tools}
           <Button
             label="Save"
             variant={isNew || changed ? 'plain' : 'quiet'}
@@ -81,6 +88,7 @@ export function EditorHeader({ subject, title }: Props): ReactNode {
           />
         </View>
       </Header>
+      {cramped && <View style={styles.actions}>{tools}</View>}
       {notKept && changed && (
         <Text variant="caption" tone="danger" aria-live="polite">
           Storage may be full. These changes last only until Aksak closes.
@@ -92,6 +100,11 @@ export function EditorHeader({ subject, title }: Props): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  name: { ...TYPE.heading, flex: 1, borderBottomWidth: 1, borderColor: palette.line },
-  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.xs },
+  name: { ...TYPE.heading, fontSize: 18, flex: 1, borderBottomWidth: 1, borderColor: palette.line },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginRight: -SPACE.xs,
+  },
 }));

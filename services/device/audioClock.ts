@@ -7,14 +7,14 @@ import type { AudioClock } from '@/services/ports';
 
 import { LINGER_SECONDS, openAudioOutput, type AudioOutput } from './audioOutput';
 import { createClickTrack, type ClickTrack } from './clickTrack';
-import { loadSamples } from './samples';
+import { createSampleLoader } from './samples';
 import { watchForStall, type StallWatch } from './stallWatch';
 
 const START_TIMEOUT_MS = 4000;
 const START_TRIES = 2;
 
 /** Keeps one output for as long as it works. Each new one counts time from zero. */
-export function createAudioClock(): AudioClock {
+export function createAudioClock(loadSamples = createSampleLoader()): AudioClock {
   // When headphones come or go, Android starts a suspended output, and nothing can suspend it again.
   const closesAtRest = Platform.OS === 'android';
   const stallListeners = new Set<() => void>();
@@ -27,9 +27,10 @@ export function createAudioClock(): AudioClock {
   let volume = 1;
   let stoppedAt = seconds(0);
 
-  let samples = loadSamples();
   // The next start tries again, and reports a second failure.
-  samples.then(standBy).catch(() => {});
+  loadSamples()
+    .then(standBy)
+    .catch(() => {});
 
   /** Spares the first Play this work. An output at rest renders nothing and takes no audio focus. */
   function standBy(loaded: Samples): void {
@@ -55,7 +56,7 @@ export function createAudioClock(): AudioClock {
   async function wakeOutput(): Promise<void> {
     watch?.stop();
     try {
-      samples = samples.catch(loadSamples);
+      const samples = loadSamples();
       const [loaded, opened] = await inTime(Promise.all([samples, wakeOrReplace(START_TRIES)]));
       track ??= createClickTrack(opened, loaded);
       watch = watchForStall(opened.now, giveUp);

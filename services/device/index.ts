@@ -7,13 +7,14 @@ import { createFileExchange } from './files';
 import { createFrameLoop } from './frameLoop';
 import { createHaptics } from './haptics';
 import { createMint } from './mint';
-import { loadSamples } from './samples';
+import { createSampleLoader } from './samples';
 import { createStorage } from './storage';
 import { createWakeLock } from './wakeLock';
 
 export function createDevice(): Device {
+  const loadSamples = createSampleLoader();
   return {
-    clock: createAudioClock(),
+    clock: createAudioClock(loadSamples),
     session: createAudioSession(),
     frames: createFrameLoop(),
     haptics: createHaptics(),

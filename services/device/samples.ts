@@ -5,8 +5,14 @@ import highFile from '@/assets/sounds/high.wav';
 import woodFile from '@/assets/sounds/wood.wav';
 import { SAMPLE_RATE, type Samples } from '@/lib/sound/waves';
 
+/** Loads the samples once, since a browser fetches them. After a failure, the next call tries again. */
+export function createSampleLoader(): () => Promise<Samples> {
+  let samples: Promise<Samples> | undefined;
+  return () => (samples = samples?.catch(decodeAll) ?? decodeAll());
+}
+
 /** Decodes at the files' own rate. That needs no output, and serves every output to come. */
-export async function loadSamples(): Promise<Samples> {
+async function decodeAll(): Promise<Samples> {
   const [click, wood, high] = await Promise.all([
     decode(clickFile),
     decode(woodFile),

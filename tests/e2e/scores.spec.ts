@@ -17,6 +17,7 @@ import {
   words,
 } from '../scoreFiles';
 import { button, field, open, sheet, toggle } from './support/app';
+import { evaluatedBy } from './support/evaluated';
 import { importFile, row } from './support/libraryActions';
 import { expectToHearOnly, loudest, steady } from './support/score';
 import { readRawStorage, readStorage } from './support/storage';
@@ -38,10 +39,6 @@ test('a score is previewed and added without a network, and is heard', async ({
   context,
   ear,
 }) => {
-  await page.coverage.startJSCoverage();
-  await open(page, '/');
-  await page.waitForLoadState('networkidle');
-  const scripts = await page.coverage.stopJSCoverage();
   const texts = [
     'Import from a file',
     'score-timewise',
@@ -49,7 +46,7 @@ test('a score is previewed and added without a network, and is heard', async ({
     'invalid zip data',
     'Bad MIDI file',
   ];
-  expect(texts.filter((text) => wasEvaluated(scripts, text))).toEqual(['Import from a file']);
+  expect(await evaluatedBy(page, () => open(page, '/'), texts)).toEqual(['Import from a file']);
   await context.setOffline(true);
 
   await importFile(page, mxl(QUARTET), 'quartet.mxl');
@@ -84,13 +81,3 @@ test('Settings refuses a PDF, forgets a cancelled file, and adds every movement'
   expect(sequences).toHaveLength(2);
   expect(JSON.stringify(sequences)).not.toContain('hold');
 });
-
-/** Whether the module of the bundle that holds this text has been evaluated. */
-function wasEvaluated(scripts, text) {
-  const { source, functions } = scripts.find((script) => script.source?.includes(text));
-  const body = source.indexOf('{', source.lastIndexOf('__d(function', source.indexOf(text)));
-  return functions
-    .flatMap(({ ranges }) => ranges)
-    .filter(({ startOffset, endOffset }) => startOffset <= body && body < endOffset)
-    .every(({ count }) => count > 0);
-}

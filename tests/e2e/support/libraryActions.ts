@@ -23,10 +23,8 @@ export async function rowAction(page, name, action, whileOpen) {
 /** The file that `press` makes the browser download. */
 export async function downloaded(page, press) {
   const [download] = await Promise.all([page.waitForEvent('download'), press()]);
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
+  const bytes = await readFile(await download.path());
+  return { name: download.suggestedFilename(), bytes, text: bytes.toString() };
 }
 
 /** Picks a file from Settings, and waits for the dialog that tells the outcome. */
