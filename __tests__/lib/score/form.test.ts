@@ -52,6 +52,12 @@ describe('repeats', () => {
   });
 
   test.each([
+    ['never opened, round another', [BAR, OPEN + BAR + close(), BAR + close()], '1 2 2 3 1 2 2 3'],
+    [
+      'never opened, after two others',
+      [BAR, OPEN + BAR + close(), OPEN + BAR + close(), BAR + close()],
+      '1 2 2 3 3 4 4',
+    ],
     ['never opened', [BAR, BAR + close(), BAR, BAR + close()], '1 2 1 2 3 4 3 4'],
     [
       'never opened, after endings',

@@ -18,7 +18,7 @@ export interface Repeats {
 
 /**
  * Pairs the repeat signs as brackets. One that was never opened goes back to the start of the
- * music or, if that has had its repeat, to the end of that repeat.
+ * music, round one inner repeat at most, or else to the end of the repeat before.
  */
 export function repeatsOf(bars: readonly ScoreBar[]): Repeats {
   const openedAt = new Map<number, Repeat>();
@@ -26,6 +26,7 @@ export function repeatsOf(bars: readonly ScoreBar[]): Repeats {
   const endingAt = new Map<number, Repeat>();
   const opened: number[] = [];
   const looseEndings: number[] = [];
+  const firstFullBar = bars[0]?.upbeat ? 1 : 0;
   let impliedStart = 0;
   /** The repeat that has just closed, while endings follow it. */
   let latest: Repeat | undefined;
@@ -60,8 +61,8 @@ export function repeatsOf(bars: readonly ScoreBar[]): Repeats {
     if (bar.opensRepeat) opened.push(index);
     if (bar.closesRepeat) latest = close(index, bar);
 
-    const firstFullBar = impliedStart + (bars[impliedStart]?.upbeat ? 1 : 0);
-    if (latest && latest.start <= firstFullBar) impliedStart = index + 1;
+    const endsStrain = latest && (latest.start <= firstFullBar || openedAt.size > 1);
+    if (endsStrain) impliedStart = index + 1;
   });
   return { openedAt, closedAt, endingAt };
 }
