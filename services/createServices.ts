@@ -9,6 +9,7 @@ import { createPracticeAids, type PracticeAids } from './playback/practiceAids';
 import { createFlashAndHaptics, type Flash } from './playback/flashAndHaptics';
 import { createOpenMusic, type OpenMusic } from './playback/openMusic';
 import { createPrograms, type ProgramOf } from './playback/programs';
+import { createQuickClick, type QuickClick } from './playback/quickClick';
 import { keepAwakeWhileSounding, keepSessionCurrent, obeySystem } from './playback/systemEvents';
 import { createTransport, type Transport } from './playback/transport';
 import type { Device } from './ports';
@@ -32,6 +33,7 @@ export interface Services extends Pick<Device, 'mint' | 'frames'> {
   readonly openMusic: OpenMusic;
   readonly transport: Transport;
   readonly practice: PracticeAids;
+  readonly quickClick: QuickClick;
   readonly playhead: StoreApi<PlayheadState>;
   readonly flashes: StoreApi<Flash>;
   /** Reads what is stored. The library reports `loaded` last of all. */
@@ -75,6 +77,7 @@ export function createServices(device: Device): Services {
     openMusic,
     transport,
     practice,
+    quickClick: createQuickClick({ drafts, settings, transport, practice }),
     playhead: createPlayhead({ ...playback, onBeat }),
     flashes,
     async load() {

@@ -52,8 +52,11 @@ export interface AudioSession {
 }
 
 export interface FrameLoop {
-  /** Calls back before each frame is drawn, while the app is on screen. */
-  run(onFrame: () => void): Unsubscribe;
+  /**
+   * Calls back before each frame is drawn, while the app is on screen. `onFrame` can return a
+   * number of seconds for which it needs no frame.
+   */
+  run(onFrame: () => number | void): Unsubscribe;
 }
 
 export type HapticStrength = 'firm' | 'light';

@@ -2,15 +2,17 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { usePlayhead } from '@/components/hooks/usePlayhead';
 import { usePalette } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import type { Beat, Kriya } from '@/lib/model/beat';
 import { FERMATA } from '@/lib/text/labels';
 
-import type { Lane } from './cells';
+import { isAt, type Lane } from './cells';
 import { CAPTION, CELL_GAP, type GridLayout, type Rect } from './layout';
 import { placed, type CellShape } from './shapes';
 
+const FONT_SIZE = 12;
 const ROOM_FOR_A_WORD = 54;
 const ROOM_FOR_A_HOLD = 30;
 const OVERHANG = 10;
@@ -29,27 +31,31 @@ interface Props {
   readonly layout: GridLayout;
 }
 
+/** A beat, and the top of the room under it. */
+interface Slot extends Omit<Rect, 'height'> {
+  readonly beat: Beat;
+}
+
 /** What stands under each beat: its number, then its tāla sign and its fermata. */
 export function Captions({ lane, shapes, layout }: Props): ReactNode {
   const palette = usePalette();
-  const slots = shapes.flatMap((shape) => slotsUnder(shape, lane.beats));
-  const signs = slots.map(({ beat, box }) => (beat.kriya ? sign(beat.kriya, box) : '')).join('');
-  const firstNumber = (lane.beatsBefore ?? 0) + 1;
-  const fermataDrop = CAPTION.number + (signs ? CAPTION.kriya : 0);
+  const scale = layout.captionScale;
+  const slots = shapes.flatMap((shape) => slotsUnder(shape, lane.beats, scale));
+  const signs = slots.map((slot) => signOf(slot, scale)).join('');
+  const fermataDrop = (CAPTION.number + (signs ? CAPTION.kriya : 0)) * scale;
 
   return (
     <>
-      {slots.map(({ beat: { kriya, hold }, box }, index) => (
+      {slots.map((slot, index) => (
         <Fragment key={index}>
-          <Caption box={box}>
-            {kriya && box.width >= ROOM_FOR_A_WORD
-              ? `${firstNumber + index} ${kriya}`
-              : `${firstNumber + index}`}
-          </Caption>
-          {hold && (
-            <Caption box={{ ...box, y: box.y + fermataDrop, height: CAPTION.fermata }}>
-              {box.width >= ROOM_FOR_A_HOLD
-                ? `${FERMATA} ${hold === 'cue' ? 'Go' : `×${hold}`}`
+          <BeatNumber lane={lane} index={index} slot={slot} scale={scale} />
+          {slot.beat.hold && (
+            <Caption
+              box={{ ...slot, y: slot.y + fermataDrop, height: CAPTION.fermata * scale }}
+              size={FONT_SIZE * scale}
+            >
+              {slot.width >= ROOM_FOR_A_HOLD * scale
+                ? `${FERMATA} ${slot.beat.hold === 'cue' ? 'Go' : `×${slot.beat.hold}`}`
                 : FERMATA}
             </Caption>
           )}
@@ -61,7 +67,7 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
             d={signs}
             fill="none"
             stroke={palette.text}
-            strokeWidth={SIGN_STROKE}
+            strokeWidth={SIGN_STROKE * scale}
             strokeLinecap="round"
           />
         </Svg>
@@ -70,36 +76,58 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
   );
 }
 
-function Caption({ box, children }: { readonly box: Rect; readonly children: string }): ReactNode {
+interface NumberProps {
+  readonly lane: Lane;
+  readonly index: number;
+  readonly slot: Slot;
+  readonly scale: number;
+}
+
+function BeatNumber({ lane, index, slot, scale }: NumberProps): ReactNode {
+  const lit = usePlayhead(({ beat, light }) => beat?.index === index && isAt(lane, light));
+  const number = (lane.beatsBefore ?? 0) + index + 1;
+  const word = slot.width >= ROOM_FOR_A_WORD * scale && slot.beat.kriya;
+  return (
+    <Caption box={{ ...slot, height: CAPTION.number * scale }} size={FONT_SIZE * scale} lit={lit}>
+      {word ? `${number} ${word}` : `${number}`}
+    </Caption>
+  );
+}
+
+interface CaptionProps {
+  readonly box: Rect;
+  readonly size: number;
+  readonly lit?: boolean;
+  readonly children: string;
+}
+
+function Caption({ box, size, lit, children }: CaptionProps): ReactNode {
   const room = placed({ ...box, x: box.x - OVERHANG, width: box.width + 2 * OVERHANG });
   return (
     <Text
-      variant="caption"
+      variant={lit ? 'title' : 'caption'}
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.caption, room, { lineHeight: box.height }]}
+      style={[styles.caption, room, { fontSize: lit ? size * 1.15 : size, lineHeight: box.height }]}
     >
       {children}
     </Text>
   );
 }
 
-/** The place for the number of each beat that a cell takes up. */
-function slotsUnder(
-  { cell, frame }: CellShape,
-  beats: readonly Beat[],
-): { beat: Beat; box: Rect }[] {
+/** One for each beat that a cell takes up. */
+function slotsUnder({ cell, frame }: CellShape, beats: readonly Beat[], scale: number): Slot[] {
   const width = frame.width / cell.span;
-  const y = frame.y + frame.height + CELL_GAP;
-  return beats.slice(cell.first, cell.first + cell.span).map((beat, index) => ({
-    beat,
-    box: { x: frame.x + index * width, y, width, height: CAPTION.number },
-  }));
+  const y = frame.y + frame.height + CELL_GAP * scale;
+  return beats
+    .slice(cell.first, cell.first + cell.span)
+    .map((beat, index) => ({ beat, x: frame.x + index * width, y, width }));
 }
 
-function sign(kriya: Kriya, { x, y, width, height }: Rect): string {
-  const reach = Math.min(width, CAPTION.kriya) / 3;
-  return `M${x + width / 2} ${y + height + CAPTION.kriya / 2}${SIGNS[kriya](reach)}`;
+function signOf({ beat: { kriya }, x, y, width }: Slot, scale: number): string {
+  const reach = Math.min(width, CAPTION.kriya * scale) / 3;
+  const middle = y + (CAPTION.number + CAPTION.kriya / 2) * scale;
+  return kriya ? `M${x + width / 2} ${middle}${SIGNS[kriya](reach)}` : '';
 }
 
-const styles = StyleSheet.create({ caption: { fontSize: 12, textAlign: 'center' } });
+const styles = StyleSheet.create({ caption: { textAlign: 'center' } });

@@ -55,7 +55,7 @@ function Cells(props: Props & { readonly width: number }): ReactNode {
   return (
     <GestureDetector gesture={hold}>
       <View {...LETS_SCROLL} onTouchEnd={(event) => held && event.preventDefault()}>
-        <Grid lane={lane} layout={layout} />
+        <Grid lane={lane} layout={layout} editable />
         {lane.cells.map((cell, index) => {
           const target = targets[index];
           const edit = onHold ? [{ label: 'Edit beat', run: () => onHold(cell.first) }] : [];

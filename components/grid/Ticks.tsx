@@ -1,8 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePalette } from '@/components/theme/theme';
+import { themed, usePalette } from '@/components/theme/theme';
+import { RADIUS } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
 import { clamp } from '@/lib/numbers';
 
@@ -18,6 +19,7 @@ interface Props {
 /** Up to 180 ticks, drawn as three paths, and the figures of their tuplets. */
 export function Ticks({ shapes, layout }: Props): ReactNode {
   const palette = usePalette();
+  const styles = useStyles();
   const paths = { sounding: '', resting: '', inMutedCell: '' };
   for (const { cell, ticks } of shapes) {
     ticks.forEach((tick, index) => {
@@ -25,7 +27,7 @@ export function Ticks({ shapes, layout }: Props): ReactNode {
       paths[cell.accent === 'muted' ? 'inMutedCell' : rests ? 'resting' : 'sounding'] += pill(tick);
     });
   }
-  if (shapes.every(({ ticks }) => ticks.length === 0)) return null;
+  if (shapes.every(({ cell, ticks }) => ticks.length === 0 && cell.span === 1)) return null;
 
   return (
     <>
@@ -37,17 +39,22 @@ export function Ticks({ shapes, layout }: Props): ReactNode {
       {shapes.map((shape, index) => (
         <Fragment key={index}>
           {figuresOf(shape).map(({ text, box }, at) => (
-            <Text
-              key={at}
-              variant="label"
-              tone={
-                box.y < shape.bar.y - 1 || shape.cell.accent === 'muted' ? 'text' : 'background'
-              }
-              allowFontScaling={false}
-              style={[styles.figure, placed(box), { fontSize: box.height, lineHeight: box.height }]}
-            >
-              {text}
-            </Text>
+            <View key={at} style={[styles.place, placed(box)]}>
+              <Text
+                variant="label"
+                allowFontScaling={false}
+                style={[
+                  styles.figure,
+                  {
+                    fontSize: box.height * 0.85,
+                    lineHeight: box.height,
+                    paddingHorizontal: box.height / 5,
+                  },
+                ]}
+              >
+                {text}
+              </Text>
+            </View>
           ))}
         </Fragment>
       ))}
@@ -78,4 +85,8 @@ function figuresOf({ cell, frame, ticks }: CellShape): { text: string; box: Rect
   return ratio ? [{ text: ratio, box: ratioBox }, ...legible] : legible;
 }
 
-const styles = StyleSheet.create({ figure: { textAlign: 'center' } });
+const useStyles = themed((palette) => ({
+  place: { alignItems: 'center' },
+  // On a ground of its own, it reads alike on a cell that is lit and on one that is dimmed.
+  figure: { borderRadius: RADIUS.round, backgroundColor: palette.background },
+}));

@@ -7,7 +7,7 @@ import type { Layer } from '@/lib/model/layer';
 import { sum } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
 import { feltLength, swungLength } from '@/lib/timing/feel';
-import type { Light } from '@/services/playback/playhead';
+import type { Light } from '@/lib/timing/lights';
 
 /** One subdivision of a cell. */
 export interface Tick {
@@ -38,6 +38,8 @@ export interface Lane {
   readonly beatsBefore?: number;
   /** What a screen reader calls a cell. */
   readonly noun: string;
+  readonly address: GridAddress;
+  /** For a light that falls on its grid. */
   litCell(light: Light): number | undefined;
 }
 
@@ -71,25 +73,37 @@ export function beatLane(grid: Grid, address: GridAddress, beatsBefore?: number)
     beats: grid.beats,
     beatsBefore,
     noun: 'Beat',
-    litCell: (light) => (fallsOn(light, address) ? light.cell : undefined),
+    address,
+    litCell: (light) => light.cell,
   };
 }
 
 export function subdivisionLane(grid: Grid, cell: BeatCell, address: GridAddress): Lane {
   const index = cellIndexAt(grid, cell.first);
-  return laneOfTicks(ticksOf(grid, cell), 'Subdivision', (light) =>
-    fallsOn(light, address) && light.cell === index ? light.subdivision : undefined,
-  );
+  return {
+    ...cellsOfTicks(ticksOf(grid, cell)),
+    noun: 'Subdivision',
+    address,
+    litCell: (light) => (light.cell === index ? light.subdivision : undefined),
+  };
 }
 
 export function layerLane(layer: Layer, index: number, address: GridAddress): Lane {
-  return laneOfTicks(layer.accents.map(evenTick), `Layer ${index + 1} hit`, (light) =>
-    fallsOn(light, address) ? light.hits[index] : undefined,
-  );
+  return {
+    ...cellsOfTicks(layer.accents.map(evenTick)),
+    noun: `Layer ${index + 1} hit`,
+    address,
+    litCell: (light) => light.hits[index],
+  };
 }
 
-function fallsOn(light: Light, { stepId, part }: GridAddress): boolean {
-  return light.stepId === stepId && light.part === part;
+export function isAt({ address }: Lane, other: GridAddress | undefined): boolean {
+  return address.stepId === other?.stepId && address.part === other.part;
+}
+
+/** −1 if the light falls on none of the lane's cells. */
+export function litCellOf(lane: Lane, light: Light | undefined): number {
+  return light && isAt(lane, light) ? (lane.litCell(light) ?? -1) : -1;
 }
 
 function ticksOf(grid: Grid, cell: BeatCell): Tick[] {
@@ -106,7 +120,7 @@ function evenTick(accent: Accent): Tick {
 }
 
 /** Gives each tick a cell, whose own ticks are the notes that it is divided into. */
-function laneOfTicks(ticks: readonly Tick[], noun: string, litCell: Lane['litCell']): Lane {
+function cellsOfTicks(ticks: readonly Tick[]): Pick<Lane, 'cells' | 'groups' | 'beats'> {
   const cells = ticks.map(({ accent, length, notes }, first) => ({
     accent,
     ticks: notes > 1 ? times(notes, (note) => evenTick(note === 0 ? accent : 'none')) : [],
@@ -114,7 +128,7 @@ function laneOfTicks(ticks: readonly Tick[], noun: string, litCell: Lane['litCel
     span: 1,
     length,
   }));
-  return { cells, groups: [cells.length], beats: [], noun, litCell };
+  return { cells, groups: [cells.length], beats: [] };
 }
 
 /** "5:3", for five notes in the time of three beats. */

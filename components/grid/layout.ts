@@ -13,7 +13,9 @@ const ROW_GAP = 6;
 const NARROWEST_CELL = 18;
 /** A cell looks best about this much taller than wide. */
 const CELL_ASPECT = 1.7;
-const TALLEST_ASPECT = 6;
+const TALLEST_ASPECT = 8;
+/** Captions grow once each beat has more room than this. */
+const CAPTIONED_BEAT = { width: 32, height: 200 };
 /** A bar reads best in few rows, so another must make the cells this many times larger. */
 const COST_OF_A_ROW = 1.6;
 
@@ -29,7 +31,8 @@ export interface GridLayout {
   readonly height: number;
   /** One for each of the lane's cells, as wide as it lasts. */
   readonly cells: readonly Rect[];
-  readonly captioned: boolean;
+  /** The factor on `CAPTION`, or 0 for no captions. */
+  readonly captionScale: number;
 }
 
 /** One way to break a lane into rows. */
@@ -48,7 +51,7 @@ export function touchLayout(lane: Lane, width: number): GridLayout {
   const rows = wrapping.rows.length;
   const captions = captionHeight(lane);
   const cellHeight = captions === 0 ? TOUCH : rows === 1 ? 148 : rows === 2 ? 92 : 68;
-  return place(wrapping, cellHeight, captions);
+  return place(lane, wrapping, cellHeight, captions === 0 ? 0 : 1);
 }
 
 /** For reading: on one row while that is legible, and otherwise as large as the room allows. */
@@ -56,7 +59,12 @@ export function fittedLayout(
   lane: Lane,
   { width, height }: Pick<Rect, 'width' | 'height'>,
 ): GridLayout {
-  const captions = captionHeight(lane);
+  const roomy = Math.min(
+    width / lane.beats.length / CAPTIONED_BEAT.width,
+    height / CAPTIONED_BEAT.height,
+  );
+  const captionScale = clamp(roomy, { min: 1, max: 2 });
+  const captions = captionHeight(lane) * captionScale;
   const roomFor = ({ rows }: Wrapping): number =>
     (height + ROW_GAP) / rows.length - ROW_GAP - captions;
 
@@ -68,12 +76,12 @@ export function fittedLayout(
   const legible = bestWrapping(lane, width, NARROWEST_CELL, score);
   const wrapping = roomFor(legible) < NARROWEST_CELL ? unwrapped(lane, width) : legible;
   const cellHeight = Math.min(roomFor(wrapping), wrapping.narrowest * TALLEST_ASPECT);
-  return place(wrapping, cellHeight, captions);
+  return place(lane, wrapping, cellHeight, captionScale);
 }
 
 /** One row, without captions. */
 export function stripLayout(lane: Lane, width: number, height: number): GridLayout {
-  return place(unwrapped(lane, width), height, 0);
+  return place(lane, unwrapped(lane, width), height, 0);
 }
 
 function captionHeight({ beats }: Lane): number {
@@ -143,9 +151,9 @@ function groupGap(width: number): number {
   return clamp(width / 28, { min: 8, max: 28 });
 }
 
-function place(wrapping: Wrapping, height: number, captions: number): GridLayout {
+function place(lane: Lane, wrapping: Wrapping, height: number, captionScale: number): GridLayout {
   const { rows, width, pitch } = wrapping;
-  const rowPitch = height + captions + ROW_GAP;
+  const rowPitch = height + captionHeight(lane) * captionScale + ROW_GAP;
   const cells = rows.flatMap((row, rowIndex) => {
     let passed = 0;
     return row.flatMap((group, groupIndex) =>
@@ -156,5 +164,5 @@ function place(wrapping: Wrapping, height: number, captions: number): GridLayout
       }),
     );
   });
-  return { width, height: rows.length * rowPitch - ROW_GAP, cells, captioned: captions > 0 };
+  return { width, height: rows.length * rowPitch - ROW_GAP, cells, captionScale };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { layersLabel } from '@/components/gridControls/LayersForm';
 import { BpmRow } from '@/components/tempo/BpmRow';
+import { TapTempo } from '@/components/tempo/TapTempo';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -11,7 +12,6 @@ import { feelLabel, groupingLabel } from '@/lib/text/gridLabels';
 import { joinedByDots, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
 
 import type { PatternProps } from './patternProps';
-import { TapTempo } from './TapTempo';
 
 /** Any other unit is typed as part of the metre. */
 const BEAT_UNITS = [2, 4, 8, 16];

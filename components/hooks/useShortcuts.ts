@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-const FIELD = 'input, textarea';
+export const FIELD = 'input, textarea';
 const PRESSED_BY_SPACE = 'button, [role=switch], [role=radio]';
 
 /** Keys for the screen in front, in a browser. Fields, dialogs and focused controls come first. */

@@ -12,13 +12,14 @@ import { openEditor } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
 import { themed } from '@/components/theme/theme';
 import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
-import { NowPlaying } from '@/components/transport/NowPlaying';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+
+import { TransportRow } from './TransportRow';
 
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
@@ -55,9 +56,9 @@ export function LibraryLayout(): ReactNode {
           </TabTrigger>
         </TabList>
         <View style={[styles.listLast, styles.body, landscape && styles.sideBySide]}>
-          <View style={landscape && styles.beside}>
+          <View style={[styles.actions, landscape && styles.beside]}>
             <WaysToBegin />
-            <NowPlaying />
+            <TransportRow />
           </View>
           <TabSlot style={styles.fill} />
         </View>
@@ -113,7 +114,8 @@ const useStyles = themed((palette) => ({
   listLast: { flex: 1, flexDirection: 'column-reverse' },
   body: { gap: SPACE.s, paddingBottom: SPACE.m },
   sideBySide: { flexDirection: 'row-reverse', gap: SPACE.l },
-  beside: { width: 210, justifyContent: 'flex-end' },
+  actions: { gap: SPACE.s },
+  beside: { width: 228, justifyContent: 'flex-end' },
   header: { minHeight: 64, flexDirection: 'row', alignItems: 'center' },
   settings: { marginRight: -SPACE.s },
   tabs: { borderTopWidth: 1, borderColor: palette.line },

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlayback, useServices, useSettings } from '@/components/hooks/services';
+import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { useShortcuts } from '@/components/hooks/useShortcuts';
 import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { useTransportKeys } from '@/components/transport/useTransportKeys';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import type { RecordRef } from '@/lib/model/record';
 import { capitalised } from '@/lib/text/labels';
 import { isRunning } from '@/services/playback/playbackState';
@@ -13,6 +15,7 @@ import { isRunning } from '@/services/playback/playbackState';
 export function Controls({ subject }: { readonly subject: RecordRef }): ReactNode {
   const { openMusic, transport, practice } = useServices();
   const running = usePlayback(isRunning);
+  const atRest = usePlayback(({ status, interrupted }) => status === 'idle' && !interrupted);
   const playable = usePlayback(({ position }) => position !== undefined);
   const canSkip = usePlayback(({ nextStep }) => nextStep !== undefined);
 
@@ -22,39 +25,46 @@ export function Controls({ subject }: { readonly subject: RecordRef }): ReactNod
   return (
     <View style={styles.controls}>
       <Sense setting="flash" icon="flash" />
-      <IconButton label="Stop" icon="square" onPress={transport.stop} />
+      <Captioned
+        label="Stop"
+        icon="square"
+        onPress={atRest ? practice.clearStart : transport.stop}
+      />
       <IconButton
         label={running ? 'Pause' : 'Play'}
         icon={running ? 'pause' : 'play'}
         variant="main"
+        rapid
         disabled={!playable}
         onPress={running ? transport.pause : () => void openMusic.play(subject)}
       />
       {subject.kind === 'sequence' ? (
-        <IconButton
+        <Captioned
           label="Skip to next step"
+          caption="Skip"
           icon="play-skip-forward"
+          rapid
           disabled={!canSkip}
           onPress={practice.nextStep}
         />
       ) : (
-        <View style={styles.gap} />
+        <View style={styles.captioned} />
       )}
-      <Sense setting="haptics" icon="phone-portrait" />
+      <Sense setting="haptics" icon="pulse" />
     </View>
   );
 }
 
 interface SenseProps {
   readonly setting: 'flash' | 'haptics';
-  readonly icon: 'flash' | 'phone-portrait';
+  readonly icon: 'flash' | 'pulse';
 }
 
 function Sense({ setting, icon }: SenseProps): ReactNode {
   const { settings } = useServices();
   const on = useSettings((all) => all[setting]);
   return (
-    <IconButton
+    <Captioned
       role="switch"
       aria-checked={on}
       label={capitalised(setting)}
@@ -62,6 +72,23 @@ function Sense({ setting, icon }: SenseProps): ReactNode {
       variant={on ? 'on' : 'outline'}
       onPress={() => settings.change({ [setting]: !on })}
     />
+  );
+}
+
+function Captioned({
+  caption,
+  ...button
+}: IconButtonProps & { readonly caption?: string }): ReactNode {
+  const narrow = useIsNarrow();
+  return (
+    <View style={styles.captioned}>
+      <IconButton {...button} />
+      {!narrow && (
+        <Text aria-hidden variant="caption" maxFontSizeMultiplier={1.3} style={styles.caption}>
+          {caption ?? button.label}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -76,5 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: SPACE.m,
   },
-  gap: { width: TOUCH },
+  captioned: { minWidth: TOUCH, alignItems: 'center', gap: SPACE.xs },
+  caption: { fontSize: 11 },
 });

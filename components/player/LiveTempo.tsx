@@ -1,43 +1,60 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/components/hooks/services';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
-import { SPACE } from '@/components/theme/tokens';
+import { usePlayback } from '@/components/hooks/services';
+import { usePlayhead } from '@/components/hooks/usePlayhead';
+import { SPACE, TOUCH } from '@/components/theme/tokens';
+import { spoken } from '@/components/ui/musicSymbols';
 import { Text } from '@/components/ui/Text';
-import { bpmText, pulseSymbol } from '@/lib/text/labels';
+import { Touch } from '@/components/ui/Touch';
+import { bpmText, pulseSymbol, tempoLabel } from '@/lib/text/labels';
+import { pulseShown } from '@/lib/text/tileLabels';
 
-export function LiveTempo(): ReactNode {
-  const tempo = useStore(useServices().playhead, (playhead) => playhead.tempo?.bpm);
-  const pulse = useStore(useServices().playhead, (playhead) => playhead.tempo?.pulse);
-  const { width, height } = useWindowDimensions();
-  const landscape = useIsLandscape();
-  const fontSize = landscape ? Math.min(width / 14, height / 7) : Math.min(width / 6, height / 11);
+interface Props {
+  /** Of the figures. */
+  readonly size: number;
+  readonly onPress: () => void;
+}
+
+export function LiveTempo({ size, onPress }: Props): ReactNode {
+  const tempo = usePlayhead((playhead) => playhead.tempo?.bpm);
+  const counted = usePlayhead((playhead) => playhead.tempo?.pulse);
+  const pulse = usePlayback(
+    ({ position }) => counted && position && pulseShown(position.step, position.part, counted),
+  );
   if (tempo === undefined) return null;
+  const [whole, decimals] = bpmText(tempo).split('.');
+  const small = { fontSize: size / 2 };
 
   return (
-    <View accessible style={styles.tempo}>
-      {pulse && <Text tone="secondary">{`${pulseSymbol(pulse)} =`}</Text>}
+    <Touch
+      aria-label={`Tempo, ${spoken(tempoLabel(tempo, tempo, pulse))}`}
+      style={styles.tempo}
+      onPress={onPress}
+    >
+      {pulse && (
+        <Text variant="heading" allowFontScaling={false} style={small}>
+          {`${pulseSymbol(pulse)} =`}
+        </Text>
+      )}
       <Text
         testID="live-bpm"
         variant="title"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.12 }}
+        style={{ fontSize: size, lineHeight: Math.max(TOUCH, size * 1.12) }}
       >
-        {bpmText(tempo)}
+        {whole}
+        {decimals && <Text variant="title" style={small}>{`.${decimals}`}</Text>}
       </Text>
-      {!pulse && <Text variant="caption">BPM</Text>}
-    </View>
+      {!pulse && (
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          BPM
+        </Text>
+      )}
+    </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  tempo: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    columnGap: SPACE.s,
-  },
+  tempo: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACE.xs },
 });

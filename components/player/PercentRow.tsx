@@ -6,12 +6,9 @@ import { SPEED_PERCENT } from '@/lib/model/limits';
 export const PERCENT_STEP = 5;
 
 export function PercentRow(props: Omit<StepperRowProps, 'limits'>): ReactNode {
-  return (
-    <StepperRow
-      limits={SPEED_PERCENT}
-      step={PERCENT_STEP}
-      format={(value) => `${value}%`}
-      {...props}
-    />
-  );
+  return <StepperRow limits={SPEED_PERCENT} step={PERCENT_STEP} format={percentText} {...props} />;
+}
+
+export function percentText(percent: number): string {
+  return `${Math.round(percent)}%`;
 }

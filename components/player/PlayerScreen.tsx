@@ -9,22 +9,23 @@ import { Header } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { SPACE } from '@/components/theme/tokens';
-import { GoButton } from '@/components/transport/GoButton';
+import { BackToTop } from '@/components/transport/Reminders';
 import { useOpenMusic } from '@/components/transport/useOpenMusic';
-import { Columns } from '@/components/ui/Columns';
 import { Form } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
-import { patternName } from '@/lib/model/pattern';
 import type { RecordRef } from '@/lib/model/record';
+import { isQuickClick } from '@/services/playback/quickClick';
 
+import { BarsAhead } from './BarsAhead';
 import { Controls } from './Controls';
-import { Counter } from './Counter';
 import { Flash } from './Flash';
+import { GoToSheet } from './goTo/GoToSheet';
+import { LiveGrid } from './grid/LiveGrid';
 import { LiveCurve } from './LiveCurve';
-import { LiveGrid } from './LiveGrid';
-import { LiveTempo } from './LiveTempo';
-import { PracticeSheet } from './PracticeSheet';
+import { PracticeSheet } from './practice/PracticeSheet';
 import { PracticeSpeed } from './PracticeSpeed';
+import { Readout, Remarks } from './Readout';
+import { TempoRow, TempoSheet } from './TempoSheet';
 import { Volume } from './Volume';
 
 export function PlayerScreen(subject: RecordRef): ReactNode {
@@ -38,30 +39,30 @@ export function PlayerScreen(subject: RecordRef): ReactNode {
 
 function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
   const title = useStore(useServices().openMusic.state, (openMusic) => openMusic.title);
-  const patternId = usePlayback(({ position }) => position?.patternId);
-  const linked = useDrafts((drafts) => drafts.pattern.find(patternId ?? ''));
-  const heard = linked && patternName(linked);
+  const quick = usePlayback(isQuickClick);
   const cramped = useIsCramped();
   const landscape = useIsLandscape();
-  const [practising, setPractising] = useState(false);
+  const [sheet, setSheet] = useState<'practice' | 'tempo' | 'goTo'>();
+  const closeSheet = (): void => setSheet(undefined);
 
-  const music = (
-    <View style={[styles.music, cramped && !landscape && styles.tall]}>
-      <LiveGrid />
-      <LiveCurve />
-    </View>
+  const header = (
+    <Header title={title} tab={subject.kind}>
+      {!cramped && <BackToTop />}
+      <IconButton
+        label="Practice options"
+        icon="options-outline"
+        variant="plain"
+        style={styles.options}
+        onPress={() => setSheet('practice')}
+      />
+    </Header>
   );
-  const panel = (
+  const music = (
     <>
-      <Form contentContainerStyle={styles.readout}>
-        <Counter />
-        <LiveTempo />
-        {!landscape && music}
-        <GoButton />
-        <PracticeSpeed />
-        <Volume />
-      </Form>
-      <Controls subject={subject} />
+      <View style={[styles.grid, cramped && !landscape && styles.tall]}>
+        <LiveGrid />
+      </View>
+      <BarsAhead onPress={() => setSheet('goTo')} />
     </>
   );
 
@@ -69,26 +70,39 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
     <>
       <Flash />
       <Screen title={title} wide>
-        <Header title={heard ?? title} tab={subject.kind}>
-          <IconButton
-            label="Practice options"
-            icon="options-outline"
-            variant="plain"
-            style={styles.options}
-            onPress={() => setPractising(true)}
-          />
-        </Header>
-        {landscape ? <Columns main={music}>{panel}</Columns> : panel}
-        {practising && <PracticeSheet onClose={() => setPractising(false)} />}
+        <View style={[styles.fill, landscape && styles.sideBySide]}>
+          <View style={landscape && styles.left}>
+            {header}
+            {landscape && music}
+          </View>
+          <View style={landscape ? styles.right : styles.fill}>
+            <Form contentContainerStyle={styles.panel}>
+              <Readout onTempo={() => setSheet('tempo')} />
+              <Remarks />
+              <LiveCurve />
+              {landscape ? <View style={styles.fill} /> : music}
+              {quick ? <TempoRow /> : <PracticeSpeed />}
+              <Volume />
+            </Form>
+            <Controls subject={subject} />
+          </View>
+        </View>
+        {sheet === 'practice' && <PracticeSheet onClose={closeSheet} />}
+        {sheet === 'tempo' && <TempoSheet onClose={closeSheet} />}
+        {sheet === 'goTo' && <GoToSheet onClose={closeSheet} />}
       </Screen>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row', gap: SPACE.l },
+  left: { flex: 1, paddingBottom: SPACE.m },
+  right: { width: '34%', minWidth: 280, paddingTop: SPACE.xs },
   options: { marginRight: -SPACE.s },
-  music: { flex: 1, minHeight: 150, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  grid: { flex: 1, minHeight: 130 },
   // A narrow grid wraps into more rows.
   tall: { minHeight: 320 },
-  readout: { flexGrow: 1, justifyContent: 'center' },
+  panel: { flexGrow: 1 },
 });

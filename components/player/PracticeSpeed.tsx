@@ -7,27 +7,28 @@ import { Text } from '@/components/ui/Text';
 import { SPEED_PERCENT } from '@/lib/model/limits';
 import { clamp } from '@/lib/numbers';
 
-import { PERCENT_STEP, PercentRow } from './PercentRow';
+import { PERCENT_STEP, PercentRow, percentText } from './PercentRow';
 
 export function PracticeSpeed(): ReactNode {
   const { practice } = useServices();
   const percent = usePlayback((state) => state.practice.speedPercent);
   const trained = usePlayback((state) => state.practice.speedTrainer && state.position?.speed);
+  const setSpeed = (speedPercent: number): void => practice.change({ speedPercent });
 
-  function setSpeed(wanted: number): void {
-    if (!trained) practice.change({ speedPercent: clamp(wanted, SPEED_PERCENT) });
+  /** A tempo set by hand can lie beyond the usual limits, and is stepped back from there. */
+  function step(by: number): void {
+    const { min, max } = SPEED_PERCENT;
+    const reach = { min: Math.min(min, percent), max: Math.max(max, percent) };
+    if (!trained) setSpeed(clamp(Math.round(percent) + by * PERCENT_STEP, reach));
   }
 
-  useShortcuts({
-    ArrowUp: () => setSpeed(percent + PERCENT_STEP),
-    ArrowDown: () => setSpeed(percent - PERCENT_STEP),
-  });
+  useShortcuts({ ArrowUp: () => step(1), ArrowDown: () => step(-1) });
 
   return trained ? (
     <Row label="Practice speed" hint="Set by the trainer">
-      <Text variant="heading">{`${Math.round(trained * 100)}%`}</Text>
+      <Text variant="heading">{percentText(trained * 100)}</Text>
     </Row>
   ) : (
-    <PercentRow label="Practice speed" value={percent} onChange={setSpeed} />
+    <PercentRow label="Practice speed" value={percent} onChange={setSpeed} onStep={step} />
   );
 }

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
+import { StopAndGo } from '@/components/transport/StopAndGo';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 
@@ -12,7 +12,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Screen title="Something went wrong">
       <Header title="Something went wrong">
-        <StopWhileRunning />
+        <StopAndGo />
       </Header>
       <Message text="This screen ran into a problem. Your library is safe.">
         <Button label="Try again" variant="primary" onPress={() => void retry()} />

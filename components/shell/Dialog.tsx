@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
-import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
+import { StopAndGo } from '@/components/transport/StopAndGo';
 import { Text } from '@/components/ui/Text';
 
 import { Overlay } from './Overlay';
@@ -29,7 +29,7 @@ export function Dialog({ title, message, onDismiss, children }: Props): ReactNod
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
-            <StopWhileRunning />
+            <StopAndGo />
           </View>
           <Text tone="secondary" style={styles.message}>
             {message}

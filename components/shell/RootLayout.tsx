@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/components/hooks/services';
 import { usePalette } from '@/components/theme/theme';
+import { useGoKeys } from '@/components/transport/useGoKeys';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { MUSIC_FONT } from '@/components/ui/musicSymbols';
 
@@ -23,6 +24,7 @@ export function RootLayout(): ReactNode {
   const { background } = usePalette();
   const loaded = useStore(useServices().library.state, (library) => library.loaded);
   const [fontsLoaded, fontsFailed] = useFonts({ ...ICON_FONT, ...MUSIC_FONT });
+  useGoKeys();
   if (!loaded || !(fontsLoaded || fontsFailed)) return null;
 
   return (

@@ -10,7 +10,7 @@ import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { statusText } from '@/components/transport/status';
-import { StopWhileRunning } from '@/components/transport/StopWhileRunning';
+import { StopAndGo } from '@/components/transport/StopAndGo';
 import { Button } from '@/components/ui/Button';
 import { Form } from '@/components/ui/Form';
 import { InputContext } from '@/components/ui/Input';
@@ -110,7 +110,7 @@ export function Sheet(props: Props): ReactNode {
                 <PendingChange />
               </View>
             </GestureDetector>
-            <StopWhileRunning />
+            <StopAndGo />
             <Button label={doneLabel} variant="plain" onPress={onDone ?? close} />
           </View>
           <View style={[styles.body, cramped && styles.tight, { paddingBottom: insets.bottom }]}>

@@ -10,8 +10,10 @@ export interface Palette {
   /** The two beat colours are for shapes only: as text they lack contrast. */
   readonly normalBeat: string;
   readonly softBeat: string;
-  /** The subdivision that is sounding, on a bar in the text colour. */
-  readonly litTick: string;
+  /** One for each layer of a grid, also for shapes only. */
+  readonly layers: readonly string[];
+  /** The ground of a bar that is in the loop. */
+  readonly looped: string;
   readonly danger: string;
   readonly scrim: string;
 }
@@ -26,7 +28,8 @@ export const LIGHT: Palette = {
   onAction: '#FFFFFF',
   normalBeat: '#1F6F78',
   softBeat: '#868074',
-  litTick: '#FFB13D',
+  layers: ['#6B4FB8', '#3F7A2A', '#B03A6E'],
+  looped: '#E3F0F0',
   danger: '#B3261E',
   scrim: 'rgba(27, 26, 23, 0.45)',
 };
@@ -41,7 +44,8 @@ export const DARK: Palette = {
   onAction: '#1B1300',
   normalBeat: '#4FB8C2',
   softBeat: '#727B8C',
-  litTick: '#D45F00',
+  layers: ['#B39DFF', '#8FD16F', '#FF8FBC'],
+  looped: '#15323A',
   danger: '#FF8A80',
   scrim: 'rgba(8, 9, 12, 0.66)',
 };

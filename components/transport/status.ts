@@ -1,6 +1,8 @@
 import { aidsLabel, counterLabel } from '@/lib/text/playbackLabels';
 import { isLonePattern } from '@/lib/timing/program';
 import type { PlaybackState } from '@/services/playback/playbackState';
+import { isQuickClick } from '@/services/playback/quickClick';
+import { INTERRUPTED } from '@/services/playback/systemEvents';
 
 const STATUS = {
   idle: undefined,
@@ -17,7 +19,8 @@ const PENDING = {
 };
 
 /** Nothing, while the music simply plays or rests. */
-export function statusText({ status, pending }: PlaybackState): string | undefined {
+export function statusText({ status, pending, interrupted }: PlaybackState): string | undefined {
+  if (interrupted) return INTERRUPTED;
   return STATUS[status] ?? (pending && PENDING[pending]);
 }
 
@@ -26,6 +29,8 @@ export function counterText({ position, program }: PlaybackState): string | unde
   return position && !isLonePattern(program) ? counterLabel(position) : undefined;
 }
 
-export function aidsText({ practice, program }: PlaybackState): string {
-  return aidsLabel(practice, program);
+/** The quick click's speed is no aid, but simply its tempo. */
+export function aidsText(state: PlaybackState): string {
+  const { practice, program } = state;
+  return aidsLabel(isQuickClick(state) ? { ...practice, speedPercent: 100 } : practice, program);
 }

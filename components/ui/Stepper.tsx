@@ -21,6 +21,8 @@ export interface StepperProps {
   readonly limits: Limits;
   readonly onChange: (value: number) => void;
   readonly step?: number;
+  /** Takes over from `onChange` for the two buttons, where values are not evenly spaced. */
+  readonly onStep?: (direction: 1 | -1) => void;
   readonly decimals?: number;
   readonly format?: (value: number) => string;
   readonly buttonLabels?: readonly [less: string, more: string];
@@ -63,13 +65,15 @@ export function Stepper(props: StepperProps): ReactNode {
     holdEntry(() => commit(text));
   }
 
+  const onStep = props.onStep ?? ((direction) => offer(value + direction * step));
+
   return (
     <View style={styles.stepper}>
       <RepeatButton
         icon="remove"
         label={less}
         disabled={shown <= limits.min && !onRefused}
-        onPress={() => offer(value - step)}
+        onPress={() => onStep(-1)}
       />
       <View style={[styles.slot, { width: FIELD_WIDTH * fontScale }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />
@@ -89,7 +93,7 @@ export function Stepper(props: StepperProps): ReactNode {
         icon="add"
         label={more}
         disabled={shown >= limits.max}
-        onPress={() => offer(value + step)}
+        onPress={() => onStep(1)}
       />
     </View>
   );

@@ -95,11 +95,11 @@ function endingLabel(onPasses: readonly number[], { plays, lastPass }: ProgramSe
 }
 
 /** The name of a linked pattern, or else the metre. */
-function stepTitle({ grids }: ProgramStep): string {
+export function stepTitle({ grids }: ProgramStep): string {
   return isPattern(grids[0]) ? patternName(grids[0]) : metreLabel(grids);
 }
 
-function markedSpans({ id, spans }: ProgramStep): Span[] {
+export function markedSpans({ id, spans }: ProgramStep): Span[] {
   return spans.filter(({ stretch }) => stretch.mark && stretch.stepId === id);
 }
 

@@ -1,50 +1,86 @@
-import type { Grid } from '@/lib/model/grid';
-import { numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
+import type { Layer } from '@/lib/model/layer';
+import { patternName } from '@/lib/model/pattern';
+import { roundTo } from '@/lib/numbers';
+import { barNumbered, barNumbersOf, numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
+import type { ClickOn } from '@/lib/timing/clickOn';
 import type { Position } from '@/lib/timing/position';
 import type { Practice } from '@/lib/timing/practice';
 import type { Program } from '@/lib/timing/program';
+import { isPattern } from '@/lib/timing/tempo';
 import type { SpeedTrainer } from '@/lib/timing/trainers';
 
+import { groupingLabel, isTala } from './gridLabels';
 import { bpmText, joinedByDots } from './labels';
+import { passLabel, stepTitle } from './listLabels';
+import { barLabel } from './tileLabels';
 
-/** "7/8", "22/16" for a long bar, or "3/8+2/4". */
-export function barSignature(grids: readonly Grid[]): string {
-  const runs: { beats: number; readonly unit: number }[] = [];
-  for (const { beats, beatUnit } of grids) {
-    const open = runs.at(-1);
-    if (open?.unit === beatUnit) open.beats += beats.length;
-    else runs.push({ beats: beats.length, unit: beatUnit });
-  }
-  return runs.map(({ beats, unit }) => `${beats}/${unit}`).join('+');
-}
-
-/** "Rep 3/4" */
-export function repeatLabel({ repeat, repeats }: Position): string {
-  return `Rep ${repeat + 1}/${repeats}`;
-}
+export const CLICK_ON_NAMES: Readonly<Record<Exclude<ClickOn, number>, string>> = {
+  bars: 'bars',
+  groups: 'groups',
+  beats: 'beats',
+  backbeat: '2 and 4',
+};
 
 /** "Step 2/5 · Rep 3/4" */
-export function counterLabel(position: Position): string {
-  return joinedByDots(`Step ${position.stepNumber}/${position.stepCount}`, repeatLabel(position));
+export function counterLabel({ stepNumber, stepCount, repeat, repeats }: Position): string {
+  return joinedByDots(`Step ${stepNumber}/${stepCount}`, `Rep ${repeat + 1}/${repeats}`);
 }
 
-/** "Bar 12", "Pickup" */
-export function barLabel({ barNumber }: Position): string {
-  return barNumber === undefined ? 'Pickup' : `Bar ${barNumber}`;
+/** "Verse · pass 2 of 4 · Seven": the section, its pass, a linked pattern and a tāla's angas. */
+export function placeLabel(position: Position): string {
+  const { grids } = position.step;
+  const grid = grids[position.part];
+  return joinedByDots(
+    position.sectionName,
+    passLabel(position),
+    grid && isPattern(grid) && patternName(grid),
+    isTala(grids) && groupingLabel(grids),
+  );
+}
+
+/** "Next: 5/8", or "Next: Chorus, 5/8" where a named section begins. */
+export function nextLabel({ sectionId }: Position, next: Position | undefined): string {
+  if (!next) return 'Last step';
+  const section = next.sectionId !== sectionId && next.sectionName;
+  return `Next: ${section ? `${section}, ` : ''}${stepTitle(next.step)}`;
+}
+
+/** Names the nearest bar to a number that the piece lacks. */
+export function missingBarLabel(program: Program, number: number): string | undefined {
+  const bar = barNumbered(program, Math.round(number));
+  const nearest = bar && numberOfBar(program, bar);
+  if (nearest === undefined || nearest === number) return undefined;
+  return number > barNumbersOf(program).max
+    ? `The last bar is ${nearest}`
+    : `No bar ${number}. The nearest is ${nearest}`;
+}
+
+/** "5 wood" */
+export function layerLabel({ accents, sound }: Layer): string {
+  return `${accents.length} ${sound}`;
 }
 
 /** Names every aid that changes what is heard. Empty when the music plays as written. */
 export function aidsLabel(practice: Practice, program: Program): string {
-  const { speedPercent, speedTrainer, gapTrainer, start, range } = practice;
+  const { speedPercent, speedTrainer, gapTrainer, start, range, clickOn, layersMuted } = practice;
   const numberOf = (bar: BarRef): string => String(numberOfBar(program, bar) ?? 'pickup');
+  const speed = roundTo(speedPercent, 1);
   return joinedByDots(
-    speedTrainer
-      ? trainerLabel(speedTrainer)
-      : speedPercent !== 100 && `Speed ${bpmText(speedPercent)}%`,
-    start && `From bar ${numberOf(start)}`,
+    speedTrainer ? trainerLabel(speedTrainer) : speed !== 100 && `Speed ${speed}%`,
+    start && `From ${barLabel(numberOfBar(program, start)).toLowerCase()}`,
     range && `Looping bars ${numberOf(range.from)}–${numberOf(range.to)}`,
     gapTrainer && `${gapTrainer.heardBars} heard, ${gapTrainer.silentBars} silent`,
+    clickOn !== undefined && clickOnLabel(clickOn),
+    ...Object.entries(layersMuted ?? {}).map(
+      ([index, muted]) => `Layer ${Number(index) + 1} ${muted ? 'muted' : 'unmuted'}`,
+    ),
   );
+}
+
+function clickOnLabel(clickOn: ClickOn): string {
+  return typeof clickOn === 'number'
+    ? `Every beat in ${clickOn}`
+    : `Click on ${CLICK_ON_NAMES[clickOn]}`;
 }
 
 function trainerLabel({ start, target, unit }: SpeedTrainer): string {

@@ -1,4 +1,5 @@
-import { clamp } from '@/lib/numbers';
+import { cached } from '@/lib/cached';
+import { clamp, type Limits } from '@/lib/numbers';
 
 import { stepById, type Program, type ProgramSection } from './program';
 import type { ProgramStep } from './programStep';
@@ -33,6 +34,15 @@ export function numberOfBar(program: Program, bar: BarRef): number | undefined {
   const step = hasBar(program, bar) ? stepById(program, bar.stepId) : undefined;
   return step && !step.written.pickup ? step.firstBar + bar.repeat : undefined;
 }
+
+/** The lowest and the highest. Not every number between them need be there. */
+export const barNumbersOf = cached(({ steps }: Program): Limits => {
+  const numbered = steps.items.filter(({ written }) => !written.pickup);
+  return {
+    min: Math.min(...numbered.map(({ firstBar }) => firstBar)),
+    max: Math.max(0, ...numbered.map(({ firstBar, repeats }) => firstBar + repeats - 1)),
+  };
+});
 
 /** The bar with this number, or else the nearest. Of several, the first from `here` on. */
 export function barNumbered(program: Program, number: number, here?: BarRef): BarRef | undefined {

@@ -1,14 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { isSilent } from '@/lib/timing/bar';
-import {
-  gridHeard,
-  phaseAtTime,
-  tempoHeard,
-  type BarBeat,
-  type TimedBeat,
-} from '@/lib/timing/beat';
-import { eventsOf, type BeatEvent } from '@/lib/timing/events';
+import { gridHeard, phaseAtTime, tempoHeard, timeAtPhase, type TimedBeat } from '@/lib/timing/beat';
+import { eventsOf } from '@/lib/timing/events';
+import { flightAt, type Flight, type Following } from '@/lib/timing/flight';
+import { lightsOf, type Light } from '@/lib/timing/lights';
 import type { Tempo } from '@/lib/timing/tempo';
 import { seconds, type Seconds } from '@/lib/timing/units';
 import type { FrameLoop, Unsubscribe } from '@/services/ports';
@@ -18,90 +15,90 @@ import type { Transport } from './transport';
 
 /** Looking half a frame ahead lights each click in the frame nearest to it. */
 const HALF_FRAME = 1 / 120;
+/** Waking more often than this in a second costs more than starting an animation. */
+const MOST_WAKINGS = 16;
 
-export interface Light {
-  /** The grid that is lit. A lone pattern's step has the pattern's id. */
-  readonly stepId: string;
-  readonly part: number;
-  readonly cell: number;
-  readonly subdivision: number;
-  /** The lit hit of each layer. */
-  readonly hits: readonly number[];
+/** The lights of one beat, when they come too fast to wake for. The system is to run them. */
+export interface Flurry {
+  readonly lights: readonly Light[];
+  readonly start: number;
+  readonly end: number;
 }
 
 export interface PlayheadState {
   /** The beat that is sounding. */
-  readonly beat: TimedBeat | undefined;
-  /** Nothing is lit before Play, or in a silent bar. */
-  readonly light: Light | undefined;
+  readonly beat?: TimedBeat;
+  /** Nothing is lit before Play, or in a silent bar. It does not keep up with a flurry. */
+  readonly light?: Light;
+  readonly flurry?: Flurry;
+  readonly flight?: Flight;
   /** The tempo that is heard, or that Play would begin at. It stands still through silent bars. */
-  readonly tempo: Tempo | undefined;
+  readonly tempo?: Tempo;
 }
 
 interface Dependencies {
   readonly frames: FrameLoop;
   readonly transport: Transport;
   /** Called in the first frame of each beat that is seen. */
-  readonly onBeat: (beat: TimedBeat, time: Seconds) => void;
+  readonly onBeat: (beat: TimedBeat, time: Seconds, following: Following) => void;
 }
 
-/** Reads the audio clock once a frame, and only while music sounds. */
+/** Follows the audio clock while music sounds, and sleeps from one light to the next. */
 export function createPlayhead(dependencies: Dependencies): StoreApi<PlayheadState> {
   const { frames, transport, onBeat } = dependencies;
   const state = createStore(atRest);
   let stopFrames: Unsubscribe | undefined;
-  let latestEvent: BeatEvent | undefined;
+  let lights: readonly Light[] = [];
 
   function atRest(): PlayheadState {
     const { status, practice } = transport.state.getState();
     const beat = transport.currentBeat();
     const tempo = beat && tempoHeard(beat, practice);
-    if (!beat || status !== 'paused') return { beat: undefined, light: undefined, tempo };
-    const count = beat.bar.cursor.beatsBefore + beat.inBar;
-    const events = eventsOf(gridHeard(beat, practice), beat.index, count, 'silent');
-    return { beat: undefined, light: lightAt(beat, events, 0), tempo };
+    if (!beat || status !== 'paused') return { tempo };
+    const grid = gridHeard(beat, practice);
+    const events = eventsOf(grid, beat.index, beat.bar.cursor.beatsBefore + beat.inBar, 'silent');
+    return { light: lightsOf(beat, grid, events)[0], tempo };
   }
 
-  function draw(): void {
+  function following(beat: TimedBeat): TimedBeat | undefined {
+    const next = transport.beatAt(beat.end);
+    return next === beat ? undefined : next;
+  }
+
+  /** Returns the seconds until there is something new to draw. */
+  function draw(): number {
     const time = seconds(transport.heardNow() + HALF_FRAME);
     const beat = transport.follow(time);
-    if (!beat || time < beat.start || time >= beat.end) return;
+    if (!beat || time >= beat.end) return Infinity;
+    if (time < beat.start) return beat.start - time;
+
     const shown = state.getState();
-    const phase = phaseAtTime(beat, time);
-    const event = beat.events.findLast((candidate) => candidate.phase <= phase);
-    const silent = isSilent(beat.bar);
-    if (beat !== shown.beat) onBeat(beat, time);
-    else if (event === latestEvent || silent) return;
-    latestEvent = event;
-    const light = lightAt(beat, beat.events, phase);
-    state.setState({ beat, light, tempo: silent ? shown.tempo : beat.tempo }, true);
+    let { flurry } = shown;
+    if (beat !== shown.beat) {
+      lights = lightsOf(beat, beat.grid, beat.events);
+      flurry = flurryOf(beat, lights);
+      onBeat(beat, time, following);
+    }
+    const lit = lights.findLastIndex(({ phase }) => phase <= phaseAtTime(beat, time));
+    const flight = flightAt(beat, shown.flight, following);
+    const tempo = isSilent(beat.bar) ? shown.tempo : beat.tempo;
+    const now = { beat, light: lights[lit], flurry, flight, tempo };
+    if (!shallow<PlayheadState>(now, shown)) state.setState(now);
+    return timeAtPhase(beat, (!flurry && lights[lit + 1]?.phase) || 1) - time;
   }
 
+  // Any change ends the sleep, since it may have changed what comes next.
   transport.state.subscribe((playback) => {
-    if (isSounding(playback)) {
-      stopFrames ??= frames.run(draw);
-    } else {
-      stopFrames?.();
-      stopFrames = undefined;
-      state.setState(atRest());
-    }
+    stopFrames?.();
+    stopFrames = isSounding(playback) ? frames.run(draw) : undefined;
+    if (!stopFrames) state.setState(atRest(), true);
   });
 
   return state;
 }
 
-function lightAt(
-  { bar, part }: BarBeat,
-  events: readonly BeatEvent[],
-  phase: number,
-): Light | undefined {
-  if (isSilent(bar)) return undefined;
-  const hits: number[] = [];
-  let [cell, subdivision] = [0, 0];
-  for (const event of events) {
-    if (event.phase > phase) break;
-    if (event.layer === undefined) ({ cell, subdivision } = event);
-    else hits[event.layer] = event.cell;
-  }
-  return { stepId: bar.cursor.step.id, part, cell, subdivision, hits };
+function flurryOf({ start, end }: TimedBeat, lights: readonly Light[]): Flurry | undefined {
+  return lights.length > Math.max(1, MOST_WAKINGS * (end - start))
+    ? { lights, start: start - HALF_FRAME, end: end - HALF_FRAME }
+    : undefined;
 }

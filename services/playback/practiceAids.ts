@@ -115,7 +115,7 @@ export function createPracticeAids(transport: Transport): PracticeAids {
       if (!inHand) return;
       const { speedTrainer, lastSpeedTrainer } = getState().practice;
       change({
-        speedPercent: (100 * clamp(tempo, inHand.limits)) / inHand.written,
+        speedPercent: 100 * (clamp(tempo, inHand.limits) / inHand.written),
         speedTrainer: undefined,
         lastSpeedTrainer: speedTrainer ?? lastSpeedTrainer,
       });

@@ -25,7 +25,7 @@ export function fakeDevice({ clock = fakeClock(), ...parts } = {}) {
     wakeLock,
     appLife,
     session: fakeSession(),
-    frames: fakeFrames(),
+    frames: fakeFrames(clock),
     storage: fakeStorage(),
     files: fakeFiles(),
     mint: fakeMint(),

@@ -1,14 +1,20 @@
-/** A frame loop that draws only when told. */
-export function fakeFrames() {
+/** A frame loop that draws only when told, and sleeps by `clock` for as long as it is asked to. */
+export function fakeFrames(clock) {
   const loops = new Set();
   return {
     run(onFrame) {
-      const loop = { onFrame };
+      const loop = { onFrame, wakesAt: -Infinity };
       loops.add(loop);
       return () => loops.delete(loop);
     },
 
-    draw: () => [...loops].forEach(({ onFrame }) => onFrame()),
+    wakings: 0,
+    draw() {
+      for (const loop of [...loops].filter(({ wakesAt }) => wakesAt < clock.now() + 1e-9)) {
+        this.wakings++;
+        loop.wakesAt = clock.now() + (loop.onFrame() ?? 0);
+      }
+    },
     isRunning: () => loops.size > 0,
   };
 }

@@ -33,3 +33,14 @@ test('can be ended for good from within a frame', () => {
   passFrames(3);
   expect(onFrame).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [0.5, 4],
+  [Infinity, 1],
+])('sleeps for the %d s that a frame asks for', (sleep, frames) => {
+  const onFrame = jest.fn(() => sleep);
+  const stop = createFrameLoop().run(onFrame);
+  jest.advanceTimersByTime(2000);
+  stop();
+  expect([onFrame.mock.calls.length, jest.getTimerCount()]).toEqual([frames, 0]);
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { withSpread } from '@/lib/model/gridEdits';
 import { aPattern } from '@/tests/builders';
 import { fakeClock } from '@/tests/fakes/fakeClock';
 import { playing } from '@/tests/player';
@@ -111,4 +112,23 @@ test('flashes go on when a new audio clock counts from zero again', async () => 
   await player.play();
   player.advance(0.9);
   expect(player.flashed).toHaveLength(20 + 2);
+});
+
+test('on 3+2 at 400 the flash keeps to the downbeat, though beat 4 is as strong', async () => {
+  const beats = [{}, {}, {}, { accent: 'strong' }, {}];
+  const player = await sensed(aPattern({ beats, groups: [3, 2], bpm: 400 }), { flash: true });
+  player.advance(2.9);
+  expect(player.flashed.map(({ time }) => Math.round(time / 0.15))).toEqual([0, 5, 10, 15]);
+});
+
+test.each([
+  ['under a tuplet', withSpread(aPattern(), 0, 3), undefined, [1, 4]],
+  ['that Click on leaves out', aPattern(), 'backbeat', [2, 4]],
+])('beats %s neither flash nor vibrate', async (_, pattern, clickOn, beats) => {
+  const player = await sensed(pattern, { flash: true, haptics: true });
+  player.practice.change({ clickOn });
+  player.advance(3.9);
+  const inSecondBar = (events) =>
+    events.map(({ time }) => Math.round(time * 2) - 3).filter((beat) => beat > 0);
+  expect([player.flashed, player.haptics.felt].map(inSecondBar)).toEqual([beats, beats]);
 });

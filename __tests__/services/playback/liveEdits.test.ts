@@ -40,7 +40,10 @@ function expectSameState({ player, model }) {
 function expectSameLight({ player, model }) {
   const lit = model.light();
   if (!lit) return;
-  const { light, tempo } = player.playhead.getState();
+  const { flurry, tempo, ...shown } = player.playhead.getState();
+  const isDue = ({ phase }) =>
+    flurry.start + phase * (flurry.end - flurry.start) <= player.transport.heardNow();
+  const light = flurry ? flurry.lights.findLast(isDue) : shown.light;
   expect([light.stepId, light.part, light.cell, light.subdivision, light.hits, tempo.bpm]).toEqual([
     lit.bar.stepId,
     lit.part,

@@ -7,10 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { retypedAs } from '@/lib/editing/bars';
 import { barsOf } from '@/lib/editing/points';
-import type { Grid } from '@/lib/model/grid';
+import { signatureOf, type Grid } from '@/lib/model/grid';
 import { isLink } from '@/lib/model/step';
 import { metreText, readBar } from '@/lib/notation/metre';
-import { barSignature } from '@/lib/text/playbackLabels';
 
 import { BarStepper } from './BarStepper';
 import type { PageProps } from './pages';
@@ -95,5 +94,5 @@ function typedForm(bar: readonly Grid[]): string {
   const [grid, ...others] = bar;
   return grid && others.length === 0
     ? metreText({ groups: grid.groups, unit: grid.beatUnit })
-    : barSignature(bar);
+    : bar.map(signatureOf).join('+');
 }

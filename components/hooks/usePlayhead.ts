@@ -1,9 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
 
-import type { Light } from '@/services/playback/playhead';
+import type { Light } from '@/lib/timing/lights';
+import type { PlayheadState } from '@/services/playback/playhead';
 
 import { useServices } from './services';
+
+/** Gives nothing on a screen that is hidden, which so rests while the music plays. */
+export function usePlayhead<T>(select: (playhead: PlayheadState) => T): T | undefined {
+  const focused = useIsFocused();
+  return useStore(useServices().playhead, (playhead) => (focused ? select(playhead) : undefined));
+}
 
 /** Hands each move of the light to `show` without rendering, while the screen is in front. */
 export function useLight(show: (light: Light | undefined) => void): void {

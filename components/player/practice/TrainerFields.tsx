@@ -6,12 +6,13 @@ import { ChoiceRow } from '@/components/ui/Choice';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TRAINER_COUNT, TRAINER_STEP } from '@/lib/model/limits';
-import { capitalised } from '@/lib/text/labels';
 
-import { PercentRow } from './PercentRow';
+import { PercentRow } from '../PercentRow';
+
+const COUNTED = { bars: 'Bars', runs: 'Passes' };
 
 export function SpeedTrainerFields(): ReactNode {
-  const { change, trainSpeed } = useServices().practice;
+  const { trainSpeed } = useServices().practice;
   const trainer = usePlayback((state) => state.practice.speedTrainer);
   const inBpm = trainer?.unit === 'bpm';
   const LevelRow = inBpm ? BpmRow : PercentRow;
@@ -22,7 +23,7 @@ export function SpeedTrainerFields(): ReactNode {
         label="Speed trainer"
         hint="Works up, or down, to a target"
         value={trainer !== undefined}
-        onChange={(on) => (on ? trainSpeed({}) : change({ speedTrainer: undefined }))}
+        onChange={(on) => trainSpeed(on ? {} : undefined)}
       />
       {trainer && (
         <>
@@ -47,7 +48,7 @@ export function SpeedTrainerFields(): ReactNode {
           />
           <StepperRow
             label="Every"
-            hint={capitalised(trainer.counting)}
+            hint={COUNTED[trainer.counting]}
             value={trainer.every}
             limits={TRAINER_COUNT}
             onChange={(every) => trainSpeed({ every })}
@@ -57,7 +58,7 @@ export function SpeedTrainerFields(): ReactNode {
               label="Counting"
               options={['bars', 'runs'] as const}
               value={trainer.counting}
-              textOf={capitalised}
+              textOf={(counting) => COUNTED[counting]}
               onChange={(counting) => trainSpeed({ counting })}
             />
           )}
@@ -68,7 +69,7 @@ export function SpeedTrainerFields(): ReactNode {
 }
 
 export function GapTrainerFields(): ReactNode {
-  const { change, trainGaps } = useServices().practice;
+  const { trainGaps } = useServices().practice;
   const trainer = usePlayback((state) => state.practice.gapTrainer);
 
   return (
@@ -77,7 +78,7 @@ export function GapTrainerFields(): ReactNode {
         label="Gap trainer"
         hint="Leaves you alone for some bars"
         value={trainer !== undefined}
-        onChange={(on) => (on ? trainGaps({}) : change({ gapTrainer: undefined }))}
+        onChange={(on) => trainGaps(on ? {} : undefined)}
       />
       {trainer && (
         <>
