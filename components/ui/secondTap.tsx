@@ -26,11 +26,15 @@ const useCover = create<{ readonly last?: Tap; readonly spot?: Tap }>(() => ({})
 
 /** Whether a press may act. A control that takes fast taps gives its view as `rapid`. */
 export function takeTap(event: GestureResponderEvent, rapid?: Tap['rapid']): boolean {
-  const { pageX: x, pageY: y } = event.nativeEvent;
-  // A key or a screen reader presses at no point of the screen.
-  if (!x && !y) return true;
+  // A screen reader or a key presses at no point, and a browser hands over a key's event unwrapped.
+  if (!event.nativeEvent?.pageX) return true;
 
-  const tap = { x, y, time: event.timeStamp, rapid };
+  const tap = {
+    x: event.nativeEvent.pageX,
+    y: event.nativeEvent.pageY,
+    time: event.timeStamp,
+    rapid,
+  };
   const { last } = useCover.getState();
   // While the app is busy, a second tap can come before the cover is drawn.
   if (last && follows(tap, last) && !mayRepeat(last)) return false;

@@ -2,7 +2,7 @@ import { writeBackup } from '@/lib/backup/backupFile';
 
 import { aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../../builders';
 import { fermata, musicXml, note, words } from '../../scoreFiles';
-import { button, closeSheet, enter, field, open, sheet, tab, toggle } from './app';
+import { button, enter, field, open, sheet, tab, toggle } from './app';
 import { importFile, rowAction } from './libraryActions';
 
 /** As much as a grid can hold, under as long a name as it can have. */
