@@ -8,7 +8,6 @@ import { aidsText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';
 import { clamp } from '@/lib/numbers';
 import { feelLabel, groupingLabel, metreLabel } from '@/lib/text/gridLabels';
-import { joinedByDots } from '@/lib/text/labels';
 import { counterLabel, nextLabel, placeLabel } from '@/lib/text/playbackLabels';
 import { barLabel } from '@/lib/text/tileLabels';
 import { isLonePattern } from '@/lib/timing/program';
@@ -26,7 +25,7 @@ export function Readout({ onTempo }: { readonly onTempo: () => void }): ReactNod
   const { grids } = position.step;
   const bar = barLabel(position.barNumber);
   const [title, detail, aside] = isLonePattern(program)
-    ? [metreLabel(grids), joinedByDots(groupingLabel(grids), feelLabel(grids[0])), bar]
+    ? [metreLabel(grids), bar, feelLabel(grids[0])]
     : [bar, counterLabel(position), nextLabel(position, nextStep)];
 
   return (
@@ -55,8 +54,10 @@ export function Readout({ onTempo }: { readonly onTempo: () => void }): ReactNod
 
 /** The section and pattern that are heard, what the music is waiting for, and the aids that are on. */
 export function Remarks(): ReactNode {
-  const place = usePlayback(({ position, program }) =>
-    position && !isLonePattern(program) ? placeLabel(position) : '',
+  const place = usePlayback(
+    ({ position, program }) =>
+      position &&
+      (isLonePattern(program) ? groupingLabel(position.step.grids) : placeLabel(position)),
   );
   const status = usePlayback(
     (state) => statusText(state) ?? (state.position?.silent && 'Silent bar'),
@@ -65,7 +66,7 @@ export function Remarks(): ReactNode {
 
   return (
     <View style={[styles.line, styles.wrapping, styles.remarks]}>
-      {place !== '' && (
+      {!!place && (
         <Text variant="strong" numberOfLines={1} style={styles.remark}>
           {place}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, VirtualizedList } from 'react-native';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 
 import { usePlayback } from '@/components/hooks/services';
 import { useSize } from '@/components/hooks/useSize';
@@ -65,9 +65,11 @@ export function BarChart({
 
   return (
     <View style={styles.fill} {...measured}>
-      {size && (
+      {/* A sheet has no height at first, and a list in it could then not be scrolled. */}
+      {size && size.height > 0 && (
         <VirtualizedList
           key={columns}
+          style={StyleSheet.absoluteFill}
           data={rows}
           getItemCount={() => rows.count}
           getItem={(_, index) => rows.at(index)}
