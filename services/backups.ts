@@ -17,7 +17,9 @@ import type { Mint, RecordRef } from '@/lib/model/record';
 import { linkedPatternIds } from '@/lib/model/sequence';
 import type { Settings } from '@/lib/model/settings';
 import { failure, success, type Result } from '@/lib/result';
+import { counted } from '@/lib/text/labels';
 
+import { inSlices, type OnProgress } from './jobs';
 import type { Notices } from './notices';
 import type { FileExchange } from './ports';
 import type { Drafts } from './stores/drafts';
@@ -30,6 +32,9 @@ const NOT_READ = "Couldn't read your library, so nothing was exported. Restart t
 const TOO_LARGE_TO_EXPORT = `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB. Export items one by one`;
 const TOO_LARGE_TO_IMPORT = `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large for an Aksak backup.`;
 const NOT_STORED = "Couldn't save the import. Storage may be full: make room and try again.";
+const NOT_CANCELLED = 'It was too late to cancel. The backup is imported';
+/** The part of an import's time that goes into reading the file. */
+const READING_SHARE = 0.7;
 
 export interface ImportedBackup {
   readonly summary: string;
@@ -37,13 +42,18 @@ export interface ImportedBackup {
   readonly settings?: Settings;
 }
 
+/** After an export, a notice names whatever could not be read. */
 export interface Backups {
-  /** With the settings. A notice names whatever could not be read. */
-  exportLibrary(): Promise<void>;
+  /** With the settings. */
+  exportLibrary(onProgress?: OnProgress): Promise<void>;
   /** The record as it stands in its editor, if one is open. A sequence takes its patterns along. */
   exportRecord(ref: RecordRef): Promise<void>;
-  /** A failure has changed nothing. */
-  importBackup(bytes: Uint8Array): Promise<Result<ImportedBackup>>;
+  /** A failure has changed nothing. Neither has a cancelled import, which resolves to nothing. */
+  importBackup(
+    bytes: Uint8Array,
+    onProgress: OnProgress,
+    signal: AbortSignal,
+  ): Promise<Result<ImportedBackup> | undefined>;
 }
 
 interface Needs {
@@ -61,52 +71,67 @@ export function createBackups({ library, drafts, settings, files, mint, notices 
     else notices.withdraw(TOPIC);
   }
 
-  /** Resolves to what went wrong, if anything. */
-  async function share(title: string, backup: Backup): Promise<string | undefined> {
-    const bytes = new TextEncoder().encode(writeBackup(backup));
+  async function share(
+    title: string,
+    backup: Backup,
+    leftOut: readonly string[],
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const bytes = new TextEncoder().encode(await inSlices(writeBackup(backup), onProgress));
     // A file that could not be imported would only pass for a backup.
-    if (bytes.length > MAX_BACKUP_BYTES) return TOO_LARGE_TO_EXPORT;
-    const shared = files.share(fileNameOf(title, 'json'), 'application/json', async (append) => {
-      append(bytes);
-      return true;
-    });
-    return shared.then(
-      () => undefined,
-      () => NOT_EXPORTED,
-    );
+    if (bytes.length > MAX_BACKUP_BYTES) return report(TOO_LARGE_TO_EXPORT);
+    try {
+      await files.share(fileNameOf(title, 'json'), 'application/json', async (append) => {
+        append(bytes);
+        return true;
+      });
+      report(exportWarning(leftOut));
+    } catch {
+      report(NOT_EXPORTED);
+    }
   }
 
   return {
-    async exportLibrary() {
+    async exportLibrary(onProgress) {
       await library.readAgain();
       const { unreadable, ...saved } = library.state.getState();
       if (unreadable === 'all') return report(NOT_READ);
       const backup = { ...bundleOf(saved), settings: await settings.forBackup() };
       const leftOut = unreadable.map(({ kind, text }) => unreadableName(kind, text));
       if (!backup.settings) leftOut.push('your settings');
-      const problem = await share(`library ${lightFormat(mint.timestamp(), 'yyyy-MM-dd')}`, backup);
-      report(problem ?? (leftOut.length > 0 ? exportWarning(leftOut) : undefined));
+      const title = `library ${lightFormat(mint.timestamp(), 'yyyy-MM-dd')}`;
+      await share(title, backup, leftOut, onProgress);
     },
 
     async exportRecord({ kind, id }) {
+      await library.readAgain();
       const found = drafts[kind].find(id);
       if (!found) return report(NOT_EXPORTED);
       const linked = isSequence(found) ? [...linkedPatternIds(found.sections)] : [];
       const patterns = linked.flatMap((patternId) => drafts.pattern.find(patternId) ?? []);
+      const missing = linked.length - patterns.length;
+      const leftOut = missing > 0 ? [counted(missing, 'pattern')] : [];
       const record = withTidyName(found);
-      report(await share(record.name, bundled([...patterns, record])));
+      await share(record.name, bundled([...patterns, record]), leftOut);
     },
 
-    async importBackup(bytes) {
+    async importBackup(bytes, onProgress, signal) {
       if (bytes.length > MAX_BACKUP_BYTES) return failure(TOO_LARGE_TO_IMPORT);
-      const backup = readBackup(new TextDecoder().decode(bytes), drafts.pattern.find);
-      if (!backup.ok) return backup;
+      const onRead: OnProgress = (done) => onProgress(READING_SHARE * done);
+      const onMerged: OnProgress = (done) => onProgress(READING_SHARE + (1 - READING_SHARE) * done);
+
+      const reading = readBackup(new TextDecoder().decode(bytes), drafts.pattern.find);
+      const backup = await inSlices(reading, onRead, signal);
+      if (!backup?.ok) return backup;
       const { leftOut, settings: brought } = backup.value;
       const offered = isEqual(brought, settings.state.getState()) ? undefined : brought;
-      return library.merge(backup.value).then(
-        (plan) => success({ summary: importSummary(plan, leftOut), settings: offered }),
-        () => failure(NOT_STORED),
-      );
+      try {
+        const plan = await library.merge(backup.value, onMerged, signal);
+        if (plan && signal.aborted) notices.post({ message: NOT_CANCELLED, tone: 'info' });
+        return plan && success({ summary: importSummary(plan, leftOut), settings: offered });
+      } catch {
+        return failure(NOT_STORED);
+      }
     },
   };
 }

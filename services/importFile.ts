@@ -6,16 +6,22 @@ import { FILE_TOO_LARGE, firstCharacter, MAX_FILE_BYTES } from '@/lib/pickedFile
 import type * as Scores from '@/lib/score/preview';
 
 import type { Backups, ImportedBackup } from './backups';
-import { inSlices } from './inSlices';
+import { inSlices, type OnProgress } from './jobs';
 import type { FileExchange, PickedFile } from './ports';
 
 const EMPTY = 'This file is empty.';
 const NOT_READ = "Couldn't read this file. Save it on this device, and try again.";
 
+type FileKind = 'score' | 'backup';
+
 export type ImportStage =
-  | { readonly is: 'readingScore'; readonly fileName: string; readonly progress: number }
+  | {
+      readonly is: 'reading';
+      readonly kind: FileKind;
+      readonly fileName: string;
+      readonly progress: number;
+    }
   | { readonly is: 'preview'; readonly preview: Scores.Preview }
-  | { readonly is: 'storingBackup' }
   | { readonly is: 'backupStored'; readonly imported: ImportedBackup }
   | { readonly is: 'refused'; readonly problem: string };
 
@@ -41,20 +47,21 @@ export function createImportFile({ files, backups, settings, mint }: Needs): Imp
     const opening = firstCharacter(bytes);
     if (opening === undefined) return report(refusal(EMPTY));
 
+    const reading =
+      (kind: FileKind): OnProgress =>
+      (progress) =>
+        report({ is: 'reading', kind, fileName: file.name, progress });
+
     if (opening === '{') {
-      report({ is: 'storingBackup' });
-      const backup = await backups.importBackup(bytes);
+      const backup = await backups.importBackup(bytes, reading('backup'), signal);
+      if (!backup) return;
       return report(
         backup.ok ? { is: 'backupStored', imported: backup.value } : refusal(backup.problem),
       );
     }
 
     const options = { fileName: file.name, defaultBpm: settings.getState().defaultBpm, mint };
-    const preview = await inSlices(
-      scores().previewScore(bytes, options),
-      (progress) => report({ is: 'readingScore', fileName: file.name, progress }),
-      signal,
-    );
+    const preview = await inSlices(scores().previewScore(bytes, options), reading('score'), signal);
     if (preview)
       report(preview.ok ? { is: 'preview', preview: preview.value } : refusal(preview.problem));
   }

@@ -7,7 +7,7 @@ import type { Answers, Take } from '@/lib/sharing/take';
 import type { Program } from '@/lib/timing/program';
 import type { Seconds } from '@/lib/timing/units';
 
-import { inSlices } from './inSlices';
+import { inSlices, type OnProgress } from './jobs';
 import type { Device } from './ports';
 
 const MIME_TYPES = { wav: 'audio/wav', mid: 'audio/midi' };
@@ -26,11 +26,7 @@ export interface Order {
 export interface Sharing {
   durationOf(program: Program, answers: Answers): Seconds;
   /** Resolves to what went wrong, if anything. Then, or after an abort, no part of a file is left. */
-  send(
-    order: Order,
-    onProgress: (done: number) => void,
-    signal: AbortSignal,
-  ): Promise<string | undefined>;
+  send(order: Order, onProgress: OnProgress, signal: AbortSignal): Promise<string | undefined>;
 }
 
 interface Needs extends Pick<Device, 'files' | 'loadSamples'> {

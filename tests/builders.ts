@@ -1,3 +1,5 @@
+import { atOnce } from '@/dev/scores/reading';
+import { writeBackup } from '@/lib/backup/backupFile';
 import { plainBeat, withSubdivisions } from '@/lib/model/beat';
 import { plainGrid } from '@/lib/model/grid';
 import { newPattern } from '@/lib/model/pattern';
@@ -82,4 +84,9 @@ export function aSection(steps, fields = {}) {
 export function aSequence(contents, fields = {}) {
   const sections = contents[0]?.steps ? contents : [aSection(contents)];
   return { ...newSequence(mint), name: 'Piece', loop: false, sections, ...fields };
+}
+
+/** The text of a backup file. */
+export function aBackup(contents) {
+  return atOnce(writeBackup({ patterns: [], sequences: [], ...contents }));
 }

@@ -1,10 +1,9 @@
-import { writeBackup } from '@/lib/backup/backupFile';
 import { bundled, recordsIn } from '@/lib/model/library';
 import { bundleOf, refTo } from '@/lib/model/libraryEdits';
 import { createServices } from '@/services/createServices';
-import { entriesOf, keyOf } from '@/services/storage/entries';
+import { entryOf, keyOf } from '@/services/storage/entries';
 
-import { fakeMint } from './builders';
+import { aBackup, fakeMint } from './builders';
 import { fakeDevice } from './fakes/fakeDevice';
 import { fakeStorage } from './fakes/fakeStorage';
 
@@ -15,8 +14,9 @@ jest.useFakeTimers();
 const mint = fakeMint('minted');
 
 export const keyFor = (record) => keyOf(refTo(record));
-export const storageWith = (...records) => fakeStorage(new Map(entriesOf(bundled(records))));
-export const backupOf = (...records) => writeBackup(bundled(records));
+export const storageWith = (...records) =>
+  fakeStorage(new Map(recordsIn(bundled(records)).map(entryOf)));
+export const backupOf = (...records) => aBackup(bundled(records));
 export const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 /** What a copy shares with its original. */
@@ -48,7 +48,8 @@ export async function launchOn(storage = fakeStorage()) {
     remove: (record) => library.remove(refTo(record)),
     restore: (record) => library.restore(refTo(record)),
     duplicate: (record) => library.duplicate(refTo(record)),
-    importText: (text) => backups.importBackup(new TextEncoder().encode(text)),
+    importText: (text, onProgress = () => {}, signal = new AbortController().signal) =>
+      backups.importBackup(new TextEncoder().encode(text), onProgress, signal),
     draftOf: (record) => drafts[refTo(record).kind].find(record.id),
     edit: (record, fields, amends) =>
       drafts[refTo(record).kind].edit(record.id, (draft) => ({ ...draft, ...fields }), amends),

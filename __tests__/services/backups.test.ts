@@ -95,6 +95,28 @@ describe('export', () => {
     });
   });
 
+  test('a sequence says that it lacks a pattern, until that can be read again', async () => {
+    const storage = storageWith(seven, piece);
+    storage.failReads(keyFor(seven));
+    const app = await launchOn(storage);
+    await app.backups.exportRecord(refTo(piece));
+    expect(app.messages.at(-1)).toBe("This backup leaves out 1 pattern, which couldn't be read");
+    storage.recover();
+    await app.backups.exportRecord(refTo(piece));
+    expect([JSON.parse(app.files.shared[1].text).patterns, app.showing()]).toEqual([[seven], []]);
+  });
+
+  test('on a slow phone, it pauses between records and tells how far it is', async () => {
+    const app = await launchOn(storageWith(...times(4, () => aPattern())));
+    const progress = [];
+    let now = 0;
+    const clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 50));
+    app.backups.exportLibrary((done) => progress.push(done));
+    await wait(1);
+    clock.mockRestore();
+    expect([progress, app.files.shared.length]).toEqual([[0, 0.25, 0.5, 0.75], 1]);
+  });
+
   test('whatever cannot be read is named', async () => {
     const storage = storageWith(five, piece);
     storage.data.set(keyFor(seven), JSON.stringify(seven).slice(0, 100));
@@ -223,6 +245,13 @@ describe('import', () => {
     await app.importText(backupOf(slowSeven));
     expect(app.names()).toEqual(['Seven', 'Seven imported']);
     expect(app.named('Seven')).toEqual(seven);
+  });
+
+  test('a Cancel that comes during the write is said to be too late', async () => {
+    const [app, cancelling] = [await launchOn(), new AbortController()];
+    app.storage.failWrites(() => cancelling.abort());
+    await app.importText(backupOf(seven), undefined, cancelling.signal);
+    expect([app.names(), app.messages]).toEqual([['Seven'], [expect.stringMatching(/too late/)]]);
   });
 
   test('a file over 20 MB is refused', async () => {

@@ -1,11 +1,11 @@
-import { writeBackup } from '@/lib/backup/backupFile';
 import { createServices } from '@/services/createServices';
-import { aPattern } from '@/tests/builders';
+import { aBackup, aPattern } from '@/tests/builders';
 import { fakeDevice } from '@/tests/fakes/fakeDevice';
 import { musicXml, mxl, note, time } from '@/tests/scoreFiles';
 
 const SCORE = musicXml([time('3/4') + note(3)]);
 const LONG_SCORE = musicXml(Array(400).fill(note(0.25).repeat(16)));
+const LONG_BACKUP = aBackup({ patterns: Array.from({ length: 20 }, () => aPattern()) });
 
 async function launch(create = createServices) {
   const device = fakeDevice();
@@ -45,9 +45,9 @@ test('a score is told by its content, and is previewed without storing anything'
 
 test('a backup is told by its content, and is stored', async () => {
   const app = await launch();
-  const backup = `\ufeff\n${writeBackup({ patterns: [aPattern()], sequences: [] })}`;
+  const backup = `\ufeff\n${aBackup({ patterns: [aPattern()] })}`;
   const stages = await app.pick(backup, { name: 'library.mid' });
-  expect(stages.map(({ is }) => is)).toEqual(['storingBackup', 'backupStored']);
+  expect(stages.at(-1).is).toBe('backupStored');
   expect(app.library.state.getState().patterns.size).toBe(1);
 });
 
@@ -65,9 +65,10 @@ test('an empty file and one that cannot be read are refused, and a large one unr
 });
 
 test.each([
-  ['a long score', LONG_SCORE],
-  ['a long score in a small zip', mxl(LONG_SCORE)],
-])('%s is read in slices, between which timers run', async (_, file) => {
+  ['a long score', LONG_SCORE, 'preview'],
+  ['a long score in a small zip', mxl(LONG_SCORE), 'preview'],
+  ['a long backup', LONG_BACKUP, 'backupStored'],
+])('%s is read in slices, between which timers run', async (_, file, outcome) => {
   const app = await launch();
   let turns = 0;
   const timer = setInterval(() => turns++);
@@ -78,14 +79,24 @@ test.each([
   const progress = stages.slice(0, -1).map((stage) => stage.progress);
   expect(progress).toEqual(progress.toSorted((a, b) => a - b));
   expect(turns).toBeGreaterThanOrEqual(3);
-  expect(stages.at(-1).is).toBe('preview');
+  expect(stages.at(-1).is).toBe(outcome);
 });
 
 test('Cancel stops the reading', async () => {
   const app = await launch();
   slowDown();
-  expect(await app.pick(LONG_SCORE, { cancelAt: 1 })).toMatchObject([{ is: 'readingScore' }]);
+  expect(await app.pick(LONG_SCORE, { cancelAt: 1 })).toMatchObject([{ is: 'reading' }]);
   expect(performance.now.mock.calls.length).toBeLessThan(6);
+});
+
+test('a backup that is cancelled at any point of its progress stores nothing', async () => {
+  slowDown();
+  const { length: reports } = await (await launch()).pick(LONG_BACKUP);
+  for (let cancelAt = 1; cancelAt < reports; cancelAt++) {
+    const app = await launch();
+    expect(await app.pick(LONG_BACKUP, { cancelAt })).toHaveLength(cancelAt);
+    expect(app.device.storage.written).toEqual([]);
+  }
 });
 
 test('start-up evaluates no code for scores, and the first score does', async () => {

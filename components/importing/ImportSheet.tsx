@@ -8,19 +8,21 @@ import { Button } from '@/components/ui/Button';
 import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import type { Sequence } from '@/lib/model/sequence';
+import type { Settings } from '@/lib/model/settings';
 import { counted } from '@/lib/text/labels';
 import type { ImportStage } from '@/services/importFile';
 
 import { chosenSequences, previewHeight, ScorePreview, type Choices } from './ScorePreview';
 
 const MESSAGE_HEIGHT = 220;
+const SUMMARY_HEIGHT = 380;
 
 interface Props {
-  readonly stage: Extract<ImportStage, { is: 'readingScore' | 'preview' | 'refused' }>;
+  readonly stage: ImportStage;
   readonly onClose: () => void;
 }
 
-/** One sheet for all three stages, since iOS cannot open a modal while another is closing. */
+/** One sheet for all stages, since iOS cannot open a modal while another is closing. */
 export function ImportSheet({ stage, onClose }: Props): ReactNode {
   const [choices, setChoices] = useState<Choices>({ holdFermatas: true, leftOut: [] });
 
@@ -33,10 +35,27 @@ export function ImportSheet({ stage, onClose }: Props): ReactNode {
       </Sheet>
     );
   }
-  if (stage.is === 'readingScore') {
+  if (stage.is === 'reading') {
     return (
       <Sheet title={stage.fileName} height={MESSAGE_HEIGHT} doneLabel="Cancel" onClose={onClose}>
-        <Progress label="Reading the score" done={stage.progress} />
+        <Progress label={`Reading the ${stage.kind}`} done={stage.progress} />
+      </Sheet>
+    );
+  }
+  if (stage.is === 'backupStored') {
+    const { summary, settings } = stage.imported;
+    return (
+      <Sheet
+        title="Import finished"
+        height={SUMMARY_HEIGHT}
+        doneLabel="OK"
+        footer={settings && <SettingsOffer offered={settings} onTaken={onClose} />}
+        onClose={onClose}
+      >
+        <Text role="alert" tone="secondary">
+          {summary}
+          {settings && "\n\nThis backup's settings differ from yours."}
+        </Text>
       </Sheet>
     );
   }
@@ -52,6 +71,22 @@ export function ImportSheet({ stage, onClose }: Props): ReactNode {
       <ScorePreview preview={preview} choices={choices} onChange={setChoices} />
     </Sheet>
   );
+}
+
+interface OfferProps {
+  readonly offered: Settings;
+  readonly onTaken: () => void;
+}
+
+function SettingsOffer({ offered, onTaken }: OfferProps): ReactNode {
+  const { settings } = useServices();
+
+  function take(): void {
+    settings.replace(offered);
+    onTaken();
+  }
+
+  return <Button label="Use its settings" onPress={take} />;
 }
 
 interface AddProps {

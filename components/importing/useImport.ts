@@ -3,15 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '@/components/hooks/services';
 import type { ImportStage } from '@/services/importFile';
 
-export interface Importing {
+interface Importing {
   readonly stage?: ImportStage;
   /** Opens the file picker. */
   readonly start: () => void;
-  /** Also stops the reading of a score. */
+  /** Also stops the reading of a file. */
   readonly close: () => void;
 }
 
-/** "Import from a file". `ImportOverlay` shows how it goes. */
+/** "Import from a file". `ImportSheet` shows how it goes. */
 export function useImport(): Importing {
   const { importFile } = useServices();
   const [stage, setStage] = useState<ImportStage>();

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useNewRecord } from '@/components/editing/useNewRecord';
 import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { useIsLandscape } from '@/components/hooks/useIsLandscape';
-import { ImportOverlay } from '@/components/importing/ImportOverlay';
+import { ImportSheet } from '@/components/importing/ImportSheet';
 import { useImport } from '@/components/importing/useImport';
 import { openEditor } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
@@ -35,7 +35,6 @@ export function LibraryLayout(): ReactNode {
           label="Import from a file"
           icon="download-outline"
           variant="plain"
-          aria-busy={importing.stage?.is === 'storingBackup'}
           onPress={importing.start}
         />
         <IconButton
@@ -63,7 +62,7 @@ export function LibraryLayout(): ReactNode {
           <TabSlot style={styles.fill} />
         </View>
       </Tabs>
-      <ImportOverlay {...importing} />
+      {importing.stage && <ImportSheet stage={importing.stage} onClose={importing.close} />}
     </Screen>
   );
 }

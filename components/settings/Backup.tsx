@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useServices } from '@/components/hooks/services';
-import { ImportOverlay } from '@/components/importing/ImportOverlay';
+import { ImportSheet } from '@/components/importing/ImportSheet';
 import { useImport } from '@/components/importing/useImport';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -9,24 +9,29 @@ import { LinkRow } from '@/components/ui/LinkRow';
 export function Backup(): ReactNode {
   const { backups } = useServices();
   const importing = useImport();
-  const busy = importing.stage?.is === 'storingBackup';
+  /** From 0 to 1, while an export is under way. */
+  const [exported, setExported] = useState<number>();
+
+  async function exportLibrary(): Promise<void> {
+    if (exported !== undefined) return;
+    setExported(0);
+    await backups.exportLibrary(setExported);
+    setExported(undefined);
+  }
+
   return (
     <>
       <Card>
         <LinkRow
           label="Export library"
+          value={exported ? `Exporting… ${Math.round(exported * 100)}%` : undefined}
           icon="share-outline"
-          onPress={() => void backups.exportLibrary()}
+          aria-busy={exported !== undefined}
+          onPress={() => void exportLibrary()}
         />
-        <LinkRow
-          label="Import from a file"
-          value={busy ? 'Importing…' : undefined}
-          icon="download-outline"
-          aria-busy={busy}
-          onPress={importing.start}
-        />
+        <LinkRow label="Import from a file" icon="download-outline" onPress={importing.start} />
       </Card>
-      <ImportOverlay {...importing} />
+      {importing.stage && <ImportSheet stage={importing.stage} onClose={importing.close} />}
     </>
   );
 }

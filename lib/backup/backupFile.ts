@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { isSequence, storedForm, type Bundle, type Music } from '@/lib/model/library';
+import { isSequence, recordsIn, storedForm, type Bundle, type Music } from '@/lib/model/library';
 import type { FindPattern } from '@/lib/model/pattern';
 import {
   isNewer,
@@ -14,6 +14,7 @@ import type { RecordKind } from '@/lib/model/record';
 import { sizeProblem } from '@/lib/model/sequence';
 import { SETTINGS_VERSION, settingsSchema, type Settings } from '@/lib/model/settings';
 import { failure, success, type Result } from '@/lib/result';
+import { mapAsWork, type Work } from '@/lib/work';
 
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
@@ -52,29 +53,38 @@ export interface LeftOut {
   readonly cause: string;
 }
 
-export function writeBackup({ patterns, sequences, settings }: Backup): string {
-  const contents = { patterns, sequences: sequences.map(storedForm), settings };
-  const text = JSON.stringify({ format: FORMAT, version: BACKUP_VERSION, ...contents });
+export function* writeBackup(backup: Backup): Work<string> {
+  const texts = yield* mapAsWork(recordsIn(backup), recordText);
+  const patterns = `"patterns":[${texts.slice(0, backup.patterns.length).join()}]`;
+  const sequences = `"sequences":[${texts.slice(backup.patterns.length).join()}]`;
+  const settings = backup.settings ? `,"settings":${JSON.stringify(backup.settings)}` : '';
+  return `${OPENING},"version":${BACKUP_VERSION},${patterns},${sequences}${settings}}`;
+}
+
+function recordText(record: Music): string {
   // Escaped, a name that really holds this character is not taken for damage.
-  return text.replaceAll(LOST_LETTER, '\\ufffd');
+  return JSON.stringify(storedForm(record)).replaceAll(LOST_LETTER, '\\ufffd');
 }
 
 /** Steps may link patterns that the file lacks, and that `findHeld` may find in the library. */
-export function readBackup(
+export function* readBackup(
   fileText: string,
   findHeld: FindPattern,
-): Result<Backup & { readonly leftOut: readonly LeftOut[] }> {
+): Work<Result<Backup & { readonly leftOut: readonly LeftOut[] }>> {
   const file = readFile(fileText);
   if (!file.ok) return file;
+  const total = file.value.patterns.length + file.value.sequences.length;
   const leftOut: LeftOut[] = [];
+  let done = 0;
 
-  function readAll<T extends Music>(
+  function* readAll<T extends Music>(
     kind: RecordKind,
     values: readonly unknown[],
     read: (value: unknown) => Result<T>,
-  ): Map<string, T> {
+  ): Work<Map<string, T>> {
     const records = new Map<string, T>();
     for (const value of values) {
+      yield done++ / total;
       const record = read(value);
       const cause = record.ok ? whyNotImportable(record.value, records) : record.problem;
       if (cause) leftOut.push({ name: unreadableName(kind, JSON.stringify(value)), cause });
@@ -93,8 +103,8 @@ export function readBackup(
     return undefined;
   }
 
-  const patterns = readAll('pattern', file.value.patterns, readPattern);
-  const sequences = readAll('sequence', file.value.sequences, (value) =>
+  const patterns = yield* readAll('pattern', file.value.patterns, readPattern);
+  const sequences = yield* readAll('sequence', file.value.sequences, (value) =>
     readSequence(value, (id) => patterns.get(id) ?? findHeld(id)),
   );
   return success({

@@ -1,13 +1,15 @@
 import { stringify } from 'safe-stable-stringify';
 
 import { cached } from '@/lib/cached';
+import { mapSteps } from '@/lib/editing/steps';
 import { mapEach } from '@/lib/lists';
-import { storedForm, type Bundle, type Library, type Music } from '@/lib/model/library';
+import { isSequence, storedForm, type Bundle, type Library, type Music } from '@/lib/model/library';
 import { refTo } from '@/lib/model/libraryEdits';
 import { nameApart, namesOf, suffixedName } from '@/lib/model/name';
 import { isSameRecord, type Mint, type RecordRef } from '@/lib/model/record';
-import type { Sequence } from '@/lib/model/sequence';
+import { linkedPatternIds, type Sequence } from '@/lib/model/sequence';
 import { isLink, type BarPart } from '@/lib/model/step';
+import type { Work } from '@/lib/work';
 
 const SUFFIX = 'imported';
 const HIGHEST_NUMBER = 9999;
@@ -26,58 +28,63 @@ export interface ImportPlan {
   readonly skipped: number;
 }
 
-/** What a file adds to a library. Planning it again once all or some was written adds only the rest. */
-export function planImport(
+/** Works out what a file adds to a library. After an import that was cut short, that is the rest. */
+export function* planImport(
   file: Bundle,
   library: Library,
   unreadable: readonly (RecordRef & { readonly cause: string })[],
   mint: Mint,
-): ImportPlan {
+): Work<ImportPlan> {
+  const total = file.patterns.length + file.sequences.length;
   const arrivals: Arrival[] = [];
+  let skipped = 0;
+  /** The patterns whose id in the library is not their id in the file. */
+  const newIds = new Map<string, string>();
 
-  /** Gives, for each id in the file, the id that its music has in the library. */
-  function place(records: readonly Music[], held: ReadonlyMap<string, Music>): Map<string, string> {
+  function* place(records: readonly Music[], held: ReadonlyMap<string, Music>): Work<void> {
     const findTwin = twinFinder([...held.values()]);
     const freeName = nameFinder([...held.values()], records);
-    const ids = new Map<string, string>();
-    for (const record of records) {
+    for (const inFile of records) {
+      yield (arrivals.length + skipped) / total;
+      const record = isSequence(inFile) ? relinked(inFile, newIds) : inFile;
       const blocker = unreadable.find((other) => isSameRecord(refTo(record), other));
       const repairs = blocker?.cause === 'damaged';
       const twin = repairs ? undefined : findTwin(record);
       const keepsId = repairs || !(blocker || held.has(record.id));
       const id = twin?.id ?? (keepsId ? record.id : mint.id());
-      ids.set(record.id, id);
-      if (twin) continue;
-      const name = repairs ? record.name : freeName(record.name);
-      arrivals.push({ record: { ...record, id, name }, nameInFile: record.name, repairs });
+      if (id !== record.id && !isSequence(record)) newIds.set(record.id, id);
+      if (twin) {
+        skipped++;
+      } else {
+        const name = repairs ? record.name : freeName(record.name);
+        arrivals.push({ record: { ...record, id, name }, nameInFile: record.name, repairs });
+      }
     }
-    return ids;
   }
 
-  const patternIds = place(file.patterns, library.patterns);
-  const sequences = file.sequences.map((sequence) => relinked(sequence, patternIds));
-  place(sequences, library.sequences);
-  return { arrivals, skipped: file.patterns.length + sequences.length - arrivals.length };
+  yield* place(file.patterns, library.patterns);
+  yield* place(file.sequences, library.sequences);
+  return { arrivals, skipped };
 }
 
 /** A twin has the same music, under the same name or the one that an earlier import gave it. */
 function twinFinder(held: readonly Music[]): (record: Music) => Music | undefined {
-  const namesakes = new Map<string, Music[]>();
+  const byName = new Map<string, Music[]>();
   // In the order of their ids, so that the order of loading does not choose among equals.
   for (const record of [...held].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const stem = stemOf(record);
-    namesakes.set(stem, [...(namesakes.get(stem) ?? []), record]);
+    const name = record.name.includes(SUFFIX) ? anyImportOf(record.name) : record.name;
+    byName.set(name, [...(byName.get(name) ?? []), record]);
   }
   return (record) => {
-    const twins = (namesakes.get(stemOf(record)) ?? [])
-      .filter(({ name }) => name === record.name || name.includes(SUFFIX))
+    const twins = [record.name, anyImportOf(record.name)]
+      .flatMap((name) => byName.get(name) ?? [])
       .filter((namesake) => musicOf(namesake) === musicOf(record));
     return twins.find(({ id }) => id === record.id) ?? twins[0];
   };
 }
 
-/** The same for a name and for all that imports make of it, even by shortening it. */
-function stemOf({ name }: Music): string {
+/** One text for "Reel", "Reel imported" and "Reel imported 2", even if a suffix shortened the name. */
+function anyImportOf(name: string): string {
   return suffixedName(name, SUFFIX, HIGHEST_NUMBER);
 }
 
@@ -86,7 +93,7 @@ const musicOf = cached((record: Music) => {
   return stringify(music, (key, value: unknown) => (key === 'id' ? undefined : value));
 });
 
-/** Gives a name that the library holds a suffix, so that neither it nor the file has that name. */
+/** A name that the library holds gets a suffix, which sets it apart from the file's names too. */
 function nameFinder(held: readonly Music[], inFile: readonly Music[]): (name: string) => string {
   const [heldNames, taken] = [namesOf(held), namesOf([...held, ...inFile])];
   return (name) => {
@@ -96,12 +103,13 @@ function nameFinder(held: readonly Music[], inFile: readonly Music[]): (name: st
   };
 }
 
-function relinked(sequence: Sequence, patternIds: ReadonlyMap<string, string>): Sequence {
+function relinked(sequence: Sequence, newIds: ReadonlyMap<string, string>): Sequence {
+  if (![...linkedPatternIds(sequence.sections)].some((id) => newIds.has(id))) return sequence;
   const relink = (part: BarPart): BarPart =>
-    isLink(part) ? { patternId: patternIds.get(part.patternId) ?? part.patternId } : part;
-  const sections = sequence.sections.map((section) => ({
-    ...section,
-    steps: section.steps.map((step) => ({ ...step, bar: mapEach(step.bar, relink) })),
+    isLink(part) ? { patternId: newIds.get(part.patternId) ?? part.patternId } : part;
+  const sections = mapSteps(sequence.sections, (step) => ({
+    ...step,
+    bar: mapEach(step.bar, relink),
   }));
   return { ...sequence, sections };
 }

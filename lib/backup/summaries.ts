@@ -32,7 +32,8 @@ export function importSummary(
     .join('\n\n');
 }
 
-export function exportWarning(leftOut: readonly string[]): string {
+export function exportWarning(leftOut: readonly string[]): string | undefined {
+  if (leftOut.length === 0) return undefined;
   return `This backup leaves out ${listed(leftOut, MOST_NAMED)}, which couldn't be read`;
 }
 

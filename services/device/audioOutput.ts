@@ -1,7 +1,7 @@
 import { AudioContext, type AudioBuffer, type AudioBufferSourceNode } from 'react-native-audio-api';
 
 import { seconds, type Seconds } from '@/lib/timing/units';
-import { createQueue } from '@/services/queue';
+import { createQueue } from '@/services/jobs';
 
 /** The engine renders this many frames at a time. */
 export const QUANTUM = 128;

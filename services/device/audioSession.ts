@@ -5,8 +5,8 @@ import {
   type AudioEventSubscription,
 } from 'react-native-audio-api';
 
+import { createQueue } from '@/services/jobs';
 import type { AudioSession, SessionEvent, Unsubscribe } from '@/services/ports';
-import { createQueue } from '@/services/queue';
 
 import { LINGER_SECONDS } from './audioOutput';
 

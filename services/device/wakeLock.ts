@@ -1,8 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
+import { createQueue } from '@/services/jobs';
 import type { WakeLock } from '@/services/ports';
-import { createQueue } from '@/services/queue';
 
 export function createWakeLock(): WakeLock {
   let holds = 0;

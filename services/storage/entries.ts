@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { recordsIn, storedForm, type Bundle, type Music } from '@/lib/model/library';
+import { storedForm, type Music } from '@/lib/model/library';
 import { refTo } from '@/lib/model/libraryEdits';
 import type { Pattern } from '@/lib/model/pattern';
 import { readPattern } from '@/lib/model/readRecord';
@@ -37,8 +37,8 @@ export function textOf(record: Music): string {
   return JSON.stringify(storedForm(record));
 }
 
-export function entriesOf(bundle: Bundle): StoredEntry[] {
-  return recordsIn(bundle).map((record) => [keyOf(refTo(record)), textOf(record)]);
+export function entryOf(record: Music): StoredEntry {
+  return [keyOf(refTo(record)), textOf(record)];
 }
 
 /** Without the id, which is in the key, it is shorter than the pattern and fits in a full storage. */

@@ -5,8 +5,8 @@ import { refTo } from '@/lib/model/libraryEdits';
 import { patternSchema } from '@/lib/model/pattern';
 import { parseJson } from '@/lib/model/readRecord';
 import { sequenceSchema } from '@/lib/model/sequence';
+import { createQueue } from '@/services/jobs';
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
-import { createQueue } from '@/services/queue';
 
 import { keyOf, readTexts, textOf } from './entries';
 

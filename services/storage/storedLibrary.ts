@@ -1,9 +1,12 @@
-import { bundled, isSequence, type Bundle, type Library, type Music } from '@/lib/model/library';
-import { recordAt, refTo, withoutRecord } from '@/lib/model/libraryEdits';
+import { isSequence, recordsIn, type Bundle, type Library, type Music } from '@/lib/model/library';
+import { recordAt, refTo, withoutRecord, withRecords } from '@/lib/model/libraryEdits';
+import type { Pattern } from '@/lib/model/pattern';
 import { usesPattern, type Sequence } from '@/lib/model/sequence';
+import { mapAsWork } from '@/lib/work';
+import { inSlices } from '@/services/jobs';
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
 
-import { entriesOf, keyOf, refOf, textOf, tombstoneText } from './entries';
+import { entryOf, keyOf, refOf, textOf, tombstoneText } from './entries';
 import { readLibrary, type Dependency, type Reading, type Unreadable } from './readLibrary';
 import { createWriter } from './writer';
 
@@ -11,6 +14,8 @@ import { createWriter } from './writer';
 interface StoredLibrary {
   /** Reads the records that the library on screen lacks, or has only provisionally. */
   read(): Promise<Reading>;
+  /** The provisional sequences, as they will be read once the library has these patterns. */
+  provisionalWith(patterns: readonly Pattern[]): Promise<readonly Sequence[]>;
   /** A damaged record that is replaced has its bytes set aside. No other unreadable one is replaced. */
   write(bundle: Bundle): Promise<void>;
   /** Changes one key, so it either happens or does not. A linked pattern leaves a tombstone. */
@@ -33,6 +38,10 @@ export function createStoredLibrary(
   let dependencies: Dependency[] = [];
   let provisional: Reading['provisional'] = [];
 
+  function certain(): Library {
+    return provisional.reduce(withoutRecord, onScreen());
+  }
+
   function addTombstone(patternId: string, text: string, sequences: Iterable<Sequence>): void {
     tombstones.set(keyOf({ kind: 'pattern', id: patternId }), text);
     for (const sequence of sequences) {
@@ -50,7 +59,7 @@ export function createStoredLibrary(
         .map(({ sequenceId }) => sequenceId),
     );
     const sequences = [...ids].flatMap((id) => onScreen().sequences.get(id) ?? []);
-    await writer.write(entriesOf(bundled(sequences)));
+    await writer.write(sequences.map(entryOf));
     dependencies = dependencies.filter(({ sequenceId }) => !ids.has(sequenceId));
   }
 
@@ -62,7 +71,7 @@ export function createStoredLibrary(
   return {
     async read() {
       await writer.repair();
-      const reading = await readLibrary(storage, provisional.reduce(withoutRecord, onScreen()));
+      const reading = await readLibrary(storage, certain());
       provisional = reading.provisional;
       unreadable = new Map(reading.unreadable.map((record) => [keyOf(record), record]));
       dependencies = [...dependencies, ...reading.dependencies];
@@ -70,8 +79,14 @@ export function createStoredLibrary(
       return reading;
     },
 
+    async provisionalWith(patterns) {
+      const lacking = patterns.filter(({ id }) => !onScreen().patterns.has(id));
+      const known = withRecords(certain(), { patterns: lacking, sequences: [] });
+      return (await readLibrary(storage, known)).sequences;
+    },
+
     async write(bundle) {
-      const entries = entriesOf(bundle);
+      const entries = await inSlices(mapAsWork(recordsIn(bundle), entryOf));
       const keys = entries.map(([key]) => key);
       const replaced = keys.flatMap((key) => unreadable.get(key) ?? []);
       if (replaced.some(({ cause }) => cause !== 'damaged')) throw new Error('The id is taken');

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isSequence } from '@/lib/model/library';
 import { counted } from '@/lib/text/labels';
+import { sleep } from '@/services/jobs';
 import type { Notices } from '@/services/notices';
 import type { AppLife } from '@/services/ports';
 import type { KeptDraft, StoredDrafts } from '@/services/storage/storedDrafts';
@@ -87,8 +88,4 @@ function throttled(job: () => Promise<void>): () => void {
     wanted = true;
     if (!running) void run();
   };
-}
-
-function sleep(ms: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, ms));
 }

@@ -20,9 +20,9 @@ import {
 import { canBeReadBack } from '@/lib/model/readRecord';
 import type { Mint, RecordRef } from '@/lib/model/record';
 import { counted } from '@/lib/text/labels';
+import { createQueue, inSlices, type OnProgress } from '@/services/jobs';
 import type { Notices } from '@/services/notices';
 import type { KeyValueStore } from '@/services/ports';
-import { createQueue } from '@/services/queue';
 import type { Unreadable } from '@/services/storage/readLibrary';
 import { createStoredLibrary } from '@/services/storage/storedLibrary';
 
@@ -53,8 +53,11 @@ export interface LibraryStore {
   remove(ref: RecordRef): Promise<boolean>;
   /** Undoes a `remove`. The steps come back in each sequence that was not saved meanwhile. */
   restore(ref: RecordRef): Promise<boolean>;
-  /** Adds a backup's records beside those that are there. Rejects if storage fails. */
-  merge(file: Bundle): Promise<ImportPlan>;
+  /**
+   * Adds a backup's records beside those that are there. Rejects if storage fails, and resolves to
+   * nothing if it is cancelled before the writing begins.
+   */
+  merge(file: Bundle, onProgress: OnProgress, signal: AbortSignal): Promise<ImportPlan | undefined>;
 }
 
 interface Needs {
@@ -135,10 +138,16 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     await showTrimmed(withoutRecord(getState(), ref), [{ ...ref, record }]);
   }
 
-  async function merge(file: Bundle): Promise<ImportPlan> {
+  async function merge(
+    file: Bundle,
+    onProgress: OnProgress,
+    signal: AbortSignal,
+  ): Promise<ImportPlan | undefined> {
     // A file brings its own ids, so it is safe only once every stored key is accounted for.
     const unreadable = await read();
-    const plan = planImport(file, getState(), unreadable, mint);
+    const held = withRecords(getState(), bundled(await stored.provisionalWith(file.patterns)));
+    const plan = await inSlices(planImport(file, held, unreadable, mint), onProgress, signal);
+    if (!plan) return undefined;
     await put(plan.arrivals.map(({ record }) => record));
     await tryToRead();
     return plan;
@@ -163,7 +172,7 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     duplicate: (ref) => attempt('save', () => duplicate(ref)),
     remove: (ref) => attempt('delete', () => remove(ref)),
     restore: (ref) => attempt('undo', () => put(getState().deletions.undoing(ref))),
-    merge: (file) => enqueue(() => merge(file)),
+    merge: (...given) => enqueue(() => merge(...given)),
   };
 }
 

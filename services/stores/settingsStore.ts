@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/model/settings';
+import { createQueue } from '@/services/jobs';
 import type { Notices } from '@/services/notices';
 import type { KeyValueStore } from '@/services/ports';
 import {
@@ -8,7 +9,6 @@ import {
   writeSettings,
   type StoredSettings,
 } from '@/services/storage/storedSettings';
-import { createQueue } from '@/services/queue';
 
 const TOPIC = 'settings';
 const NOT_LOADED = {

@@ -2,10 +2,9 @@ import { writeFile } from 'node:fs/promises';
 
 import fc from 'fast-check';
 
-import { writeBackup } from '@/lib/backup/backupFile';
 import { readPattern, readSequence } from '@/lib/model/readRecord';
 
-import { aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../builders';
+import { aBackup, aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../builders';
 import { open } from './support/app';
 import { canStop, controlsOf, measure } from './support/controls';
 import { doubleTap, tap, touchDrag } from './support/gestures';
@@ -184,7 +183,7 @@ test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async (
   const pick = (options) => options[dice.shift() % options.length];
   const moves = movesOn(page, pick);
   const bag = Object.entries(moves).flatMap(([name, [weight]]) => Array(weight).fill(name));
-  const buffer = Buffer.from(writeBackup({ patterns, sequences }));
+  const buffer = Buffer.from(aBackup({ patterns, sequences }));
   const trail = [];
   let stored = { patterns, sequences };
 

@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 
-import { readBackup as readBeside, writeBackup } from '@/lib/backup/backupFile';
+import { atOnce } from '@/dev/scores/reading';
+import { readBackup as readBeside } from '@/lib/backup/backupFile';
 import { anyDamageTo } from '@/tests/arbitraries';
+import { aBackup } from '@/tests/builders';
 import backup from '@/tests/fixtures/version2/backup.json';
 
-const readBackup = (file) => readBeside(file, () => undefined);
+const readBackup = (file) => atOnce(readBeside(file, () => undefined));
 const { patterns } = backup;
 const [plain] = patterns;
 const text = JSON.stringify(backup);
@@ -22,7 +24,7 @@ test.each([
   ['another order of keys', JSON.stringify(backup, reverseKeys)],
   ['a field that we do not know', altered({ note: 'for Monday' })],
 ])('a backup with %s reads the same', (_, variant) => {
-  expect(JSON.parse(writeBackup(readBackup(variant).value))).toEqual(backup);
+  expect(JSON.parse(aBackup(readBackup(variant).value))).toEqual(backup);
 });
 
 test('a blank name gets a sensible one', () => {
@@ -65,7 +67,7 @@ test('a backup damaged in any way gives valid records or names the cause', () =>
     fc.property(anyDamageTo(text), (damaged) => {
       const result = readBackup(damaged);
       if (result.ok)
-        expect(readBackup(writeBackup(result.value)).value).toEqual({
+        expect(readBackup(aBackup(result.value)).value).toEqual({
           ...result.value,
           leftOut: [],
         });

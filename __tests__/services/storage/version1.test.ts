@@ -111,10 +111,14 @@ describe('a span that began at the tempo of its pattern', () => {
     expect(await (await app.restart()).hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
   });
 
-  test('gets it as soon as a backup repairs that pattern', async () => {
-    const storage = storageWith({ ...slow, beats: [] }, fast, piece);
+  test.each([
+    ['repairs', [{ ...slow, beats: [] }]],
+    ['brings back', []],
+  ])('gets it as soon as a backup %s that pattern, and is not added again', async (_, remains) => {
+    const storage = storageWith(...remains, fast, piece);
     const app = await launchOn(storage);
     await app.importText(JSON.stringify({ ...backup, patterns: [slow, fast], sequences: [piece] }));
+    expect(app.names()).toEqual(['Fast', 'Piece', 'Slow']);
     expect(await app.hear(app.named('Piece'))).toEqual([0, 1, 2, 3]);
   });
 

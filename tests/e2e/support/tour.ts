@@ -1,6 +1,13 @@
-import { writeBackup } from '@/lib/backup/backupFile';
-
-import { aLayer, aLink, aMark, aPattern, aSection, aSequence, aStep } from '../../builders';
+import {
+  aBackup,
+  aLayer,
+  aLink,
+  aMark,
+  aPattern,
+  aSection,
+  aSequence,
+  aStep,
+} from '../../builders';
 import { fermata, musicXml, note, words } from '../../scoreFiles';
 import { button, enter, field, open, sheet, tab, toggle } from './app';
 import { importFile, rowAction } from './libraryActions';
@@ -81,10 +88,10 @@ export const TOURS = {
     await button(page, 'OK').tap({ trial: true });
     await look('refused import');
     await button(page, 'OK').tap();
-    await importFile(page, writeBackup({ ...stored, settings: { version: 1, countInBars: 2 } }));
-    await button(page, 'Use its settings').waitFor();
+    await importFile(page, aBackup({ ...stored, settings: { version: 1, countInBars: 2 } }));
+    await button(page, 'Use its settings').tap({ trial: true });
     await look('summary of a backup');
-    await button(page, 'Keep my settings').tap();
+    await button(page, 'OK').tap();
     await importFile(page, musicXml([words('I. Lento') + fermata(4), note(4), [1, note(4)]]));
     await button(page, 'Add 2 sequences').tap({ trial: true });
     await look('preview of a score');
