@@ -66,7 +66,10 @@ export const precedingIn = cached(({ written, patterns }: Program) =>
 );
 
 /** A link at the tempo of a missing pattern has no bearing on any bar. */
-function withoutSilentLinks(sections: readonly Section[], { findPattern }: Patterns): Section[] {
+function withoutSilentLinks(
+  sections: readonly Section[],
+  { findPattern }: Patterns,
+): readonly Section[] {
   return mapSteps(sections, (step) =>
     step.tempo === 'pattern' && !gridsOf(step, findPattern) ? [] : step,
   );

@@ -7,7 +7,7 @@ import { stepById } from '@/lib/timing/program';
 
 import { precedingSteps, programToEdit, type EditContext } from './context';
 import { withPortions } from './keepingTempos';
-import { countedUpTo } from './numbering';
+import { numberedAfterInsert } from './numbering';
 import { withPulseStatedFor } from './ownPulse';
 import { portionBeside, portionsOf, steadyPortion, type Portion } from './portions';
 import { startOf } from './runs';
@@ -31,7 +31,7 @@ export function withInserted(
   const before = withPulseStatedFor(new Map([[neighbourId, parts]]), sequence, context);
 
   const placed = spliced(before, added, place, context.mint);
-  const edited = { ...before, sections: countedUpTo(stepsOf(before)[0], placed) };
+  const edited = { ...before, sections: numberedAfterInsert(stepsOf(before)[0], placed) };
   const [first] = steps;
   if (!first) return edited;
 

@@ -4,7 +4,15 @@ import { compareAt, STEP_START, type TempoMark } from '@/lib/model/tempo';
 
 import { programToEdit, type Patterns } from './context';
 import { keepingTempos, withPortions } from './keepingTempos';
-import { comparePoints, markPointOf, stretchAt, stretchBefore, type Point } from './points';
+import {
+  comparePoints,
+  markAt,
+  markPointOf,
+  stretchAt,
+  stretchBefore,
+  stretchesOf,
+  type Point,
+} from './points';
 import { portionsOf } from './portions';
 import { findStep, withMarks, withStep } from './steps';
 
@@ -21,12 +29,14 @@ export function withMark(
   if (step.tempo === 'pattern')
     return keepingTempos(sequence, withMarkAt(sequence, point, mark), context);
   const isNew = marksOf(step).every(({ at }) => compareAt(at, mark.at) !== 0);
-  return withMarkAt(isNew ? withNextPulseStated(sequence, point, context) : sequence, point, mark);
+  const before = isNew ? withNextPulseStated(sequence, point, context) : sequence;
+  return withMarkReplaced(before, point, mark, context);
 }
 
 /** A link that no other mark would cover goes back to its pattern's tempo. */
 export function withoutMark(sequence: Sequence, point: Point, context: Patterns): Sequence {
-  const unmarked = withMarkAt(withNextPulseStated(sequence, point, context), point, undefined);
+  const before = withNextPulseStated(sequence, point, context);
+  const unmarked = withMarkReplaced(before, point, undefined, context);
   const step = findStep(unmarked, point.stepId)?.step;
   const isBareLink = step && !step.tempo && step.bar.every(isLink);
   return isBareLink && !stretchBefore(programToEdit(sequence, context), point)?.mark
@@ -69,10 +79,31 @@ export function withMarkAt(
   });
 }
 
-/** A later figure that names no note keeps counting the same, whatever comes or goes here. */
+/** An `a tempo` that loses its ramp takes the tempo left there, not that of some earlier ramp. */
+function withMarkReplaced(
+  sequence: Sequence,
+  point: Point,
+  mark: TempoMark | undefined,
+  context: Patterns,
+): Sequence {
+  const before = programToEdit(sequence, context);
+  let edited = withMarkAt(sequence, point, mark);
+  if (mark?.ramp || !markAt(before, point)?.ramp) return edited;
+  const after = programToEdit(edited, context);
+  const [lost, left] = [stretchAt(before, point), stretchAt(after, point)];
+  for (const stretch of stretchesOf(before)) {
+    const stands = stretch.returnsTo === lost && markPointOf(stretch);
+    if (!stands || !left || stretchAt(after, stands)?.ramp.from === left.ramp.from) continue;
+    const figure = { at: stands.at, start: left.ramp.from, pulse: left.pulse };
+    edited = withMarkAt(edited, stands, { ...stretch.mark, ...figure });
+  }
+  return edited;
+}
+
+/** The next figure may name no note. It is given one, so that a change here does not recount it. */
 function withNextPulseStated(sequence: Sequence, point: Point, context: Patterns): Sequence {
   const program = programToEdit(sequence, context);
-  for (const { stretch } of program.steps.items.flatMap(({ spans }) => spans)) {
+  for (const stretch of stretchesOf(program)) {
     const [{ mark, pulse }, stands] = [stretch, markPointOf(stretch)];
     if (!mark || !stands || comparePoints(program, stands, point) <= 0) continue;
     if (mark.pulse || typeof mark.start === 'string') break;

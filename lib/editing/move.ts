@@ -24,7 +24,7 @@ export function withStepMoved(
   if (!found || !sequence.sections.some(({ id }) => id === to.sectionId)) return sequence;
   if (found.section.id === to.sectionId && found.index === to.index) return sequence;
   const sections = numberedAfterMove(
-    stepId,
+    [found.step],
     sequence.sections,
     reordered(sequence.sections, found, to),
   );
@@ -52,8 +52,9 @@ export function withSectionMoved(
   const moved = sequence.sections.find(({ id }) => id === sectionId);
   if (!moved) return sequence;
   const others = sequence.sections.filter((section) => section !== moved);
-  const sections = insertAt(others, Math.max(0, index), moved);
-  if (sections.indexOf(moved) === sequence.sections.indexOf(moved)) return sequence;
+  const order = insertAt(others, Math.max(0, index), moved);
+  if (order.indexOf(moved) === sequence.sections.indexOf(moved)) return sequence;
+  const sections = numberedAfterMove(moved.steps, sequence.sections, order);
   const portions = portionsOf(programToEdit(sequence, context));
   for (const { id } of moved.steps) {
     const own = portions.get(id);

@@ -4,8 +4,11 @@ import { sum } from '@/lib/numbers';
 
 import { findStep, mapSteps } from './steps';
 
-/** The next step takes over a bar number, so that an excerpt does not fall back to bar 1. */
-export function takenOut(sections: readonly Section[], leaves: (step: Step) => boolean): Section[] {
+/** Takes steps out. Each hands its bar number on, so that an excerpt does not fall back to bar 1. */
+export function numberedWithout(
+  sections: readonly Section[],
+  leaves: (step: Step) => boolean,
+): readonly Section[] {
   let vacant: number | undefined;
   return mapSteps(sections, (step) => {
     const barNumber = step.barNumber ?? vacant;
@@ -15,8 +18,11 @@ export function takenOut(sections: readonly Section[], leaves: (step: Step) => b
   });
 }
 
-/** Bars that came to stand above a numbered opening count up to it, where there is room. */
-export function countedUpTo(opening: Step | undefined, sections: readonly Section[]): Section[] {
+/** Two bars inserted above an `opening` at bar 142 become 140 and 141. */
+export function numberedAfterInsert(
+  opening: Step | undefined,
+  sections: readonly Section[],
+): readonly Section[] {
   const steps = stepsOf({ sections });
   const index = steps.findIndex(({ barNumber }) => barNumber !== undefined);
   const bars = sum(steps.slice(0, index).map(({ pickup, repeats }) => (pickup ? 0 : repeats)));
@@ -26,20 +32,21 @@ export function countedUpTo(opening: Step | undefined, sections: readonly Sectio
   );
 }
 
-/** A moved step leaves its number to the next. Moved to the top, it takes over the first one's. */
+/** Moved steps leave their number to the next. Moved to the top, they take over the first one's. */
 export function numberedAfterMove(
-  stepId: string,
+  moved: readonly Step[],
   before: readonly Section[],
   after: readonly Section[],
 ): readonly Section[] {
   const [old, now] = [stepsOf({ sections: before }), stepsOf({ sections: after })];
-  const row = old.findIndex(({ id }) => id === stepId);
-  if (now[row]?.id === stepId) return after;
-  const left = handedOn(after, stepId, old[row + 1]?.id);
-  return now[0]?.id === stepId ? handedOn(left, old[0]?.id, stepId) : left;
+  const firstId = moved[0]?.id;
+  const row = old.findIndex(({ id }) => id === firstId);
+  if (now[row]?.id === firstId) return after;
+  const left = handedOn(after, firstId, old[row + moved.length]?.id);
+  return now[0]?.id === firstId ? handedOn(left, old[0]?.id, firstId) : left;
 }
 
-/** Unless the heir has a number of its own. */
+/** Gives the bar number of one step to another, unless that has its own. */
 function handedOn(sections: readonly Section[], ownerId = '', heirId = ''): readonly Section[] {
   const [owner, heir] = [ownerId, heirId].map((id) => findStep({ sections }, id)?.step);
   const barNumber = owner?.barNumber;

@@ -41,6 +41,11 @@ export function markPointOf({ stepId, mark }: Stretch): Point | undefined {
   return stepId !== undefined && mark ? { stepId, at: mark.at } : undefined;
 }
 
+/** In the order of the piece. */
+export function stretchesOf({ steps }: Program): Set<Stretch> {
+  return new Set(steps.items.flatMap(({ spans }) => spans.map(({ stretch }) => stretch)));
+}
+
 export function stretchAt(program: Program, { stepId, at }: Point): Stretch | undefined {
   const step = stepById(program, stepId);
   return step && tempoOn(step, at.bar, at.beat).stretch;

@@ -1,15 +1,18 @@
 import { isNonEmpty } from '@/lib/lists';
-import { newSection, stepsOf, usesPattern, type Sequence } from '@/lib/model/sequence';
-import { isLink, marksOf, type BarPart, type Step } from '@/lib/model/step';
+import { newSection, usesPattern, type Sequence } from '@/lib/model/sequence';
+import { isLink, type BarPart, type Step } from '@/lib/model/step';
 
-import { programToEdit, type EditContext, type Patterns } from './context';
-import { withPortions } from './keepingTempos';
-import { takenOut } from './numbering';
-import { fixed, portionsOf } from './portions';
+import type { EditContext, Patterns } from './context';
+import { keepingTempos } from './keepingTempos';
+import { numberedWithout } from './numbering';
 import { mapSteps } from './steps';
 
 export function withoutStep(sequence: Sequence, stepId: string, context: Patterns): Sequence {
-  return without(sequence, sequence, ({ id }) => id === stepId, context);
+  return keepingTempos(
+    sequence,
+    withoutSteps(sequence, ({ id }) => id === stepId),
+    context,
+  );
 }
 
 /** A sequence that loses its only section gets an empty one. */
@@ -19,9 +22,10 @@ export function withoutSection(
   context: EditContext,
 ): Sequence {
   const steps = new Set(sequence.sections.find(({ id }) => id === sectionId)?.steps);
-  const emptied = without(sequence, sequence, (step) => steps.has(step), context);
-  const sections = emptied.sections.filter(({ id }) => id !== sectionId);
-  return { ...emptied, sections: isNonEmpty(sections) ? sections : [newSection(context.mint, [])] };
+  const emptied = withoutSteps(sequence, (step) => steps.has(step));
+  const others = emptied.sections.filter(({ id }) => id !== sectionId);
+  const sections = isNonEmpty(others) ? others : [newSection(context.mint, [])];
+  return keepingTempos(sequence, { ...sequence, sections }, context);
 }
 
 /**
@@ -35,28 +39,18 @@ export function withoutPattern(sequence: Sequence, patternId: string, context: P
     const bar = step.bar.filter(stays);
     return isNonEmpty(bar) && bar.length < step.bar.length ? { ...step, bar } : step;
   });
-  return without(sequence, { ...sequence, sections }, ({ bar }) => !bar.some(stays), context);
+  const edited = withoutSteps({ ...sequence, sections }, ({ bar }) => !bar.some(stays));
+  return keepingTempos(sequence, edited, context);
 }
 
-function without(
-  before: Sequence,
-  edited: Sequence,
-  leaves: (step: Step) => boolean,
-  context: Patterns,
-): Sequence {
-  const portions = portionsOf(programToEdit(before, context));
-  // An `a tempo` that loses its ritardando must not return to that of some earlier passage.
-  stepsOf(edited).forEach((step, index, steps) => {
-    const above = steps[index - 1];
-    if (marksOf(step)[0]?.start === 'aTempo' && above && leaves(above)) {
-      portions.set(step.id, fixed(portions.get(step.id) ?? []));
-    }
-  });
-  const remaining = takenOut(edited.sections, leaves);
+/** An unnamed section goes with its last step, unless it is the only one. */
+function withoutSteps(sequence: Sequence, leaves: (step: Step) => boolean): Sequence {
+  const remaining = numberedWithout(sequence.sections, leaves);
   const wanted = remaining.filter(
     (section, index) =>
-      section.name !== undefined || section.steps.length > 0 || section === edited.sections[index],
+      section.name !== undefined ||
+      section.steps.length > 0 ||
+      section === sequence.sections[index],
   );
-  const sections = wanted.length > 0 ? wanted : remaining.slice(0, 1);
-  return withPortions({ ...edited, sections }, portions, context);
+  return { ...sequence, sections: wanted.length > 0 ? wanted : remaining.slice(0, 1) };
 }

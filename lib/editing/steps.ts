@@ -21,15 +21,16 @@ export function findStep(
   return undefined;
 }
 
-/** Puts any number of steps in the place of each. A section that is unchanged keeps its identity. */
+/** Puts any number of steps in the place of each. Whatever is unchanged keeps its identity. */
 export function mapSteps(
   sections: readonly Section[],
   change: (step: Step) => Step | readonly Step[],
-): Section[] {
-  return sections.map((section) => {
+): readonly Section[] {
+  const changed = sections.map((section) => {
     const steps = section.steps.flatMap((step) => change(step));
     return areSame(steps, section.steps) ? section : { ...section, steps };
   });
+  return areSame(changed, sections) ? sections : changed;
 }
 
 /** Changes what is written and no more. An edit that can move a tempo needs `keepingTempos`. */

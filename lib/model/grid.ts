@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { cached } from '@/lib/cached';
 import { times } from '@/lib/lists';
 import { sum } from '@/lib/numbers';
 
@@ -40,9 +41,19 @@ export function accentsOfGroups(groups: readonly number[]): Accent[] {
   ]);
 }
 
+/** The thousands of bars of a long piece share a few of these. */
+const beatsByGroups = new Map<string, readonly Beat[]>();
+
+function plainBeats(groups: readonly number[]): readonly Beat[] {
+  const key = groups.join();
+  const beats = beatsByGroups.get(key) ?? accentsOfGroups(groups).map(plainBeat);
+  beatsByGroups.set(key, beats);
+  return beats;
+}
+
 /** A grid whose accents follow from its groups. */
 export function plainGrid(groups: readonly number[], beatUnit: number): Grid {
-  return { beatUnit, groups, beats: accentsOfGroups(groups).map(plainBeat) };
+  return { beatUnit, groups, beats: plainBeats(groups) };
 }
 
 /** The rhythm alone, as of a pattern that a step is to own. */
@@ -59,10 +70,14 @@ export function signatureOf({ beats, beatUnit }: Grid): string {
 export type ShortGrid = Omit<Grid, 'beats'> & { readonly beats?: readonly (Beat | Accent)[] };
 
 export function shortGrid(grid: Grid): ShortGrid {
-  const beats = grid.beats.map((beat) => (isPlainBeat(beat) ? beat.accent : beat));
-  const followGroups = accentsOfGroups(grid.groups).every((accent, at) => accent === beats[at]);
+  const beats = shortBeats(grid.beats);
+  const followGroups = plainBeats(grid.groups).every(({ accent }, at) => accent === beats[at]);
   return { ...gridOf(grid), beats: followGroups ? undefined : beats };
 }
+
+const shortBeats = cached((beats: readonly Beat[]) =>
+  beats.map((beat) => (isPlainBeat(beat) ? beat.accent : beat)),
+);
 
 const plainBeatSchema = v.pipe(accentSchema, v.transform(plainBeat));
 const shortBeatSchema = v.lazy((beat) => (typeof beat === 'string' ? plainBeatSchema : beatSchema));
@@ -71,7 +86,7 @@ export const shortGridSchema = v.pipe(
   v.object({ ...gridSchema.entries, beats: v.optional(listOf(shortBeatSchema, BEATS)) }),
   v.transform((short): Grid => ({
     ...short,
-    beats: short.beats ?? plainGrid(short.groups, short.beatUnit).beats,
+    beats: short.beats ?? plainBeats(short.groups),
   })),
   v.check(groupsFit, GROUPS_MUST_FIT),
 );

@@ -106,7 +106,10 @@ export function markedSpans({ id, spans }: ProgramStep): Span[] {
 /** The marks that stand in a step, or else the tempo from its first beat to its last bar line. */
 function stepTempoLabel(step: ProgramStep): string {
   const marks = markedSpans(step);
-  if (marks.length > 0) return joinedByDots(...marks.map((span) => markLabel(step, span)));
+  const [first, ...later] = marks;
+  if (first && later.length > 1)
+    return joinedByDots(markLabel(step, first), counted(later.length, 'more mark'));
+  if (first) return joinedByDots(...marks.map((span) => markLabel(step, span)));
   const [opening, grid] = [openingTempo(step), step.grids[0]];
   const pulse = step.atPatternTempo && isPattern(grid) ? grid.pulse : opening.pulse;
   return tempoLabel(figureOf(opening), figureOf(closingTempo(step)), pulse);

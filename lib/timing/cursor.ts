@@ -15,7 +15,7 @@ import {
 import type { Plan, Skip } from './practice';
 import { stepById, type Program, type ProgramSection } from './program';
 import { asPlayed, withEdits, type ProgramStep } from './programStep';
-import { barAfterSplit } from './splitSteps';
+import { areOneStep, barAfterSplit, opensWithin } from './splitSteps';
 import { closingTempo } from './tempo';
 import type { Arrival } from './trainers';
 import type { Bpm } from './units';
@@ -29,9 +29,9 @@ export interface Cursor {
   /** Beats since the step began, which is where a polymetre stands in its cycle. */
   readonly beatsBefore: number;
   readonly pass: Pass;
-  readonly stepsPlayed: Played;
-  readonly sectionsPlayed: Played;
-  /** How many steps have ended since Play. */
+  readonly stepsPlayed: Played<ProgramStep>;
+  readonly sectionsPlayed: Played<ProgramSection>;
+  /** Numbers each playing of a step since Play, so that a skip or Go applies to one only. */
   readonly visit: number;
   readonly arrival: Arrival;
 }
@@ -176,7 +176,7 @@ function nextStepOfPass(from: Cursor, plan: Plan): Cursor | undefined {
   const section = itemOf(plan.program.sections, pass.sectionId);
   if (!section) return undefined;
   const lastSeenIn = itemOf(from.program.sections, pass.sectionId)?.steps ?? played.list;
-  const current = { id: from.step.id, played, lastSeenIn };
+  const current = { id: from.step.id, played, lastSeenIn, isSplitFrom: areOneStep };
   const step = nextItem(section.steps, current, dueOn(pass, section, plan));
   if (!step) return undefined;
   const next = enter(section, { pass, step }, closingTempo(from.step).bpm, from, plan);
@@ -199,7 +199,8 @@ function nextSection(from: Cursor, plan: Plan): Cursor | undefined {
   const entryOf = (section: ProgramSection): Entry | undefined =>
     entryFrom(firstPass(section, from.visit + 1, bpm), section, plan);
   const played = from.sectionsPlayed;
-  const current = { id: from.pass.sectionId, played, lastSeenIn: from.program.sections };
+  const lastSeenIn = from.program.sections;
+  const current = { id: from.pass.sectionId, played, lastSeenIn, isSplitFrom: opensWithin };
   const section = nextItem(sections, current, (candidate) => entryOf(candidate) !== undefined);
   const entry = section && entryOf(section);
   if (!entry) return undefined;

@@ -6,7 +6,7 @@ import type { FindPattern, Pattern } from '@/lib/model/pattern';
 import { lastPassOf, linkedPatternIds, type Section, type Sequence } from '@/lib/model/sequence';
 import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
 
-import { indexed, itemOf, type List } from './order';
+import { indexed, itemOf, mapItems, type List } from './order';
 import { haveSameBar, haveSameTempo, isSameMusic, type ProgramStep } from './programStep';
 import { pulsesTo, type Bars } from './tempo';
 import { arePatterns, tempoMapOf } from './tempoMap';
@@ -31,9 +31,12 @@ export interface Program {
   readonly barCount: number;
 }
 
+/** An edit checks its result by compiling it. Playback and the next edit then need the same. */
+let lastCompiled: Program | undefined;
+
 /**
  * `previous` is the program of the same sequence before an edit. It comes back as it is if nothing
- * that is heard has changed.
+ * that is heard or listed has changed.
  */
 export function sequenceProgram(
   piece: Piece,
@@ -41,13 +44,19 @@ export function sequenceProgram(
   previous?: Program,
 ): Program {
   if (previous && isProgramOf(piece, findPattern, previous)) return previous;
-  const { sections, loop, carryTempo } = piece;
+  if (!lastCompiled || !isProgramOf(piece, findPattern, lastCompiled)) {
+    lastCompiled = compile(piece, findPattern);
+  }
+  return previous ? withRevisions(lastCompiled, previous) : lastCompiled;
+}
+
+function compile({ sections, loop, carryTempo }: Piece, findPattern: FindPattern): Program {
   const barOf = cached((step: Step) => heardGrids(step, findPattern));
   const tempos = tempoMapOf(sections, barOf, carryTempo);
-  const steps: Revisable[] = [];
+  const steps: ProgramStep[] = [];
   let [stepCount, barCount, nextBar] = [0, 0, 1];
 
-  function compile(written: Step, sectionId: string): void {
+  function addStep(written: Step, sectionId: string): void {
     const { id, repeats, pickup, barNumber: firstBar = nextBar } = written;
     stepCount += 1;
     barCount += repeats;
@@ -74,10 +83,10 @@ export function sequenceProgram(
 
   const compiled = sections.map((section) => {
     const first = steps.length;
-    section.steps.forEach((step) => compile(step, section.id));
+    section.steps.forEach((step) => addStep(step, section.id));
     return { ...section, steps: indexed(steps.slice(first)), lastPass: lastPassOf(section) };
   });
-  const program = {
+  return {
     written: { sections, loop, carryTempo },
     patterns: new Map([...linkedPatternIds(sections)].map((id) => [id, findPattern(id)])),
     sections: indexed(compiled),
@@ -85,8 +94,6 @@ export function sequenceProgram(
     stepCount,
     barCount,
   };
-  if (previous) countRevisions(steps, previous, hasSameForm(program, previous));
-  return program;
 }
 
 export const EMPTY_PROGRAM: Program = sequenceProgram(
@@ -94,9 +101,10 @@ export const EMPTY_PROGRAM: Program = sequenceProgram(
   () => undefined,
 );
 
-/** A lone pattern is a sequence of one endless step. */
+/** A lone pattern is a sequence of one endless step. A new name leaves `previous` as it is. */
 export function patternProgram(pattern: Pattern, previous?: Program): Program {
   const { id } = pattern;
+  if (previous && isSameMusic(previous.patterns.get(id), pattern)) return previous;
   const step: Step = { id, bar: [{ patternId: id }], repeats: Infinity, tempo: 'pattern' };
   const piece = { sections: [{ id, plays: 1, steps: [step] }], loop: true, carryTempo: false };
   return sequenceProgram(previous?.written ?? piece, () => pattern, previous);
@@ -148,20 +156,27 @@ function isProgramOf(
     piece.sections === written.sections &&
     piece.loop === written.loop &&
     piece.carryTempo === written.carryTempo &&
-    [...patterns].every(([id, pattern]) => isSameMusic(pattern, findPattern(id)))
+    [...patterns].every(([id, compiled]) => {
+      const pattern = findPattern(id);
+      return compiled?.name === pattern?.name && isSameMusic(compiled, pattern);
+    })
   );
 }
 
-type Revisable = Omit<ProgramStep, 'revision'> & { revision: number };
-
 /** Where the form stayed as it was, a step's tempo can differ only because it was edited. */
-function countRevisions(steps: readonly Revisable[], previous: Program, sameForm: boolean): void {
-  for (const step of steps) {
-    const before = stepById(previous, step.id);
-    if (!before) continue;
-    const tempoEdited = sameForm && !haveSameTempo(step, before);
-    step.revision = before.revision + Number(tempoEdited || !haveSameBar(step, before));
-  }
+function withRevisions(program: Program, previous: Program): Program {
+  const sameForm = hasSameForm(program, previous);
+  const steps = mapItems(program.steps, (step) => {
+    const before = stepById(previous, step.id) ?? step;
+    const edited = !haveSameBar(step, before) || (sameForm && !haveSameTempo(step, before));
+    const revision = before.revision + Number(edited);
+    return revision === step.revision ? step : { ...step, revision };
+  });
+  const sections = mapItems(program.sections, (section) => ({
+    ...section,
+    steps: mapItems(section.steps, (step) => itemOf(steps, step.id) ?? step),
+  }));
+  return { ...program, steps, sections };
 }
 
 /** The same steps in the same order, each as long and played as often. */

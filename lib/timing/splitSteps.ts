@@ -1,7 +1,7 @@
 import { sum } from '@/lib/numbers';
 
 import type { BarRef } from './barNumbers';
-import { stepById, type Program } from './program';
+import { stepById, type Program, type ProgramSection } from './program';
 import type { ProgramStep } from './programStep';
 
 /**
@@ -24,9 +24,19 @@ export function barAfterSplit(bar: BarRef, before: Program, after: Program): Bar
   return undefined;
 }
 
+/** Whether two steps are the same, or parts of one that was split. */
+export function areOneStep(one: ProgramStep, other: ProgramStep): boolean {
+  return (one.written.splitFrom ?? one.id) === (other.written.splitFrom ?? other.id);
+}
+
+/** Whether a section opens with a step of `old`, as the lower half of a split does. */
+export function opensWithin({ steps }: ProgramSection, old: ProgramSection): boolean {
+  const [first] = steps.items;
+  return first !== undefined && old.steps.items.some((step) => areOneStep(step, first));
+}
+
 function partsOf(step: ProgramStep, { steps }: Program): ProgramStep[] {
-  const wholeOf = ({ id, written }: ProgramStep): string => written.splitFrom ?? id;
-  return steps.items.filter((part) => wholeOf(part) === wholeOf(step));
+  return steps.items.filter((part) => areOneStep(part, step));
 }
 
 function barsIn(steps: readonly ProgramStep[]): number {

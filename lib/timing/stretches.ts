@@ -17,8 +17,7 @@ export interface OpenStretch extends Stretch {
   ramp: Ramp;
   pulses: number;
   clamped?: boolean;
-  /** Where `a tempo` returns to: the first of the latest unbroken run of ramps. */
-  firstRamp?: OpenStretch;
+  firstRamp?: Stretch;
 }
 
 /** Where the latest bar ended. */
@@ -29,7 +28,7 @@ export interface Reached {
 }
 
 /** What a relative mark can refer to. */
-export interface Context {
+interface Context {
   readonly opening: OpenStretch;
   readonly inForce: OpenStretch;
   readonly reached: Reached;
@@ -42,7 +41,8 @@ export function tempoReached({ stretch, pulses }: Reached): Bpm {
 export function openStretch(mark: TempoMark, stepId: string, context: Context): OpenStretch {
   const { inForce } = context;
   const pulse = pulseOf(mark, context);
-  const stretch: OpenStretch = { ramp: inForce.ramp, pulse, pulses: 0, stepId, mark };
+  const returnsTo = mark.start === 'aTempo' ? inForce.firstRamp : undefined;
+  const stretch: OpenStretch = { ramp: inForce.ramp, pulse, pulses: 0, stepId, mark, returnsTo };
   const beginsRun = mark.ramp && !continuesRamp(mark, inForce);
   stretch.firstRamp = beginsRun ? stretch : inForce.firstRamp;
   return stretch;

@@ -21,6 +21,10 @@ export interface Stretch {
   readonly mark?: TempoMark;
   /** The mark is relative, and what it came to lay outside the limits. */
   readonly clamped?: boolean;
+  /** The first of the latest unbroken run of ramps. A later `a tempo` returns to its start. */
+  readonly firstRamp?: Stretch;
+  /** If the mark is `a tempo`, the ramp whose start it returns to. */
+  readonly returnsTo?: Stretch;
 }
 
 /** The part of a stretch that lies in one step. */

@@ -32,6 +32,7 @@ export interface StepTempo {
 /** Undefined for a step that cannot be played. */
 type GridsOf = (step: Step) => NonEmpty<Grid | Pattern> | undefined;
 
+/** How far the piece has been read. */
 interface Reading {
   readonly inForce: OpenStretch;
   /** How much of the stretch in force has passed. */
@@ -81,16 +82,16 @@ export function tempoMapOf(
     return tempo;
   }
 
+  /** To later marks a link is one stretch, however many patterns it has. Its end tempo then holds. */
   function readLink(step: Step, patterns: NonEmpty<Pattern>): void {
     const tempo = begin(step);
-    const { ramp, firstRamp } = here.inForce;
-    const common = { ramp, pulses: 0, stepId: step.id };
+    const common = { ramp: here.inForce.ramp, pulses: 0, stepId: step.id };
     const whole: OpenStretch = { ...common, pulse: countedNote(patterns[0]) };
-    const after: OpenStretch = { ...common, pulse: countedNote(lastOf(patterns)) };
-    after.firstRamp = patterns.some(({ rampEnabled }) => rampEnabled) ? whole : firstRamp;
+    const firstRamp = patterns.some((one) => one.rampEnabled) ? whole : here.inForce.firstRamp;
+    const after: OpenStretch = { ...common, pulse: countedNote(lastOf(patterns)), firstRamp };
     afterwards.push(() => {
       const spans = patternSpans(patterns, carryTempo, tempo.reached);
-      tempo.spans = [...spans];
+      tempo.spans = spans.map((span) => ({ ...span, stretch: { ...span.stretch, firstRamp } }));
       after.ramp = steadyRamp(lastOf(spans).stretch.ramp.to);
       whole.ramp = { ...after.ramp, from: spans[0].stretch.ramp.from };
     });
@@ -129,7 +130,7 @@ export function tempoMapOf(
     else readBars(step, grids);
   }
 
-  /** An ending that leads back to the repeat is a side road: what follows goes on from before it. */
+  /** A mark in any ending but the last stops with it: the next bar goes on from before that ending. */
   function readPassesAlike(section: Section): void {
     const lastPass = lastPassOf(section);
     let ending: { readonly passes: string; readonly before: Reading } | undefined;
@@ -144,6 +145,7 @@ export function tempoMapOf(
     here = ending?.before ?? here;
   }
 
+  /** A ramp that covers a whole section runs on through its passes. */
   function readUnderOneRamp({ steps }: Section, passes: number): void {
     for (const step of steps) marksOf(step).forEach((mark) => readMark(mark, step));
     const { inForce: stretch, pulses: start } = here;

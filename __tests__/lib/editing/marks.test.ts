@@ -13,6 +13,14 @@ test('relative marks follow a corrected tempo', () => {
   expect(tempos(mark('q=120 A q.=q B q.=q C', 'A', { start: 90 }))).toBe('A 90, B 60, C 40');
 });
 
+test('an `a tempo` that loses its ritardando does not return to an earlier passage', () => {
+  const text = 'q=60>80 A q=120 B >90 C aTempo D';
+  const steady = 'A 60, B 120, C 120, D 120';
+  expect(tempos(withoutMark(piece(text), point('C'), context))).toBe(steady);
+  expect(tempos(mark(text, 'C', {}))).toBe(steady);
+  expect(stepOf(mark('q=120 B >90 C aTempo D', 'C', {}), 'D').tempo[0].start).toBe('aTempo');
+});
+
 test('a mark holds until the next, which keeps the note that it counted', () => {
   const added = mark('q=60 A B C 100 D', 'B', { start: 200, pulse: '1/8' });
   expect(tempos(added)).toBe('A 60, B e200, C e200, D 100');

@@ -8,7 +8,7 @@ import {
   withSectionName,
   withSectionSplit,
 } from '@/lib/editing/sections';
-import { context, form, marked, piece, stepOf, tempos } from '@/tests/letters';
+import { context, form, marked, piece, programOf, stepOf, tempos } from '@/tests/letters';
 
 test.each([
   ['q=60 A | B q=144 C | D', 's3', 0, 'D 144, A 60, B 60, C 144'],
@@ -24,6 +24,14 @@ test('a song with one tempo still has one mark after its sections change places'
   expect(marked(withSectionMoved(piece('q=96 A | B | C'), 's3', 0, context))).toBe('C');
 });
 
+test.each([
+  ['s2', 0],
+  ['s1', 1],
+])('an excerpt keeps its numbers when section %s moves to place %i', (id, index) => {
+  const moved = withSectionMoved(piece('A B | C', { A: { barNumber: 142 } }), id, index, context);
+  expect(programOf(moved).steps.items.map(({ firstBar }) => firstBar)).toEqual([142, 143, 144]);
+});
+
 test('a modulation within a moved section stays a modulation', () => {
   const before = piece('q=120 A | B q.=q C | q=60 D');
   expect(stepOf(withSectionMoved(before, 's2', 2, context), 'C')).toBe(stepOf(before, 'C'));
@@ -32,6 +40,7 @@ test('a modulation within a moved section stays a modulation', () => {
 test.each([
   ['q=60 A | B q=144 C | D', 'A 60, B 60, C 144, + 60, + 144, D 144'],
   ['q=120 A | q.=q B | C', 'A 120, B 80, + 80, C 80'],
+  ['q=120>60 A | B | aTempo C', 'A 120, B 90, + 90, C 120'],
   ['q=120>60 A | B | C', 'A 120, B 100, + 100, C 80'],
 ])('in "%s", a copy of the middle section keeps its tempos', (text, expected) => {
   expect(tempos(withSectionDuplicated(piece(text), 's2', context))).toBe(expected);

@@ -85,6 +85,18 @@ describe.each(
       ['move B to the top', move('B', 0), 'B 120 90, A 120, C 60'],
     ],
     'q=120>60 A q=90 B >70 C aTempo D': [['remove C', remove('C'), 'A 120, B 90, D 90']],
+    'q=60>80 A q=120 B >90 C aTempo D': [
+      ['move the rit. away', move('C', 3), 'A 60, B 120, D 120, C 120'],
+      [
+        'insert q=100 X after B',
+        insert('q=100 X', { after: 'B' }),
+        'A 60, B 120, X 100, C 100, D 100',
+      ],
+    ],
+    'R q=120 B >90 C aTempo D': [['remove C', remove('C'), 'R 60, B 120, D 120']],
+    'q=120 A >60 B C aTempo D': [
+      ['cut the rit. in two', insert('L', { after: 'B' }), 'A 120, B 120, L 90, C 90, D 120'],
+    ],
     'q=60 A S B': [
       ['remove the link', remove('S'), 'A 60, B q.80'],
       ['move the link to the top', move('S', 0), 'S q.80, A 60, B q.80'],

@@ -78,6 +78,19 @@ test("a link shows its pattern's name and tempo, or that it cannot be read", () 
   ]);
 });
 
+test('a link shows the new name of a renamed pattern', () => {
+  const [pattern, name] = [aPattern(), 'Waltz'];
+  const sequence = aSequence([aLink(pattern)]);
+  const before = sequenceProgram(sequence, () => pattern);
+  const after = sequenceProgram(sequence, () => ({ ...pattern, name }), before);
+  expect(stepLabels(stepsOf(sequence)[0], after).title).toBe(name);
+});
+
+test('a step in rubato shows its first mark, and counts the others', () => {
+  const tempo = [66, 70, 64, 58].map((start, beat) => aMark({ start, beat }));
+  expect(rowsOf([aStep('4/4', { tempo })])[0].tempo).toBe('♩ = 66 · 3 more marks');
+});
+
 test('an ending names its passes, and says when its section stops short of them', () => {
   const endings = [[1, 2], [3], [4]].map((onPasses) => aStep('4/4', { onPasses }));
   const remarks = rowsOf([aSection(endings, { plays: 3 })]).map((row) => row.remarks);

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { withStepSplit } from '@/lib/editing/bars';
 import { withPlays, withSectionJoined, withSectionSplit } from '@/lib/editing/sections';
 import { aMark, aSection, aSequence, aStep } from '@/tests/builders';
 import { opened, playing } from '@/tests/player';
@@ -95,6 +96,21 @@ describe('in play', () => {
     expect(await heardAfter(time, edit, [section('AB', 2), section('C'), section('D')])).toBe(
       heard,
     );
+  });
+
+  test('splitting a step or a section that has played does not send the music back', async () => {
+    const splitSection = (player) => player.editSequence(withSectionSplit, 'B');
+    const sections = [section('AB'), section('C'), section('D')];
+    expect(await heardAfter(2.5, splitSection, sections)).toBe('ABCD');
+
+    const splitStep = (player) =>
+      player.editSequence(withStepSplit, { stepId: 'A', repeat: 1 }, 'X');
+    const {
+      steps: [first, ...others],
+      ...whole
+    } = section('ABC');
+    const repeated = { ...whole, steps: [{ ...first, repeats: 2 }, ...others] };
+    expect(await heardAfter(2.5, splitStep, [repeated])).toBe('AABC');
   });
 
   test('a section whose count was changed still leaves by its last ending', async () => {

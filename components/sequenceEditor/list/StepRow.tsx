@@ -148,6 +148,9 @@ const useStyles = themed((palette) => ({
   fermata: { lineHeight: 20 },
   detail: { flexShrink: 1, lineHeight: 16 },
   label: {
+    // A long rehearsal mark gives way before the metre does.
+    flexShrink: 100_000,
+    minWidth: 20,
     paddingHorizontal: SPACE.xs,
     borderWidth: 1.5,
     borderColor: palette.text,
