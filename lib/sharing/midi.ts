@@ -1,7 +1,8 @@
 import { failure, success, type Result } from '@/lib/result';
 import type { Voice } from '@/lib/sound/voices';
+import { barLabel } from '@/lib/text/tileLabels';
 import type { TimedBeat } from '@/lib/timing/beat';
-import { positionOf } from '@/lib/timing/position';
+import { positionOf, type Position } from '@/lib/timing/position';
 import type { Work } from '@/lib/work';
 
 import { inBars, midiBarOf, QUARTER_TICKS, type MidiBar, type MidiBeat } from './midiBars';
@@ -32,16 +33,18 @@ const NOTES: Readonly<Record<Voice, number>> = {
 
 /** A track of tempos, signatures and marks, a track of clicks, and one for each layer. */
 export function* writeMidi(take: Take, title: string, append: Append): Work<Result<void>> {
-  const size = yield* measure(take);
-  if (!size.ok) return size;
+  const duration = yield* measure(take);
+  if (!duration.ok) return duration;
 
   const conductor = openTrack(title);
-  const [ownClicks, layers]: [Track, Track[]] = [openTrack('Click'), []];
-  const [stateSignature, stateTempo] = [signatureWriter(conductor), tempoWriter(conductor)];
+  const ownClicks = openTrack('Click');
+  const layers: Track[] = [];
+  const stateSignature = signatureWriter(conductor);
+  const stateTempo = tempoWriter(conductor);
   let tick = 0;
   for (const heard of inBars(beatsOf(take))) {
     const bar = midiBarOf(heard);
-    if (!bar) return failure(`Bar ${heard[0].bar.cursor.step.firstBar} is too slow for MIDI.`);
+    if (!bar) return failure(tooSlow(positionOf(heard[0], take)));
     stateSignature(tick, bar);
     for (const beat of bar.beats) {
       stateTempo(tick, beat);
@@ -51,7 +54,7 @@ export function* writeMidi(take: Take, title: string, append: Append): Work<Resu
         writeNotes((layers[layer] ??= openTrack(`Layer ${layer + 1}`)), tick, beat, layer);
       });
       tick += beat.ticks;
-      yield beat.heard.end / size.value;
+      yield beat.heard.end / duration.value;
     }
   }
 
@@ -61,11 +64,16 @@ export function* writeMidi(take: Take, title: string, append: Append): Work<Resu
   return success(undefined);
 }
 
+function tooSlow({ barNumber }: Position): string {
+  return `${barLabel(barNumber)} is too slow for MIDI.`;
+}
+
 /** In seconds. */
 function* measure(take: Take): Work<Result<number>> {
   let [clicks, duration] = [0, 0];
   for (const { events, end } of beatsOf(take)) {
-    [clicks, duration] = [clicks + events.length, end];
+    clicks += events.length;
+    duration = end;
     if (clicks > MAX_CLICKS) return failure(TOO_LONG);
     yield 0;
   }

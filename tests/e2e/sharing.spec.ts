@@ -1,9 +1,8 @@
-import { aPattern } from '../builders';
 import { typed } from '../passages';
 import { midiEvents, wavFrames } from '../sharing';
 import { button, enter, open, option, sheet } from './support/app';
-import { evaluatedBy } from './support/evaluated';
 import { openPattern, play, typePassage } from './support/editors';
+import { evaluatedBy } from './support/evaluated';
 import { downloaded, rowAction } from './support/libraryActions';
 import { expect, test } from './support/test';
 

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { parseMidi } from 'midi-file';
 
 import { beatsOf } from '@/lib/sharing/take';
 import { timeAtPhase } from '@/lib/timing/beat';
@@ -171,14 +172,17 @@ function shortened(sequence) {
   return { ...sequence, sections };
 }
 
-test('any piece that is sent out and read back keeps its bar lines within 1 ms', () => {
+test('a piece that is sent out and read back keeps its bar lines within 1 ms', () => {
   fc.assert(
     fc.property(anyRecords, (records) => {
       const take = aTake(shortened(records.at(-1)), { patterns: records });
       const beats = [...beatsOf(take)];
-      fc.pre(beats.length > 0);
+      const file = midiOf(take);
+      // Past ♩ = 3200, one bar can span more tempos than a sequence can, and the import says so.
+      const isTooFast = ({ microsecondsPerBeat }) => microsecondsPerBeat < 6e7 / 3200;
+      fc.pre(beats.length > 0 && !parseMidi(file).tracks[0].some(isTooFast));
       const barEnds = beats.filter((_, at) => !beats[at + 1]?.inBar).map(({ end }) => end);
-      const found = imported(midiOf(take)).heard.map(({ start, length }) => start + length);
+      const found = imported(file).heard.map(({ start, length }) => start + length);
       expectWithin(0.001, found, barEnds);
     }),
   );
