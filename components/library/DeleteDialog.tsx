@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useLibrary, useServices } from '@/components/hooks/services';
+import { useDrafts, useServices } from '@/components/hooks/services';
 import { Dialog } from '@/components/shell/Dialog';
 import { Button } from '@/components/ui/Button';
-import { sequencesUsing } from '@/lib/model/libraryEdits';
-import type { Sequence } from '@/lib/model/sequence';
+import { bundled, type Library, type Music } from '@/lib/model/library';
+import { refTo } from '@/lib/model/libraryEdits';
+import { isSameRecord, type RecordRef } from '@/lib/model/record';
+import { sequenceName, usesPattern } from '@/lib/model/sequence';
 import { counted, listed } from '@/lib/text/labels';
 
 import type { Entry } from './entries';
@@ -18,8 +20,8 @@ interface Props {
 
 export function DeleteDialog({ entry: { subject, name }, onClose }: Props): ReactNode {
   const { library, notices } = useServices();
-  const warning = useLibrary((all) =>
-    warningOf(subject.kind === 'pattern' ? sequencesUsing(all, subject.id) : []),
+  const warning = useDrafts((drafts) =>
+    warningOf(subject, library.state.getState(), drafts.unsaved()),
   );
 
   async function confirm(): Promise<void> {
@@ -37,8 +39,15 @@ export function DeleteDialog({ entry: { subject, name }, onClose }: Props): Reac
   );
 }
 
-function warningOf(users: readonly Sequence[]): string {
-  if (users.length === 0) return 'It will be removed from your library.';
-  const names = users.map(({ name }) => `“${name}”`);
-  return `Used in ${counted(users.length, 'sequence')}: ${listed(names, MOST_NAMED)}. The steps that play it will be removed.`;
+function warningOf(subject: RecordRef, saved: Library, unsaved: readonly Music[]): string {
+  const users = [...bundled(unsaved).sequences, ...saved.sequences.values()].filter(
+    (sequence) => subject.kind === 'pattern' && usesPattern(sequence, subject.id),
+  );
+  const names = [...new Map(users.map((user) => [user.id, `“${sequenceName(user)}”`])).values()];
+  const warning =
+    names.length > 0
+      ? `Used in ${counted(names.length, 'sequence')}: ${listed(names, MOST_NAMED)}. The steps that play it will be removed.`
+      : 'It will be removed from your library.';
+  const hasDraft = unsaved.some((draft) => isSameRecord(subject, refTo(draft)));
+  return hasDraft ? `${warning} Its unsaved changes go too.` : warning;
 }

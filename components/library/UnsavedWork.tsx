@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useDrafts, useServices } from '@/components/hooks/services';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Form } from '@/components/ui/Form';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { refTo } from '@/lib/model/libraryEdits';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import { sequenceName, type Sequence } from '@/lib/model/sequence';
@@ -19,10 +21,16 @@ import { sequenceName, type Sequence } from '@/lib/model/sequence';
 export function UnsavedWork(): ReactNode {
   const inFront = useIsFocused();
   const waiting = useDrafts(useShallow((drafts) => (inFront ? drafts.waiting() : [])));
+  const notKept = useStore(useServices().draftKeeper.state, ({ failing }) => failing);
   if (waiting.length === 0) return null;
 
   return (
     <View role="group" aria-label="Unsaved work" style={styles.work}>
+      {notKept && (
+        <Text variant="caption" tone="danger" aria-live="polite">
+          Storage may be full. Unsaved work lasts only until Aksak closes.
+        </Text>
+      )}
       <Form>
         <Card>
           {waiting.map((draft) => (
@@ -69,4 +77,6 @@ function DraftRow({ draft }: { readonly draft: Pattern | Sequence }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ work: { maxHeight: '35%', marginBottom: SPACE.m } });
+const styles = StyleSheet.create({
+  work: { maxHeight: '35%', gap: SPACE.xs, marginBottom: SPACE.m },
+});

@@ -21,7 +21,13 @@ export function Providers({ services, children }: Props): ReactNode {
   const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   useCommitOnKeyboardHide();
   // Swiped out of Android's Recents, the app loses its screens while its JavaScript runs on.
-  useEffect(() => services.transport.stop, [services]);
+  useEffect(() => {
+    const { transport, drafts } = services;
+    return () => {
+      transport.stop();
+      drafts.setAside(drafts.unsaved());
+    };
+  }, [services]);
   return (
     <ServicesContext value={services}>
       <PaletteContext value={palette}>

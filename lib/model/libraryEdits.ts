@@ -1,6 +1,5 @@
 import { isSequence, type Bundle, type Library, type Music } from './library';
 import type { LibraryRecord, RecordRef } from './record';
-import { usesPattern, type Sequence } from './sequence';
 
 export const EMPTY_LIBRARY: Library = { patterns: new Map(), sequences: new Map() };
 
@@ -14,10 +13,6 @@ export function refTo(record: Music): RecordRef {
 
 export function recordAt(library: Library, { kind, id }: RecordRef): Music | undefined {
   return library[`${kind}s`].get(id);
-}
-
-export function sequencesUsing(library: Library, patternId: string): Sequence[] {
-  return [...library.sequences.values()].filter((sequence) => usesPattern(sequence, patternId));
 }
 
 /** Adds or replaces records. A map that gains nothing keeps its identity. */

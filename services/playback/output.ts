@@ -8,6 +8,7 @@ import type { Notices } from '@/services/notices';
 import type { AudioClock, AudioSession } from '@/services/ports';
 
 const AUDITION_LEAD = 0.05;
+const NOT_STARTED = "Couldn't start the sound. Try again";
 
 /** The audio session and the clock, taken and given up together. */
 export interface Output {
@@ -43,10 +44,11 @@ export function createOutput({ clock, session, settings, notices }: Dependencies
         if (request !== latestRequest) return;
         clock.setVolume(volume);
         await clock.start();
+        notices.withdraw(NOT_STARTED);
         if (request === latestRequest) onReady();
       } catch {
         if (request !== latestRequest) return;
-        notices.post({ tone: 'error', message: "Couldn't start the sound. Try again" });
+        notices.post({ tone: 'error', message: NOT_STARTED, topic: NOT_STARTED });
         onFailure();
       }
     },

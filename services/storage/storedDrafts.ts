@@ -8,14 +8,14 @@ import { sequenceSchema } from '@/lib/model/sequence';
 import { createQueue } from '@/services/jobs';
 import type { KeyValueStore, StoredEntry } from '@/services/ports';
 
-import { keyOf, readTexts, textOf } from './entries';
+import { keyOf, readTexts, refOf, textOf } from './entries';
 
 const PREFIX = 'draft:';
 /** A passage has a key of its own, since its sequence may fill a whole value. */
 const PASSAGE_PREFIX = `${PREFIX}passage:`;
 const PASSAGE_VERSION = 1;
-/** What a draft leaves behind when it gives up its room. */
-const GAVE_WAY = '{}';
+/** Stands in the place of a draft that was emptied to make room. */
+const EMPTIED = '{}';
 
 const passageSchema = v.object({ version: v.literal(PASSAGE_VERSION), text: v.string() });
 const musicSchema = v.union([sequenceSchema, patternSchema]);
@@ -26,72 +26,102 @@ export interface KeptDraft {
   readonly passage: string;
 }
 
+interface DraftsFound {
+  readonly records: readonly Music[];
+  readonly passages: readonly (readonly [sequenceId: string, text: string])[];
+  readonly damagedKeys: readonly string[];
+  /** How many values storage would not hand over. They may well be whole. */
+  readonly unread: number;
+}
+
 /** Unsaved work in storage, apart from the saved records. */
 export interface StoredDrafts {
-  /** The storage for all else. When it is full, drafts give up their room. */
+  /** The storage for everything else. If a write fails, drafts are emptied to make room for it. */
   readonly storage: KeyValueStore;
-  read(): Promise<{
-    readonly drafts: readonly KeptDraft[];
-    readonly damagedKeys: readonly string[];
-  }>;
+  read(): Promise<DraftsFound>;
   /** Writes what has changed. Resolves to whether storage has it all. */
   write(drafts: readonly KeptDraft[]): Promise<boolean>;
-  removeAllBut(drafts: readonly KeptDraft[]): Promise<void>;
+  removeAllBut(records: readonly Music[]): Promise<void>;
   removeDamaged(keys: readonly string[]): Promise<void>;
-  onGivingWay(listener: () => void): void;
+  onEmptied(listener: () => void): void;
 }
 
 export function createStoredDrafts(storage: KeyValueStore): StoredDrafts {
   const enqueue = createQueue();
-  /** What each key holds. Undefined: a write failed or the draft gave way, so it is to be written. */
+  /** What each key is known to hold. It is undefined after a failed write, or once emptied. */
   const held = new Map<string, Music | string | undefined>();
-  let gaveWay = (): void => {};
+  let reportEmptied = (): void => {};
 
-  async function read(): ReturnType<StoredDrafts['read']> {
+  async function read(): Promise<DraftsFound> {
     // The library reports a storage that will not list its keys.
     const keys = (await storage.keys().catch(() => [])).filter((key) => key.startsWith(PREFIX));
     const texts = await readTexts(storage, keys);
     for (const [key, text] of texts) {
       const value = valueIn(key, parseJson(text));
-      if (value !== undefined || text === GAVE_WAY) held.set(key, value);
+      if (value !== undefined || text === EMPTIED) held.set(key, value);
     }
-    const drafts = [...held.values()].flatMap((record) => {
-      if (typeof record !== 'object') return [];
-      const passage = held.get(PASSAGE_PREFIX + record.id);
-      return { record, passage: typeof passage === 'string' ? passage : '' };
-    });
-    return { drafts, damagedKeys: keys.filter((key) => !held.has(key)) };
+    return {
+      records: [...held.values()].filter((value) => typeof value === 'object'),
+      passages: [...held].flatMap(([key, value]) =>
+        typeof value === 'string' ? [[key.slice(PASSAGE_PREFIX.length), value] as const] : [],
+      ),
+      damagedKeys: [...texts.keys()].filter((key) => !held.has(key)),
+      unread: keys.length - texts.size,
+    };
+  }
+
+  async function set(key: string, value: Music | string): Promise<boolean> {
+    if (value === '') return remove(key);
+    if (held.get(key) === value) return true;
+    const written = await succeeds(storage.multiSet([[key, draftText(value)]]));
+    held.set(key, written ? value : undefined);
+    return written;
+  }
+
+  async function remove(key: string): Promise<boolean> {
+    if (held.has(key) && (await succeeds(storage.remove(key)))) held.delete(key);
+    return !held.has(key);
   }
 
   async function write(drafts: readonly KeptDraft[]): Promise<boolean> {
-    const changed = [...valuesOf(drafts)].filter(([key, value]) => held.get(key) !== value);
-    for (const [key, value] of changed) {
-      const written = await succeeds(storage.multiSet([[key, draftText(value)]]));
-      held.set(key, written ? value : undefined);
+    let hasAll = true;
+    for (const { record, passage } of drafts) {
+      // In this order, an added passage stays until the bars that were made from it are stored.
+      const stored =
+        (await set(draftKey(record), record)) && (await set(PASSAGE_PREFIX + record.id, passage));
+      hasAll &&= stored;
     }
-    return changed.every(([key, value]) => held.get(key) === value);
+    return hasAll;
   }
 
-  async function removeAllBut(drafts: readonly KeptDraft[]): Promise<void> {
-    const wanted = valuesOf(drafts);
+  async function removeDraft(key: string): Promise<void> {
+    const ref = refOf(key.slice(PREFIX.length));
+    if (ref?.kind !== 'sequence' || (await remove(PASSAGE_PREFIX + ref.id))) await remove(key);
+  }
+
+  async function removeAllBut(records: readonly Music[]): Promise<void> {
+    const wanted = new Set(records.map(draftKey));
     for (const key of held.keys()) {
-      if (!wanted.has(key) && (await succeeds(storage.remove(key)))) held.delete(key);
+      if (!wanted.has(key) && !key.startsWith(PASSAGE_PREFIX)) await removeDraft(key);
     }
   }
 
   async function removeDamaged(keys: readonly string[]): Promise<void> {
     // A new draft may have taken a damaged one's key.
-    for (const key of keys) if (!held.has(key)) await succeeds(storage.remove(key));
+    for (const key of keys.filter((damaged) => !held.has(damaged))) {
+      held.set(key, undefined);
+      await removeDraft(key);
+    }
   }
 
   /** Empties drafts until the entries fit, beginning with the drafts of those very records. */
   async function writeInPlaceOfDrafts(entries: readonly StoredEntry[]): Promise<boolean> {
     const own = entries.map(([key]) => PREFIX + key).filter((key) => held.has(key));
     for (const key of new Set([...own, ...held.keys()])) {
-      // A write, not a removal: a storage that refuses all writes must be left its drafts.
-      await storage.multiSet([[key, GAVE_WAY]]);
+      // Emptied rather than removed, so that a storage which refuses every write keeps its drafts.
+      if (!(await succeeds(storage.multiSet([[key, EMPTIED]])))) continue;
       held.set(key, undefined);
-      gaveWay();
+      reportEmptied();
       if (await succeeds(storage.multiSet(entries))) return true;
     }
     return false;
@@ -109,19 +139,14 @@ export function createStoredDrafts(storage: KeyValueStore): StoredDrafts {
     },
     read: () => enqueue(read),
     write: (drafts) => enqueue(() => write(drafts)),
-    removeAllBut: (drafts) => enqueue(() => removeAllBut(drafts)),
+    removeAllBut: (records) => enqueue(() => removeAllBut(records)),
     removeDamaged: (keys) => enqueue(() => removeDamaged(keys)),
-    onGivingWay: (listener) => void (gaveWay = listener),
+    onEmptied: (listener) => void (reportEmptied = listener),
   };
 }
 
-function valuesOf(drafts: readonly KeptDraft[]): Map<string, Music | string> {
-  const values = new Map<string, Music | string>();
-  for (const { record, passage } of drafts) {
-    values.set(PREFIX + keyOf(refTo(record)), record);
-    if (passage) values.set(PASSAGE_PREFIX + record.id, passage);
-  }
-  return values;
+function draftKey(record: Music): string {
+  return PREFIX + keyOf(refTo(record));
 }
 
 function draftText(value: Music | string): string {

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isSequence } from '@/lib/model/library';
 import { counted } from '@/lib/text/labels';
 import { sleep } from '@/services/jobs';
 import type { Notices } from '@/services/notices';
 import type { AppLife } from '@/services/ports';
-import type { KeptDraft, StoredDrafts } from '@/services/storage/storedDrafts';
+import type { StoredDrafts } from '@/services/storage/storedDrafts';
 
 import type { Drafts } from './drafts';
 
@@ -32,43 +31,42 @@ interface Needs {
 export function createDraftKeeper({ drafts, storedDrafts, appLife, notices }: Needs): DraftKeeper {
   const state = createStore(() => ({ failing: false }));
 
-  function unsaved(): KeptDraft[] {
-    return drafts.unsaved().map((record) => ({ record, passage: drafts.passageOf(record.id) }));
-  }
-
   async function write(): Promise<void> {
-    state.setState({ failing: !(await storedDrafts.write(unsaved())) });
+    const unsaved = drafts
+      .unsaved()
+      .map((record) => ({ record, passage: drafts.passageOf(record.id) }));
+    state.setState({ failing: !(await storedDrafts.write(unsaved)) });
   }
 
   return {
     state,
     async load() {
-      const { drafts: kept, damagedKeys } = await storedDrafts.read();
-      for (const { record, passage } of kept) {
-        drafts.setPassage(record.id, passage);
-        if (isSequence(record)) drafts.sequence.setAside(record);
-        else drafts.pattern.setAside(record);
-      }
-      if (damagedKeys.length === 0) return;
+      const { records, passages, damagedKeys, unread } = await storedDrafts.read();
+      for (const [sequenceId, text] of passages) drafts.setPassage(sequenceId, text);
+      drafts.setAside(records);
+      const count = damagedKeys.length + unread;
+      if (count === 0) return;
+      const discard = (): void => void storedDrafts.removeDamaged(damagedKeys);
       notices.post({
         tone: 'error',
-        message: `Couldn't read ${counted(damagedKeys.length, 'unsaved draft')}. Nothing saved is affected`,
-        action: { label: 'Discard', run: () => void storedDrafts.removeDamaged(damagedKeys) },
+        message: `Couldn't read ${counted(count, 'unsaved draft')}. Nothing saved is affected`,
+        action: damagedKeys.length > 0 ? { label: 'Discard', run: discard } : undefined,
       });
     },
     start() {
       const writeSoon = throttled(write);
       drafts.subscribe(() => {
         // At once, or work that was just saved or discarded could come back.
-        void storedDrafts.removeAllBut(unsaved());
+        void storedDrafts.removeAllBut(drafts.unsaved());
         writeSoon();
       });
-      storedDrafts.onGivingWay(writeSoon);
+      storedDrafts.onEmptied(writeSoon);
       appLife.onLeavingScreen(() => void write());
     },
   };
 }
 
+/** Runs the job shortly after it is asked for, and then at most once a second. */
 function throttled(job: () => Promise<void>): () => void {
   let wanted = false;
   let running = false;

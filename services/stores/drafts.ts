@@ -4,7 +4,7 @@ import { isSamePattern, isSameSequence, withNameFollowing } from '@/lib/model/ch
 import { bundled, type Music } from '@/lib/model/library';
 import { refTo } from '@/lib/model/libraryEdits';
 import type { Pattern } from '@/lib/model/pattern';
-import type { RecordKind, RecordRef } from '@/lib/model/record';
+import { isSameRecord, type RecordKind, type RecordRef } from '@/lib/model/record';
 import { sizeProblem, type Sequence } from '@/lib/model/sequence';
 import type { Notices } from '@/services/notices';
 import type { Unsubscribe } from '@/services/ports';
@@ -30,6 +30,8 @@ export interface Drafts {
   unsaved(): Music[];
   /** Those that no editor has open, such as those of an earlier launch. */
   waiting(): Music[];
+  /** Makes these drafts wait for their editors. */
+  setAside(drafts: readonly Music[]): void;
   /** If the write fails, every edit is kept. */
   save(ref: RecordRef): Promise<boolean>;
   /** Takes back all unsaved work, while its editor is still on screen. */
@@ -94,6 +96,10 @@ export function createDrafts({ library, notices }: Needs): Drafts {
     return [...pattern.all(), ...sequence.all()].filter((draft) => hasChanges(refTo(draft)));
   }
 
+  function setAside(drafts: readonly Music[]): void {
+    for (const draft of drafts) stores[refTo(draft).kind].setAside(draft);
+  }
+
   function discard({ kind, id }: RecordRef): void {
     stores[kind].drop(id);
     if (kind === 'sequence') setPassage(id, '');
@@ -114,6 +120,7 @@ export function createDrafts({ library, notices }: Needs): Drafts {
       };
     },
     unsaved,
+    setAside,
     waiting: () => unsaved().filter((draft) => stores[refTo(draft).kind].isWaiting(draft.id)),
     async save({ kind, id }) {
       const sent = stores[kind].find(id);
@@ -126,8 +133,8 @@ export function createDrafts({ library, notices }: Needs): Drafts {
       if (kind === 'sequence') setPassage(id, '');
     },
     close(ref) {
-      const left = hasChanges(ref) && stores[ref.kind].find(ref.id);
-      if (left) stores[ref.kind].setAside(left);
+      const left = unsaved().find((draft) => isSameRecord(ref, refTo(draft)));
+      if (left) setAside([left]);
       else discard(ref);
     },
     subscribe(listener) {

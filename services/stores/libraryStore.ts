@@ -117,12 +117,14 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     if (message) notices.post({ message, tone: 'error', topic: READING });
   }
 
-  function save(bundle: Bundle): Promise<void> {
+  async function save(bundle: Bundle): Promise<void> {
+    // A record that could not be read must not be overwritten, so try to read it first.
+    if (hasUnread(getState())) await tryToRead();
     const updatedAt = mint.timestamp();
     const records = recordsIn(bundle).map((record) => withTidyName({ ...record, updatedAt }));
     if (!records.every(canBeReadBack))
       throw new Error('A good record must not become a damaged one');
-    return put(records);
+    await put(records);
   }
 
   function duplicate(ref: RecordRef): Promise<void> {
@@ -174,6 +176,10 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     restore: (ref) => attempt('undo', () => put(getState().deletions.undoing(ref))),
     merge: (...given) => enqueue(() => merge(...given)),
   };
+}
+
+function hasUnread({ unreadable }: LibraryState): boolean {
+  return unreadable === 'all' || unreadable.some(({ cause }) => cause === 'unread');
 }
 
 function readingProblem({ unreadable }: LibraryState): string | undefined {

@@ -1,9 +1,12 @@
+import * as fc from 'fast-check';
+
 import { times } from '@/lib/lists';
 import { refTo } from '@/lib/model/libraryEdits';
 import { stepsOf } from '@/lib/model/sequence';
 import { textOf } from '@/services/storage/entries';
 import { aLink, aPattern, aSection, aSequence, aStep } from '@/tests/builders';
-import { keyFor, launchOn, storageWith, wait } from '@/tests/storedLibrary';
+import { fakeStorage } from '@/tests/fakes/fakeStorage';
+import { backupOf, keyFor, launchOn, storageWith, wait } from '@/tests/storedLibrary';
 
 const seven = aPattern({ name: 'Seven', beats: 7 });
 const piece = aSequence([aLink(seven), aStep()]);
@@ -56,6 +59,33 @@ test('a passage that is not added yet is a change, which outlasts Save and a res
   await wait(1);
   const { drafts } = await app.restart();
   expect([drafts.waiting().length, drafts.passageOf(piece.id)]).toEqual([1, '7/8 5/']);
+});
+
+test('an added passage stays in storage until its bars are there', async () => {
+  const found = [];
+  for (const writes of [0, 1, 2]) {
+    const app = await launch();
+    app.drafts.setPassage(piece.id, '4/4x300');
+    await wait(2);
+    app.storage.cutAfter(writes);
+    app.edit(piece, bars);
+    app.drafts.setPassage(piece.id, '');
+    await wait(1);
+    const { drafts } = await app.restart();
+    found.push([drafts.waiting().flatMap(stepsOf).length, drafts.passageOf(piece.id)]);
+  }
+  expect(found).toEqual([
+    [2, '4/4x300'],
+    [300, '4/4x300'],
+    [300, ''],
+  ]);
+});
+
+test('a draft that waits is not lost when a second editor of its record closes', async () => {
+  const app = await launch();
+  app.edit(seven, { baseBpm: 90 });
+  times(2, () => app.drafts.close(refTo(seven)));
+  expect(app.drafts.waiting()).toMatchObject([{ baseBpm: 90 }]);
 });
 
 test.each([
@@ -114,6 +144,78 @@ test('a damaged draft is reported, hides nothing, and stays until it is discarde
   expect(storage.data.has(key)).toBe(false);
 });
 
+test('the passage of a damaged draft is still there in its editor', async () => {
+  const app = await launch();
+  app.drafts.setPassage(piece.id, '7/8 5/');
+  await wait(1);
+  app.storage.data.set(`draft:${keyFor(piece)}`, '{"vers');
+  expect((await app.restart()).drafts.passageOf(piece.id)).toBe('7/8 5/');
+});
+
+test('a draft that storage would not hand over is not offered for discarding, and returns whole', async () => {
+  const first = await launchWithBars();
+  first.drafts.setPassage(fresh.id, '7/8 5/');
+  await wait(1);
+  const storage = fakeStorage(first.storage.data);
+  storage.failReads(`draft:${keyFor(fresh)}`);
+  const app = await launchOn(storage);
+  expect(app.showing()).toEqual([
+    { tone: 'error', message: expect.stringMatching(/1 unsaved draft/) },
+  ]);
+  app.edit(seven, { baseBpm: 90 });
+  await wait(1);
+  const { drafts, draftOf } = await app.restart();
+  expect([draftOf(fresh), drafts.passageOf(fresh.id)]).toEqual([{ ...fresh, ...bars }, '7/8 5/']);
+});
+
+test('the draft of a record that could not be read at launch is saved once it can', async () => {
+  const first = await launch();
+  first.edit(seven, { baseBpm: 90 });
+  await wait(1);
+  const storage = fakeStorage(first.storage.data);
+  storage.failReads(keyFor(seven));
+  const { drafts } = await launchOn(storage);
+  drafts.pattern.open(seven.id);
+  expect(await drafts.save(refTo(seven))).toBe(false);
+  storage.recover();
+  expect(await drafts.save(refTo(seven))).toBe(true);
+});
+
+test('whatever was done and failed, a restart finds the work that was there on leaving', () => {
+  const moves = [
+    (app, n) => app.edit(seven, { baseBpm: 60 + n }),
+    (app, n) => app.edit(piece, { name: `Take ${n}` }),
+    (app, n) => app.drafts.setPassage(piece.id, '7/8 '.repeat(n % 3)),
+    (app) => app.importText(backupOf(seven, piece)),
+    (app, n) => app.storage.leaveRoom(20 * n),
+    (app, n) => app.storage.cutAfter(n % 3),
+    (app) => app.storage.recover(),
+    () => wait(1),
+    ...[seven, piece]
+      .map(refTo)
+      .flatMap((ref) => [
+        ...['save', 'close', 'discard'].map((name) => (app) => app.drafts[name](ref)),
+        ...['remove', 'restore'].map((name) => (app) => app.library[name](ref)),
+      ]),
+  ];
+  const workIn = ({ drafts, records }) => [
+    records(),
+    drafts.unsaved().map((draft) => [draft, drafts.passageOf(draft.id)]),
+  ];
+  const walk = fc.array(fc.tuple(fc.constantFrom(...moves), fc.nat(60)), { size: 'medium' });
+  return fc.assert(
+    fc.asyncProperty(walk, async (steps) => {
+      const app = await launch();
+      for (const [move, n] of steps) await move(app, n);
+      app.storage.recover();
+      await app.save(aPattern());
+      app.appLife.leaveScreen();
+      await wait(0);
+      expect(workIn(await app.restart())).toEqual(workIn(app));
+    }),
+  );
+});
+
 describe('with storage full', () => {
   test('a draft that does not fit is known not to be kept, and costs no record', async () => {
     const app = await launch();
@@ -143,6 +245,14 @@ describe('with storage full', () => {
     app.storage.leaveRoom(0);
     expect(await app.duplicate(seven)).toBe(true);
     expect((await app.restart()).messages).toEqual([]);
+  });
+
+  test('a draft makes room for a Save whose own draft never fitted', async () => {
+    const app = await launchWithBars();
+    app.storage.leaveRoom(0);
+    app.edit(seven, { name: 'A longer name' });
+    await wait(1);
+    expect(await app.drafts.save(refTo(seven))).toBe(true);
   });
 
   test('a draft that made room in vain is kept again', async () => {
