@@ -109,10 +109,7 @@ export const TOURS = {
     await look('Grid Editor with a toast');
     await visit(page, look, 'Edit beat', 'Tuplet');
     for (const name of ['Tempo ramp', 'Metre and pulse', 'Layers']) await visit(page, look, name);
-    await button(page, 'Share').tap();
-    await button(page, 'Cancel').tap({ trial: true });
-    await look('Share sheet');
-    await button(page, 'Cancel').tap();
+    await visit(page, look, 'Share');
     await button(page, 'Back').tap();
     await sheet(page).waitFor();
     await look('leave dialog');
