@@ -1,13 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
+import aksakIcons from '@/assets/fonts/AksakIcons.otf';
 import { usePalette } from '@/components/theme/theme';
 
+import { codePointOf, type IconName } from './iconNames';
 import type { Tone } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
-export const ICON_FONT = Ionicons.font;
+export const ICON_FONT = { AksakIcons: aksakIcons };
 
 interface Props {
   readonly name: IconName;
@@ -17,5 +19,17 @@ interface Props {
 
 export function Icon({ name, size = 22, tone = 'text' }: Props): ReactNode {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: palette[tone] }]}
+    >
+      {String.fromCodePoint(codePointOf(name))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'AksakIcons', fontWeight: 'normal', userSelect: 'none' },
+});
