@@ -24,11 +24,12 @@ import { TransportRow } from './TransportRow';
 export function LibraryLayout(): ReactNode {
   const styles = useStyles();
   const landscape = useIsLandscape();
+  const cramped = useIsCramped();
   const importing = useImport();
   return (
     <Screen title="Library">
       <View style={styles.header}>
-        <Text role="heading" variant="title" style={styles.fill}>
+        <Text role="heading" variant={cramped ? 'heading' : 'title'} style={styles.fill}>
           Library
         </Text>
         <IconButton

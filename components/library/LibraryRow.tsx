@@ -109,20 +109,22 @@ export function LibraryRow(props: Props): ReactNode {
               detail={joinedByDots(entry.tempo, editedLabel(record.updatedAt, today))}
             />
           </Touch>
-          <PlayRowButton
-            subject={subject}
-            name={name}
-            disabled={!entry.pictured}
-            onPlay={() => swiping || void openMusic.play(subject)}
-          />
-          <Touch
-            aria-label={`Actions for ${name}`}
-            aria-expanded={swiped}
-            style={styles.more}
-            onPress={() => swiping || show(!swiped)}
-          >
-            <Icon name="ellipsis-vertical" size={18} tone="secondary" />
-          </Touch>
+          <View style={styles.buttons}>
+            <PlayRowButton
+              subject={subject}
+              name={name}
+              disabled={!entry.pictured}
+              onPlay={() => swiping || void openMusic.play(subject)}
+            />
+            <Touch
+              aria-label={`Actions for ${name}`}
+              aria-expanded={swiped}
+              style={styles.more}
+              onPress={() => swiping || show(!swiped)}
+            >
+              <Icon name="ellipsis-vertical" size={18} tone="secondary" />
+            </Touch>
+          </View>
         </View>
       )}
     </Swipeable>
@@ -130,8 +132,15 @@ export function LibraryRow(props: Props): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.m },
-  summary: { flex: 1, marginRight: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingLeft: SPACE.m,
+  },
+  buttons: { flexDirection: 'row' },
+  summary: { flex: 1, minWidth: '50%', marginRight: SPACE.xs },
   more: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   action: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   danger: { backgroundColor: palette.danger },

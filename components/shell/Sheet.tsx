@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useRef, type ComponentType, type ReactNode } from 'react';
-import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,6 @@ import { statusText } from '@/components/transport/status';
 import { StopAndGo } from '@/components/transport/StopAndGo';
 import { Button } from '@/components/ui/Button';
 import { Form } from '@/components/ui/Form';
-import { InputContext } from '@/components/ui/Input';
 import { commitEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
 
@@ -22,11 +21,11 @@ import { Overlay } from './Overlay';
 
 const SLIDE = { duration: 160, easing: Easing.out(Easing.cubic) };
 const WIDEST = 560;
-
-// The sheet's input relies on a part of TextInput that browsers lack.
-const SheetInput = (
-  Platform.OS === 'web' ? TextInput : BottomSheetTextInput
-) as ComponentType<TextInputProps>;
+/**
+ * The sheet fills a frame that plain layout sizes. Given a height of its own, it loses its place
+ * when that height and the window change together, as when the phone is turned.
+ */
+const WHOLE_FRAME = ['100%'];
 
 interface Props {
   readonly title: string;
@@ -52,13 +51,15 @@ export function Sheet(props: Props): ReactNode {
   const { onBack, onDone, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
   /** Runs from -1, out of sight, to 0, fully open. */
   const rise = useSharedValue(-1);
   const cramped = useIsCramped();
-  const topInset = insets.top + SPACE.l;
-  const marginHorizontal = Math.max((window.width - WIDEST) / 2, insets.left, insets.right);
+  const clear = {
+    paddingTop: insets.top + SPACE.l,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   // The sheet ignores a call to close while it is out of sight, and so would leave its scrim.
   function close(): void {
@@ -76,45 +77,46 @@ export function Sheet(props: Props): ReactNode {
 
   return (
     <Overlay label={title} onDismiss={close} onBack={onBack}>
-      {/* A mouse can drag the sheet right out of the window, which it does not report. */}
-      <View style={styles.room} onPointerUp={() => rise.get() <= -1 && close()}>
-        <BottomSheet
-          ref={sheet}
-          animatedIndex={rise}
-          snapPoints={[Math.min(height + insets.bottom, window.height - topInset)]}
-          topInset={topInset}
-          animationConfigs={SLIDE}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={false}
-          enablePanDownToClose
-          // Otherwise it slides in within a clipping view, which a browser scrolls to follow the focus.
-          detached
-          enableOverDrag={false}
-          keyboardBlurBehavior="restore"
-          // By default the sheet and its parts pose as sliders, and hide their content from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={Grabber}
-          style={[styles.sheet, { marginHorizontal }]}
-          onClose={onClose}
+      <KeyboardAvoidingView behavior="padding" style={[styles.room, clear]}>
+        {/* A mouse can drag the sheet right out of the window, which it does not report. */}
+        <View
+          style={[styles.frame, { height: height + insets.bottom }]}
+          onPointerUp={() => rise.get() <= -1 && close()}
         >
-          <View style={[styles.header, cramped && styles.tight]}>
-            {onBack && <BackButton onPress={onBack} />}
-            <GestureDetector gesture={pullOnTitle}>
-              <View style={styles.title}>
-                <Text role="heading" variant="heading" numberOfLines={2}>
-                  {title}
-                </Text>
-                <PendingChange />
-              </View>
-            </GestureDetector>
-            <StopAndGo />
-            <Button label={doneLabel} variant="plain" onPress={onDone ?? close} />
-          </View>
-          <View style={[styles.body, cramped && styles.tight, { paddingBottom: insets.bottom }]}>
-            <InputContext value={SheetInput}>
+          <BottomSheet
+            ref={sheet}
+            animatedIndex={rise}
+            snapPoints={WHOLE_FRAME}
+            animationConfigs={SLIDE}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={false}
+            enablePanDownToClose
+            // Otherwise it slides in within a clipping view, which a browser scrolls to follow the focus.
+            detached
+            enableOverDrag={false}
+            // By default the sheet and its parts pose as sliders, and hide their content from VoiceOver.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Grabber}
+            style={styles.sheet}
+            onClose={onClose}
+          >
+            <View style={[styles.header, cramped && styles.tight]}>
+              {onBack && <BackButton onPress={onBack} />}
+              <GestureDetector gesture={pullOnTitle}>
+                <View style={styles.title}>
+                  <Text role="heading" variant="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  <PendingChange />
+                </View>
+              </GestureDetector>
+              <StopAndGo />
+              <Button label={doneLabel} variant="plain" onPress={onDone ?? close} />
+            </View>
+            <View style={[styles.body, cramped && styles.tight, { paddingBottom: insets.bottom }]}>
               {isList ? (
                 children
               ) : (
@@ -123,10 +125,10 @@ export function Sheet(props: Props): ReactNode {
                 </Form>
               )}
               {footer && <View style={styles.footer}>{footer}</View>}
-            </InputContext>
-          </View>
-        </BottomSheet>
-      </View>
+            </View>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
@@ -149,8 +151,11 @@ function Grabber(): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  room: { flex: 1, pointerEvents: 'box-none' },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flexShrink: 1, width: '100%', maxWidth: WIDEST, pointerEvents: 'box-none' },
   sheet: {
+    minHeight: '100%',
+    justifyContent: 'flex-end',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.surface,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Easing, View } from 'react-native';
+import { Easing, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -10,23 +10,24 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { Notice } from '@/services/notices';
 
-const TRANSPORT_HEIGHT = 100;
+const FOOT_HEIGHT = 215;
 const SLIDE = { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) } as const;
 
 const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <Bubble {...props} />,
 };
 
-/** Where toasts appear, clear of the header and the transport. A modal needs one of its own. */
+/** Where toasts appear, clear of a screen's header and foot. A modal needs one of its own. */
 export function ToastHost(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <Toast
       type="notice"
       config={CONFIG}
       animationConfig={SLIDE}
       topOffset={top + ROW_HEIGHT}
-      bottomOffset={bottom + TRANSPORT_HEIGHT}
+      bottomOffset={bottom + Math.min(FOOT_HEIGHT, height / 3)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
+  Keyboard,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -9,7 +10,7 @@ import {
 } from 'react-native';
 
 import { keyProps } from './access';
-import { commitEntry } from './pendingEntry';
+import { commitEntry, KEEPS_ENTRY_FOCUSED } from './pendingEntry';
 import { takeTap } from './secondTap';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -32,8 +33,9 @@ export function Touch(props: TouchProps): ReactNode {
   }, [waited]);
 
   function press(): void {
-    if (commitEntry()) setWaited(waited + 1);
-    else onPress();
+    if (!commitEntry()) return onPress();
+    Keyboard.dismiss();
+    setWaited(waited + 1);
   }
 
   function tap(event: GestureResponderEvent): void {
@@ -48,6 +50,7 @@ export function Touch(props: TouchProps): ReactNode {
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
       // A browser gives the space bar to buttons only.
       {...(role === 'button' ? undefined : keyProps({ ' ': press }))}
+      {...KEEPS_ENTRY_FOCUSED}
       {...rest}
     />
   );

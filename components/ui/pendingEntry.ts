@@ -20,6 +20,16 @@ export function commitEntry(): boolean {
   return commit !== undefined;
 }
 
+/**
+ * Props that make a browser keep the focus in that field too. A commit on blur can move the
+ * controls before the click arrives, which would then miss.
+ */
+export const KEEPS_ENTRY_FOCUSED = {
+  onMouseDown(event: { preventDefault(): void }): void {
+    if (usePending.getState().commit) event.preventDefault();
+  },
+};
+
 /** Android's Back hides the keyboard, and the field neither submits nor loses the focus. */
 export function useCommitOnKeyboardHide(): void {
   useEffect(() => {
