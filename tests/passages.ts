@@ -1,6 +1,5 @@
 import { withInserted } from '@/lib/editing/insert';
-import { buildPassage } from '@/lib/notation/buildPassage';
-import { readPassage } from '@/lib/notation/passage';
+import { buildPassage, readPassage } from '@/lib/notation/passage';
 import { sequenceProgram } from '@/lib/timing/program';
 import { asPlayed } from '@/lib/timing/programStep';
 import { tempoOn } from '@/lib/timing/tempo';

@@ -10,7 +10,7 @@ import { MAX_STEPS } from '@/lib/model/limits';
 import { TOO_MANY_STEPS, type Section } from '@/lib/model/sequence';
 import type { Program } from '@/lib/timing/program';
 
-import { PassageSheet } from './passage/PassageSheet';
+import { PassageSheet } from './passage/PassageForm';
 import { PatternList } from './PatternList';
 import { useSequenceEdits } from './useSequenceEdits';
 

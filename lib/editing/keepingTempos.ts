@@ -83,8 +83,11 @@ function correctedMark(
 }
 
 /** Whether a run's mark is relative, and is to take whatever tempo it now comes to. */
-function mayFollow({ mark, fixed, stretch }: Run, heard: Stretch, runs: readonly Run[]): boolean {
+function mayFollow(run: Run, heard: Stretch, runs: readonly Run[]): boolean {
+  const { mark, fixed, stretch, stepId } = run;
   if (!mark || fixed) return false;
+  // A modulation that a removed section hands on may have lost the tempo that it set out from.
+  if (typeof mark.start === 'object') return stepId === stretch.stepId;
   if (mark.start === 'aTempo') return isRampMeant(heard.returnsTo, stretch.returnsTo, runs);
   return mark.start === undefined ? mark.ramp !== undefined : typeof mark.start !== 'number';
 }

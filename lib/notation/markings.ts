@@ -3,11 +3,16 @@ import { fitName } from '@/lib/model/name';
 import type { TempoMark } from '@/lib/model/tempo';
 
 import { Mistake, orMistake, type Source } from './mistake';
-import { joinedMarks, parseTempoMark } from './tempoMark';
+import { hasFigure, joinedMarks, parseTempoMark } from './tempoMark';
 
 interface Marking<Value> {
   readonly value: Value;
   readonly source: Source;
+}
+
+interface TempoMarking extends Marking<TempoMark> {
+  /** The modulation, `a tempo` or `Tempo I` that stood before a figure, as in "q.=q (q=80)". */
+  relation?: TempoMark['start'];
 }
 
 /** All that can stand before a bar. */
@@ -17,7 +22,7 @@ export interface Markings {
   label?: Marking<string>;
   barNumber?: Marking<number>;
   pickup?: Marking<true>;
-  tempo?: Marking<TempoMark>;
+  tempo?: TempoMarking;
 }
 
 interface WrittenMarking {
@@ -68,7 +73,8 @@ function withTempo(markings: Markings, mark: TempoMark, source: Source): Marking
   const joined = earlier && joinedMarks(earlier.value, mark);
   if (!joined) expectNo(markings, 'tempo');
   const start = earlier?.source.start ?? source.start;
-  return { ...markings, tempo: { value: joined ?? mark, source: { ...source, start } } };
+  const relation = hasFigure(mark) ? earlier?.value.start : earlier?.relation;
+  return { ...markings, tempo: { value: joined ?? mark, relation, source: { ...source, start } } };
 }
 
 function nameIn(typed: string, source: Source): Marking<string> {

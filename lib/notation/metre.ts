@@ -1,12 +1,12 @@
 import { isNonEmpty, mapEach, times, type NonEmpty } from '@/lib/lists';
 import { plainBeat } from '@/lib/model/beat';
 import { accentsOfGroups, type Grid } from '@/lib/model/grid';
+import { splitBar } from '@/lib/model/groups';
 import { BEAT_UNIT, BEATS } from '@/lib/model/limits';
 import { clamp, sum } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 
 import { compact, plainText, quoted } from './spelling';
-import { splitBar } from './splitBar';
 
 /** A time signature. One without grouping, such as 7/8, is a single group. */
 export interface Metre {

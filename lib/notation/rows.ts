@@ -85,12 +85,12 @@ export function entriesOf(passage: string, room: number): Entry[] {
     countable = undefined;
   }
 
-  /** A tempo that ends a row with one bar in it belongs to that bar. */
+  /** A tempo that ends a row with one bar in it belongs to that bar, unless a name comes between. */
   function endRow(): void {
     const [bar, ...others] = row;
     const { tempo, ...rest } = waiting;
     row = [];
-    if (!bar || !tempo) return;
+    if (!bar || !tempo || (rest.name && rest.name.source.start < tempo.source.start)) return;
     if (others.length > 0 || bar.tempo || !hasFigure(tempo.value)) {
       throw new Mistake(tempo.source, AMBIGUOUS);
     }

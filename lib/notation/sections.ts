@@ -94,7 +94,10 @@ export function layOut(items: readonly Item[], { mint, room, stated }: Options):
   /** Only a bar's first playing has its label and number. */
   function stepFor(bar: TypedBar): Step {
     const again = firstSteps.has(bar);
-    const own = bar.tempo?.value;
+    const own = bar.tempo && {
+      ...bar.tempo.value,
+      start: bar.tempo.relation ?? bar.tempo.value.start,
+    };
     // On a later pass, "a tempo" could look back to another ramp than it did at first.
     const { mark } = reopening ?? {
       mark: (again && own?.start === 'aTempo' && stated(bar)) || own,

@@ -3,7 +3,7 @@ import { plainBeat, withSubdivisions } from '@/lib/model/beat';
 import { plainGrid, type Grid } from '@/lib/model/grid';
 import { withoutDownbeat } from '@/lib/model/gridEdits';
 import { newLayer } from '@/lib/model/layer';
-import type { BarParts } from '@/lib/notation/splitBar';
+import type { BarParts } from '@/lib/model/groups';
 import { sum } from '@/lib/numbers';
 import { counted } from '@/lib/text/labels';
 import { TRIPLET_SWING } from '@/lib/timing/feel';

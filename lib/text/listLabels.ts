@@ -60,7 +60,7 @@ export function stepLabels(written: Step, program: Program, underWay?: UnderWay)
   // Carry, and a ramp through the passes, can make these two differ from a run from the top.
   const heard = (here ?? next)?.step ?? step;
   const marks = heard ? markedSpans(heard) : [];
-  const clamped = marks.find(({ stretch }) => stretch.clamped)?.stretch;
+  const clamped = marks.find(({ stretch }) => stretch.clampedFrom)?.stretch;
   const holds = step?.grids.flatMap(({ beats }) => beats.flatMap(({ hold }) => hold ?? [])) ?? [];
 
   return {

@@ -16,7 +16,7 @@ const ROUNDING_ERROR = 1e-9;
 export interface OpenStretch extends Stretch {
   ramp: Ramp;
   pulses: number;
-  clamped?: boolean;
+  clampedFrom?: number;
   firstRamp?: Stretch;
 }
 
@@ -53,7 +53,7 @@ export function settle(stretch: OpenStretch, mark: TempoMark, context: Context):
   const wanted = startOf(mark, stretch.pulse, context);
   const from = clamp(wanted, BPM);
   stretch.ramp = mark.ramp ? rampOf(from, mark.ramp.toBpm, mark.ramp) : steadyRamp(from);
-  stretch.clamped = from !== wanted;
+  stretch.clampedFrom = from === wanted ? undefined : wanted;
 }
 
 function continuesRamp({ start }: TempoMark, { mark }: Stretch): boolean {

@@ -19,8 +19,8 @@ export interface Stretch {
   /** The step that sets this tempo, by `mark` or else by its pattern. */
   readonly stepId?: string;
   readonly mark?: TempoMark;
-  /** The mark is relative, and what it came to lay outside the limits. */
-  readonly clamped?: boolean;
+  /** What a relative mark came to, if that lay outside the limits. */
+  readonly clampedFrom?: number;
   /** The first of the latest unbroken run of ramps. A later `a tempo` returns to its start. */
   readonly firstRamp?: Stretch;
   /** If the mark is `a tempo`, the ramp whose start it returns to. */

@@ -16,6 +16,8 @@ import {
 } from '@/lib/editing/sections';
 import { times } from '@/lib/lists';
 import { sequenceSchema, shortSequence, stepsOf } from '@/lib/model/sequence';
+import { readPassage } from '@/lib/notation/passage';
+import { stepById } from '@/lib/timing/program';
 import { tempoOn } from '@/lib/timing/tempo';
 import { aGrid, aMark, aSection, aSequence, aStep } from '@/tests/builders';
 import { context, PATTERNS, programOf } from '@/tests/letters';
@@ -195,6 +197,35 @@ test('a mark holds until whichever bar is chosen for it', () => {
       const { bars } = reachOf(programOf(piece), point);
       const last = bars[barAt % bars.length];
       expect(reachOf(programOf(withReach(piece, point, last, context)), point).last).toEqual(last);
+    }),
+  );
+});
+
+test('a passage is previewed at the tempos that it has once it is added', () => {
+  const marks = ['', '', '>70', 'a tempo', 'Tempo I', 'e3=e', '100 bpm', 'q=60>90'];
+  const anyText = fc
+    .array(constantFrom(...marks), { minLength: 1, maxLength: 3 })
+    .map((chosen) => chosen.map((mark) => `${mark} 5/8`).join(' '));
+  fc.assert(
+    fc.property(anySections(3), fc.boolean(), anyText, nat(), (sections, carryTempo, text, at) => {
+      const piece = aSequence(sections, { carryTempo });
+      const places = [
+        'end',
+        ...stepsOf(piece).flatMap(({ id }) => [{ before: id }, { after: id }]),
+      ];
+      const place = places[at % places.length];
+      const { value: passage } = readPassage(text, {
+        ...context,
+        program: programOf(piece),
+        place,
+      });
+      fc.pre(passage !== undefined);
+      const temposIn = (program) =>
+        stepsOf(passage)
+          .map(({ id }) => tempoOn(stepById(program, id), 0, 1))
+          .map(({ bpm, pulse }) => `${pulse} = ${bpm.toFixed(6)}`);
+      const added = withInserted(piece, passage.sections, place, context);
+      expect(temposIn(passage.program)).toEqual(temposIn(programOf(added)));
     }),
   );
 });

@@ -53,6 +53,11 @@ test('a removed section hands its last mark on, and the only one leaves an empty
   ]);
 });
 
+test('the bars after a removed chain of modulations keep their tempo', () => {
+  const before = piece('q=135 A | q.=q B q.=q C | D');
+  expect(tempos(withoutSection(before, 's2', context))).toBe('A 135, D 60');
+});
+
 test("both halves of a split keep the count, and a join takes the upper one's", () => {
   const before = piece('x2 q=60 A B:1 C:2');
   const split = withSectionSplit(before, 'B', context);

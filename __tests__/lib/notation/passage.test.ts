@@ -1,8 +1,7 @@
 import { MAX_STEPS } from '@/lib/model/limits';
 import { PULSES } from '@/lib/model/pulse';
 import { stepsOf } from '@/lib/model/sequence';
-import { buildPassage } from '@/lib/notation/buildPassage';
-import { readPassage } from '@/lib/notation/passage';
+import { buildPassage, readPassage } from '@/lib/notation/passage';
 import { relativeStartLabel, tempoLabel } from '@/lib/text/labels';
 import { aGrid, aMark, fakeMint } from '@/tests/builders';
 import { metreOf, problemWith, sectionsOf, typed } from '@/tests/passages';

@@ -1,6 +1,9 @@
+import { withMark } from '@/lib/editing/marks';
 import { stepsOf } from '@/lib/model/sequence';
 import { readPassage } from '@/lib/notation/passage';
 import { writtenLength } from '@/lib/timing/tempo';
+import { aMark } from '@/tests/builders';
+import { context } from '@/tests/letters';
 import { barsPlayed, problemWith, typed } from '@/tests/passages';
 
 const temposOf = (piece) => barsPlayed(piece).map(({ bpm }) => bpm);
@@ -21,11 +24,20 @@ test.each([
   ['q=120 C s5=s C', [120, 150]],
   ['q=120 C e=e C', [120, 120]],
   ['q=120 C q=q. C (♪ = ♪3) C', [120, 180, 120]],
+  ['q=120 C q.=q (q=180) C', [120, 180]],
+  ['4/4 Verse: q=90\nC', [100, 90]],
   ['q=120 C rit. >88 Cx2 a tempo C', [120, 120, 104, 120]],
   ['q=60 C q=120>88 C a tempo accel. >140 Cx2 Tempo I C', [60, 120, 120, 130, 60]],
   ['q=120 |: C |1 >60 Cx2 :|2 C', [120, 120, 90, 120, 120]],
 ])('%j plays its bars at %j', (text, tempos) => {
   expect(temposOf(typed(text))).toEqual(tempos);
+});
+
+test('modulations that are printed with their results stay exact, and follow a corrected tempo', () => {
+  const piece = typed('q=140 C q.=q (q=93) C q=q. (q.=93) 6/8 Tempo I (q=140) C');
+  expect(temposOf(piece)).toEqual([140, 93.333333, 93.333333, 140]);
+  const corrected = withMark(piece, stepsOf(piece)[0].id, aMark({ start: 120 }), context);
+  expect(temposOf(corrected)).toEqual([120, 80, 80, 120]);
 });
 
 describe('after other music', () => {
@@ -80,6 +92,7 @@ test.each([
   ['4/4 Tempo I 4/4', '“Tempo I” (bar 2) has no tempo before it'],
   ['q.=q 4/4', '“q.=q” (bar 1) has no tempo before it'],
   ['q=120 C e=q C e=q C', '“e=q” (bar 3) comes to 480, outside 20 to 400'],
+  ['q=300 C >e=300 C', '“>e=300” (bar 2) comes to 600, outside 20 to 400'],
   ['q=60>30 C h=q C', '“h=q” (bar 2) comes to 15, outside 20 to 400'],
 ])('%j is refused: %s', (text, problem) => {
   expect(problemWith(text)).toMatch(problem);

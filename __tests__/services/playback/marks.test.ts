@@ -133,9 +133,9 @@ describe('a modulation', () => {
   test('that leaves the limits is clamped, and says so', async () => {
     const player = await heard([bar(quarters(300)), bar(modulation(note('1/8'), note('1/4')))]);
     expect(player.barTempos()).toEqual([300, 400]);
-    expect(player.state().program.steps.items.map(({ spans }) => spans[0].stretch.clamped)).toEqual(
-      [false, true],
-    );
+    expect(
+      player.state().program.steps.items.map(({ spans }) => spans[0].stretch.clampedFrom),
+    ).toEqual([undefined, 600]);
   });
 });
 

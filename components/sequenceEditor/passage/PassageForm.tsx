@@ -1,19 +1,20 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useServices, useSettings } from '@/components/hooks/services';
+import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import type { Section } from '@/lib/model/sequence';
-import { buildPassage } from '@/lib/notation/buildPassage';
-import { readPassage, type Destination, type Passage } from '@/lib/notation/passage';
+import { buildPassage, readPassage, type Passage } from '@/lib/notation/passage';
+import type { PlaceInPiece } from '@/lib/notation/surroundings';
 import { counted } from '@/lib/text/labels';
 
 import { Hint } from './Hint';
 import { PassageField } from './PassageField';
 import { Preview } from './Preview';
 
-export interface PassageProps extends Pick<Destination, 'program' | 'place'> {
+interface PassageProps extends PlaceInPiece {
   readonly text: string;
   readonly onChangeText: (text: string) => void;
   readonly onAdd: (sections: Section[]) => void;
@@ -26,7 +27,7 @@ interface Reading {
   readonly add?: () => void;
 }
 
-export function useReading({ text, program, place, onAdd }: PassageProps): Reading {
+function useReading({ text, program, place, onAdd }: PassageProps): Reading {
   const { mint } = useServices();
   const defaultBpm = useSettings((settings) => settings.defaultBpm);
   const reading = useMemo(
@@ -43,8 +44,18 @@ export function PassageForm(props: PassageProps): ReactNode {
   return <FormWithReading {...props} {...useReading(props)} />;
 }
 
-/** For a sheet whose own buttons need the reading too. */
-export function FormWithReading(props: PassageProps & Reading): ReactNode {
+export function PassageSheet(props: PassageProps & { readonly onClose: () => void }): ReactNode {
+  const reading = useReading(props);
+  // Closing on a mistake would look as if the bars had been added.
+  const done = reading.problem ? (): void => Keyboard.dismiss() : reading.add;
+  return (
+    <Sheet title="Type a passage" height={520} onDone={done} onClose={props.onClose}>
+      <FormWithReading {...props} {...reading} />
+    </Sheet>
+  );
+}
+
+function FormWithReading(props: PassageProps & Reading): ReactNode {
   const { text, problem, passage, add, onChangeText } = props;
   return (
     <>

@@ -52,7 +52,7 @@ export function StartFields({
   function offer(wanted: TempoMark): void {
     const context = { findPattern: drafts.pattern.find };
     const trial = programToEdit(withMark(sequence, point.stepId, wanted, context), context);
-    const { clamped, ramp } = stretchAt(trial, point) ?? now.stretch;
+    const { clampedFrom: clamped, ramp } = stretchAt(trial, point) ?? now.stretch;
     const problem = ramp.from === BPM.max ? TOO_FAST : TOO_SLOW;
     setRefusal(clamped ? { program, mark: wanted, problem } : undefined);
     if (!clamped) onMark(wanted);

@@ -3,7 +3,7 @@ import { plainBeat, withHold, type Accent } from '@/lib/model/beat';
 import type { Grid } from '@/lib/model/grid';
 import { BEAT_UNIT } from '@/lib/model/limits';
 import { metreGrids } from '@/lib/notation/metre';
-import { splitBar } from '@/lib/notation/splitBar';
+import { splitBar } from '@/lib/model/groups';
 import { sum } from '@/lib/numbers';
 import { isLess, isSame, SLIVER, type ScoreBar, type Signature } from '@/lib/score/score';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { splitBar } from '@/lib/notation/splitBar';
+import { splitBar } from '@/lib/model/groups';
 import { sum } from '@/lib/numbers';
 
 test.each([
