@@ -39,6 +39,8 @@ const sequences = [
   ),
 ];
 
+const LINKS = sequences.flatMap(({ id }) => [`/sequence/${id}`, `/player?sequence=${id}`]);
+
 /** Each move has a weight, and resolves to the name of what it touched. */
 function movesOn(page, pick) {
   async function withControl(isWanted, act) {
@@ -95,6 +97,7 @@ function movesOn(page, pick) {
     back: [3, () => page.evaluate(() => navigation.canGoBack && history.back())],
     forward: [1, () => page.evaluate(() => history.forward())],
     reload: [1, async () => void (await page.reload())],
+    link: [2, async () => void (await page.goto(pick(LINKS)))],
     import: [1, importBackup],
     interrupt: [
       1,

@@ -144,6 +144,9 @@ export const TOURS = {
   async 'the Player'(page, look) {
     await open(page, `/player?sequence=${contrasting.id}`, stored);
     await look('Player');
+    await visit(page, look, 'Go to');
+    await button(page, 'Play').tap();
+    await visit(page, look, 'Tempo');
     await openSheet(page, button(page, 'Practice options'));
     for (const aid of ['Loop bars', 'Speed trainer', 'Gap trainer']) await toggle(page, aid).tap();
     await look('practice sheet');
