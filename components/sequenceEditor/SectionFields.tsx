@@ -32,7 +32,7 @@ export function SectionFields({ section, edits }: Props): ReactNode {
 
   function setPlays(wanted: Section['plays']): void {
     if (wanted !== 'cue') setCount(wanted);
-    edits.edit((sequence, context) => withPlays(sequence, id, wanted, context));
+    edits.adjust(`plays ${id}`, (sequence, context) => withPlays(sequence, id, wanted, context));
   }
 
   return (

@@ -12,6 +12,11 @@ type Change = (sequence: Sequence, context: EditContext) => Sequence;
 export interface SequenceEdits {
   /** An edit with the same `amends` as the one before it takes that one's place. */
   edit(change: Change, amends?: string): boolean;
+  /**
+   * Changes to one `setting` in a row are each worked out from the piece before the first, so that
+   * going too far and back loses nothing. Each is an Undo of its own.
+   */
+  adjust(setting: string, change: Change): void;
   insert(sections: readonly Section[], place?: Place): boolean;
   insertPattern(patternId: string, place?: Place): boolean;
   moveStep(stepId: string, to: Destination): void;
@@ -21,6 +26,9 @@ export interface SequenceEdits {
   removeSection(sectionId: string): void;
 }
 
+/** For each result of `adjust`, the piece that it was worked out from. */
+const origins = new WeakMap<Sequence, { setting: string; origin: Sequence }>();
+
 export function useSequenceEdits(id: string): SequenceEdits {
   const { drafts, mint, notices, settings } = useServices();
   const sectionsNow = (): readonly Section[] => drafts.sequence.find(id)?.sections ?? [];
@@ -29,6 +37,16 @@ export function useSequenceEdits(id: string): SequenceEdits {
     const { defaultBpm } = settings.state.getState();
     const context = { findPattern: drafts.pattern.find, mint, defaultBpm };
     return drafts.sequence.edit(id, (sequence) => change(sequence, context), amends);
+  }
+
+  function adjust(setting: string, change: Change): void {
+    edit((sequence, context) => {
+      const last = origins.get(sequence);
+      const origin = last?.setting === setting ? last.origin : sequence;
+      const result = change(origin, context);
+      origins.set(result, { setting, origin });
+      return result;
+    });
   }
 
   function insert(sections: readonly Section[], place: Place = 'end'): boolean {
@@ -50,6 +68,7 @@ export function useSequenceEdits(id: string): SequenceEdits {
 
   return {
     edit,
+    adjust,
     insert,
     insertPattern: (patternId, place) =>
       insert([newSection(mint, [newLinkStep(mint, patternId)])], place),

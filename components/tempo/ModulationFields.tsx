@@ -7,7 +7,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { PULSES } from '@/lib/model/pulse';
 import { TUPLETS, type Modulation, type Note } from '@/lib/model/tempo';
-import { pulseSymbol, relativeStartLabel } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/labels';
 
 /** A tuplet of one is a plain note. */
 const TUPLET = { min: 1, max: Math.max(...TUPLETS) };
@@ -17,14 +17,9 @@ interface Props<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** `result` is the tempo that the modulation comes to. */
-export function ModulationFields(
-  props: Props<Modulation> & { readonly result: string },
-): ReactNode {
-  const { value, result, onChange } = props;
+export function ModulationFields({ value, onChange }: Props<Modulation>): ReactNode {
   return (
     <View style={styles.fields}>
-      <Text variant="heading">{`${relativeStartLabel({ start: value })} (${result})`}</Text>
       <Text variant="caption">The old note lasts as long as the new one.</Text>
       <View style={styles.pickers}>
         <NotePicker
@@ -68,7 +63,7 @@ function NotePicker(props: Props<Note> & { readonly label: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  fields: { alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.m },
-  pickers: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
+  fields: { gap: SPACE.s, paddingVertical: SPACE.xs },
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
   picker: { flex: 1, minWidth: 140, gap: SPACE.xs },
 });

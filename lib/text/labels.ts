@@ -108,6 +108,12 @@ export function relativeStartLabel({ start }: Pick<TempoMark, 'start'>): string 
     : undefined;
 }
 
+/** A mark's `figures`, after its words or notes if it has any: "a tempo (♩ = 80)". */
+export function markText(mark: TempoMark | undefined, figures: string): string {
+  const relation = mark && relativeStartLabel(mark);
+  return relation ? `${relation} (${figures})` : figures;
+}
+
 export function patternTempoLabel(pattern: Pattern): string {
   const { rampEnabled, rampStartBpm, rampEndBpm, baseBpm, pulse } = pattern;
   return rampEnabled

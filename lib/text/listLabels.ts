@@ -18,7 +18,7 @@ import {
 } from '@/lib/timing/tempo';
 
 import { metreLabel } from './gridLabels';
-import { bpmText, counted, joinedByDots, relativeStartLabel, tempoLabel } from './labels';
+import { bpmText, counted, joinedByDots, markText, tempoLabel } from './labels';
 
 /** Where the music is, from Play until it stops. */
 export interface UnderWay {
@@ -125,8 +125,7 @@ function markLabel(step: ProgramStep, span: Span): string {
   const { ramp, mark } = span.stretch;
   const [repeat, beat] = [Math.floor(span.beat / step.beats), span.beat % step.beats];
   const result = tempoLabel(ramp.from, ramp.to, tempoOn(step, repeat, beat).pulse);
-  const relative = mark && relativeStartLabel(mark);
-  const tempo = relative ? `${relative} (${result})` : result;
+  const tempo = markText(mark, result);
   const place = [
     repeat > 0 && `bar ${step.firstBar + repeat}`,
     beat > 0 && `beat ${roundTo(beat + 1, 2)}`,

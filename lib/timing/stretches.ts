@@ -81,8 +81,8 @@ function returnedTo(start: 'aTempo' | 'tempoPrimo', { opening, inForce }: Contex
   return start === 'tempoPrimo' ? opening : (inForce.firstRamp ?? inForce);
 }
 
-/** The same speed, counted in another note. Thirds that add up to a round figure give that figure. */
-function recounted(tempo: number, from: Pulse | 'own', to: Pulse | 'own'): number {
+/** The same speed, counted in another note. A result such as 119.999… becomes 120. */
+export function recounted(tempo: number, from: Pulse | 'own', to: Pulse | 'own'): number {
   const exact =
     from === 'own' || to === 'own' ? tempo : (tempo * pulseLength(from)) / pulseLength(to);
   const round = roundTo(exact, BPM_DECIMALS);

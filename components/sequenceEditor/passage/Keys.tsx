@@ -1,8 +1,8 @@
-import type { ReactNode, SyntheticEvent } from 'react';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { ScrollView } from 'react-native';
 
 import { themed } from '@/components/theme/theme';
-import { RADIUS, TOUCH } from '@/components/theme/tokens';
+import { RADIUS, SPACE, TOUCH } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { NoteValue } from '@/lib/model/pulse';
@@ -22,14 +22,14 @@ function noteKey(value: NoteValue, signs: string): Key {
 
 /** Those that a narrow phone shows without scrolling come first. */
 const KEYS: readonly Key[] = [
-  noteKey('1/4', 'q'),
-  { name: 'Equals', signs: '=' },
   { name: 'Slash', signs: '/' },
   { name: 'Plus', signs: '+' },
   { name: 'Times', signs: '×' },
+  { name: 'Equals', signs: '=' },
+  { name: 'Gradually to', signs: '>' },
   { name: 'Open bracket', signs: '(' },
   { name: 'Close bracket', signs: ')' },
-  { name: 'Gradually to', signs: '>' },
+  noteKey('1/4', 'q'),
   noteKey('1/8', 'e'),
   noteKey('3/8', 'q.'),
   noteKey('1/2', 'h'),
@@ -45,14 +45,20 @@ const KEEP_FOCUS = { onMouseDown: (event: SyntheticEvent): void => event.prevent
 
 export function Keys({ onPress }: { readonly onPress: (signs: string) => void }): ReactNode {
   const styles = useStyles();
+  const [width, setWidth] = useState(TOUCH);
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.row}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={styles.row}
+      onLayout={({ nativeEvent }) => setWidth(keyWidthIn(nativeEvent.layout.width))}
+    >
       {KEYS.map(({ name, signs, face = signs }) => (
         <Touch
           key={name}
           aria-label={name}
           rapid
-          style={styles.key}
+          style={[styles.key, { minWidth: width }]}
           onPress={() => onPress(signs)}
           {...KEEP_FOCUS}
         >
@@ -63,10 +69,15 @@ export function Keys({ onPress }: { readonly onPress: (signs: string) => void })
   );
 }
 
+/** The row ends in half a key, which shows that it scrolls. */
+function keyWidthIn(rowWidth: number): number {
+  const wholeKeys = Math.floor((rowWidth - SPACE.l) / TOUCH);
+  return Math.max(TOUCH, rowWidth / (wholeKeys + 0.5));
+}
+
 const useStyles = themed((palette) => ({
   row: { flexGrow: 0 },
   key: {
-    minWidth: TOUCH,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',

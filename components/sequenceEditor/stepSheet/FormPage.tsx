@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -9,7 +10,8 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { withPickup } from '@/lib/editing/bars';
+import { withPickup, withStepSplit } from '@/lib/editing/bars';
+import { barsOf } from '@/lib/editing/points';
 import { withPasses, withSectionSplit } from '@/lib/editing/sections';
 import { withStep } from '@/lib/editing/steps';
 import { times } from '@/lib/lists';
@@ -19,6 +21,7 @@ import { lastPassOf } from '@/lib/model/sequence';
 import { playsOn, type Step } from '@/lib/model/step';
 
 import { SectionFields } from '../SectionFields';
+import { BarStepper } from './BarStepper';
 import type { PageProps } from './pages';
 
 /** Where the step stands in the form of the piece. */
@@ -37,7 +40,7 @@ export function FormPage(props: PageProps): ReactNode {
   }
 
   function setPickup(on: boolean): void {
-    edits.edit((draft, context) => withPickup(draft, id, on, context), `pickup ${id}`);
+    edits.adjust(`pickup ${id}`, (draft, context) => withPickup(draft, id, on, context));
   }
 
   return (
@@ -82,6 +85,33 @@ export function FormPage(props: PageProps): ReactNode {
         <SectionFields key={found.section.id} section={found.section} edits={edits} />
       )}
       <Passes {...props} />
+      {step.repeats > 1 && <Split {...props} />}
+    </>
+  );
+}
+
+/** A mark, a number or a section stands at the start of a step, so a later bar needs a new one. */
+function Split({ program, step, edits, onPage }: PageProps): ReactNode {
+  const { mint } = useServices();
+  const [bar, setBar] = useState({ stepId: step.id, repeat: 1 });
+
+  function split(): void {
+    const id = mint.id();
+    const isSplit = edits.edit((draft, context) => withStepSplit(draft, bar, id, context));
+    if (isSplit) onPage({ name: 'form' }, id);
+  }
+
+  return (
+    <>
+      <SectionTitle>To mark a later bar</SectionTitle>
+      <BarStepper
+        label="Split at bar"
+        program={program}
+        bars={barsOf(step).slice(1)}
+        value={bar}
+        onChange={setBar}
+      />
+      <Button label="Split the step" onPress={split} />
     </>
   );
 }
@@ -94,9 +124,8 @@ function Passes({ found: { step, section }, edits }: PageProps): ReactNode {
   function toggle(pass: number): void {
     const passes = all.filter((one) => played.includes(one) !== (one === pass));
     const onPasses = passes.length < all.length ? passes : undefined;
-    edits.edit(
-      (draft, context) => withPasses(draft, step.id, onPasses, context),
-      `passes ${step.id}`,
+    edits.adjust(`passes ${step.id}`, (draft, context) =>
+      withPasses(draft, step.id, onPasses, context),
     );
   }
 

@@ -9,26 +9,25 @@ import { TupletForm } from '@/components/gridControls/TupletForm';
 import { Choice } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Text } from '@/components/ui/Text';
-import { withBarsChanged, type BarChange } from '@/lib/editing/bars';
+import type { BarChange } from '@/lib/editing/bars';
 import { mapEach } from '@/lib/lists';
-import { isLink } from '@/lib/model/step';
+import { gridsOf } from '@/lib/model/step';
 
-import { barsLabel } from './labels';
 import type { GridPage, PageProps } from './pages';
 import { SavePatternForm } from './SavePatternForm';
 
-/** The Grid Editor's own controls, on one part of a bar that the step owns. */
+/** The Grid Editor's own controls, on one part of a bar. */
 export function GridPages(props: PageProps & { readonly page: GridPage }): ReactNode {
-  const { step, edits, page, onPage } = props;
-  const { stepIds, part } = page;
+  const { program, step, edits, page, onPage } = props;
+  const { target, part } = page;
   const { bar, pickup } = step.written;
-  const grid = bar[part];
-  if (!grid || isLink(grid)) return null;
+  const grid = gridsOf(step.written, (id) => program.patterns.get(id))?.[part];
+  if (!grid) return null;
 
   const onEdit: GridProps['onEdit'] = (edit) => {
     const change: BarChange = (grids) =>
       mapEach(grids, (one, at) => (at === part ? edit(one) : one));
-    edits.edit((draft, context) => withBarsChanged(draft, stepIds, change, context));
+    if (edits.edit(target.changing(change))) onPage((current) => current, target.stepId);
   };
   const index = Math.min(page.index, grid.beats.length - 1);
   const beat = { grid, onEdit, stepId: step.id, part, pickup: pickup && part === 0, index };
@@ -48,9 +47,7 @@ export function GridPages(props: PageProps & { readonly page: GridPage }): React
     case 'beats':
       return (
         <>
-          <Text variant="caption">
-            {stepIds.length > 1 ? `${barsLabel(step)} and all equal bars` : barsLabel(step)}
-          </Text>
+          <Text variant="caption">{target.label}</Text>
           {bar.length > 1 && (
             <Choice
               label="Part of the bar"

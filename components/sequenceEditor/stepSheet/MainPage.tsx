@@ -17,15 +17,15 @@ import { metreLabel } from '@/lib/text/gridLabels';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { isPattern } from '@/lib/timing/tempo';
 
-import { EditPatternRow } from './EditPatternRow';
 import { tempoSummary } from './labels';
-import type { SheetProps } from './pages';
-import { beatsPageOf } from './scopes';
+import { gridPageOf, type SheetProps } from './pages';
+import { EditPatternRow } from './ScopePage';
+import { scopesOf, targetOf } from './scopes';
 
 /** A step whose pattern is missing has no `step`, and can only be repeated, moved or removed. */
 export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): ReactNode {
   const { sequence, program, found, step, edits, onPage, onClose } = props;
-  const { practice, openMusic } = useServices();
+  const { mint, practice, openMusic } = useServices();
   const { id, repeats } = found.step;
   const [up, down] = [
     destinationBeside(sequence, found, -1),
@@ -48,9 +48,16 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
     edits.edit((draft, context) => withStepDuplicated(draft, id, context));
   }
 
-  // Worked out from the first of several changes, so that fewer repeats and then more lose no mark.
+  /** Unless it is clear which bars are meant, that is asked first. */
+  function openBeats(opened: ProgramStep): void {
+    const isClear =
+      scopesOf(sequence, opened.written).length === 1 && !opened.grids.some(isPattern);
+    const target = targetOf(sequence, opened, { scope: 'step', repeat: 0 }, mint);
+    onPage(isClear ? gridPageOf(target) : { name: 'scope' });
+  }
+
   function setRepeats(count: number): void {
-    edits.edit((draft, context) => withRepeats(draft, id, count, context), `repeats ${id}`);
+    edits.adjust(`repeats ${id}`, (draft, context) => withRepeats(draft, id, count, context));
   }
 
   const repeatsRow = (
@@ -72,13 +79,10 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
             <LinkRow
               label="Tempo"
               value={tempoSummary(program, step)}
-              onPress={() => onPage({ name: 'tempo', turns: 0 })}
+              onPress={() => onPage({ name: 'tempo', key: 0 })}
             />
             <Rule />
-            <LinkRow
-              label="Beats and accents"
-              onPress={() => onPage(beatsPageOf(sequence, step))}
-            />
+            <LinkRow label="Beats and accents" onPress={() => openBeats(step)} />
             <Rule />
             {step.grids.filter(isPattern).map((pattern, part) => (
               <Fragment key={part}>

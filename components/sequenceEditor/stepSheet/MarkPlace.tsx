@@ -32,8 +32,8 @@ export function MarkPlace({ program, point, beats, edits, onPoint }: Props): Rea
   }
 
   function holdUntil(last: BarRef): void {
-    const amends = `until ${JSON.stringify(point)}`;
-    edits.edit((draft, context) => withReach(draft, point, last, context), amends);
+    const setting = `until ${JSON.stringify(point)}`;
+    edits.adjust(setting, (draft, context) => withReach(draft, point, last, context));
     onPoint(point);
   }
 

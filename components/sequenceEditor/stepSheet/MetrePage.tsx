@@ -35,7 +35,7 @@ export function MetrePage({ edits, onPage, ...props }: PageProps): ReactNode {
     const bar = readBar(wanted.text, grids[0].beatUnit);
     if (!bar.ok) return setProblem(bar.problem);
     const isAsItWas = wanted.text.trim() === typedForm(grids);
-    const target = isAsItWas ? undefined : targetOf(sequence, written, wanted, mint);
+    const target = isAsItWas ? undefined : targetOf(sequence, step, wanted, mint);
     const change = target?.changing(retypedAs(bar.value));
     const applied = edits.edit(change ?? ((draft) => draft), visit);
     if (applied) onPage({ name: 'metre' }, target?.stepId ?? step.id);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useLibrary, useServices } from '@/components/hooks/services';
+import { openStepPattern } from '@/components/shell/navigation';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
@@ -14,14 +15,13 @@ import { firstBarOf } from '@/lib/timing/barNumbers';
 import { isPattern } from '@/lib/timing/tempo';
 
 import { BarStepper } from './BarStepper';
-import { EditPatternRow } from './EditPatternRow';
 import { barsLabel, pointLabel } from './labels';
-import type { PageProps } from './pages';
-import { gridPageOf, scopeName, scopesOf, targetOf, type Scope } from './scopes';
+import { gridPageOf, type PageProps } from './pages';
+import { scopeName, scopesOf, targetOf, type Scope } from './scopes';
 
 /** Asks which bars are meant, before their beats are edited. */
 export function ScopePage(props: PageProps): ReactNode {
-  const { sequence, program, step, edits, onPage } = props;
+  const { sequence, program, step, onPage } = props;
   const { mint } = useServices();
   const [bar, setBar] = useState(firstBarOf(step));
   const { written } = step;
@@ -33,9 +33,7 @@ export function ScopePage(props: PageProps): ReactNode {
   };
 
   function choose(scope: Scope): void {
-    const target = targetOf(sequence, written, { scope, repeat: bar.repeat }, mint);
-    const setApart = edits.edit(target.changing((grids) => grids));
-    if (setApart) onPage(gridPageOf(target.stepIds), target.stepId);
+    onPage(gridPageOf(targetOf(sequence, step, { scope, repeat: bar.repeat }, mint)));
   }
 
   return (
@@ -82,4 +80,17 @@ function LinkedPattern(props: PageProps & { readonly pattern: Pattern }): ReactN
       <EditPatternRow pattern={pattern} onClose={onClose} />
     </>
   );
+}
+
+export function EditPatternRow(
+  props: Pick<PageProps, 'onClose'> & { readonly pattern: Pattern },
+): ReactNode {
+  const { pattern, onClose } = props;
+
+  function open(): void {
+    onClose();
+    openStepPattern(pattern.id);
+  }
+
+  return <LinkRow label="Edit pattern" value={patternName(pattern)} onPress={open} />;
 }

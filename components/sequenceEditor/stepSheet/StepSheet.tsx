@@ -67,7 +67,7 @@ function PageOf({ page, ...props }: PageProps & { readonly page: Page }): ReactN
     case 'tempo':
       return <TempoPage {...props} page={page} />;
     case 'form':
-      return <FormPage {...props} />;
+      return <FormPage key={props.step.id} {...props} />;
     case 'scope':
       return <ScopePage {...props} />;
     case 'insert':

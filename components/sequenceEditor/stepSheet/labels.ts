@@ -1,6 +1,7 @@
 import { barOf, markPointOf, type Point } from '@/lib/editing/points';
+import type { TempoMark } from '@/lib/model/tempo';
 import { roundTo } from '@/lib/numbers';
-import { tempoLabel } from '@/lib/text/labels';
+import { markText, tempoLabel } from '@/lib/text/labels';
 import { numberOfBar } from '@/lib/timing/barNumbers';
 import type { Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
@@ -19,13 +20,14 @@ export function pointLabel(program: Program, point: Point): string {
   return point.at.beat > 0 ? `${bar}, beat ${roundTo(point.at.beat + 1, 2)}` : bar;
 }
 
-/** "♩ = 120 → 60" */
-export function stretchLabel({ ramp, pulse }: Stretch): string {
-  return tempoLabel(ramp.from, ramp.to, pulse === 'own' ? undefined : pulse);
+/** "♩ = 120 → 60", or with its `mark`, "a tempo (♩ = 120)" */
+export function stretchLabel({ ramp, pulse }: Stretch, mark?: TempoMark): string {
+  return markText(mark, tempoLabel(ramp.from, ramp.to, pulse === 'own' ? undefined : pulse));
 }
 
 /** "♪ = 210, from bar 1": the tempo in force as the step begins, and where it was set. */
 export function tempoSummary(program: Program, { id, spans: [{ stretch }] }: ProgramStep): string {
   const point = stretch.stepId !== id && markPointOf(stretch);
-  return stretchLabel(stretch) + (point ? `, from ${pointLabel(program, point)}` : '');
+  if (!point) return stretchLabel(stretch, stretch.mark);
+  return `${stretchLabel(stretch)}, from ${pointLabel(program, point)}`;
 }

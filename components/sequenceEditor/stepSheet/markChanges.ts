@@ -1,11 +1,13 @@
 import type { Point } from '@/lib/editing/points';
-import { BPM_DECIMALS } from '@/lib/model/limits';
+import { BPM, BPM_DECIMALS } from '@/lib/model/limits';
 import { firstRampEnd } from '@/lib/model/pattern';
+import type { Pulse } from '@/lib/model/pulse';
 import type { Sequence } from '@/lib/model/sequence';
 import { LINEAR, type Modulation, type TempoMark } from '@/lib/model/tempo';
-import { roundTo } from '@/lib/numbers';
+import { clamp, roundTo } from '@/lib/numbers';
 import type { Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
+import { recounted } from '@/lib/timing/stretches';
 import { isPattern, type Tempo } from '@/lib/timing/tempo';
 
 /** What each part of the tempo page is given. */
@@ -50,7 +52,8 @@ export function impliedMark(step: ProgramStep, { at }: Point, now: Tempo): Tempo
   return isCarried ? { at, pulse: 'own' } : { at, start: now.bpm, pulse };
 }
 
-export function changed(mark: TempoMark, fields: Partial<TempoMark>): TempoMark {
+/** The mark with new fields. What it had before is remembered. */
+export function changedMark(mark: TempoMark, fields: Partial<TempoMark>): TempoMark {
   const { ramp, starts } = switchedOff.get(mark) ?? {};
   const next = { ...mark, ...fields };
   switchedOff.set(next, {
@@ -66,7 +69,6 @@ export function startKindOf({ start }: TempoMark): StartKind {
 }
 
 export function withStartKind(mark: TempoMark, kind: StartKind, now: Tempo): TempoMark {
-  if (kind === startKindOf(mark)) return mark;
   const start = {
     bpm: roundTo(now.bpm, BPM_DECIMALS),
     reached: undefined,
@@ -75,10 +77,22 @@ export function withStartKind(mark: TempoMark, kind: StartKind, now: Tempo): Tem
     modulation: NO_CHANGE,
   }[kind];
   const fresh = { start, pulse: kind === 'bpm' ? now.stretch.pulse : undefined };
-  return changed(mark, switchedOff.get(mark)?.starts?.[kind] ?? fresh);
+  return changedMark(mark, switchedOff.get(mark)?.starts?.[kind] ?? fresh);
+}
+
+export function withStartBpm(mark: TempoMark, start: number, now: Tempo): TempoMark {
+  return changedMark(mark, { start, pulse: mark.pulse ?? now.stretch.pulse });
+}
+
+/** A start without a figure keeps its speed in the new note, and so the end of its ramp must too. */
+export function withPulse(mark: TempoMark, pulse: Pulse | 'own', now: Tempo): TempoMark {
+  const { start, ramp, pulse: old = now.stretch.pulse } = mark;
+  if (!ramp || typeof start === 'number') return changedMark(mark, { pulse });
+  const toBpm = clamp(recounted(ramp.toBpm, old, pulse), BPM);
+  return changedMark(mark, { pulse, ramp: { ...ramp, toBpm } });
 }
 
 export function withRampSwitched(mark: TempoMark, on: boolean, now: Tempo): TempoMark {
   const ramp = switchedOff.get(mark)?.ramp ?? { ...LINEAR, toBpm: firstRampEnd(now.bpm) };
-  return changed(mark, { ramp: on ? ramp : undefined });
+  return changedMark(mark, { ramp: on ? ramp : undefined });
 }

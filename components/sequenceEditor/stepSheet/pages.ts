@@ -10,6 +10,7 @@ import type { ProgramStep } from '@/lib/timing/programStep';
 
 import type { SequenceEdits } from '../useSequenceEdits';
 import { barsLabel } from './labels';
+import type { Target } from './scopes';
 
 /** The pages for typed bars and for a saved pattern, beside one bar of the step. */
 export interface InsertPage {
@@ -18,19 +19,19 @@ export interface InsertPage {
   readonly repeat: number;
 }
 
-/** The grid controls, at one beat of one part of the bar. They edit all of `stepIds`. */
+/** The grid controls, at one beat of one part of the bar. */
 export interface GridPage {
   readonly name: 'beats' | 'beat' | 'tuplet' | 'layers' | 'save';
-  readonly stepIds: readonly string[];
+  readonly target: Target;
   readonly part: number;
   readonly index: number;
 }
 
-/** The tempo page. `turns` counts how often it has gone on to another `point`. */
+/** The tempo page. With a new `key`, it opens afresh at `point`. */
 export interface MarkPage {
   readonly name: 'tempo';
   readonly point?: Point;
-  readonly turns: number;
+  readonly key: number;
 }
 
 export type Page =
@@ -41,6 +42,10 @@ export type Page =
   | GridPage;
 
 export const MAIN: Page = { name: 'main' };
+
+export function gridPageOf(target: Target): GridPage {
+  return { name: 'beats', target, part: 0, index: 0 };
+}
 
 export interface SheetProps {
   readonly sequence: Sequence;
@@ -73,7 +78,7 @@ export function frameOf(page: Page, step: ProgramStep | undefined): Frame {
     case 'metre':
       return { title: 'Metre', height: 340, back: MAIN };
     case 'tempo':
-      return { title: 'Tempo', pageKey: page.turns, height: 760, back: MAIN };
+      return { title: 'Tempo', pageKey: page.key, height: 760, back: MAIN };
     case 'form':
       return { title: barsLabel(step), back: MAIN };
     case 'insert':

@@ -5,7 +5,7 @@ import type { Sequence } from '@/lib/model/sequence';
 import { isLink, type Step } from '@/lib/model/step';
 import type { ProgramStep } from '@/lib/timing/programStep';
 
-import type { GridPage, Page } from './pages';
+import { barsLabel } from './labels';
 
 /** What a change to a step's bar is meant for. */
 export type Scope = 'bar' | 'step' | 'equals';
@@ -25,39 +25,33 @@ export function scopeName(scope: Scope, { bar, repeats }: Step): string {
   return scope === 'step' && repeats > 1 ? 'This step' : 'This bar';
 }
 
-/** The steps that a scope comes to. */
+/** The bars that a scope comes to. */
 export interface Target {
-  /** The one that the sheet goes on with. */
+  /** "Bar 3", "Bars 3–5 and all equal bars" */
+  readonly label: string;
+  /** The step that the sheet goes on with after a change. */
   readonly stepId: string;
-  readonly stepIds: readonly string[];
+  /** The first change splits one bar off its step, or gives a link a grid of its own. */
   changing(change: BarChange): (sequence: Sequence, context: EditContext) => Sequence;
 }
 
 export function targetOf(
   sequence: Sequence,
-  step: Step,
+  step: ProgramStep,
   { scope, repeat }: { readonly scope: Scope; readonly repeat: number },
   mint: Mint,
 ): Target {
   const stepId = scope === 'bar' && repeat > 0 ? mint.id() : step.id;
-  const stepIds = scope === 'equals' ? equalSteps(sequence, step).map(({ id }) => id) : [stepId];
+  const stepIds =
+    scope === 'equals' ? equalSteps(sequence, step.written).map(({ id }) => id) : [stepId];
   const bar = { stepId: step.id, repeat };
+  const bars = scope === 'bar' ? `Bar ${step.firstBar + repeat}` : barsLabel(step);
   return {
+    label: scope === 'equals' ? `${bars} and all equal bars` : bars,
     stepId,
-    stepIds,
     changing: (change) => (draft, context) => {
       const apart = scope === 'bar' ? withBarApart(draft, bar, stepId, context) : draft;
       return withBarsChanged(apart, stepIds, change, context);
     },
   };
-}
-
-export function gridPageOf(stepIds: readonly string[]): GridPage {
-  return { name: 'beats', stepIds, part: 0, index: 0 };
-}
-
-/** The beats themselves, unless it must first be asked which bars are meant. */
-export function beatsPageOf(sequence: Sequence, { written }: ProgramStep): Page {
-  const isClear = scopesOf(sequence, written).length === 1 && !written.bar.some(isLink);
-  return isClear ? gridPageOf([written.id]) : { name: 'scope' };
 }

@@ -8,23 +8,16 @@ import { numberOfBar } from '@/lib/timing/barNumbers';
 import type { Program } from '@/lib/timing/program';
 import { tempoOn, type Stretch } from '@/lib/timing/tempo';
 
-import { changed, withRampSwitched, type MarkProps } from './markChanges';
+import { changedMark, withRampSwitched, type MarkProps } from './markChanges';
 
 const MOST_MILESTONES = 10;
 
-/** The figures of a mark, steady or gradual. `children` stand between them and the curve. */
-export function MarkFields(props: MarkProps & { readonly children: ReactNode }): ReactNode {
+/** Whether a mark is steady or gradual. `children` stand between its end and its curve. */
+export function RampFields(props: MarkProps & { readonly children: ReactNode }): ReactNode {
   const { program, mark, now, onMark, children } = props;
-  const { ramp, pulse = now.stretch.pulse } = mark;
-  const note = pulse === 'own' ? undefined : pulse;
+  const { ramp } = mark;
   return (
     <>
-      <BpmRow
-        label="Start BPM"
-        pulse={note}
-        value={now.bpm}
-        onChange={(start) => onMark(changed(mark, { start, pulse }))}
-      />
       <SwitchRow
         label="Tempo change across bars"
         hint="Gradual, as in rit. or accel."
@@ -34,9 +27,8 @@ export function MarkFields(props: MarkProps & { readonly children: ReactNode }):
       {ramp && (
         <BpmRow
           label="End BPM"
-          pulse={note}
           value={ramp.toBpm}
-          onChange={(toBpm) => onMark(changed(mark, { ramp: { ...ramp, toBpm } }))}
+          onChange={(toBpm) => onMark(changedMark(mark, { ramp: { ...ramp, toBpm } }))}
         />
       )}
       {children}
@@ -44,7 +36,7 @@ export function MarkFields(props: MarkProps & { readonly children: ReactNode }):
         <CurveFields
           ramp={now.stretch.ramp}
           milestones={milestonesOf(program, now.stretch)}
-          onCurve={(curve) => onMark(changed(mark, { ramp: { ...ramp, ...curve } }))}
+          onCurve={(curve) => onMark(changedMark(mark, { ramp: { ...ramp, ...curve } }))}
         />
       )}
     </>
