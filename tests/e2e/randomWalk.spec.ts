@@ -71,6 +71,12 @@ function movesOn(page, pick) {
     return press(/^Delete$/);
   }
 
+  /** In place of this page, so that going back never leaves the document in mid-step. */
+  async function followLink() {
+    await page.evaluate((link) => history.replaceState(null, '', link), pick(LINKS));
+    await page.reload();
+  }
+
   async function importBackup() {
     const importer = page.getByRole('button', { name: 'Import from a file' });
     await press(/^Settings$/);
@@ -97,7 +103,7 @@ function movesOn(page, pick) {
     back: [3, () => page.evaluate(() => navigation.canGoBack && history.back())],
     forward: [1, () => page.evaluate(() => history.forward())],
     reload: [1, async () => void (await page.reload())],
-    link: [2, async () => void (await page.goto(pick(LINKS)))],
+    link: [2, followLink],
     import: [1, importBackup],
     interrupt: [
       1,
