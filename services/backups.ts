@@ -7,9 +7,9 @@ import {
   writeBackup,
   type Backup,
 } from '@/lib/backup/backupFile';
-import { fileNameOf } from '@/lib/backup/fileName';
 import { exportWarning, importSummary } from '@/lib/backup/summaries';
 import { isEqual } from '@/lib/equality';
+import { fileNameOf } from '@/lib/files';
 import { bundled, isSequence, withTidyName } from '@/lib/model/library';
 import { bundleOf } from '@/lib/model/libraryEdits';
 import { unreadableName } from '@/lib/model/readRecord';
@@ -44,7 +44,7 @@ export interface ImportedBackup {
 
 /** After an export, a notice names whatever could not be read. */
 export interface Backups {
-  /** With the settings. */
+  /** All that is saved, with the settings. */
   exportLibrary(onProgress?: OnProgress): Promise<void>;
   /** The record as it stands in its editor, if one is open. A sequence takes its patterns along. */
   exportRecord(ref: RecordRef): Promise<void>;
@@ -78,7 +78,7 @@ export function createBackups({ library, drafts, settings, files, mint, notices 
     onProgress?: OnProgress,
   ): Promise<void> {
     const bytes = new TextEncoder().encode(await inSlices(writeBackup(backup), onProgress));
-    // A file that could not be imported would only pass for a backup.
+    // Import would refuse a larger file, so it would be no backup.
     if (bytes.length > MAX_BACKUP_BYTES) return report(TOO_LARGE_TO_EXPORT);
     try {
       await files.share(fileNameOf(title, 'json'), 'application/json', async (append) => {

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { FILE_TOO_LARGE, firstCharacter, MAX_FILE_BYTES } from '@/lib/files';
 import type { Mint } from '@/lib/model/record';
 import type { Settings } from '@/lib/model/settings';
-import { FILE_TOO_LARGE, firstCharacter, MAX_FILE_BYTES } from '@/lib/pickedFile';
 import type * as Scores from '@/lib/score/preview';
 
 import type { Backups, ImportedBackup } from './backups';

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { fileNameOf } from '@/lib/backup/fileName';
+import { fileNameOf } from '@/lib/files';
 import type { Settings } from '@/lib/model/settings';
 import type * as Writers from '@/lib/sharing';
 import type { Answers, Take } from '@/lib/sharing/take';

@@ -22,7 +22,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const BACKUP_VERSION = 2;
 const FORMAT = 'aksak';
 const OPENING = `{"format":"${FORMAT}"`;
-/** Recognises what is left of a backup, whatever the order of its keys. */
+/** Recognises a backup that is no longer valid JSON, whatever the order of its keys. */
 const OUR_WORDS = new RegExp(`"(${FORMAT}|patterns|sequences)"`);
 const FORMAT_IN_UTF16 = [...FORMAT].join('\0');
 /** What a UTF-8 decoder leaves where it met a letter in another encoding. */

@@ -1,6 +1,6 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { firstCharacter } from '@/lib/pickedFile';
+import { firstCharacter } from '@/lib/files';
 import type { Work } from '@/lib/work';
 
 import { readMidi } from './midi/readMidi';

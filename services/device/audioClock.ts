@@ -27,12 +27,12 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
   let volume = 1;
   let stoppedAt = seconds(0);
 
-  // The next start tries again, and reports a second failure.
+  // A failure is ignored here: the first start loads them again, and reports its own.
   loadSamples()
     .then(standBy)
     .catch(() => {});
 
-  /** Spares the first Play this work. An output at rest renders nothing and takes no audio focus. */
+  /** Opens the output ahead of the first Play. At rest it renders nothing and takes no audio focus. */
   function standBy(loaded: Samples): void {
     if (output || inUse || closesAtRest) return;
     output = openAudioOutput();
@@ -68,7 +68,7 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
     }
   }
 
-  /** The watch goes on meanwhile, since an output that stalls would never ring this alarm. */
+  /** The stall watch runs until then, since a stalled output would never ring this alarm. */
   function restSoon(): void {
     if (!output || !track) return;
     output.setAlarm(Math.max(output.now() + LINGER_SECONDS, track.endTime()), () => {
@@ -112,7 +112,7 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
       queued = [];
     },
     revokeFrom(time) {
-      // A drag would fill a stalled phone's command queues, and hang it, between regular looks.
+      // Check for a stall now: the edits of a drag would overfill a stalled engine's queue and hang it.
       watch?.look();
       queued = queued.filter((click) => click.time < time);
       track?.revokeFrom(time);
@@ -132,7 +132,7 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
     silence() {
       queued = [];
       track?.silence();
-      // At any other time, the alarm is the one that wakes or rests the output.
+      // Only in play is the alarm the scheduler's. Otherwise it wakes or rests the output, and must stay.
       if (inUse && !waking) output?.clearAlarm();
     },
     release() {

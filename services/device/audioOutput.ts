@@ -12,8 +12,11 @@ export const QUANTUM = 128;
  */
 export const LINGER_SECONDS = 3;
 
-/** Phones round a time down to a frame; Chromium rounds it up, but overlooks this much of one. */
-const HAIR = 1e-4;
+/**
+ * Added to a frame's time, since phones round a time down to a frame. Chromium rounds up, but
+ * ignores so small a part of one.
+ */
+const ROUNDING_MARGIN = 1e-4;
 
 const VOLUME_GLIDE_SECONDS = 0.01;
 
@@ -57,13 +60,13 @@ export function openAudioOutput(): AudioOutput {
   /** Held here, since a phone drops the listener of a node that was collected. */
   let alarm: AudioBufferSourceNode | undefined;
 
-  const timeOf = (frame: number): number => (frame + HAIR) / sampleRate;
+  const timeOf = (frame: number): number => (frame + ROUNDING_MARGIN) / sampleRate;
   const nextFrame = (): number => Math.round(context.currentTime * sampleRate) + QUANTUM;
 
   function sourceOf(buffer: AudioBuffer): AudioBufferSourceNode {
     const source = context.createBufferSource();
     source.buffer = buffer;
-    // Alarms too: a phone works off changes of volume only while a source feeds the gain.
+    // Silent alarms are connected too: a phone applies volume changes only while a source feeds the gain.
     source.connect(master);
     return source;
   }
@@ -107,7 +110,7 @@ export function openAudioOutput(): AudioOutput {
     alarm = undefined;
   }
 
-  /** A phone keeps 64 changes that it has not worked off, and drops the later ones. */
+  /** Cancels the changes that are still queued, since a phone queues 64 and drops any more. */
   function glideToVolume(volume: number): void {
     const { currentTime } = context;
     // While the music waits for Go, nothing else feeds the gain.
@@ -116,7 +119,7 @@ export function openAudioOutput(): AudioOutput {
     master.gain.setTargetAtTime(volume, currentTime, VOLUME_GLIDE_SECONDS);
   }
 
-  /** Resolves to the time that the clock stood at. */
+  /** Resolves to the clock's time before it was resumed. */
   async function resume(): Promise<number> {
     const { currentTime } = context;
     await context.resume();

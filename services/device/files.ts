@@ -19,7 +19,7 @@ export function createFileExchange(): FileExchange {
       } finally {
         if (!isWhole) file.delete();
       }
-      // The name tells the type. Given one, iOS would add the extension that it prefers.
+      // No MIME type is given, since iOS would then add an extension of its own choice.
       if (isWhole) await shareAsync(file.uri);
     },
 

@@ -11,7 +11,7 @@ export function createSampleLoader(): () => Promise<Samples> {
   return () => (samples = samples?.catch(decodeAll) ?? decodeAll());
 }
 
-/** Decodes at the files' own rate. That needs no output, and serves every output to come. */
+/** Decodes at the files' own rate. That needs no output, so one decoding serves them all. */
 async function decodeAll(): Promise<Samples> {
   const [click, wood, high] = await Promise.all([
     decode(clickFile),

@@ -1,6 +1,6 @@
 const LOOK_EVERY_MS = 400;
 
-/** Both must pass, so neither a frozen thread nor a burst of looks is taken for a stall. */
+/** A stall takes this many looks and this much time, so a frozen thread or a burst of looks is none. */
 const STILL_LOOKS = 3;
 const STILL_MS = 250;
 

@@ -14,12 +14,12 @@ import type { AudioClock } from '@/services/ports';
 
 /** No edit changes what lies this close ahead. */
 const COMMITTED = 0.1;
-/** The output holds this much, so JavaScript can freeze for the reserve less one refill. */
+/** Seconds of clicks that the output is given. Less one refill, that is how long JavaScript may freeze. */
 const RESERVE = 2.8;
 const REFILL_EVERY = 0.5;
 /**
  * Past this many events a second, a phone cannot mix the whole reserve as often as a held stepper
- * edits. An edit then mixes a little, and the rest in a lull.
+ * edits. An edit then mixes only `DENSE_RESERVE`, and the rest once the edits pause for `LULL`.
  */
 const DENSE = 64;
 const DENSE_RESERVE = 0.5;

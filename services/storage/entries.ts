@@ -41,7 +41,7 @@ export function entryOf(record: Music): StoredEntry {
   return [keyOf(refTo(record)), textOf(record)];
 }
 
-/** Without the id, which is in the key, it is shorter than the pattern and fits in a full storage. */
+/** It leaves the id to the key, so that it is shorter than the pattern and fits in a full storage. */
 export function tombstoneText(pattern: Pattern): string {
   return JSON.stringify({ version: TOMBSTONE_VERSION, deleted: { ...pattern, id: undefined } });
 }

@@ -14,7 +14,10 @@ export interface Unreadable extends RecordRef {
   readonly text: string;
 }
 
-/** How the stored text of a sequence is read depends on what is stored for a pattern. */
+/**
+ * A stored sequence that would be read differently if this pattern's key changed. Either it is of
+ * version 1 and borrows the pattern's tempo, or it still links a pattern that was deleted.
+ */
 export interface Dependency {
   readonly sequenceId: string;
   readonly patternId: string;
@@ -26,9 +29,8 @@ export interface Reading extends Bundle {
   /** The deletes that were cut short. */
   readonly tombstones: readonly StoredTombstone[];
   readonly unreadable: readonly Unreadable[];
-  /** The tempos that an upgrade borrowed from patterns. */
   readonly dependencies: readonly Dependency[];
-  /** The sequences whose upgrade had to do without a pattern's tempo. */
+  /** Sequences of version 1 that borrow the tempo of a missing pattern. They are worth reading again. */
   readonly provisional: readonly RecordRef[];
 }
 

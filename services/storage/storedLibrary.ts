@@ -12,7 +12,7 @@ import { createWriter } from './writer';
 
 /** The library in storage. Calls must not overlap, and reject if storage fails. */
 interface StoredLibrary {
-  /** Reads the records that the library on screen lacks, or has only provisionally. */
+  /** Reads the records that the library on screen lacks, and its provisional sequences again. */
   read(): Promise<Reading>;
   /** The provisional sequences, as they will be read once the library has these patterns. */
   provisionalWith(patterns: readonly Pattern[]): Promise<readonly Sequence[]>;
@@ -38,7 +38,7 @@ export function createStoredLibrary(
   let dependencies: Dependency[] = [];
   let provisional: Reading['provisional'] = [];
 
-  function certain(): Library {
+  function withoutProvisional(): Library {
     return provisional.reduce(withoutRecord, onScreen());
   }
 
@@ -50,7 +50,7 @@ export function createStoredLibrary(
     }
   }
 
-  /** Stores sequences as they are on screen, so that changing these keys cannot change them. */
+  /** Stores each sequence that depends on these keys as it is on screen, which ends its dependence. */
   async function writeDependentsOf(keys: Iterable<string>): Promise<void> {
     const changing = new Set(keys);
     const ids = new Set(
@@ -63,7 +63,7 @@ export function createStoredLibrary(
     dependencies = dependencies.filter(({ sequenceId }) => !ids.has(sequenceId));
   }
 
-  /** It may link any pattern, and need its tombstone on a day when it can be read. */
+  /** Such a sequence may link any pattern, so tombstones are kept until it can be read. */
   function hasUnreadableSequence(): boolean {
     return [...unreadable.values()].some(({ kind }) => kind === 'sequence');
   }
@@ -71,7 +71,7 @@ export function createStoredLibrary(
   return {
     async read() {
       await writer.repair();
-      const reading = await readLibrary(storage, certain());
+      const reading = await readLibrary(storage, withoutProvisional());
       provisional = reading.provisional;
       unreadable = new Map(reading.unreadable.map((record) => [keyOf(record), record]));
       dependencies = [...dependencies, ...reading.dependencies];
@@ -81,7 +81,7 @@ export function createStoredLibrary(
 
     async provisionalWith(patterns) {
       const lacking = patterns.filter(({ id }) => !onScreen().patterns.has(id));
-      const known = withRecords(certain(), { patterns: lacking, sequences: [] });
+      const known = withRecords(withoutProvisional(), { patterns: lacking, sequences: [] });
       return (await readLibrary(storage, known)).sequences;
     },
 

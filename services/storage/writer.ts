@@ -49,7 +49,7 @@ export function createWriter(
       const keys = entries.map(([key]) => key);
       await attempt(keys, () => storage.multiSet(entries));
     },
-    // No repair first: deleting is the way out of a storage too full for one.
+    // No repair comes first, so that a delete can still make room when storage is too full for one.
     remove: (key) => attempt([key], () => storage.remove(key)),
   };
 }

@@ -13,18 +13,19 @@ export interface Deletions {
   has(ref: RecordRef): boolean;
   /** Takes the deleted patterns out of a sequence. One that links none comes back as it is. */
   trim(sequence: Sequence): Sequence;
-  /** The records that undo a delete: the deleted one, and the sequences that it left, untrimmed. */
+  /** What to save in order to undo a delete: the record, and its sequences with their steps back. */
   undoing(ref: RecordRef): Music[];
   with(added: readonly Deletion[]): Deletions;
   without(returned: readonly RecordRef[]): Deletions;
 }
 
+/** What each trimmed sequence was before it lost any steps, for Undo. */
 const untrimmed = new WeakMap<Sequence, Sequence>();
 
 export function deletionsFrom(library: () => Library, all: readonly Deletion[] = []): Deletions {
   const find = (ref: RecordRef): Deletion | undefined => all.find((one) => isSameRecord(ref, one));
 
-  // The bars that follow a deleted pattern can owe it their tempo.
+  // Deleted patterns are found too, since the bars that follow one may go on at its tempo.
   const findPattern: FindPattern = (id) => {
     const deleted = find({ kind: 'pattern', id })?.record;
     return deleted && !isSequence(deleted) ? deleted : library().patterns.get(id);

@@ -7,7 +7,7 @@ interface Draft<Item> {
   readonly history: History<Item>;
   /** How a new record began. It stands in for the saved one until there is one. */
   readonly original?: Item;
-  /** A draft that waits for its editor does not hide the saved record. */
+  /** No editor has it open. Until one does, the saved record is the one that is shown and heard. */
   readonly waiting?: boolean;
   readonly lastEdit?: LastEdit<Item>;
 }
@@ -16,7 +16,9 @@ interface Draft<Item> {
 interface LastEdit<Item> {
   readonly amends: string | undefined;
   readonly gesture: symbol | undefined;
+  /** The record that the edit was applied to. */
   readonly given: Item;
+  /** The history without this edit. */
   readonly before: History<Item>;
 }
 
@@ -44,7 +46,7 @@ export interface DraftStore<Item> {
   setAside(item: Item): void;
   /** Begins a draft, or takes up one that waits. Its first Undo then leads to what is saved. */
   open(id: string): void;
-  /** Goes on from the record that `sent` was saved as, unless it has been edited since. */
+  /** After a save, the draft becomes the saved record, unless it was edited since it was `sent`. */
   settle(sent: Item): void;
   /** Drops the edits. A new record goes back to how it began. */
   revert(id: string): void;
@@ -53,7 +55,7 @@ export interface DraftStore<Item> {
 
 interface Rules<Item> {
   findSaved(id: string): Item | undefined;
-  /** What deletes in the library have left of a draft. */
+  /** The draft without the steps of deleted patterns. Undefined if its own record was deleted. */
   remainsOf(item: Item): Item | undefined;
   /** The result of an edit as it is to be kept, or undefined to refuse it. */
   accept(edited: Item, given: Item): Item | undefined;

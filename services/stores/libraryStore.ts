@@ -104,7 +104,7 @@ export function createLibraryStore({ storage, mint, notices }: Needs): LibrarySt
     return unreadable;
   }
 
-  /** After a failure, `unreadable` still says what is missing. */
+  /** A failure needs no handling, since `unreadable` goes on saying what is missing. */
   async function tryToRead(): Promise<void> {
     await read().catch(() => {});
   }

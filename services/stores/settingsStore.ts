@@ -25,7 +25,7 @@ export interface SettingsStore {
   /** Applies at once. Changes made while a write is under way share the next one. */
   change(patch: Partial<Settings>): void;
   replace(settings: Settings): void;
-  /** The musician's own settings, or undefined while defaults stand in for ones that are unknown. */
+  /** Undefined if the stored settings could not be read, and defaults stand in for them. */
   forBackup(): Promise<Settings | undefined>;
 }
 

@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/lib/files';
 import { sum } from '@/lib/numbers';
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/lib/pickedFile';
 import { adviceOn } from '@/lib/score/otherFormats';
 import { CUT_SHORT, DAMAGED, NOT_A_SCORE, orRefuse, Refusal } from '@/lib/score/refusal';
 import type { Score } from '@/lib/score/score';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { fileNameOf } from '@/lib/backup/fileName';
+import { fileNameOf } from '@/lib/files';
 import { anyName } from '@/tests/arbitraries';
 
 test.each([
@@ -24,4 +24,9 @@ test('any name gives a file name that every file system takes', () => {
       expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
     }),
   );
+});
+
+test("a file name fits in 255 bytes once Apple's systems have decomposed it", () => {
+  const stored = fileNameOf('장단'.repeat(20), 'json').normalize('NFD');
+  expect(Buffer.byteLength(stored)).toBeLessThanOrEqual(255);
 });
