@@ -54,7 +54,7 @@ export interface AudioSession {
 export interface FrameLoop {
   /**
    * Calls back before each frame is drawn, while the app is on screen. `onFrame` can return a
-   * number of seconds for which it needs no frame.
+   * number of seconds, and is then next called once they have passed.
    */
   run(onFrame: () => number | void): Unsubscribe;
 }

@@ -2,7 +2,7 @@ import { withInserted } from '@/lib/editing/insert';
 import { withSectionMoved, withStepMoved } from '@/lib/editing/move';
 import { withoutStep } from '@/lib/editing/remove';
 import { stepsOf } from '@/lib/model/sequence';
-import { barNumbered, rangeBetween } from '@/lib/timing/barNumbers';
+import { barNumbered, rangeOf } from '@/lib/timing/barNumbers';
 import { createServices } from '@/services/createServices';
 
 import { aLink, aSection, aSequence } from './builders';
@@ -112,7 +112,10 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
     },
     changePattern: ({ id }, fields) => drafts.pattern.edit(id, (old) => ({ ...old, ...fields })),
     startFromBar: (bar) => services.practice.startFrom(barNumbered(player.state().program, bar)),
-    loopBars: (from, to) => services.practice.loop(rangeBetween(player.state().program, from, to)),
+    loopBars(...numbers) {
+      const { program } = player.state();
+      services.practice.loop(rangeOf(program, ...numbers.map((bar) => barNumbered(program, bar))));
+    },
 
     /** Seconds from the first click to each click. */
     times: () => clock.heard.map(({ time }) => rounded(time - clock.heard[0].time)),

@@ -2,13 +2,12 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { usePlayhead } from '@/components/hooks/usePlayhead';
 import { usePalette } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import type { Beat, Kriya } from '@/lib/model/beat';
 import { FERMATA } from '@/lib/text/labels';
 
-import { isAt, type Lane } from './cells';
+import type { Lane } from './cells';
 import { CAPTION, CELL_GAP, type GridLayout, type Rect } from './layout';
 import { placed, type CellShape } from './shapes';
 
@@ -42,13 +41,18 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
   const scale = layout.captionScale;
   const slots = shapes.flatMap((shape) => slotsUnder(shape, lane.beats, scale));
   const signs = slots.map((slot) => signOf(slot, scale)).join('');
+  const firstNumber = (lane.beatsBefore ?? 0) + 1;
   const fermataDrop = (CAPTION.number + (signs ? CAPTION.kriya : 0)) * scale;
 
   return (
     <>
       {slots.map((slot, index) => (
         <Fragment key={index}>
-          <BeatNumber lane={lane} index={index} slot={slot} scale={scale} />
+          <Caption box={{ ...slot, height: CAPTION.number * scale }} size={FONT_SIZE * scale}>
+            {slot.beat.kriya && slot.width >= ROOM_FOR_A_WORD * scale
+              ? `${firstNumber + index} ${slot.beat.kriya}`
+              : `${firstNumber + index}`}
+          </Caption>
           {slot.beat.hold && (
             <Caption
               box={{ ...slot, y: slot.y + fermataDrop, height: CAPTION.fermata * scale }}
@@ -76,39 +80,20 @@ export function Captions({ lane, shapes, layout }: Props): ReactNode {
   );
 }
 
-interface NumberProps {
-  readonly lane: Lane;
-  readonly index: number;
-  readonly slot: Slot;
-  readonly scale: number;
-}
-
-function BeatNumber({ lane, index, slot, scale }: NumberProps): ReactNode {
-  const lit = usePlayhead(({ beat, light }) => beat?.index === index && isAt(lane, light));
-  const number = (lane.beatsBefore ?? 0) + index + 1;
-  const word = slot.width >= ROOM_FOR_A_WORD * scale && slot.beat.kriya;
-  return (
-    <Caption box={{ ...slot, height: CAPTION.number * scale }} size={FONT_SIZE * scale} lit={lit}>
-      {word ? `${number} ${word}` : `${number}`}
-    </Caption>
-  );
-}
-
 interface CaptionProps {
   readonly box: Rect;
   readonly size: number;
-  readonly lit?: boolean;
   readonly children: string;
 }
 
-function Caption({ box, size, lit, children }: CaptionProps): ReactNode {
+function Caption({ box, size, children }: CaptionProps): ReactNode {
   const room = placed({ ...box, x: box.x - OVERHANG, width: box.width + 2 * OVERHANG });
   return (
     <Text
-      variant={lit ? 'title' : 'caption'}
+      variant="caption"
       allowFontScaling={false}
       numberOfLines={1}
-      style={[styles.caption, room, { fontSize: lit ? size * 1.15 : size, lineHeight: box.height }]}
+      style={[styles.caption, room, { fontSize: size, lineHeight: box.height }]}
     >
       {children}
     </Text>

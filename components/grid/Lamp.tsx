@@ -3,12 +3,10 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useLight, usePlayhead } from '@/components/hooks/usePlayhead';
-import { roundTo } from '@/lib/numbers';
-import type { Light } from '@/lib/timing/lights';
+import type { Flurry, Light } from '@/lib/timing/lights';
 
 import type { Rect } from './layout';
-import { Motion, type Pose } from './Motion';
-import { placed } from './shapes';
+import { Motion } from './Motion';
 
 export interface LitShape extends Rect {
   readonly colour: string;
@@ -21,27 +19,13 @@ interface Props extends Pick<ViewProps, 'style' | 'testID'> {
   readonly at: (light: Light) => LitShape | undefined;
 }
 
-/** A shape that jumps about with the light. */
+/** A shape that jumps about with the light, so that no click renders anything. */
 export function Lamp(props: Props): ReactNode {
-  const { at, style, testID } = props;
-  const flurry = usePlayhead(({ flurry }) =>
-    flurry && new Set(flurry.lights.map(at)).size > 1 ? flurry : undefined,
-  );
-  const [first] = flurry?.lights.map(at) ?? [];
-
+  const flurry = usePlayhead((playhead) => playhead.flurry);
   return (
     <>
-      <Jumping {...props} at={flurry ? out : at} />
-      {flurry && first && (
-        <Motion
-          start={flurry.start}
-          end={flurry.end}
-          poses={posesOf(flurry.lights, at, first)}
-          easing="step-end"
-          testID={testID}
-          style={[style, placed(first), { backgroundColor: first.colour }]}
-        />
-      )}
+      {flurry && <Stepping {...props} flurry={flurry} />}
+      <Jumping {...props} at={flurry ? out : props.at} />
     </>
   );
 }
@@ -66,19 +50,34 @@ function Jumping({ at, style, testID }: Props): ReactNode {
   return <Animated.View testID={testID} style={[styles.lamp, style, position]} />;
 }
 
-/** Only moves and stretches the `first` shape, which the system can do without drawing it again. */
-function posesOf(lights: readonly Light[], at: Props['at'], first: Rect): Pose[] {
-  const poses = lights.map((light): Pose => {
-    const { x, y, width, height } = at(light) ?? first;
-    const transform = [
-      { translateX: roundTo(x - first.x + (width - first.width) / 2, 2) },
-      { translateY: roundTo(y - first.y + (height - first.height) / 2, 2) },
-      { scaleX: roundTo(width / first.width, 2) },
-      { scaleY: roundTo(height / first.height, 2) },
-    ];
-    return { at: light.phase, transform };
+/** One shape for each size and colour, which the system can move without drawing it again. */
+function Stepping({ at, style, testID, flurry }: Props & { readonly flurry: Flurry }): ReactNode {
+  const steps = flurry.lights.map((light) => ({ phase: light.phase, shape: at(light) }));
+  const kinds = new Map(steps.flatMap(({ shape }) => (shape ? [[kindOf(shape), shape]] : [])));
+
+  return [...kinds].map(([kind, { width, height, colour }]) => {
+    const poses = steps
+      .map(({ phase, shape }) => ({
+        at: phase,
+        point: shape && kindOf(shape) === kind ? shape : undefined,
+      }))
+      .filter(({ point }, index, all) => index === 0 || point !== all[index - 1]?.point);
+    return (
+      <Motion
+        key={kind}
+        start={flurry.start}
+        end={flurry.end}
+        poses={poses}
+        easing="step-end"
+        testID={testID}
+        style={[style, { width, height, backgroundColor: colour }]}
+      />
+    );
   });
-  return [...poses, { at: 1, transform: poses.at(-1)?.transform }];
+}
+
+function kindOf({ width, height, colour }: LitShape): string {
+  return `${Math.round(width)} ${Math.round(height)} ${colour}`;
 }
 
 const styles = StyleSheet.create({ lamp: { position: 'absolute', left: 0, top: 0 } });

@@ -19,9 +19,12 @@ const CAPTIONED_BEAT = { width: 32, height: 200 };
 /** A bar reads best in few rows, so another must make the cells this many times larger. */
 const COST_OF_A_ROW = 1.6;
 
-export interface Rect {
+export interface Point {
   readonly x: number;
   readonly y: number;
+}
+
+export interface Rect extends Point {
   readonly width: number;
   readonly height: number;
 }

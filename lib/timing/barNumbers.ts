@@ -71,18 +71,6 @@ export function rangeOf(program: Program, one: BarRef, other: BarRef): BarRange 
   return compareBars(program, one, other) > 0 ? { from: other, to: one } : { from: one, to: other };
 }
 
-/** Takes the two numbers in either order. */
-export function rangeBetween(
-  program: Program,
-  one: number,
-  other: number,
-  here?: BarRef,
-): BarRange | undefined {
-  const from = barNumbered(program, Math.min(one, other), here);
-  const to = barNumbered(program, Math.max(one, other), from);
-  return from && to && rangeOf(program, from, to);
-}
-
 export function isInRange(program: Program, { from, to }: BarRange, bar: BarRef): boolean {
   return compareBars(program, from, bar) <= 0 && compareBars(program, bar, to) <= 0;
 }

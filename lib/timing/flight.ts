@@ -28,13 +28,18 @@ export function flightAt(
   following: Following,
 ): Flight | undefined {
   if (isSilent(beat.bar)) return undefined;
-  const inTheAir = before?.from.bar === beat.bar && beat.start < before.end;
+  const inTheAir = before !== undefined && passesOver(before, beat);
   const from = inTheAir ? before.from : beat;
   let [last, to] = [beat, following(beat)];
   while (to && !landsOn(to, from)) [last, to] = [to, following(to)];
   if (inTheAir && to === before.to) return before;
   const hold = holdOf(from);
   return { from, to, end: last.end, hang: typeof hold === 'number' ? 1 - 1 / hold : 0 };
+}
+
+/** Go can end a fermata, and so its flight, ahead of time. */
+function passesOver({ from, end }: Flight, beat: TimedBeat): boolean {
+  return beat === from || (beat.bar === from.bar && beat.start < end && !holdOf(from));
 }
 
 function landsOn(beat: TimedBeat, from: TimedBeat): boolean {

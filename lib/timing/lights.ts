@@ -1,8 +1,10 @@
 import type { Grid } from '@/lib/model/grid';
 
 import { isSilent } from './bar';
-import type { BarBeat } from './beat';
+import { timeAtPhase, type BarBeat, type TimedBeat } from './beat';
 import type { BeatEvent } from './events';
+import type { Following } from './flight';
+import type { Seconds } from './units';
 
 /** What is lit, from one point of a beat until the next light. */
 export interface Light {
@@ -18,7 +20,20 @@ export interface Light {
   readonly sunk: boolean;
 }
 
+/** Beats of one grid whose lights come too fast to wake for. The system is to run them. */
+export interface Flurry {
+  readonly beats: readonly TimedBeat[];
+  /** Their phases are those of the whole flurry. */
+  readonly lights: readonly Light[];
+  readonly start: Seconds;
+  readonly end: Seconds;
+}
+
 const HALFWAY = 0.5;
+/** Waking more often than this in a second costs more than an animation. */
+const MOST_WAKINGS = 16;
+/** An animation runs on a clock of its own, so it is set afresh after this many seconds. */
+const LONGEST_FLURRY = 1.4;
 
 /** A beat's lights in order, from its start. A silent bar has none. */
 export function lightsOf(
@@ -50,4 +65,27 @@ export function lightsOf(
   }
   sinkBefore(1);
   return [...lights, light];
+}
+
+/** Undefined if the lights of `first` are slow enough to follow one by one. */
+export function flurryFrom(first: TimedBeat, following: Following): Flurry | undefined {
+  const { bar, part, start } = first;
+  const lit = new Map<TimedBeat, Light[]>();
+  let end = start;
+  for (let beat: TimedBeat | undefined = first; beat; beat = following(beat)) {
+    if (beat.bar !== bar || beat.part !== part || end - start > LONGEST_FLURRY) break;
+    const lights = lightsOf(beat, beat.grid, beat.events);
+    if (lights.length <= Math.max(1, MOST_WAKINGS * (beat.end - beat.start))) break;
+    lit.set(beat, lights);
+    ({ end } = beat);
+  }
+  if (lit.size === 0) return undefined;
+
+  const lights = [...lit].flatMap(([beat, own]) =>
+    own.map((light) => ({
+      ...light,
+      phase: (timeAtPhase(beat, light.phase) - start) / (end - start),
+    })),
+  );
+  return { beats: [...lit.keys()], lights, start, end };
 }

@@ -2,8 +2,8 @@ import { AppState } from 'react-native';
 
 import type { FrameLoop } from '@/services/ports';
 
-/** A timer can ring a frame late, so a sleep ends this much early. */
-const WAKE_EARLY_MS = 16;
+/** A sleep is worked out from the audio clock, which moves in steps and so lags by about this. */
+const CLOCK_LAG_MS = 4;
 
 export function createFrameLoop(): FrameLoop {
   return {
@@ -12,15 +12,11 @@ export function createFrameLoop(): FrameLoop {
       let alarm: ReturnType<typeof setTimeout> | undefined;
       let ended = false;
 
-      function wake(): void {
-        request = requestAnimationFrame(draw);
-      }
-
       function draw(): void {
-        const sleepMs = (onFrame() ?? 0) * 1000 - WAKE_EARLY_MS;
+        const sleepMs = (onFrame() ?? 0) * 1000;
         if (ended || sleepMs === Infinity) return;
-        if (sleepMs > 0) alarm = setTimeout(wake, sleepMs);
-        else wake();
+        if (sleepMs > 0) alarm = setTimeout(draw, Math.max(CLOCK_LAG_MS, sleepMs - CLOCK_LAG_MS));
+        else request = requestAnimationFrame(draw);
       }
 
       function halt(): void {
@@ -31,7 +27,7 @@ export function createFrameLoop(): FrameLoop {
       // iOS keeps serving frames to an app that plays in the background.
       function followAppState(): void {
         halt();
-        if (AppState.currentState !== 'background') wake();
+        if (AppState.currentState !== 'background') request = requestAnimationFrame(draw);
       }
 
       const subscription = AppState.addEventListener('change', followAppState);

@@ -5,7 +5,7 @@ import { isSilent } from '@/lib/timing/bar';
 import { gridHeard, phaseAtTime, tempoHeard, timeAtPhase, type TimedBeat } from '@/lib/timing/beat';
 import { eventsOf } from '@/lib/timing/events';
 import { flightAt, type Flight, type Following } from '@/lib/timing/flight';
-import { lightsOf, type Light } from '@/lib/timing/lights';
+import { flurryFrom, lightsOf, type Flurry, type Light } from '@/lib/timing/lights';
 import type { Tempo } from '@/lib/timing/tempo';
 import { seconds, type Seconds } from '@/lib/timing/units';
 import type { FrameLoop, Unsubscribe } from '@/services/ports';
@@ -14,16 +14,7 @@ import { isSounding } from './playbackState';
 import type { Transport } from './transport';
 
 /** Looking half a frame ahead lights each click in the frame nearest to it. */
-const HALF_FRAME = 1 / 120;
-/** Waking more often than this in a second costs more than starting an animation. */
-const MOST_WAKINGS = 16;
-
-/** The lights of one beat, when they come too fast to wake for. The system is to run them. */
-export interface Flurry {
-  readonly lights: readonly Light[];
-  readonly start: number;
-  readonly end: number;
-}
+export const HALF_FRAME = 1 / 120;
 
 export interface PlayheadState {
   /** The beat that is sounding. */
@@ -48,6 +39,7 @@ export function createPlayhead(dependencies: Dependencies): StoreApi<PlayheadSta
   const { frames, transport, onBeat } = dependencies;
   const state = createStore(atRest);
   let stopFrames: Unsubscribe | undefined;
+  let movingOn = false;
   let lights: readonly Light[] = [];
 
   function atRest(): PlayheadState {
@@ -68,15 +60,17 @@ export function createPlayhead(dependencies: Dependencies): StoreApi<PlayheadSta
   /** Returns the seconds until there is something new to draw. */
   function draw(): number {
     const time = seconds(transport.heardNow() + HALF_FRAME);
+    movingOn = true;
     const beat = transport.follow(time);
-    if (!beat || time >= beat.end) return Infinity;
+    movingOn = false;
+    if (!beat || (time >= beat.end && !holdsForGo(beat))) return Infinity;
     if (time < beat.start) return beat.start - time;
 
     const shown = state.getState();
     let { flurry } = shown;
     if (beat !== shown.beat) {
       lights = lightsOf(beat, beat.grid, beat.events);
-      flurry = flurryOf(beat, lights);
+      if (!flurry?.beats.includes(beat)) flurry = flurryFrom(beat, following);
       onBeat(beat, time, following);
     }
     const lit = lights.findLastIndex(({ phase }) => phase <= phaseAtTime(beat, time));
@@ -84,21 +78,17 @@ export function createPlayhead(dependencies: Dependencies): StoreApi<PlayheadSta
     const tempo = isSilent(beat.bar) ? shown.tempo : beat.tempo;
     const now = { beat, light: lights[lit], flurry, flight, tempo };
     if (!shallow<PlayheadState>(now, shown)) state.setState(now);
-    return timeAtPhase(beat, (!flurry && lights[lit + 1]?.phase) || 1) - time;
+    const next = flurry ? undefined : lights[lit + 1];
+    return time < beat.end ? timeAtPhase(beat, next?.phase ?? 1) - time : Infinity;
   }
 
-  // Any change ends the sleep, since it may have changed what comes next.
+  // Any change from outside ends the sleep, since it may have changed what comes next.
   transport.state.subscribe((playback) => {
+    if (movingOn) return;
     stopFrames?.();
     stopFrames = isSounding(playback) ? frames.run(draw) : undefined;
     if (!stopFrames) state.setState(atRest(), true);
   });
 
   return state;
-}
-
-function flurryOf({ start, end }: TimedBeat, lights: readonly Light[]): Flurry | undefined {
-  return lights.length > Math.max(1, MOST_WAKINGS * (end - start))
-    ? { lights, start: start - HALF_FRAME, end: end - HALF_FRAME }
-    : undefined;
 }

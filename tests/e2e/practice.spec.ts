@@ -1,6 +1,16 @@
-import { aPattern, aStepTempo } from '../builders';
-import { button, closeSheet, enter, field, sheet, toggle } from './support/app';
-import { expectFlash, notice, openPattern, openSequence, play, screen } from './support/editors';
+import { aGrid, aLayer, aMark, aPattern } from '../builders';
+import { typed } from '../passages';
+import { button, closeSheet, enter, field, option, sheet, toggle } from './support/app';
+import {
+  expectFlash,
+  notice,
+  openPattern,
+  openPiece,
+  openSequence,
+  play,
+  row,
+  screen,
+} from './support/editors';
 import { watch } from './support/eye';
 import {
   atSpeed,
@@ -24,11 +34,18 @@ async function setAids(page, aids) {
   await closeSheet(page);
 }
 
-test('practice speed applies from the next beat, and the live BPM follows', async ({
+async function silence(page, ear) {
+  await button(page, 'Stop').tap();
+  await ear.waitForSilence(0.1);
+  await ear.clear();
+}
+
+test('a practice speed or a typed tempo applies from the next beat, and saves nothing', async ({
   page,
   ear,
 }) => {
   await openPattern(page, { beats: 20, bpm: 300 }, { player });
+  const stored = await readRawStorage(page);
   await play(page);
 
   await expectChangeAtJoin(ear, {
@@ -37,14 +54,59 @@ test('practice speed applies from the next beat, and the live BPM follows', asyn
     after: steady(4, 495),
   });
   await expect(page.getByTestId('live-bpm')).toHaveText('495');
+
+  await silence(page, ear);
+  await play(page);
+  await row(page, 'Tempo').tap();
+  await expectChangeAtJoin(ear, {
+    before: steady(1, 495),
+    edit: () => enter(page, 'BPM', '233,7'),
+    after: steady(3, 233.7),
+  });
+  await expectFlash(page, 'BPM', '5', '20');
+  await expect(page.getByTestId('live-bpm')).toHaveText('20');
+  await row(page, 'Back to 300').tap();
+  await expect(page.getByTestId('live-bpm')).toHaveText('300');
+  expect(await readRawStorage(page)).toEqual(stored);
+});
+
+test('Click on thins a rachenitsa out or divides it, and a tap mutes its layer', async ({
+  page,
+  ear,
+}) => {
+  const { beats, groups } = aGrid('2+2+3/8');
+  await openPattern(page, { beats, groups, bpm: 397, layers: [aLayer({ hits: 5 })] }, { player });
+  await toggle(page, 'Layer 1, 5 wood').tap();
+  const levels = {
+    Groups: [2, 2, 3],
+    Bars: [7],
+    '2 and 4': [7],
+    Beats: [1, 1],
+    3: [1 / 3, 1 / 3, 1 / 3],
+  };
+
+  for (const [level, gaps] of Object.entries(levels)) {
+    await button(page, 'Practice options').tap();
+    await option(page, level).tap();
+    await closeSheet(page);
+    await play(page);
+    await expectToHear(
+      ear,
+      gaps.map((gap) => (gap * 60) / 397),
+    );
+    await silence(page, ear);
+  }
+  await button(page, 'Back').tap();
+  await row(page, 'Play Bar of 7').tap();
+  await expect(screen(page)).toContainText('Click on beats · Layer 1 muted');
 });
 
 test('a start at any bar plays what a run from the top would play there', async ({ page, ear }) => {
   const bar = aPattern({ beats: 2, ramp: [300, 380] });
-  const slowing = { repeats: 4, tempo: aStepTempo({ endBpm: 260, curveType: 'sCurve' }) };
+  const slowing = { repeats: 4, tempo: [aMark({ to: 260, curveType: 'sCurve' })] };
   await openSequence(page, [bar, [bar, slowing], bar], { player, carryTempo: true });
   await setAids(page, { 'Start at bar': 4 });
-  await expect(screen(page)).toContainText('Bar 4/6');
+  await expect(screen(page)).toContainText('From bar 4');
   await play(page);
 
   await expectToHearOnly(ear, [
@@ -89,6 +151,7 @@ test('the gap trainer hides sound and light, and returns on time', async ({ page
     [1, 7, 1].map((beats) => (beats * 60) / 397),
   );
   await eye.expectRun(({ beat }) => beat, [2, 0, 1, 2, 0]);
+  await eye.expectRun(({ ball }) => ball === 'hidden', [false, true, false]);
 });
 
 test('bars 5–8 of a ritardando loop from 70% to 100%, and nothing stored changes', async ({
@@ -96,7 +159,7 @@ test('bars 5–8 of a ritardando loop from 70% to 100%, and nothing stored chang
   ear,
 }) => {
   const bar = aPattern({ beats: 2, beatUnit: 8, pulse: '1/4', bpm: 400 });
-  const slowing = { repeats: 8, tempo: aStepTempo({ startBpm: 400, endBpm: 320 }) };
+  const slowing = { repeats: 8, tempo: [aMark({ start: 400, to: 320 })] };
   await openSequence(
     page,
     [
@@ -146,6 +209,10 @@ test('practice fields read what people type, and say what they refuse', async ({
   await expect(field(page, 'To bar')).toHaveValue('8');
   await expectFlash(page, 'To bar', '40', '12');
   await expect(notice(page, 'The last bar is 12')).toBeVisible();
+  await enter(page, 'From bar', 9);
+  await enter(page, 'To bar', 8);
+  await enter(page, 'From bar', 5);
+  await expect(page.getByText('Looping bars 5–8')).toBeAttached();
 
   await toggle(page, 'Speed trainer').tap();
   await expectFlash(page, 'Step', '0', '5');
@@ -154,4 +221,18 @@ test('practice fields read what people type, and say what they refuse', async ({
   await button(page, 'Play as written').tap();
   await closeSheet(page);
   await expect(field(page, 'Practice speed')).toHaveValue('100%');
+});
+
+test('a missing bar number names the nearest, and a double one means the next', async ({
+  page,
+}) => {
+  const { sections } = typed('4/4x4 bar 142 3/4x2 bar 1 5/8x4');
+  await openPiece(page, sections, { player });
+  await button(page, 'Practice options').tap();
+  await enter(page, 'Start at bar', 7);
+  await expect(notice(page, 'No bar 7. The nearest is 4')).toBeVisible();
+  await button(page, 'Increase Start at bar').tap();
+  await expect(field(page, 'Start at bar')).toHaveValue('142');
+  await enter(page, 'Start at bar', 2);
+  await expect(field(page, 'Start at step')).toHaveValue('3');
 });

@@ -1,6 +1,7 @@
-import { pointsOf } from '@/components/player/grid/arc';
+import { posesOf } from '@/components/player/grid/arc';
 
 const thrown = { from: { x: 0, y: 100 }, to: { x: 90, y: 25 }, apex: 0, hang: 0 };
+const pointsOf = (arc) => posesOf(arc).map(({ at, point }) => ({ at, ...point }));
 
 test('the ball goes evenly across, and up and down as under gravity', () => {
   const points = pointsOf(thrown);

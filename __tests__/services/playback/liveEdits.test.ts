@@ -42,7 +42,7 @@ function expectSameLight({ player, model }) {
   if (!lit) return;
   const { flurry, tempo, ...shown } = player.playhead.getState();
   const isDue = ({ phase }) =>
-    flurry.start + phase * (flurry.end - flurry.start) <= player.transport.heardNow();
+    flurry.start + phase * (flurry.end - flurry.start) <= player.transport.heardNow() + 1 / 120;
   const light = flurry ? flurry.lights.findLast(isDue) : shown.light;
   expect([light.stepId, light.part, light.cell, light.subdivision, light.hits, tempo.bpm]).toEqual([
     lit.bar.stepId,

@@ -52,14 +52,17 @@ test.each([
   expect(player.frames.wakings).toBeLessThanOrEqual(beats + beats / pattern.beats.length);
 });
 
-test('subdivisions too fast to wake for are handed over with their times', async () => {
-  const player = await playing(aPattern({ subdivisions: 4, bpm: 300, swing: 60 }));
-  player.advance(0.3);
-  const { lights, start, end } = player.playhead.getState().flurry;
-  expect(end - start).toBeCloseTo(0.2);
-  expect(lights).toMatchObject(
-    [0, 0.3, 0.5, 0.8].map((phase, subdivision) => ({ phase, cell: 1, subdivision })),
-  );
+test('subdivisions too fast to wake for are handed over with their times, anew after a change', async () => {
+  const player = await playing(aPattern({ beats: 2, subdivisions: 4, bpm: 300, swing: 60 }));
+  function millisecondsAfter(wait) {
+    player.advance(wait);
+    const { lights, start, end } = player.playhead.getState().flurry;
+    return lights.map(({ phase }) => Math.round(1000 * phase * (end - start)));
+  }
+
+  expect(millisecondsAfter(0.05)).toEqual([0, 60, 100, 160, 200, 260, 300, 360]);
+  player.practice.setTempo(400);
+  expect(millisecondsAfter(0.2)).toEqual([0, 45, 75, 120]);
 });
 
 test('a bar of one beat sinks halfway through, and rises on the click', async () => {
@@ -99,16 +102,19 @@ describe('the ball', () => {
     expect(await flights(music, 1.35)).toEqual(expected);
   });
 
-  test('hangs for as long as a fermata adds, or until Go', async () => {
-    const player = await playing(aPattern({ beats: [{ hold: 4 }, { hold: 'cue' }, {}] }));
-    player.advance(1);
-    expect(flightOf(player)).toMatchObject({ hang: 0.75, to: { index: 1 } });
-    player.advance(9);
-    expect(flightOf(player)).toMatchObject({ from: { index: 1 }, to: undefined });
-    player.transport.go();
-    player.advance(0.05);
-    expect(flightOf(player)).toMatchObject({ from: { index: 2 }, to: { index: 0 } });
-  });
+  test.each([1.2, 9])(
+    'hangs for as long as a fermata adds, or until Go after %d s',
+    async (wait) => {
+      const player = await playing(aPattern({ beats: [{ hold: 4 }, { hold: 'cue' }, {}] }));
+      player.advance(1);
+      expect(flightOf(player)).toMatchObject({ hang: 0.75, to: { index: 1 } });
+      player.advance(wait);
+      expect(flightOf(player)).toMatchObject({ from: { index: 1 }, to: undefined });
+      player.transport.go();
+      player.advance(0.05);
+      expect(flightOf(player)).toMatchObject({ from: { index: 2 }, to: { index: 0 } });
+    },
+  );
 
   test('lands on its click when the tempo changes in the air', async () => {
     const player = await playing(grouped('3+2/8', { bpm: 240 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Point } from '@/components/grid/layout';
 import { Motion } from '@/components/grid/Motion';
 import { shapesOf } from '@/components/grid/shapes';
 import { useSettings } from '@/components/hooks/services';
@@ -8,10 +9,10 @@ import { usePlayhead } from '@/components/hooks/usePlayhead';
 import { themed } from '@/components/theme/theme';
 import { RADIUS } from '@/components/theme/tokens';
 import { cellIndexAt } from '@/lib/model/cells';
-import { clamp, roundTo } from '@/lib/numbers';
+import { clamp } from '@/lib/numbers';
 import type { TimedBeat } from '@/lib/timing/beat';
 
-import { pointsOf, type Point } from './arc';
+import { posesOf } from './arc';
 import { arranged, type Room } from './arrangement';
 
 /** How many times its own size the ball rises in a flight of one second. */
@@ -35,17 +36,13 @@ export function Ball({ room }: { readonly room: Room }): ReactNode {
   const higher = Math.min(from.y, (to ?? from).y);
   const rise = RISE * room.ballSize * (end - start);
   const apex = higher - clamp(higher, { min: 1, max: rise });
-  const poses = pointsOf({ from, to, apex, hang }).map(({ at, x, y }) => ({
-    at,
-    transform: [{ translateX: roundTo(x, 1) }, { translateY: roundTo(y, 1) }],
-  }));
 
   return (
     <Motion
       testID="ball"
       start={start}
       end={end}
-      poses={poses}
+      poses={posesOf({ from, to, apex, hang })}
       easing="linear"
       style={[styles.ball, { width: room.ballSize, height: room.ballSize }]}
     />
@@ -60,12 +57,5 @@ function landingOn({ grid, bar, part, index }: TimedBeat, room: Room): Point {
 }
 
 const useStyles = themed((palette) => ({
-  ball: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    pointerEvents: 'none',
-    borderRadius: RADIUS.round,
-    backgroundColor: palette.text,
-  },
+  ball: { borderRadius: RADIUS.round, backgroundColor: palette.text },
 }));

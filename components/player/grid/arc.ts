@@ -1,9 +1,6 @@
+import type { Point } from '@/components/grid/layout';
+import type { Pose } from '@/components/grid/Motion';
 import { times } from '@/lib/lists';
-
-export interface Point {
-  readonly x: number;
-  readonly y: number;
-}
 
 interface Arc {
   readonly from: Point;
@@ -17,8 +14,8 @@ interface Arc {
 
 const SEGMENTS_A_SIDE = 7;
 
-/** Points along the path of a thrown ball, each with its time from 0 to 1. */
-export function pointsOf({ from, to, apex, hang }: Arc): (Point & { readonly at: number })[] {
+/** The path of a thrown ball. */
+export function posesOf({ from, to, apex, hang }: Arc): Pose[] {
   const landing = to ?? from;
   // A fall takes as long as the root of its height.
   const [up, down] = [Math.sqrt(from.y - apex), Math.sqrt(landing.y - apex)];
@@ -31,11 +28,11 @@ export function pointsOf({ from, to, apex, hang }: Arc): (Point & { readonly at:
   });
 
   const rise = away.map((share) => ({
-    ...towards(from, 1 - share),
+    point: towards(from, 1 - share),
     at: share * rising * (1 - hang),
   }));
   const fall = away.map((share) => ({
-    ...towards(landing, to ? share : 0),
+    point: towards(landing, to ? share : 0),
     at: 1 - (1 - share) * (1 - rising) * (1 - hang),
   }));
   return [...rise, ...fall];

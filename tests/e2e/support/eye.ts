@@ -1,18 +1,23 @@
 import { expect } from './test';
 
 /**
- * Notes what the screen in front shows in each frame, as `{ time, beat, bpm, counter }`: the audio
- * clock, the number under the lit cell (0 when none is lit), the live tempo and the step counter.
+ * Notes what the screen in front shows in each frame, as `{ time, beat, ball, bpm, counter }`: the
+ * audio clock, the number under the lit cell (0 when none is lit), whether the ball is 'down' on
+ * that cell, 'up' or 'hidden', the live tempo and the step counter.
  */
 export async function watch(page) {
   const sightings = await page.evaluateHandle(() => {
     const seen = [];
     const shown = (selector) =>
-      [...document.querySelectorAll(selector)].find((element) => element.checkVisibility());
+      [...document.querySelectorAll(selector)].find(
+        (element) =>
+          element.checkVisibility({ opacityProperty: true }) &&
+          element.getBoundingClientRect().width > 0,
+      );
 
     function litBeat() {
       const light = shown('[data-testid=lit-cell]');
-      if (!light?.checkVisibility({ opacityProperty: true })) return 0;
+      if (!light) return 0;
       const { left, right, top } = light.getBoundingClientRect();
       const caption = [...light.closest('[aria-hidden]').querySelectorAll('[dir]')].find((text) => {
         const { x, y, width } = text.getBoundingClientRect();
@@ -21,10 +26,20 @@ export async function watch(page) {
       return parseInt(caption?.textContent);
     }
 
+    function ballPlace() {
+      const [ball, cell] = ['ball', 'lit-cell'].map((id) =>
+        shown(`[data-testid=${id}]`)?.getBoundingClientRect(),
+      );
+      if (!ball) return 'hidden';
+      const over = cell && ball.left > cell.left && ball.right < cell.right;
+      return over && Math.abs(cell.top - ball.bottom) < ball.height ? 'down' : 'up';
+    }
+
     requestAnimationFrame(function look() {
       seen.push({
         time: window.ear.context()?.currentTime,
         beat: litBeat(),
+        ball: ballPlace(),
         bpm: shown('[data-testid=live-bpm]')?.textContent,
         counter: shown('main')?.innerText.match(/Step \S+ · Rep \S+/)?.[0],
       });
