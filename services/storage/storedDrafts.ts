@@ -20,7 +20,7 @@ const EMPTIED = '{}';
 const passageSchema = v.object({ version: v.literal(PASSAGE_VERSION), text: v.string() });
 const musicSchema = v.union([sequenceSchema, patternSchema]);
 
-export interface KeptDraft {
+interface KeptDraft {
   readonly record: Music;
   /** Typed for a sequence, and not added yet. */
   readonly passage: string;
