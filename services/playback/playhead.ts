@@ -2,7 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { isSilent } from '@/lib/timing/bar';
-import { gridHeard, phaseAtTime, tempoHeard, timeAtPhase, type TimedBeat } from '@/lib/timing/beat';
+import {
+  gridHeard,
+  holdsForGo,
+  phaseAtTime,
+  tempoHeard,
+  timeAtPhase,
+  type TimedBeat,
+} from '@/lib/timing/beat';
 import { eventsOf } from '@/lib/timing/events';
 import { flightAt, type Flight, type Following } from '@/lib/timing/flight';
 import { flurryFrom, lightsOf, type Flurry, type Light } from '@/lib/timing/lights';

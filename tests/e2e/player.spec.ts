@@ -1,6 +1,6 @@
 import { aPattern } from '../builders';
 import { typed } from '../passages';
-import { button, closeSheet, enter, field, open, sheet, toggle } from './support/app';
+import { button, enter, field, open, sheet, toggle } from './support/app';
 import { notice, openPattern, openPiece, play, row } from './support/editors';
 import { watch } from './support/eye';
 import { longPress } from './support/gestures';
