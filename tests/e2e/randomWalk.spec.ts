@@ -18,6 +18,8 @@ const STEPS = Number(process.env.WALK_STEPS ?? 40);
 /** Longer than any gap between the clicks of the music that the walk starts with. */
 const QUIET_SECONDS = 0.3;
 const ENTRIES = ['3', '9', '250', '399,5', '0', '', 'Tāla 🥁', '2+2+3/8', 'q=300>400 7/8x2 5/16'];
+const OPENERS =
+  / · |, bar \d|^(Open |Add |Edit |Tempo|Metre|Layers|Tuplet|Beats and|Insert|Type a|Share|Go to|Practice opt|Continue)/;
 const KEYS = ['Space', 'Escape', 'Tab', 'ArrowUp', 'ArrowDown', 'ArrowLeft', 'ArrowRight'];
 
 const patterns = [
@@ -41,13 +43,13 @@ const sequences = [
 
 const LINKS = sequences.flatMap(({ id }) => [`/sequence/${id}`, `/player?sequence=${id}`]);
 
-/** Each move has a weight, and resolves to the name of what it touched. */
+/** Each move has a weight, and resolves to the name of what it touched, or null if it found none. */
 function movesOn(page, pick) {
   async function withControl(isWanted, act) {
     const all = await measure(controlsOf(page));
     const control = pick(all.filter((each) => each.exposed && isWanted(each)));
     if (control) await act(control);
-    return control?.name;
+    return control?.name ?? null;
   }
   const once = (control) => tap(page, control);
   const twice = (control) => doubleTap(page, control, pick([60, 150, 300]));
@@ -87,13 +89,7 @@ function movesOn(page, pick) {
   return {
     play: [0, () => press(/^Play(?! as| alongside)/, once)],
     tap: [8, () => press(/./)],
-    open: [
-      4,
-      () =>
-        press(
-          / · |^(Open Player|Add |Edit |Tempo|Metre|Layers|Tuplet|Beats and|Insert|Type a|Share|Go to|Practice opt|Continue)|, bar \d/,
-        ),
-    ],
+    open: [4, () => press(OPENERS)],
     begin: [2, () => press(/^(Patterns|Sequences|Presets|New|Add .*)$/)],
     settle: [4, () => press(/^(Save|Done|Delete|Discard|Cancel|OK|Back|Undo)$/)],
     type: [2, () => withControl(({ isField }) => isField, type)],
@@ -188,7 +184,7 @@ async function expectNothingLost(page, before) {
 
 test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async ({ page, ear }) => {
   test.setTimeout(test.info().timeout + STEPS * 3000);
-  const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 10 * STEPS });
+  const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 12 * STEPS });
   const pick = (options) => options[dice.shift() % options.length];
   const moves = movesOn(page, pick);
   const bag = Object.entries(moves).flatMap(([name, [weight]]) => Array(weight).fill(name));
@@ -208,6 +204,7 @@ test(`a random walk of ${STEPS} steps from seed ${SEED} breaks nothing`, async (
 
   async function make(move) {
     const touched = await moves[move][1]();
+    if (touched === null && move !== 'tap') return make('tap');
     await page.evaluate(() => new Promise(requestAnimationFrame));
     trail.push(`${move} ${touched || ''} → ${new URL(page.url()).pathname}`);
     await controlsOf(page).first().waitFor();

@@ -5,7 +5,7 @@ import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { Chip } from '@/components/ui/Chip';
 import { lastIndexWhere } from '@/lib/lists';
 import { groupStarts } from '@/lib/model/groups';
-import { sum } from '@/lib/numbers';
+import { clamp, sum } from '@/lib/numbers';
 import { compareBars, type BarRef } from '@/lib/timing/barNumbers';
 import { landmarksOf } from '@/lib/timing/chart';
 import type { Program } from '@/lib/timing/program';
@@ -24,8 +24,9 @@ interface Props {
 export function Landmarks({ program, choosing, here }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const landmarks = landmarksOf(program);
+  const room = { min: TOUCH + SPACE.xs, max: 0.6 * width };
   const widths = landmarks.map(({ name }) =>
-    Math.max(TOUCH + SPACE.xs, name.length * LETTER_WIDTH * fontScale + SPACE.xl),
+    clamp(name.length * LETTER_WIDTH * fontScale + SPACE.xl, room),
   );
   const offsets = groupStarts(widths);
   const passed = lastIndexWhere(landmarks, ({ from }) => compareBars(program, from, here) <= 0);

@@ -27,7 +27,7 @@ export function measure(controls, { scroll = false } = {}) {
       const scrolledTo = scroller?.scrollTop;
       scroller?.scrollBy(0, middleOf(element) - middleOf(scroller));
       const row = (scroll && scrollerOf(element.parentElement, 'overflowX')) || undefined;
-      if (row) row.scrollLeft = element.offsetLeft;
+      row?.scrollBy(element.getBoundingClientRect().x - row.getBoundingClientRect().x, 0);
       const { left, right, width, height } = element.getBoundingClientRect();
       const [x, y] = [left + width / 2, middleOf(element)];
       const hit = document
