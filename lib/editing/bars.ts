@@ -14,7 +14,7 @@ import { stepById } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { isPattern, isSteady } from '@/lib/timing/tempo';
 
-import { programToEdit, type EditContext, type Patterns } from './context';
+import { programToEdit, type EditContext, type PatternLookup } from './context';
 import { keepingTempos } from './keepingTempos';
 import { withPulseStatedFor } from './ownPulse';
 import { findStep, mapSteps, withMarks, withStep } from './steps';
@@ -25,7 +25,7 @@ export function withRepeats(
   sequence: Sequence,
   stepId: string,
   count: number,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const repeats = clamp(Math.round(count), REPEATS);
   const edited = withStep(sequence, stepId, (step) => ({ ...step, repeats }));
@@ -49,7 +49,7 @@ export function withBarsChanged(
   sequence: Sequence,
   stepIds: readonly string[],
   change: BarChange,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const wanted = new Set(stepIds);
   const bars = new Map<string, NonEmpty<Grid>>();
@@ -97,7 +97,7 @@ export function withStepSplit(
   sequence: Sequence,
   { stepId, repeat }: BarRef,
   newId: string,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const whole = findStep(sequence, stepId)?.step;
   if (!whole || repeat <= 0 || repeat >= whole.repeats) return sequence;
@@ -126,7 +126,7 @@ export function withStepSplit(
 function withOwnTempos(
   sequence: Sequence,
   stepIds: ReadonlySet<string>,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const isMeant = ({ id, tempo }: Step): boolean => tempo === 'pattern' && stepIds.has(id);
   if (!stepsOf(sequence).some(isMeant)) return sequence;

@@ -10,12 +10,11 @@ import { sequenceProgram, type Piece, type Program } from '@/lib/timing/program'
 
 import { mapSteps } from './steps';
 
-/** All that most edits need besides the piece. */
-export interface Patterns {
+export interface PatternLookup {
   readonly findPattern: FindPattern;
 }
 
-export interface EditContext extends Patterns {
+export interface EditContext extends PatternLookup {
   readonly mint: Mint;
   /** For a new piece whose first bar states no tempo. */
   readonly defaultBpm: number;
@@ -27,24 +26,24 @@ const STAND_IN = {
   ...plainGrid([BEATS.max], 16),
 };
 
-function orStandIn({ findPattern }: Patterns): FindPattern {
+function orStandIn({ findPattern }: PatternLookup): FindPattern {
   return (id) => findPattern(id) ?? STAND_IN;
 }
 
-/** The program that edits read. A step whose pattern is missing keeps its place under a mark. */
-export function programToEdit(piece: Piece, context: Patterns): Program {
+/** Unlike the program that plays, this keeps a step whose pattern is missing, and so its marks. */
+export function programToEdit(piece: Piece, context: PatternLookup): Program {
   const sections = withoutSilentLinks(piece.sections, context);
   return sequenceProgram({ ...piece, sections }, orStandIn(context));
 }
 
-export function beatsOf(step: Step, context: Patterns): number {
+export function beatsOf(step: Step, context: PatternLookup): number {
   return beatsIn(gridsOf(step, orStandIn(context)) ?? []);
 }
 
-/** By id, the step whose tempo each goes on from. An ending that leads back hands nothing on. */
+/** By id, the step whose tempo each goes on from. After a first ending, that is the one before it. */
 export function precedingSteps(
   sections: readonly Section[],
-  context: Patterns,
+  context: PatternLookup,
 ): Map<string, string> {
   const preceding = new Map<string, string>();
   let onward: string | undefined;
@@ -65,10 +64,10 @@ export const precedingIn = cached(({ written, patterns }: Program) =>
   precedingSteps(written.sections, { findPattern: (id) => patterns.get(id) }),
 );
 
-/** A link at the tempo of a missing pattern has no bearing on any bar. */
+/** A link at the tempo of a missing pattern is never heard, and hands no tempo on. */
 function withoutSilentLinks(
   sections: readonly Section[],
-  { findPattern }: Patterns,
+  { findPattern }: PatternLookup,
 ): readonly Section[] {
   return mapSteps(sections, (step) =>
     step.tempo === 'pattern' && !gridsOf(step, findPattern) ? [] : step,

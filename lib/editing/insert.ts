@@ -24,10 +24,10 @@ export function withInserted(
   context: EditContext,
 ): Sequence {
   const steps = stepsOf({ sections: added });
-  const marked = steps.findIndex(({ tempo }) => tempo !== undefined);
-  const joining = marked < 0 ? steps : steps.slice(0, marked);
+  const firstMarked = steps.findIndex(({ tempo }) => tempo !== undefined);
+  const unmarked = firstMarked < 0 ? steps : steps.slice(0, firstMarked);
   const neighbourId = neighbourAt(place) ?? stepsOf(sequence).at(-1)?.id ?? '';
-  const parts = joining.flatMap(({ bar }) => bar);
+  const parts = unmarked.flatMap(({ bar }) => bar);
   const before = withPulseStatedFor(new Map([[neighbourId, parts]]), sequence, context);
 
   const placed = spliced(before, added, place, context.mint);
@@ -44,8 +44,9 @@ export function withInserted(
     ? portionBeside(neighbour, neighbour === preceding ? 'after' : 'before', portions)
     : steadyPortion(context.defaultBpm, QUARTER);
 
+  // Bars added at the end hold the tempo that a ramp has reached, and do not lengthen it.
   const endsRamp = place === 'end' && joined.stretch.mark?.ramp !== undefined;
-  if (!endsRamp) joining.forEach(({ id }) => portions.set(id, [joined]));
+  if (!endsRamp) unmarked.forEach(({ id }) => portions.set(id, [joined]));
   const opened = withStep(edited, first.id, (step) => {
     if (step.tempo) return preceding ? step : asOpening(step, joined);
     return endsRamp ? { ...step, tempo: [{ at: STEP_START }] } : step;
@@ -83,6 +84,7 @@ function asOpening(step: Step, opening: Portion): Step {
   return { ...step, tempo: [{ ...mark, start, pulse: mark.pulse ?? opening.pulse }, ...later] };
 }
 
+/** The sections with the new ones in place, and no tempo looked after yet. */
 function spliced(
   sequence: Sequence,
   added: readonly Section[],

@@ -3,7 +3,7 @@ import { compareAt, STEP_START, type TempoMark } from '@/lib/model/tempo';
 import { stepById, type Program } from '@/lib/timing/program';
 import { tempoOn, type Stretch } from '@/lib/timing/tempo';
 
-import { programToEdit, type Patterns } from './context';
+import { programToEdit, type PatternLookup } from './context';
 import { portionsOf, type Portions } from './portions';
 import { runsOf, startOf, type Run } from './runs';
 import { mapSteps, withMarks } from './steps';
@@ -14,12 +14,20 @@ import { mapSteps, withMarks } from './steps';
 // 3. The result is compiled, and the old tempo is stated on each run that would sound otherwise.
 
 /** Writes the marks of an edited piece anew, so that each step stays in the stretch that it had. */
-export function keepingTempos(before: Sequence, edited: Sequence, context: Patterns): Sequence {
+export function keepingTempos(
+  before: Sequence,
+  edited: Sequence,
+  context: PatternLookup,
+): Sequence {
   return withPortions(edited, portionsOf(programToEdit(before, context)), context);
 }
 
 /** Writes the marks that give each step its portions. A step without any stays as it is written. */
-export function withPortions(edited: Sequence, portions: Portions, context: Patterns): Sequence {
+export function withPortions(
+  edited: Sequence,
+  portions: Portions,
+  context: PatternLookup,
+): Sequence {
   const runs = runsOf(edited.sections, portions, context);
   // Each round states a figure or a pulse that was left unsaid, so the rounds come to an end.
   for (;;) {
@@ -84,8 +92,8 @@ function correctedMark(
 
 /** Whether a run's mark is relative, and is to take whatever tempo it now comes to. */
 function mayFollow(run: Run, heard: Stretch, runs: readonly Run[]): boolean {
-  const { mark, fixed, stretch, stepId } = run;
-  if (!mark || fixed) return false;
+  const { mark, keepsFigures, stretch, stepId } = run;
+  if (!mark || keepsFigures) return false;
   // A modulation that a removed section hands on may have lost the tempo that it set out from.
   if (typeof mark.start === 'object') return stepId === stretch.stepId;
   if (mark.start === 'aTempo') return isRampMeant(heard.returnsTo, stretch.returnsTo, runs);

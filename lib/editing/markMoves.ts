@@ -5,7 +5,7 @@ import type { BarRef } from '@/lib/timing/barNumbers';
 import { stepById, type Program } from '@/lib/timing/program';
 import type { Stretch } from '@/lib/timing/tempo';
 
-import { programToEdit, type Patterns } from './context';
+import { programToEdit, type PatternLookup } from './context';
 import { withMarkAt } from './marks';
 import {
   barsOf,
@@ -26,6 +26,7 @@ interface Room {
 
 export function roomAround(program: Program, point: Point): Room {
   const compare = (one: Point, other: Point): number => comparePoints(program, one, other);
+  /** The other marks, and both ends of each link at its own tempo. */
   const walls = program.steps.items.flatMap(({ id: stepId, written, atPatternTempo, repeats }) =>
     atPatternTempo
       ? [0, repeats].map((repeat) => pointIn({ stepId, repeat }))
@@ -33,11 +34,12 @@ export function roomAround(program: Program, point: Point): Room {
   );
   const low = walls.findLast((wall) => compare(wall, point) < 0);
   const high = walls.find((wall) => compare(wall, point) > 0);
-  const merges =
-    markAt(program, point) && goesOn(stretchBefore(program, point), stretchAt(program, point));
+  const canMergeBack =
+    markAt(program, point) &&
+    continuesSteadily(stretchBefore(program, point), stretchAt(program, point));
   const isFree = (wanted: Point): boolean =>
     (!high || compare(wanted, high) < 0) &&
-    (!low || (merges ? compare(wanted, low) >= 0 : compare(wanted, low) > 0));
+    (!low || (canMergeBack ? compare(wanted, low) >= 0 : compare(wanted, low) > 0));
 
   function nearest(bar: BarRef, beat: number): Point | undefined {
     const beats = stepById(program, bar.stepId)?.beats ?? 0;
@@ -66,7 +68,7 @@ export function withMarkMoved(
   sequence: Sequence,
   from: Point,
   to: Point,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const program = programToEdit(sequence, context);
   const [mark, met] = [markAt(program, from), markAt(program, to)];
@@ -81,7 +83,7 @@ export function withMarkMoved(
 }
 
 /** Whether a mark sets out at just the steady tempo that the mark before it gives. */
-function goesOn(before: Stretch | undefined, after: Stretch | undefined): boolean {
+function continuesSteadily(before: Stretch | undefined, after: Stretch | undefined): boolean {
   if (!before?.mark || before.mark.ramp) return false;
   return before.ramp.to === after?.ramp.from && before.pulse === after.pulse;
 }

@@ -2,7 +2,7 @@ import type { Sequence } from '@/lib/model/sequence';
 import { isLink, marksOf } from '@/lib/model/step';
 import { compareAt, STEP_START, type TempoMark } from '@/lib/model/tempo';
 
-import { programToEdit, type Patterns } from './context';
+import { programToEdit, type PatternLookup } from './context';
 import { keepingTempos, withPortions } from './keepingTempos';
 import {
   comparePoints,
@@ -21,7 +21,7 @@ export function withMark(
   sequence: Sequence,
   stepId: string,
   mark: TempoMark,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const step = findStep(sequence, stepId)?.step;
   if (!step) return sequence;
@@ -34,7 +34,7 @@ export function withMark(
 }
 
 /** A link that no other mark would cover goes back to its pattern's tempo. */
-export function withoutMark(sequence: Sequence, point: Point, context: Patterns): Sequence {
+export function withoutMark(sequence: Sequence, point: Point, context: PatternLookup): Sequence {
   const before = withNextPulseStated(sequence, point, context);
   const unmarked = withMarkReplaced(before, point, undefined, context);
   const step = findStep(unmarked, point.stepId)?.step;
@@ -44,7 +44,11 @@ export function withoutMark(sequence: Sequence, point: Point, context: Patterns)
     : unmarked;
 }
 
-export function atPatternTempo(sequence: Sequence, stepId: string, context: Patterns): Sequence {
+export function atPatternTempo(
+  sequence: Sequence,
+  stepId: string,
+  context: PatternLookup,
+): Sequence {
   const portions = portionsOf(programToEdit(sequence, context));
   portions.delete(stepId);
   const edited = withStep(sequence, stepId, (step) => ({ ...step, tempo: 'pattern' }));
@@ -52,7 +56,11 @@ export function atPatternTempo(sequence: Sequence, stepId: string, context: Patt
 }
 
 /** A link leaves its pattern's tempo for the one reached. As the first step, it states its own. */
-export function atTempoReached(sequence: Sequence, stepId: string, context: Patterns): Sequence {
+export function atTempoReached(
+  sequence: Sequence,
+  stepId: string,
+  context: PatternLookup,
+): Sequence {
   if (findStep(sequence, stepId)?.step.tempo !== 'pattern') return sequence;
   const [program, at] = [programToEdit(sequence, context), STEP_START];
   const [before, own] = [stretchBefore, stretchAt].map((find) => find(program, { stepId, at }));
@@ -84,7 +92,7 @@ function withMarkReplaced(
   sequence: Sequence,
   point: Point,
   mark: TempoMark | undefined,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const before = programToEdit(sequence, context);
   let edited = withMarkAt(sequence, point, mark);
@@ -101,7 +109,7 @@ function withMarkReplaced(
 }
 
 /** The next figure may name no note. It is given one, so that a change here does not recount it. */
-function withNextPulseStated(sequence: Sequence, point: Point, context: Patterns): Sequence {
+function withNextPulseStated(sequence: Sequence, point: Point, context: PatternLookup): Sequence {
   const program = programToEdit(sequence, context);
   for (const stretch of stretchesOf(program)) {
     const [{ mark, pulse }, stands] = [stretch, markPointOf(stretch)];

@@ -2,10 +2,16 @@ import { insertAt } from '@/lib/lists';
 import { stepsOf, type Section, type Sequence } from '@/lib/model/sequence';
 import { stepById } from '@/lib/timing/program';
 
-import { precedingSteps, programToEdit, type Patterns } from './context';
+import { precedingSteps, programToEdit, type PatternLookup } from './context';
 import { withPortions } from './keepingTempos';
 import { numberedAfterMove } from './numbering';
-import { fixed, portionBeside, portionsOf, type Portion, type Portions } from './portions';
+import {
+  portionBeside,
+  portionsOf,
+  withFiguresKept,
+  type Portion,
+  type Portions,
+} from './portions';
 import { findStep, mapSteps, type FoundStep } from './steps';
 
 /** Where a moved step comes to stand. */
@@ -18,7 +24,7 @@ export function withStepMoved(
   sequence: Sequence,
   stepId: string,
   to: Destination,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const found = findStep(sequence, stepId);
   if (!found || !sequence.sections.some(({ id }) => id === to.sectionId)) return sequence;
@@ -47,7 +53,7 @@ export function withSectionMoved(
   sequence: Sequence,
   sectionId: string,
   index: number,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const moved = sequence.sections.find(({ id }) => id === sectionId);
   if (!moved) return sequence;
@@ -58,7 +64,7 @@ export function withSectionMoved(
   const portions = portionsOf(programToEdit(sequence, context));
   for (const { id } of moved.steps) {
     const own = portions.get(id);
-    if (own) portions.set(id, fixed(own));
+    if (own) portions.set(id, withFiguresKept(own));
   }
   return withPortions({ ...sequence, sections }, portions, context);
 }

@@ -4,18 +4,19 @@ import { isLink, marksOf, type BarPart } from '@/lib/model/step';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { countedNote } from '@/lib/timing/tempo';
 
-import { programToEdit, type Patterns } from './context';
+import { programToEdit, type PatternLookup } from './context';
 import { withPortions } from './keepingTempos';
-import { fixed, portionsOf } from './portions';
+import { portionsOf, withFiguresKept } from './portions';
 
 /**
- * Under a mark whose pulse is `own`, new grids in or beside a step would count their own beat,
- * whatever that step counts. Where the two differ, this writes out the notes of its stretch.
+ * Under a mark whose pulse is `own`, each bar counts its own beat. So at 120, a 5/8 that joins or
+ * replaces a 4/4 would have eighths as long as those quarters. To prevent that, this first states the
+ * note that each bar of the stretch counts. `newcomers` are the new grids, by the step that they join.
  */
 export function withPulseStatedFor(
   newcomers: ReadonlyMap<string, readonly BarPart[]>,
   sequence: Sequence,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const marks = stepsOf(sequence).flatMap(marksOf);
   if (marks.every(({ pulse }) => pulse !== 'own')) return sequence;
@@ -34,7 +35,7 @@ export function withPulseStatedFor(
       ?.map((one) =>
         one.pulse === 'own' && stretches.has(one.stretch) ? { ...one, pulse: noteOf(step) } : one,
       );
-    if (stated) portions.set(step.id, fixed(stated));
+    if (stated) portions.set(step.id, withFiguresKept(stated));
   }
   return withPortions(sequence, portions, context);
 }

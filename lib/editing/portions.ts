@@ -13,7 +13,7 @@ export interface Portion {
   readonly from: number;
   readonly to: number;
   /** Keeps its figures, where a ramp would otherwise stretch or a relative mark follow. */
-  readonly fixed?: boolean;
+  readonly keepsFigures?: boolean;
 }
 
 /** By the step's id. A link at its pattern's tempo has none. */
@@ -33,7 +33,7 @@ export function portionsOf(program: Program): Portions {
         progressAt(pulsesBefore + length, stretch),
       ];
       const portion = { at: index > 0 && mark ? mark.at : STEP_START, stretch, pulse, from, to };
-      // The later passes of a section count towards its last step.
+      // Where a ramp runs on through a section's passes, its last step takes the later ones.
       const before = latest.get(stretch);
       if (before) before.to = Math.max(before.to, from);
       latest.set(stretch, portion);
@@ -69,6 +69,6 @@ export function steadyPortion(bpm: number, pulse: Pulse): Portion {
   return { at: STEP_START, stretch, pulse, from: 0, to: 0 };
 }
 
-export function fixed(portions: readonly Portion[]): Portion[] {
-  return portions.map((portion) => ({ ...portion, fixed: true }));
+export function withFiguresKept(portions: readonly Portion[]): Portion[] {
+  return portions.map((portion) => ({ ...portion, keepsFigures: true }));
 }

@@ -6,7 +6,7 @@ import { compareBars, type BarRef } from '@/lib/timing/barNumbers';
 import { stepById, type Program } from '@/lib/timing/program';
 import type { Stretch } from '@/lib/timing/tempo';
 
-import { precedingIn, programToEdit, type Patterns } from './context';
+import { precedingIn, programToEdit, type PatternLookup } from './context';
 import { withMarkAt } from './marks';
 import {
   barOf,
@@ -22,10 +22,11 @@ import { mapSteps, withMarks } from './steps';
 /** How far the mark at a point holds, and how far it could. */
 interface Reach {
   readonly stretch: Stretch;
-  /** From its own bar up to the next mark that does more than end it. */
+  /** Those that it could cover: from its own bar up to the next mark that sets another tempo. */
   readonly bars: readonly BarRef[];
+  /** The last bar that it covers now. */
   readonly last: BarRef;
-  /** What ends it early. After a ramp the tempo holds, and otherwise the old one returns. */
+  /** The mark that would end it early: it holds a ramp's end, or brings back the tempo before. */
   readonly endMark: Omit<TempoMark, 'at'>;
   /** The marks that end it now. */
   readonly ends: ReadonlySet<TempoMark | undefined>;
@@ -72,7 +73,7 @@ export function withReach(
   sequence: Sequence,
   point: Point,
   last: BarRef,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const program = programToEdit(sequence, context);
   const reach = reachOf(program, point);
@@ -101,7 +102,7 @@ export function withReach(
   return edited;
 }
 
-/** Undefined where another mark or a link ends the tempo. A bar at a pattern's tempo keeps that. */
+/** The mark for the first bar past the end. It needs none if it has a tempo of its own. */
 function endAt(program: Program, exit: Point, reach: Reach): Reach['endMark'] | undefined {
   const old = stretchAt(program, exit);
   const opensLink = exit.at.bar === 0 && stepById(program, exit.stepId)?.atPatternTempo;

@@ -2,12 +2,12 @@ import { isNonEmpty } from '@/lib/lists';
 import { newSection, usesPattern, type Sequence } from '@/lib/model/sequence';
 import { isLink, type BarPart, type Step } from '@/lib/model/step';
 
-import type { EditContext, Patterns } from './context';
+import type { EditContext, PatternLookup } from './context';
 import { keepingTempos } from './keepingTempos';
 import { numberedWithout } from './numbering';
 import { mapSteps } from './steps';
 
-export function withoutStep(sequence: Sequence, stepId: string, context: Patterns): Sequence {
+export function withoutStep(sequence: Sequence, stepId: string, context: PatternLookup): Sequence {
   return keepingTempos(
     sequence,
     withoutSteps(sequence, ({ id }) => id === stepId),
@@ -32,7 +32,11 @@ export function withoutSection(
  * A long bar keeps its other parts. `context` should still find the pattern, so that the bars which
  * went on at its tempo can keep it. A sequence that does not use it comes back as it is.
  */
-export function withoutPattern(sequence: Sequence, patternId: string, context: Patterns): Sequence {
+export function withoutPattern(
+  sequence: Sequence,
+  patternId: string,
+  context: PatternLookup,
+): Sequence {
   if (!usesPattern(sequence, patternId)) return sequence;
   const stays = (part: BarPart): boolean => !isLink(part) || part.patternId !== patternId;
   const sections = mapSteps(sequence.sections, (step) => {

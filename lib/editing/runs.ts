@@ -4,7 +4,7 @@ import { compareAt, type TempoMark } from '@/lib/model/tempo';
 import { tempoAt } from '@/lib/timing/curves';
 import type { Stretch } from '@/lib/timing/tempo';
 
-import { beatsOf, precedingSteps, type Patterns } from './context';
+import { beatsOf, precedingSteps, type PatternLookup } from './context';
 import type { Portion, Portions } from './portions';
 
 /** Portions of one stretch that follow each other after an edit, so that one mark serves them. */
@@ -13,13 +13,17 @@ export interface Run extends Portion {
   readonly stepId: string;
   from: number;
   to: number;
-  fixed?: boolean;
-  /** Absent while the tempo in force may do. */
+  keepsFigures?: boolean;
+  /** Absent: it goes on at the tempo in force. */
   mark?: TempoMark;
 }
 
 /** In the order of the piece, each with the mark that it inherits from its stretch. */
-export function runsOf(sections: readonly Section[], portions: Portions, context: Patterns): Run[] {
+export function runsOf(
+  sections: readonly Section[],
+  portions: Portions,
+  context: PatternLookup,
+): Run[] {
   const preceding = precedingSteps(sections, context);
   const closing = new Map<string | undefined, Run>();
   const runs: Run[] = [];
@@ -32,7 +36,7 @@ export function runsOf(sections: readonly Section[], portions: Portions, context
       }
       run.from = Math.min(run.from, portion.from);
       run.to = Math.max(run.to, portion.to);
-      run.fixed ||= portion.fixed;
+      run.keepsFigures ||= portion.keepsFigures;
       closing.set(step.id, run);
     }
   }
@@ -49,13 +53,19 @@ function figureAt({ ramp }: Stretch, progress: number): number {
   return progress < 1 ? tempoAt(ramp, progress) : ramp.to;
 }
 
-function continues(run: Run, { stretch, pulse, fixed }: Portion): boolean {
+function continues(run: Run, { stretch, pulse, keepsFigures }: Portion): boolean {
   const isRamp = stretch.mark?.ramp !== undefined;
-  return run.stretch === stretch && run.pulse === pulse && (!isRamp || run.fixed === fixed);
+  return (
+    run.stretch === stretch && run.pulse === pulse && (!isRamp || run.keepsFigures === keepsFigures)
+  );
 }
 
 /** A mark whose beat is cut away moves to the next beat that exists, unless a mark stands there. */
-function fitted(portions: readonly Portion[], step: Step, context: Patterns): readonly Portion[] {
+function fitted(
+  portions: readonly Portion[],
+  step: Step,
+  context: PatternLookup,
+): readonly Portion[] {
   if (portions.length < 2) return portions;
   const beats = beatsOf(step, context);
   return portions
@@ -69,7 +79,7 @@ function fitted(portions: readonly Portion[], step: Step, context: Patterns): re
     });
 }
 
-/** What is left of a stretch spreads over the place of the bars that it lost at either end. */
+/** A ramp that lost its first or last bars still runs from its start to its end. */
 function reachingBothEnds(runs: readonly Run[]): Run[] {
   const [earliest, latest] = [new Map<Stretch, number>(), new Map<Stretch, number>()];
   for (const { stretch, from, to } of runs) {

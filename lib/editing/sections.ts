@@ -4,10 +4,10 @@ import { tidyName } from '@/lib/model/name';
 import { lastPassOf, newSection, type Section, type Sequence } from '@/lib/model/sequence';
 import { clamp } from '@/lib/numbers';
 
-import { programToEdit, type EditContext, type Patterns } from './context';
+import { programToEdit, type EditContext, type PatternLookup } from './context';
 import { copyOfStep } from './insert';
 import { keepingTempos, withPortions } from './keepingTempos';
-import { fixed, portionsOf } from './portions';
+import { portionsOf, withFiguresKept } from './portions';
 import { findStep, withStep } from './steps';
 
 /** A blank name takes the name away. */
@@ -20,10 +20,10 @@ export function withPlays(
   sequence: Sequence,
   sectionId: string,
   wanted: Section['plays'],
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const plays = wanted === 'cue' ? wanted : clamp(Math.round(wanted), PASSES);
-  const edited = withSection(sequence, sectionId, (section) => playing(section, plays));
+  const edited = withSection(sequence, sectionId, (section) => withCount(section, plays));
   return keepingTempos(sequence, edited, context);
 }
 
@@ -32,7 +32,7 @@ export function withPasses(
   sequence: Sequence,
   stepId: string,
   onPasses: readonly number[] | undefined,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const edited = withStep(sequence, stepId, (step) => ({ ...step, onPasses }));
   return keepingTempos(sequence, edited, context);
@@ -57,7 +57,7 @@ export function withSectionSplit(
 export function withSectionJoined(
   sequence: Sequence,
   sectionId: string,
-  context: Patterns,
+  context: PatternLookup,
 ): Sequence {
   const index = sequence.sections.findIndex(({ id }) => id === sectionId);
   const [upper, lower] = [sequence.sections[index - 1], sequence.sections[index]];
@@ -65,7 +65,7 @@ export function withSectionJoined(
   const joining =
     upper.plays === 1
       ? lower.steps.map((step) => (step.onPasses ? { ...step, onPasses: undefined } : step))
-      : playing(lower, upper.plays).steps;
+      : withCount(lower, upper.plays).steps;
   const joined = { ...upper, steps: [...upper.steps, ...joining] };
   const sections = sequence.sections
     .filter((section) => section !== lower)
@@ -84,7 +84,7 @@ export function withSectionDuplicated(
     const steps = section.steps.map((step) => {
       const copy = copyOfStep(step, context.mint);
       const own = portions.get(step.id);
-      if (own) portions.set(copy.id, fixed(own));
+      if (own) portions.set(copy.id, withFiguresKept(own));
       return copy;
     });
     return [section, { ...section, id: context.mint.id(), steps }];
@@ -105,7 +105,7 @@ function withSection(
  * The last ending follows the last pass, and a new pass takes the ending of the one before it. An
  * ending that is left without a pass waits beyond the count, and comes back when that is raised.
  */
-function playing(section: Section, plays: Section['plays']): Section {
+function withCount(section: Section, plays: Section['plays']): Section {
   if (plays === section.plays) return section;
   const oldLast = lastPassOf(section);
   const named = new Set(section.steps.flatMap(({ onPasses = [] }) => onPasses));

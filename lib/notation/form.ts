@@ -143,7 +143,7 @@ export function itemsOnPass({ body, endings }: Repeat, pass: number): Item[] {
   return [...body, ...(endings.find(({ passes }) => passes.includes(pass))?.items ?? [])];
 }
 
-/** An ending whose number starts over belongs to a repeat further out. */
+/** Whether `next` is a later ending of the same repeat. A number that starts over is an outer one's. */
 function isEndingAfter(ending: Entry | undefined, next: Entry | undefined): boolean {
   if (ending?.kind !== 'ending' || next?.kind !== 'ending') return false;
   return Math.min(...passesOf(next)) > Math.min(...passesOf(ending));

@@ -75,7 +75,7 @@ export function layOut(items: readonly Item[], { mint, room, stated }: Options):
     }
   }
 
-  /** One tempo or ramp runs on through the passes. With several, each pass states its opening. */
+  /** If the tempo changes within the repeat, each later pass states the tempo that it opens at. */
   function writeOut(repeat: Repeat, addPass: (pass: Item[]) => void): void {
     const plays = Number(repeat.plays);
     const [first, ...later] = barsIn(repeat);

@@ -10,7 +10,7 @@ export interface Token {
   readonly end: number;
 }
 
-/** Any but the bar in "C 120 bpm", where a small c would stand for "circa". */
+/** The capitals to make small. The bar in "C 120 bpm" keeps its own, as "c 120" means "circa". */
 const CAPITAL = /(?!\bC \d(?<![=>] ?C \d))[A-Z]/g;
 
 /** It is lazy, so reading can stop at the first mistake. */

@@ -13,7 +13,7 @@ export interface ClickChoice {
 }
 
 /** Where a grid lies in its bar. */
-interface Setting {
+interface PlaceInBar {
   readonly part: number;
   readonly pickup: boolean;
 }
@@ -22,12 +22,12 @@ interface Setting {
 export function gridAsHeard(
   grid: Grid,
   { clickOn, layersMuted }: ClickChoice,
-  setting: Setting,
+  place: PlaceInBar,
 ): Grid {
   if (!clickOn && !layersMuted) return grid;
   return {
     ...grid,
-    beats: clickOn ? beatsClickingOn(clickOn, grid, setting) : grid.beats,
+    beats: clickOn ? beatsClickingOn(clickOn, grid, place) : grid.beats,
     layers: grid.layers?.map((layer, at) => ({
       ...layer,
       muted: layersMuted?.[at] ?? layer.muted,
@@ -35,8 +35,8 @@ export function gridAsHeard(
   };
 }
 
-function beatsClickingOn(clickOn: ClickOn, grid: Grid, setting: Setting): Beat[] {
-  const chosen = chosenBeats(clickOn, grid, setting);
+function beatsClickingOn(clickOn: ClickOn, grid: Grid, place: PlaceInBar): Beat[] {
+  const chosen = chosenBeats(clickOn, grid, place);
   return grid.beats.map(({ accent, sound, hold, kriya }, index) => {
     const beat = { ...plainBeat(accentHeard(accent, chosen?.includes(index))), sound, hold, kriya };
     return typeof clickOn === 'number' ? withSubdivisions(beat, clickOn) : beat;
@@ -54,7 +54,7 @@ function accentHeard(written: Accent, chosen: boolean | undefined): Accent {
 function chosenBeats(
   clickOn: ClickOn,
   grid: Grid,
-  { part, pickup }: Setting,
+  { part, pickup }: PlaceInBar,
 ): number[] | undefined {
   const starts = groupStarts(grid.groups);
   if (clickOn === 'bars') return part === 0 && !pickup ? [0] : [];

@@ -8,7 +8,7 @@ import {
   firstPass,
   hasGo,
   isLastPass,
-  rangeCutting,
+  partialLoopIn,
   type Entry,
   type Pass,
 } from './pass';
@@ -72,7 +72,7 @@ export function skipFrom({ visit }: Cursor, { skip, program }: Plan): Skip | und
   return skip?.visit === visit && (!skip.to || hasBar(program, skip.to)) ? skip : undefined;
 }
 
-/** Whether the music set out from this bar, and the loop or the piece begins with it. */
+/** Whether Play, a skip or a wrap led to this bar, and it is the first of the loop or the piece. */
 export function setsOutFromTop(cursor: Cursor, plan: Plan): boolean {
   const first = cursor.arrival === 'onward' ? undefined : top(plan, 0);
   return first?.step.id === cursor.step.id && first.repeat === cursor.repeat;
@@ -119,7 +119,7 @@ function takeSkip(from: Cursor, plan: Plan): Cursor | undefined {
 
 function nextRepeat(from: Cursor, plan: Plan): Cursor | undefined {
   const { repeat, beatsBefore, step } = from;
-  return stay(
+  return withinStep(
     { ...from, repeat: repeat + 1, beatsBefore: beatsBefore + step.beats, arrival: 'onward' },
     plan,
   );
@@ -129,13 +129,14 @@ function nextRepeat(from: Cursor, plan: Plan): Cursor | undefined {
 function sameRepeat(from: Cursor, plan: Plan): Cursor | undefined {
   const { program } = plan;
   const { step, pass, repeat, visit } = from;
-  if (repeat > 0) return stay(from, plan);
+  if (repeat > 0) return withinStep(from, plan);
   const { repeats } = stepById(program, step.id) ?? step;
   const { plays } = (pass.sinceVisit === visit && itemOf(program.sections, pass.sectionId)) || pass;
-  return stay({ ...from, step: { ...step, repeats }, pass: { ...pass, plays } }, plan);
+  return withinStep({ ...from, step: { ...step, repeats }, pass: { ...pass, plays } }, plan);
 }
 
-function stay(wanted: Cursor, plan: Plan): Cursor | undefined {
+/** A bar of the step that is playing, unless the step is over, removed or skipped. */
+function withinStep(wanted: Cursor, plan: Plan): Cursor | undefined {
   const { program } = plan;
   const edited = stepById(program, wanted.step.id);
   if (!edited || wanted.repeat >= wanted.step.repeats || skipFrom(wanted, plan)) return undefined;
@@ -164,7 +165,7 @@ function whereItStands(cursor: Cursor, plan: Plan): Cursor {
   return { ...there, step, pass: dragged ? there.pass : { ...pass, sectionId, plays } };
 }
 
-/** Go during an ending that leads back comes too late for this pass. */
+/** Go makes this pass the last, unless it comes in a first ending, which must lead back. */
 function withGo(cursor: Cursor, plan: Plan): Cursor {
   const { pass, step } = cursor;
   const leaving = pass.leaving || (hasGo(pass, plan) && !step.written.onPasses);
@@ -187,7 +188,7 @@ function nextStepOfPass(from: Cursor, plan: Plan): Cursor | undefined {
 function nextPass(from: Cursor, plan: Plan): Cursor | undefined {
   const { pass } = from;
   const section = itemOf(plan.program.sections, pass.sectionId);
-  if (!section || isLastPass(pass) || rangeCutting(section, plan)) return undefined;
+  if (!section || isLastPass(pass) || partialLoopIn(section, plan)) return undefined;
   const again = { ...pass, number: pass.number + 1, leaving: hasGo(pass, plan) };
   const entry = entryFrom(again, section, plan);
   return entry && enter(section, entry, pass.reached, from, plan);
@@ -221,7 +222,7 @@ function enter(
   from: Cursor,
   plan: Plan,
 ): Cursor {
-  const number = rangeCutting(section, plan) ? firstPassOf(step.written) : pass.number;
+  const number = partialLoopIn(section, plan) ? firstPassOf(step.written) : pass.number;
   return {
     program: plan.program,
     step: asPlayed(step, number, reached),

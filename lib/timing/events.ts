@@ -23,7 +23,7 @@ export interface BeatEvent {
 /** The sounds that a bar is played with. */
 export type Voicing = Settings['soundByAccent'] | 'countIn' | 'silent';
 
-/** How long a beat lasts against its written length. One that waits for Go has no end to count. */
+/** How long a beat lasts against its written length. A wait for Go adds nothing to it. */
 export function lengthFactor(grid: Grid, index: number): number {
   const hold = grid.beats[index]?.hold;
   return feltLength(grid, index) * (typeof hold === 'number' ? hold : 1);

@@ -4,13 +4,13 @@ import { playsOn, type Step } from '@/lib/model/step';
 import { sum } from '@/lib/numbers';
 
 import { lengthFactor } from './events';
-import { firstPass, writtenNumber } from './pass';
+import { firstPass, endingNumber } from './pass';
 import type { Program, ProgramSection } from './program';
 import { asPlayed, haveSameBar, haveSameTempo, type ProgramStep } from './programStep';
 import { isSteady, writtenLength } from './tempo';
 import { seconds, type Seconds } from './units';
 
-/** Past this many bars, hours of music, a ramp over repeats is timed by its middle one. */
+/** In a piece longer than this, which lasts hours, a ramp is estimated from its middle bar. */
 const MOST_BARS_TIMED = 10_000;
 
 const lastTimed = new WeakMap<Step, { step: ProgramStep; repeat: number; duration: Seconds }>();
@@ -61,7 +61,7 @@ function playingsIn(section: ProgramSection): { step: ProgramStep; passes: reado
   const { steps, plays } = section;
   const pass = { ...firstPass(section, 0), leaving: true };
   const every = times(plays === 'cue' ? 1 : plays, (index) =>
-    writtenNumber({ ...pass, number: index + 1 }, section),
+    endingNumber({ ...pass, number: index + 1 }, section),
   );
   return steps.items.map((step) => ({
     step,

@@ -16,8 +16,9 @@ export interface Pass {
   readonly plays: number | 'cue';
   /** Go has been given in time for this pass to be the last. */
   readonly leaving: boolean;
-  /** The visit with which the section began, and the tempo that was then handed to it. */
+  /** The cursor's `visit` when the section began. It tells this playing of it from any other. */
   readonly sinceVisit: number;
+  /** The tempo that was handed to the section. */
   readonly reached: Bpm | undefined;
 }
 
@@ -38,7 +39,7 @@ export function hasGo({ plays, sinceVisit }: Pass, { go }: Plan): boolean {
 
 export function waitsForGo(pass: Pass, plan: Plan): boolean {
   const section = itemOf(plan.program.sections, pass.sectionId);
-  return !!section && pass.plays === 'cue' && !hasGo(pass, plan) && !rangeCutting(section, plan);
+  return !!section && pass.plays === 'cue' && !hasGo(pass, plan) && !partialLoopIn(section, plan);
 }
 
 export function isLastPass({ number, plays, leaving }: Pass): boolean {
@@ -46,7 +47,7 @@ export function isLastPass({ number, plays, leaving }: Pass): boolean {
 }
 
 /** A looped range that holds only part of the section. It takes none of the section's repeats. */
-export function rangeCutting(section: ProgramSection, plan: Plan): BarRange | undefined {
+export function partialLoopIn(section: ProgramSection, plan: Plan): BarRange | undefined {
   const { range } = plan.practice;
   return range && !holdsSection(plan.program, range, section) ? range : undefined;
 }
@@ -57,8 +58,8 @@ export function dueOn(
   section: ProgramSection,
   plan: Plan,
 ): (step: ProgramStep) => boolean {
-  const range = rangeCutting(section, plan);
-  const numbers = range ? endingsOfRange(range, section) : [writtenNumber(pass, section)];
+  const range = partialLoopIn(section, plan);
+  const numbers = range ? endingsOfRange(range, section) : [endingNumber(pass, section)];
   return (step) =>
     numbers.some((number) => playsOn(step.written, number)) &&
     (!range || touchesStep(plan.program, range, step));
@@ -69,7 +70,7 @@ export function entryFrom(from: Pass, section: ProgramSection, plan: Plan): Entr
   for (let pass = from; ;) {
     const step = section.steps.items.find(dueOn(pass, section, plan));
     if (step) return { pass, step };
-    if (isLastPass(pass) || rangeCutting(section, plan)) return undefined;
+    if (isLastPass(pass) || partialLoopIn(section, plan)) return undefined;
     // A section with nothing to repeat until Go does not wait for it.
     const leaving = pass.number - from.number >= section.lastPass;
     pass = { ...pass, number: pass.number + 1, leaving };
@@ -77,7 +78,7 @@ export function entryFrom(from: Pass, section: ProgramSection, plan: Plan): Entr
 }
 
 /** The number that endings go by. The last pass takes the last ending, whatever its own number. */
-export function writtenNumber(pass: Pass, { lastPass }: ProgramSection): number {
+export function endingNumber(pass: Pass, { lastPass }: ProgramSection): number {
   return isLastPass(pass) ? lastPass : ((pass.number - 1) % Math.max(1, lastPass - 1)) + 1;
 }
 

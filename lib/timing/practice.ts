@@ -32,7 +32,7 @@ export interface Plan {
   readonly program: Program;
   readonly practice: Practice;
   readonly skip?: Skip;
-  /** The visit with which the section began that has been given its Go. */
+  /** The `sinceVisit` of the section that has been given its Go. */
   readonly go?: number;
   /** Where earlier runs have brought the speed trainer. */
   readonly speedTraining?: SpeedTraining;

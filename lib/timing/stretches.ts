@@ -27,8 +27,8 @@ export interface Reached {
   readonly pulse: Pulse;
 }
 
-/** What a relative mark can refer to. */
-interface Context {
+/** The earlier tempos that a relative mark can refer to. */
+interface EarlierTempos {
   readonly opening: OpenStretch;
   readonly inForce: OpenStretch;
   readonly reached: Reached;
@@ -38,9 +38,9 @@ export function tempoReached({ stretch, pulses }: Reached): Bpm {
   return tempoAt(stretch.ramp, pulses < stretch.pulses ? pulses / stretch.pulses : 1);
 }
 
-export function openStretch(mark: TempoMark, stepId: string, context: Context): OpenStretch {
-  const { inForce } = context;
-  const pulse = pulseOf(mark, context);
+export function openStretch(mark: TempoMark, stepId: string, earlier: EarlierTempos): OpenStretch {
+  const { inForce } = earlier;
+  const pulse = pulseOf(mark, earlier);
   const returnsTo = mark.start === 'aTempo' ? inForce.firstRamp : undefined;
   const stretch: OpenStretch = { ramp: inForce.ramp, pulse, pulses: 0, stepId, mark, returnsTo };
   const beginsRun = mark.ramp && !continuesRamp(mark, inForce);
@@ -49,8 +49,8 @@ export function openStretch(mark: TempoMark, stepId: string, context: Context): 
 }
 
 /** Gives a stretch its figures. The stretches before it must have theirs. */
-export function settle(stretch: OpenStretch, mark: TempoMark, context: Context): void {
-  const wanted = startOf(mark, stretch.pulse, context);
+export function settle(stretch: OpenStretch, mark: TempoMark, earlier: EarlierTempos): void {
+  const wanted = startOf(mark, stretch.pulse, earlier);
   const from = clamp(wanted, BPM);
   stretch.ramp = mark.ramp ? rampOf(from, mark.ramp.toBpm, mark.ramp) : steadyRamp(from);
   stretch.clampedFrom = from === wanted ? undefined : wanted;
@@ -60,24 +60,24 @@ function continuesRamp({ start }: TempoMark, { mark }: Stretch): boolean {
   return mark?.ramp !== undefined && (start === undefined || start === mark.ramp.toBpm);
 }
 
-function pulseOf({ start, pulse }: TempoMark, context: Context): Pulse | 'own' {
+function pulseOf({ start, pulse }: TempoMark, earlier: EarlierTempos): Pulse | 'own' {
   if (pulse) return pulse;
-  if (typeof start === 'object') return context.reached.pulse;
-  return (typeof start === 'string' ? returnedTo(start, context) : context.inForce).pulse;
+  if (typeof start === 'object') return earlier.reached.pulse;
+  return (typeof start === 'string' ? returnedTo(start, earlier) : earlier.inForce).pulse;
 }
 
-function startOf({ start }: TempoMark, pulse: Pulse | 'own', context: Context): number {
+function startOf({ start }: TempoMark, pulse: Pulse | 'own', earlier: EarlierTempos): number {
   if (typeof start === 'number') return start;
   if (typeof start === 'string') {
-    const earlier = returnedTo(start, context);
-    return recounted(earlier.ramp.from, earlier.pulse, pulse);
+    const old = returnedTo(start, earlier);
+    return recounted(old.ramp.from, old.pulse, pulse);
   }
-  const { reached } = context;
+  const { reached } = earlier;
   const ratio = start ? modulationRatio(start) : 1;
   return recounted(tempoReached(reached) * ratio, reached.pulse, pulse);
 }
 
-function returnedTo(start: 'aTempo' | 'tempoPrimo', { opening, inForce }: Context): Stretch {
+function returnedTo(start: 'aTempo' | 'tempoPrimo', { opening, inForce }: EarlierTempos): Stretch {
   return start === 'tempoPrimo' ? opening : (inForce.firstRamp ?? inForce);
 }
 

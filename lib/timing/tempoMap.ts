@@ -59,9 +59,9 @@ export function tempoMapOf(
 
   function readMark(mark: TempoMark, step: Step): void {
     const { inForce, reached = unmarked } = here;
-    const context = { opening: opening ?? inForce, inForce, reached };
-    const stretch = openStretch(mark, step.id, context);
-    afterwards.push(() => settle(stretch, mark, context));
+    const earlier = { opening: opening ?? inForce, inForce, reached };
+    const stretch = openStretch(mark, step.id, earlier);
+    afterwards.push(() => settle(stretch, mark, earlier));
     here = { ...here, inForce: stretch, pulses: 0 };
   }
 

@@ -20,15 +20,15 @@ function noteKey(value: NoteValue, signs: string): Key {
   return { name: `${PULSE_NAMES[value]} note`, signs, face: PULSE_SYMBOLS[value] };
 }
 
-/** Those that a narrow phone shows without scrolling come first. */
+/** A narrow phone shows the first seven. The = stays in view when the row scrolls to the notes. */
 const KEYS: readonly Key[] = [
   { name: 'Slash', signs: '/' },
   { name: 'Plus', signs: '+' },
   { name: 'Times', signs: '×' },
-  { name: 'Equals', signs: '=' },
-  { name: 'Gradually to', signs: '>' },
   { name: 'Open bracket', signs: '(' },
   { name: 'Close bracket', signs: ')' },
+  { name: 'Gradually to', signs: '>' },
+  { name: 'Equals', signs: '=' },
   noteKey('1/4', 'q'),
   noteKey('1/8', 'e'),
   noteKey('3/8', 'q.'),
