@@ -114,7 +114,8 @@ export function opened(music, { settings = {}, practice, ...parts } = {}) {
     startFromBar: (bar) => services.practice.startFrom(barNumbered(player.state().program, bar)),
     loopBars(...numbers) {
       const { program } = player.state();
-      services.practice.loop(rangeOf(program, ...numbers.map((bar) => barNumbered(program, bar))));
+      const [from, to] = numbers.map((number) => barNumbered(program, number));
+      services.practice.loop(from && rangeOf(program, from, to));
     },
 
     /** Seconds from the first click to each click. */

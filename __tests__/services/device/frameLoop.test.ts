@@ -40,7 +40,7 @@ test.each([
 ])('sleeps for the %d s that a frame asks for', (sleep, frames) => {
   const onFrame = jest.fn(() => sleep);
   const stop = createFrameLoop().run(onFrame);
-  jest.advanceTimersByTime(2000);
+  jest.advanceTimersByTime(1800);
   stop();
   expect([onFrame.mock.calls.length, jest.getTimerCount()]).toEqual([frames, 0]);
 });

@@ -45,11 +45,11 @@ test('the last frame lights nothing beyond the last beat', async () => {
 test.each([
   ['4/4 at 120', aPattern(), 20],
   ['the densest grid', aPattern({ beats: 20, subdivisions: 9, bpm: 400 }), 66],
-])('%s wakes the screen for each beat, and once more for each bar', async (_, pattern, beats) => {
+])('%s wakes the screen only once a beat', async (_, pattern, beats) => {
   const player = await playing(pattern);
   player.advance(9.85);
   expect(player.beatsLit()).toHaveLength(beats);
-  expect(player.frames.wakings).toBeLessThanOrEqual(beats + beats / pattern.beats.length);
+  expect(player.frames.wakings).toBe(beats);
 });
 
 test('subdivisions too fast to wake for are handed over with their times, anew after a change', async () => {

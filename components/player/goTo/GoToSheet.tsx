@@ -65,7 +65,7 @@ export function GoToSheet({ onClose }: { readonly onClose: () => void }): ReactN
           <Chip text="Top" onPress={toTop} />
         </View>
         <View style={styles.fill}>{parts && <Landmarks {...parts} />}</View>
-        <BarNumberField onBar={onTap} />
+        {!narrow && <BarNumberField onBar={onTap} />}
       </View>
       {parts && <BarChart {...parts} />}
       <View style={styles.line}>
