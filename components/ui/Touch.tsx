@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   Pressable,
@@ -28,7 +28,8 @@ export function Touch(props: TouchProps): ReactNode {
   // A press that commits an entry waits for the next render, so that it acts on what was typed.
   const [waited, setWaited] = useState(0);
   const pressNow = useEffectEvent(() => props.disabled || onPress());
-  useLayoutEffect(() => {
+  // In a layout effect, the refs of the components round it would not be attached yet.
+  useEffect(() => {
     if (waited > 0) pressNow();
   }, [waited]);
 
