@@ -26,17 +26,20 @@ export function Touch(props: TouchProps): ReactNode {
   const view = useRef<HostInstance>(null);
 
   // A press that commits an entry waits for the next render, so that it acts on what was typed.
-  const [waited, setWaited] = useState(0);
+  const owed = useRef(false);
+  const [commits, setCommits] = useState(0);
   const pressNow = useEffectEvent(() => props.disabled || onPress());
   // In a layout effect, the refs of the components round it would not be attached yet.
   useEffect(() => {
-    if (waited > 0) pressNow();
-  }, [waited]);
+    if (owed.current) pressNow();
+    owed.current = false;
+  }, [commits]);
 
   function press(): void {
     if (!commitEntry()) return onPress();
     Keyboard.dismiss();
-    setWaited(waited + 1);
+    owed.current = true;
+    setCommits(commits + 1);
   }
 
   function tap(event: GestureResponderEvent): void {

@@ -75,6 +75,8 @@ test('a long list keeps its place, draws few rows while hidden, and shows what w
 
   await tab(page, 'Sequences').tap();
   await tab(page, 'Patterns').tap();
+  // A press that commits an entry must not come again when its list does.
+  await page.getByRole('textbox').fill('96');
   await row(page, 'Grid 104').tap();
   await button(page, 'Back').tap({ trial: true });
   expect(await drawn.count()).toBeLessThan(40);
@@ -136,7 +138,7 @@ test('a mouse swipe opens nothing, and stays on its row as a finger scrolls', as
   await expect(page).toHaveURL('/');
 
   await expect(async () => {
-    await touchDrag(page, [{ x: 150, y: 680 }, { dy: -600 }]);
+    await touchDrag(page, [{ x: 150, y: 560 }, { dy: -520 }]);
     await expect(row(page, 'Grid 40')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0], timeout: 60_000 });
   const swiped = (await measure(controlsOf(page))).filter(({ swipedAside }) => swipedAside);
