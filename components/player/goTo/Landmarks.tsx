@@ -25,7 +25,6 @@ export function Landmarks({ program, choosing, here }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const landmarks = landmarksOf(program);
   const room = { min: TOUCH + SPACE.xs, max: 0.6 * width };
-  const limits = { min: TOUCH + SPACE.xs, max: width / 2 };
   const widths = landmarks.map(({ name }) =>
     clamp(name.length * LETTER_WIDTH * fontScale + SPACE.xl, room),
   );
