@@ -26,20 +26,19 @@ export function Touch(props: TouchProps): ReactNode {
   const view = useRef<HostInstance>(null);
 
   // A press that commits an entry waits for the next render, so that it acts on what was typed.
-  const owed = useRef(false);
-  const [commits, setCommits] = useState(0);
+  const [waited, setWaited] = useState(0);
+  const acted = useRef(0);
   const pressNow = useEffectEvent(() => props.disabled || onPress());
   // In a layout effect, the refs of the components round it would not be attached yet.
   useEffect(() => {
-    if (owed.current) pressNow();
-    owed.current = false;
-  }, [commits]);
+    if (waited > acted.current) pressNow();
+    acted.current = waited;
+  }, [waited]);
 
   function press(): void {
     if (!commitEntry()) return onPress();
     Keyboard.dismiss();
-    owed.current = true;
-    setCommits(commits + 1);
+    setWaited(waited + 1);
   }
 
   function tap(event: GestureResponderEvent): void {

@@ -16,6 +16,8 @@ export async function tap(page, place) {
 
 /** Two taps on one spot, whatever is there by the second. */
 export async function doubleTap(page, place, gapMs = 60) {
+  // Waits until nothing lies over the place, such as a sheet that is closing.
+  await place.hover?.({ trial: true });
   const point = await startOf(page, place);
   // The taps carry their own times and wait for no answer, so a busy machine changes nothing.
   let time = Date.now();
