@@ -8,7 +8,7 @@ import { stepById } from '@/lib/timing/program';
 import { precedingSteps, programToEdit, type EditContext } from './context';
 import { withPortions } from './keepingTempos';
 import { numberedAfterInsert } from './numbering';
-import { withPulseStatedFor } from './ownPulse';
+import { withPulseStatedFor, withTypedPulsesStated } from './ownPulse';
 import { portionBeside, portionsOf, steadyPortion, type Portion } from './portions';
 import { startOf } from './runs';
 import { findStep, withStep } from './steps';
@@ -51,7 +51,7 @@ export function withInserted(
     if (step.tempo) return preceding ? step : asOpening(step, joined);
     return endsRamp ? { ...step, tempo: [{ at: STEP_START }] } : step;
   });
-  return withPortions(opened, portions, context);
+  return withPortions(withTypedPulsesStated(steps, opened, context), portions, context);
 }
 
 /** The copy takes no mark, label or number, and joins its original's stretch. */

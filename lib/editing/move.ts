@@ -1,10 +1,12 @@
 import { insertAt } from '@/lib/lists';
 import { stepsOf, type Section, type Sequence } from '@/lib/model/sequence';
+import { isLink } from '@/lib/model/step';
 import { stepById } from '@/lib/timing/program';
 
 import { precedingSteps, programToEdit, type PatternLookup } from './context';
 import { withPortions } from './keepingTempos';
 import { numberedAfterMove } from './numbering';
+import { noteOf } from './ownPulse';
 import {
   portionBeside,
   portionsOf,
@@ -44,7 +46,10 @@ export function withStepMoved(
     ...(above ? [portionBeside(above, 'after', portions)] : []),
     ...(below ? [portionBeside(below, 'before', portions)] : []),
   ];
-  if (portions.has(stepId)) portions.set(stepId, portionsOnLanding(stepId, edges, portions));
+  const neighbour = above ?? below;
+  // Where each bar counts its own note, a typed bar counts its neighbour's, as an inserted one does.
+  const note = neighbour && !found.step.bar.some(isLink) ? noteOf(neighbour) : 'own';
+  if (portions.has(stepId)) portions.set(stepId, portionsOnLanding(stepId, edges, note, portions));
   return withPortions({ ...sequence, sections }, portions, context);
 }
 
@@ -87,6 +92,7 @@ export function destinationBeside(
 function portionsOnLanding(
   stepId: string,
   edges: readonly Portion[],
+  note: Portion['pulse'],
   portions: Portions,
 ): readonly Portion[] {
   const own = portions.get(stepId) ?? [];
@@ -100,7 +106,8 @@ function portionsOnLanding(
   });
   const [landing] = edges;
   if (!landing) return own;
-  return kept[0] === own[0] ? kept : [landing, ...kept];
+  const pulse = landing.pulse === 'own' ? note : landing.pulse;
+  return kept[0] === own[0] ? kept : [{ ...landing, pulse }, ...kept];
 }
 
 /** A step that leaves its section is no longer an ending. */

@@ -28,8 +28,9 @@ export function surroundings(whole: PlaceInPiece): PlaceInPiece {
   const joined = below && openingTempo(below);
   const { firstRamp, mark } = reached.stretch;
   const rampGoesOn = mark?.ramp && (place !== 'end' || reached.progress < 1);
-  const countsByBar = [reached, joined].some((tempo) => tempo?.stretch.pulse === 'own');
-  if (rampGoesOn || joined?.stretch.mark?.ramp || countsByBar) return whole;
+  const stretches = [opening.stretch, firstRamp, reached.stretch, joined?.stretch];
+  const barsCountOwnNotes = stretches.some((stretch) => stretch?.pulse === 'own');
+  if (rampGoesOn || joined?.stretch.mark?.ramp || barsCountOwnNotes) return whole;
 
   const steps = [
     barAt('opening', opening.bpm, opening.stretch),

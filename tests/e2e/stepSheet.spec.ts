@@ -81,6 +81,15 @@ test('inside a ritardando, the tempo page edits that ritardando', async ({ page,
   await expectToHearOnly(ear, [...steady(3, 241), ...ritardando, ...steady(2, 241)]);
 });
 
+test('a ritardando keeps its speed when it is counted in another note', async ({ page }) => {
+  await openPiece(page, [aStep('4/4', at(120)), aStep('6/8', { tempo: [aMark({ to: 60 })] })]);
+  await openPage(page, 2, 'Tempo');
+  await row(page, 'Note that BPM counts').tap();
+  await option(page, 'eighth note').tap();
+  await closeSheet(page);
+  await expect(steps(page)).toHaveText([/120/, /♪ = 240 → 120/]);
+});
+
 test('a modulation is chosen by its notes, and refused where it leaves the limits', async ({
   page,
 }) => {

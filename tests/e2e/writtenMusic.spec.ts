@@ -116,13 +116,14 @@ test('the keys type at the caret and leave the keyboard open, and a mistake adds
   await expect(button(page, 'Add bars')).toBeDisabled();
 
   await page.keyboard.press('Home');
-  await button(page, 'Eighth note').tap();
-  await button(page, 'Equals').tap();
-  await page.keyboard.type('200 ');
   for (const press of ['tap', 'click']) {
     await page.keyboard.press('ArrowRight');
     await button(page, 'Plus')[press]();
   }
+  await page.keyboard.press('Home');
+  await button(page, 'Eighth note').tap();
+  await button(page, 'Equals').tap();
+  await page.keyboard.type('200 ');
   await expect(passage).toHaveValue('e=200 2+2+3/8');
   await expect(passage).toBeFocused();
   await expect(page.getByRole('group', { name: 'Preview' })).toContainText(

@@ -130,6 +130,28 @@ test("where each bar counts its own note, a new bar counts its neighbour's", () 
   expect(tempos(after)).toBe('A 120, X 120, S q.120, B 120');
 });
 
+describe('where each bar counts its own note, a typed 5/8', () => {
+  const before = piece('own=120 A S', { S: { tempo: undefined } });
+  const typedWith = (mark) => {
+    const added = [aSection([aStep('5/8', { id: 'X', tempo: [aMark(mark)] })])];
+    return withInserted(before, added, 'end', context);
+  };
+
+  test.each([
+    [{ to: 60 }, 'X q.120'],
+    [{ start: 90 }, 'X q.90'],
+    [{ start: 'tempoPrimo' }, 'X 120'],
+  ])('with the mark %j counts the note of the bar that it goes on from', (mark, expected) => {
+    expect(tempos(typedWith(mark))).toBe(`A 120, S q.120, ${expected}`);
+  });
+
+  test("that is moved there counts its neighbour's", () => {
+    const longer = insert('q=60 B', 'end')(before);
+    const added = withInserted(longer, [aSection([aStep('5/8', { id: 'X' })])], 'end', context);
+    expect(tempos(move('X', 1)(added))).toBe('A 120, X 120, S q.120, B 60');
+  });
+});
+
 test('a step whose pattern cannot be read still hands its mark on', () => {
   const lost = { bar: [{ patternId: 'unreadable' }] };
   const before = piece('q=120 A q.=q B L C', { B: lost, L: lost });
