@@ -63,7 +63,7 @@ export function cursorAfterSection(cursor: Cursor, plan: Plan): Cursor | undefin
   return firstThatApplies([nextSection, backToTop], whereItStands(cursor, plan), plan);
 }
 
-export function refOf({ step, repeat }: Cursor): BarRef {
+function refOf({ step, repeat }: Cursor): BarRef {
   return { stepId: step.id, repeat };
 }
 

@@ -147,19 +147,28 @@ function heardGrids(step: Step, findPattern: FindPattern): Bars['grids'] | undef
 
 const asPickup = cached(withoutDownbeat<Grid | Pattern>);
 
-function isProgramOf(
+/** Whether `program` is that of this piece, down to the names of its patterns. */
+function isProgramOf(piece: Piece, findPattern: FindPattern, program: Program): boolean {
+  const hasName = ([id, pattern]: [string, Pattern | undefined]): boolean =>
+    pattern?.name === findPattern(id)?.name;
+  return playsPiece(program, piece, findPattern) && [...program.patterns].every(hasName);
+}
+
+/** Whether two programs differ only in the names of their patterns, if at all. */
+export function soundAlike(one: Program, other: Program): boolean {
+  return one === other || playsPiece(one, other.written, (id) => other.patterns.get(id));
+}
+
+function playsPiece(
+  { written, patterns }: Program,
   piece: Piece,
   findPattern: FindPattern,
-  { written, patterns }: Program,
 ): boolean {
   return (
     piece.sections === written.sections &&
     piece.loop === written.loop &&
     piece.carryTempo === written.carryTempo &&
-    [...patterns].every(([id, compiled]) => {
-      const pattern = findPattern(id);
-      return compiled?.name === pattern?.name && isSameMusic(compiled, pattern);
-    })
+    [...patterns].every(([id, pattern]) => isSameMusic(pattern, findPattern(id)))
   );
 }
 

@@ -5,7 +5,7 @@ import { isSameRecord, type RecordRef } from '@/lib/model/record';
 import { sequenceName } from '@/lib/model/sequence';
 import { hasBar, rangeAfterEdit } from '@/lib/timing/barNumbers';
 import { AS_WRITTEN, type Practice } from '@/lib/timing/practice';
-import { EMPTY_PROGRAM, type Program } from '@/lib/timing/program';
+import { EMPTY_PROGRAM, soundAlike, type Program } from '@/lib/timing/program';
 import { barAfterSplit } from '@/lib/timing/splitSteps';
 import type { Notices } from '@/services/notices';
 import type { Drafts } from '@/services/stores/drafts';
@@ -55,7 +55,7 @@ export function createOpenMusic({
   function show(subject: RecordRef, aids: Practice, before?: Program): void {
     const program = programOf(subject);
     if (!program) return clear();
-    if (program !== before) {
+    if (!before || !soundAlike(program, before)) {
       const practice = fittedTo(program, aids, before ?? program);
       transport.change({ program, practice });
       if (aids.range && !practice.range) {
