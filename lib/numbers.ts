@@ -16,3 +16,8 @@ export function roundTo(value: number, decimals: number): number {
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** A whole number as in "2,000". `toLocaleString` would load a locale's data at start-up. */
+export function withCommas(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}

@@ -4,8 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ServicesContext } from '@/components/hooks/services';
-import { PaletteContext } from '@/components/theme/theme';
-import { DARK, LIGHT } from '@/components/theme/tokens';
+import { PaletteContext, paletteOf } from '@/components/theme/theme';
 import { useCommitOnKeyboardHide } from '@/components/ui/pendingEntry';
 import { SecondTapCover } from '@/components/ui/secondTap';
 import { TouchScrollRule } from '@/components/ui/touchScroll';
@@ -18,7 +17,7 @@ interface Props {
 
 /** Stands above the router, so that sound and drafts outlive a screen that crashes. */
 export function Providers({ services, children }: Props): ReactNode {
-  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const palette = paletteOf(useColorScheme());
   useCommitOnKeyboardHide();
   // Swiped out of Android's Recents, the app loses its screens while its JavaScript runs on.
   useEffect(() => {

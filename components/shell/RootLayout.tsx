@@ -20,12 +20,18 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-export function RootLayout(): ReactNode {
-  const { background } = usePalette();
+/** Whether the library and the fonts have loaded, which the first screen waits for. */
+export function useIsReady(): boolean {
   const loaded = useStore(useServices().library.state, (library) => library.loaded);
   const [fontsLoaded, fontsFailed] = useFonts({ ...ICON_FONT, ...MUSIC_FONT });
+  return loaded && (fontsLoaded || fontsFailed !== null);
+}
+
+export function RootLayout(): ReactNode {
+  const { background } = usePalette();
+  const isReady = useIsReady();
   useGoKeys();
-  if (!loaded || !(fontsLoaded || fontsFailed)) return null;
+  if (!isReady) return null;
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

@@ -11,7 +11,11 @@ import { Touch } from '@/components/ui/Touch';
 import type { Notice } from '@/services/notices';
 
 const FOOT_HEIGHT = 215;
-const SLIDE = { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) } as const;
+const SLIDE = {
+  enter: { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) },
+  // The bubble is gone by then, and each new host would play this with nothing in it.
+  exit: { type: 'timing', duration: 0 },
+} as const;
 
 const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }: ToastConfigParams<Notice>) => isVisible && <Bubble {...props} />,

@@ -1,9 +1,15 @@
 import { createContext, use } from 'react';
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+
+import { cached } from '@/lib/cached';
 
 import { DARK, LIGHT, type Palette } from './tokens';
 
 export const PaletteContext = createContext(LIGHT);
+
+export function paletteOf(scheme: string | null | undefined): Palette {
+  return scheme === 'dark' ? DARK : LIGHT;
+}
 
 export function usePalette(): Palette {
   return use(PaletteContext);
@@ -13,9 +19,10 @@ export function usePalette(): Palette {
 export function themed<const Styles extends Record<string, ViewStyle | TextStyle>>(
   make: (palette: Palette) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(make(LIGHT));
-  const dark = StyleSheet.create(make(DARK));
+  const stylesFor = cached((palette: Palette) => StyleSheet.create(make(palette)));
+  // Those in use are built with the module, so that no tap waits for them.
+  stylesFor(paletteOf(Appearance.getColorScheme()));
   return function useStyles(): Styles {
-    return usePalette() === DARK ? dark : light;
+    return stylesFor(usePalette());
   };
 }

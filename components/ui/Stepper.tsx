@@ -40,7 +40,7 @@ export function Stepper(props: StepperProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
-  const [fading, flash] = useBlink(FLASH_MS);
+  const [mistakes, setMistakes] = useState(0);
   const read = decimals > 0 ? readNumber : readCount;
   const shown = read(typed ?? '') ?? value;
 
@@ -56,7 +56,7 @@ export function Stepper(props: StepperProps): ReactNode {
     const entered = read(text);
     if (entered !== undefined) offer(entered);
     if (entered !== undefined && entered === clamp(entered, limits)) return;
-    flash(0.45);
+    setMistakes((count) => count + 1);
     if (entered !== undefined && (entered > limits.max || !onRefused)) onClamped?.(entered);
   }
 
@@ -76,7 +76,7 @@ export function Stepper(props: StepperProps): ReactNode {
         onPress={() => onStep(-1)}
       />
       <View style={[styles.slot, { width: FIELD_WIDTH * fontScale }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />
+        {mistakes > 0 && <Glow key={mistakes} />}
         <Input
           aria-label={label}
           value={typed ?? format(value)}
@@ -97,6 +97,14 @@ export function Stepper(props: StepperProps): ReactNode {
       />
     </View>
   );
+}
+
+/** Lights up once and fades. */
+function Glow(): ReactNode {
+  const styles = useStyles();
+  const [fading, blink] = useBlink(FLASH_MS);
+  useEffect(() => blink(0.45), [blink]);
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.flash, fading]} />;
 }
 
 const useStyles = themed((palette) => ({

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { cached } from '@/lib/cached';
-import { sum } from '@/lib/numbers';
+import { sum, withCommas } from '@/lib/numbers';
 
 import { shortGrid } from './grid';
 import { MAX_STEPS, MAX_STORED_LENGTH, PASSES } from './limits';
@@ -19,8 +19,8 @@ import { isLink, linkedIds, stepSchema, type Step } from './step';
 
 export const SEQUENCE_VERSION = 2;
 
-export const TOO_MANY_STEPS = `A sequence holds up to ${MAX_STEPS.toLocaleString('en')} steps.`;
-const TOO_MANY_SECTIONS = `A sequence holds up to ${MAX_STEPS.toLocaleString('en')} sections.`;
+export const TOO_MANY_STEPS = `A sequence holds up to ${withCommas(MAX_STEPS)} steps.`;
+const TOO_MANY_SECTIONS = `A sequence holds up to ${withCommas(MAX_STEPS)} sections.`;
 const TOO_LARGE = 'That would make this sequence too large to save. Go on in a second one.';
 
 const sectionSchema = v.object({

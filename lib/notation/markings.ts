@@ -1,6 +1,7 @@
 import { BAR_NUMBER, MAX_NAME_LENGTH } from '@/lib/model/limits';
 import { fitName } from '@/lib/model/name';
 import type { TempoMark } from '@/lib/model/tempo';
+import { withCommas } from '@/lib/numbers';
 
 import { Mistake, orMistake, type Source } from './mistake';
 import { hasFigure, joinedMarks, parseTempoMark } from './tempoMark';
@@ -86,5 +87,5 @@ function nameIn(typed: string, source: Source): Marking<string> {
 function barNumberIn(text: string, source: Source): Marking<number> {
   const value = Number(text.replace(/\D/g, ''));
   if (value <= BAR_NUMBER.max) return { value, source };
-  throw new Mistake(source, `needs a bar number up to ${BAR_NUMBER.max.toLocaleString('en')}`);
+  throw new Mistake(source, `needs a bar number up to ${withCommas(BAR_NUMBER.max)}`);
 }

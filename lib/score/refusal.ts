@@ -1,3 +1,4 @@
+import { withCommas } from '@/lib/numbers';
 import { failure, type Result } from '@/lib/result';
 
 import { MAX_BARS } from './score';
@@ -5,7 +6,7 @@ import { MAX_BARS } from './score';
 export const NOT_A_SCORE = "This file isn't a MusicXML score, a MIDI file or an Aksak backup.";
 export const CUT_SHORT = 'This file is cut short. Export or send it again.';
 export const DAMAGED = 'This file is damaged. Export or send it again.';
-export const TOO_MANY_BARS = `This music has more than ${MAX_BARS.toLocaleString('en')} bars.`;
+export const TOO_MANY_BARS = `This music has more than ${withCommas(MAX_BARS)} bars.`;
 
 /** Stops the reading of a file or a movement, with a message for the musician. */
 export class Refusal extends Error {}

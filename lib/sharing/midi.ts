@@ -1,3 +1,4 @@
+import { withCommas } from '@/lib/numbers';
 import { failure, success, type Result } from '@/lib/result';
 import type { Voice } from '@/lib/sound/voices';
 import { barLabel } from '@/lib/text/tileLabels';
@@ -11,7 +12,7 @@ import { beatsOf, type Append, type Take } from './take';
 
 /** About 3 MB, and forty hours of quarters at 120. */
 const MAX_CLICKS = 300_000;
-const TOO_LONG = `A MIDI file holds up to ${MAX_CLICKS.toLocaleString('en')} clicks and rests. Make this shorter.`;
+const TOO_LONG = `A MIDI file holds up to ${withCommas(MAX_CLICKS)} clicks and rests. Make this shorter.`;
 
 /** In microseconds: how far rounded tempos may take a beat from where it is heard. */
 const MOST_DRIFT = 250;

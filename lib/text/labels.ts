@@ -2,7 +2,7 @@ import { BPM_DECIMALS } from '@/lib/model/limits';
 import type { Pattern } from '@/lib/model/pattern';
 import { PULSES, type NoteValue, type Pulse } from '@/lib/model/pulse';
 import { TUPLETS, type Note, type TempoMark } from '@/lib/model/tempo';
-import { roundTo } from '@/lib/numbers';
+import { roundTo, withCommas } from '@/lib/numbers';
 
 type Tuplet = (typeof TUPLETS)[number];
 
@@ -85,7 +85,7 @@ export function pulseSymbol(pulse: Pulse): string {
 
 /** "1 beat", "7 beats" */
 export function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "120", "63.75" */
@@ -133,7 +133,7 @@ export function listed(
   beforeLast: string = ' and ',
 ): string {
   const more = items.length - most;
-  const shown = more > 0 ? [...items.slice(0, most), `${more.toLocaleString('en')} more`] : items;
+  const shown = more > 0 ? [...items.slice(0, most), `${withCommas(more)} more`] : items;
   return [shown.slice(0, -1).join(', '), shown.at(-1)].filter(Boolean).join(beforeLast);
 }
 

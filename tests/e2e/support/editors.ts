@@ -73,12 +73,13 @@ function pathOf(kind, { id }, player) {
 export async function expectFlash(scope, name, text, value) {
   const input = field(scope, name);
   await input.fill(text);
-  const flash = await input.evaluateHandle(({ previousElementSibling: glow }) => {
-    const seen = { opacity: Number(glow.style.opacity), rose: false };
+  const flash = await input.evaluateHandle((box) => {
+    const glow = () => Number(box.previousElementSibling?.style.opacity ?? 0);
+    const seen = { opacity: glow(), rose: false };
     new MutationObserver(() => {
-      seen.rose ||= Number(glow.style.opacity) > seen.opacity;
-      seen.opacity = Number(glow.style.opacity);
-    }).observe(glow, { attributes: true });
+      seen.rose ||= glow() > seen.opacity;
+      seen.opacity = glow();
+    }).observe(box.parentElement, { attributes: true, childList: true, subtree: true });
     return seen;
   });
   await input.press('Enter');
