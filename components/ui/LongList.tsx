@@ -11,6 +11,8 @@ import {
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 const TWO_ROWS = 140;
+/** FlashList would fill its first screen two rows at a time, with a layout for each pair. */
+const IN_FEW_PASSES = { initialDrawBatchSize: 12 };
 
 interface Props<Item> extends FlashListProps<Item> {
   readonly ref?: Ref<FlashListRef<Item>>;
@@ -32,7 +34,12 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
     <View ref={frame} style={styles.frame}>
       {/* On a hidden screen every row measures nothing, so a list left at work would draw them all. */}
       <NavigationAwareActivity hideWhenNestedAtLevel={1}>
-        <FlashList drawDistance={TWO_ROWS} CellRendererComponent={Cell} {...props} />
+        <FlashList
+          drawDistance={TWO_ROWS}
+          overrideProps={IN_FEW_PASSES}
+          CellRendererComponent={Cell}
+          {...props}
+        />
       </NavigationAwareActivity>
     </View>
   );

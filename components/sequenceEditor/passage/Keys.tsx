@@ -51,6 +51,7 @@ export function Keys({ onPress }: { readonly onPress: (signs: string) => void })
       horizontal
       keyboardShouldPersistTaps="always"
       style={styles.row}
+      contentContainerStyle={{ width: KEYS.length * width }}
       onLayout={({ nativeEvent }) => setWidth(keyWidthIn(nativeEvent.layout.width))}
     >
       {KEYS.map(({ name, signs, face = signs }) => (
@@ -58,7 +59,7 @@ export function Keys({ onPress }: { readonly onPress: (signs: string) => void })
           key={name}
           aria-label={name}
           rapid
-          style={[styles.key, { minWidth: width }]}
+          style={styles.key}
           onPress={() => onPress(signs)}
           {...KEEP_FOCUS}
         >
@@ -78,6 +79,7 @@ function keyWidthIn(rowWidth: number): number {
 const useStyles = themed((palette) => ({
   row: { flexGrow: 0 },
   key: {
+    flex: 1,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
