@@ -24,6 +24,8 @@ export function LiveTempo({ size, onPress }: Props): ReactNode {
   );
   if (tempo === undefined) return null;
   const [whole, decimals] = bpmText(tempo).split('.');
+  // Fixed, or the line would grow whenever a ramp passes through decimals.
+  const height = Math.max(TOUCH, size * 1.12);
   const small = { fontSize: size / 2 };
 
   return (
@@ -41,7 +43,7 @@ export function LiveTempo({ size, onPress }: Props): ReactNode {
         testID="live-bpm"
         variant="title"
         allowFontScaling={false}
-        style={{ fontSize: size, lineHeight: Math.max(TOUCH, size * 1.12) }}
+        style={{ fontSize: size, height, lineHeight: height }}
       >
         {whole}
         {decimals && <Text variant="title" style={small}>{`.${decimals}`}</Text>}
