@@ -9,6 +9,28 @@ const MAC_APPS = [
 ];
 const WINDOWS_APPS = ['Chromium/Application/chrome.exe', 'Google/Chrome/Application/chrome.exe'];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups cost a second of processor time in each new context, seen or not.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright disables these, but Chromium reads only the last such list.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** Options for `browser.newContext`. */
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -44,5 +66,6 @@ function within(folders, files) {
 
 /** Options for `chromium.launch`. */
 export function launchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  const args = ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES}`];
+  return { executablePath: findChromium(), args };
 }
