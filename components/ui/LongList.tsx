@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { PaletteContext, usePalette } from '@/components/theme/theme';
+
 const TWO_ROWS = 140;
 /** FlashList would fill its first screen two rows at a time, with a layout for each pair. */
 const IN_FEW_PASSES = { initialDrawBatchSize: 12 };
@@ -21,6 +23,7 @@ interface Props<Item> extends FlashListProps<Item> {
 /** A list that draws only the rows in view. */
 export function LongList<Item>(props: Props<Item>): ReactNode {
   const frame = useRef<ComponentRef<typeof View>>(null);
+  const palette = usePalette();
 
   useEffect(() => {
     const list = frame.current;
@@ -34,12 +37,15 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
     <View ref={frame} style={styles.frame}>
       {/* On a hidden screen every row measures nothing, so a list left at work would draw them all. */}
       <NavigationAwareActivity hideWhenNestedAtLevel={1}>
-        <FlashList
-          drawDistance={TWO_ROWS}
-          overrideProps={IN_FEW_PASSES}
-          CellRendererComponent={Cell}
-          {...props}
-        />
+        {/* Rows miss a change of appearance that comes from outside while they are hidden. */}
+        <PaletteContext value={palette}>
+          <FlashList
+            drawDistance={TWO_ROWS}
+            overrideProps={IN_FEW_PASSES}
+            CellRendererComponent={Cell}
+            {...props}
+          />
+        </PaletteContext>
       </NavigationAwareActivity>
     </View>
   );

@@ -178,3 +178,15 @@ test('damaged and newer records are reported, hide nothing and keep their bytes'
   await expect(row(page, 'Seven copy')).toBeVisible();
   expect(await readRawStorage(page)).toMatchObject(raw);
 });
+
+test('rows follow a change of appearance that came while they were hidden', async ({ page }) => {
+  const colourOf = (text) => text.evaluate((element) => getComputedStyle(element).color);
+  await open(page, '/', { patterns: numbered(2) });
+  await row(page, 'Grid 1').tap();
+  await button(page, 'Save').waitFor();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => colourOf(field(page, 'Name'))).toBe('rgb(243, 241, 236)');
+
+  await button(page, 'Back').tap();
+  await expect.poll(() => colourOf(page.getByText(/^Grid 2 ·/))).toBe('rgb(243, 241, 236)');
+});
