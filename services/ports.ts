@@ -30,7 +30,7 @@ export interface AudioClock {
 export type SessionEvent =
   'interrupted' | 'headphonesPulled' | 'remotePlay' | 'remotePause' | 'remoteNext';
 
-export interface SessionRequest {
+interface SessionRequest {
   /** Shown on the lock screen. */
   readonly title: string;
   readonly mixWithOthers: boolean;

@@ -8,7 +8,7 @@ import type { Grid } from '@/lib/model/grid';
 
 import { Thumbnail } from './Thumbnail';
 
-export const SUMMARY_HEIGHT = 68;
+const SUMMARY_HEIGHT = 68;
 
 interface Props {
   /** The grid to picture. */

@@ -10,7 +10,7 @@ import { feltLength, swungLength } from '@/lib/timing/feel';
 import type { Light } from '@/lib/timing/lights';
 
 /** One subdivision of a cell. */
-export interface Tick {
+interface Tick {
   readonly accent: Accent;
   /** Against an even one. */
   readonly length: number;

@@ -132,7 +132,7 @@ function afterDrag(music, bar) {
 }
 
 /** A bar's first playing. Carry comes from the steps above it, endings that lead back aside. */
-export function arriveAt(music, { stepId, repeat }) {
+function arriveAt(music, { stepId, repeat }) {
   const sections = sectionsOf(music);
   const step = withId(stepsOf(music), stepId);
   const section = withId(sections, step.sectionId);
