@@ -7,12 +7,13 @@ import { withMetre } from '@/lib/model/gridEdits';
 import { REPEATS } from '@/lib/model/limits';
 import { stepsOf, type Sequence } from '@/lib/model/sequence';
 import { gridsOf, marksOf, type Step } from '@/lib/model/step';
-import type { TempoMark } from '@/lib/model/tempo';
+import { LINEAR, type TempoMark } from '@/lib/model/tempo';
 import { clamp } from '@/lib/numbers';
 import type { BarRef } from '@/lib/timing/barNumbers';
-import { stepById } from '@/lib/timing/program';
+import { itemOf } from '@/lib/timing/order';
+import { stepById, type Program } from '@/lib/timing/program';
 import type { ProgramStep } from '@/lib/timing/programStep';
-import { isPattern, isSteady } from '@/lib/timing/tempo';
+import { isPattern, isSteady, tempoOn } from '@/lib/timing/tempo';
 
 import { programToEdit, type EditContext, type PatternLookup } from './context';
 import { keepingTempos } from './keepingTempos';
@@ -133,9 +134,31 @@ function withOwnTempos(
   const program = programToEdit(sequence, context);
   const sections = mapSteps(sequence.sections, (step) => {
     const link = isMeant(step) && stepById(program, step.id);
-    return link && link.atPatternTempo ? withMarks(step, marksOfLink(link)) : step;
+    if (!link || !link.atPatternTempo) return step;
+    return withMarks(
+      step,
+      rampsThroughSection(link, program) ? markOnEachBeat(link) : marksOfLink(link),
+    );
   });
   return keepingTempos(sequence, { ...sequence, sections }, context);
+}
+
+/** As one mark, such a ramp would run on through the passes instead of starting again. */
+function rampsThroughSection(
+  { sectionId, spans, repeats }: ProgramStep,
+  { sections }: Program,
+): boolean {
+  const section = itemOf(sections, sectionId);
+  const isOneRamp = repeats === 1 && spans.length === 1 && !isSteady(spans[0].stretch);
+  return isOneRamp && section?.steps.items.length === 1 && section.plays !== 1;
+}
+
+function markOnEachBeat(link: ProgramStep): TempoMark[] {
+  return times(link.beats, (beat) => {
+    const { bpm: start, pulse } = tempoOn(link, 0, beat);
+    const toBpm = tempoOn(link, 0, beat + 1).bpm;
+    return { at: { bar: 0, beat }, start, pulse, ramp: { ...LINEAR, toBpm } };
+  });
 }
 
 /** A pattern's ramp starts again in each bar. */

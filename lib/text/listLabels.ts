@@ -95,7 +95,7 @@ function endingLabel(onPasses: readonly number[], { plays, lastPass }: ProgramSe
 }
 
 /** The name of a linked pattern, or else the metre. */
-export function stepTitle({ grids }: ProgramStep): string {
+function stepTitle({ grids }: ProgramStep): string {
   return isPattern(grids[0]) ? patternName(grids[0]) : metreLabel(grids);
 }
 

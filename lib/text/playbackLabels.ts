@@ -1,17 +1,15 @@
 import type { Layer } from '@/lib/model/layer';
-import { patternName } from '@/lib/model/pattern';
 import { roundTo } from '@/lib/numbers';
 import { barNumbered, barNumbersOf, numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
 import type { ClickOn } from '@/lib/timing/clickOn';
 import type { Position } from '@/lib/timing/position';
 import type { Practice } from '@/lib/timing/practice';
 import type { Program } from '@/lib/timing/program';
-import { isPattern } from '@/lib/timing/tempo';
 import type { SpeedTrainer } from '@/lib/timing/trainers';
 
-import { groupingLabel, isTala } from './gridLabels';
+import { groupingLabel, isTala, metreLabel } from './gridLabels';
 import { bpmText, joinedByDots } from './labels';
-import { passLabel, stepTitle } from './listLabels';
+import { passLabel } from './listLabels';
 import { barLabel } from './tileLabels';
 
 export const CLICK_ON_NAMES: Readonly<Record<Exclude<ClickOn, number>, string>> = {
@@ -29,11 +27,10 @@ export function counterLabel({ stepNumber, stepCount, repeat, repeats }: Positio
 /** "Verse · pass 2 of 4 · Seven": the section, its pass, a linked pattern and a tāla's angas. */
 export function placeLabel(position: Position): string {
   const { grids } = position.step;
-  const grid = grids[position.part];
   return joinedByDots(
     position.sectionName,
     passLabel(position),
-    grid && isPattern(grid) && patternName(grid),
+    position.patternName,
     isTala(grids) && groupingLabel(grids),
   );
 }
@@ -42,7 +39,7 @@ export function placeLabel(position: Position): string {
 export function nextLabel({ sectionId }: Position, next: Position | undefined): string {
   if (!next) return 'Last step';
   const section = next.sectionId !== sectionId && next.sectionName;
-  return `Next: ${section ? `${section}, ` : ''}${stepTitle(next.step)}`;
+  return `Next: ${section ? `${section}, ` : ''}${next.patternName ?? metreLabel(next.step.grids)}`;
 }
 
 /** Names the nearest bar to a number that the piece lacks. */

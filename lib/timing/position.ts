@@ -1,5 +1,5 @@
 import type { Grid } from '@/lib/model/grid';
-import { isLink } from '@/lib/model/step';
+import { patternName } from '@/lib/model/pattern';
 
 import { isSilent, speedOf } from './bar';
 import type { BarRef } from './barNumbers';
@@ -8,6 +8,7 @@ import { itemOf } from './order';
 import type { Plan } from './practice';
 import { stepById } from './program';
 import type { ProgramStep } from './programStep';
+import { isPattern } from './tempo';
 
 /** Where the music is, for views. Numbers are those of the list as it stands. */
 export interface Position extends BarRef {
@@ -28,7 +29,7 @@ export interface Position extends BarRef {
   /** Which of the bar's grids is heard, as what, and from which pattern if it is linked. */
   readonly part: number;
   readonly grid: Grid;
-  readonly patternId: string | undefined;
+  readonly patternName: string | undefined;
   readonly silent: boolean;
   /** The practice aids' factor on the written tempo. */
   readonly speed: number;
@@ -39,8 +40,8 @@ export function positionOf(beat: BarBeat, { program, practice }: Plan): Position
   const { step, repeat, pass } = bar.cursor;
   // A removed step keeps the numbers that it last had.
   const list = stepById(program, step.id) ? program : bar.cursor.program;
-  const { number, firstBar, repeats, written } = stepById(list, step.id) ?? step;
-  const source = step.written.bar[part];
+  const { number, firstBar, repeats, written, grids } = stepById(list, step.id) ?? step;
+  const source = grids[part];
   return {
     step,
     stepId: step.id,
@@ -56,7 +57,7 @@ export function positionOf(beat: BarBeat, { program, practice }: Plan): Position
     passes: pass.plays,
     part,
     grid: gridHeard(beat, practice),
-    patternId: source && isLink(source) ? source.patternId : undefined,
+    patternName: source && isPattern(source) ? patternName(source) : undefined,
     silent: isSilent(bar),
     speed: speedOf(bar, practice),
   };

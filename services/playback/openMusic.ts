@@ -55,7 +55,9 @@ export function createOpenMusic({
   function show(subject: RecordRef, aids: Practice, before?: Program): void {
     const program = programOf(subject);
     if (!program) return clear();
-    if (!before || !soundAlike(program, before)) {
+    if (before && soundAlike(program, before)) {
+      if (program !== before) transport.rename(program);
+    } else {
       const practice = fittedTo(program, aids, before ?? program);
       transport.change({ program, practice });
       if (aids.range && !practice.range) {

@@ -14,7 +14,7 @@ import {
 } from '@/lib/timing/beat';
 import { skipFrom } from '@/lib/timing/cursor';
 import { AS_WRITTEN, type Performance } from '@/lib/timing/practice';
-import { EMPTY_PROGRAM } from '@/lib/timing/program';
+import { EMPTY_PROGRAM, type Program } from '@/lib/timing/program';
 import { seconds, type Seconds } from '@/lib/timing/units';
 import type { AudioClock } from '@/services/ports';
 
@@ -35,6 +35,8 @@ export interface Transport {
   stop(): void;
   /** Changes the music or how it is played, whether or not it is sounding. */
   change(changes: Partial<Performance>): void;
+  /** Takes a program that sounds as the present one does, so nothing is planned again. */
+  rename(program: Program): void;
   /** Both leave the current step at its next bar line, or at once while paused or counting in. */
   skip(): void;
   jump(to: BarRef): void;
@@ -170,6 +172,10 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
   return {
     state,
     change,
+    rename(program) {
+      performance = { ...performance, program };
+      publish();
+    },
     pause,
     heardNow,
     currentBeat: () => heardBeat() ?? startingBeat(),

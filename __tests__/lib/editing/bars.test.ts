@@ -61,6 +61,7 @@ test('a retyped bar keeps its fermata', () => {
 test.each([
   ['a pattern that counts dotted quarters', piece('Sx2 A'), 'S'],
   ['a pattern whose ramp starts again in each bar', piece('Rx2 A aTempo B'), 'R'],
+  ['a ramp that is all of a repeated section', piece('x3 R | A aTempo B'), 'R'],
   ['a carried ramp', { ...piece('L1 Rx2 L2'), carryTempo: true }, 'R'],
   ['a link that counts its own note', piece('own=120>60 A S B', { S: { tempo: undefined } }), 'S'],
 ])("%s sounds the same as the step's own", async (_, before, id) => {
