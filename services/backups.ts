@@ -10,8 +10,7 @@ import {
 import { exportWarning, importSummary } from '@/lib/backup/summaries';
 import { isEqual } from '@/lib/equality';
 import { fileNameOf } from '@/lib/files';
-import { bundled, isSequence, withTidyName } from '@/lib/model/library';
-import { bundleOf } from '@/lib/model/libraryEdits';
+import { bundled, bundleOf, isSequence, withTidyName } from '@/lib/model/library';
 import { unreadableName } from '@/lib/model/readRecord';
 import type { Mint, RecordRef } from '@/lib/model/record';
 import { linkedPatternIds } from '@/lib/model/sequence';

@@ -1,5 +1,4 @@
-import { bundled, recordsIn } from '@/lib/model/library';
-import { bundleOf, refTo } from '@/lib/model/libraryEdits';
+import { bundled, bundleOf, recordsIn, refTo } from '@/lib/model/library';
 import { createServices } from '@/services/createServices';
 import { entryOf, keyOf } from '@/services/storage/entries';
 

@@ -1,6 +1,6 @@
 import { loadSync } from 'opentype.js';
 
-import { SPOKEN_SYMBOLS } from '@/lib/text/labels';
+import { SPOKEN_SYMBOLS } from '@/lib/text/symbols';
 
 const font = loadSync('assets/fonts/AksakNotes.otf');
 

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsCramped } from '@/components/hooks/room';
 import { useDrafts, useLibrary, useServices } from '@/components/hooks/services';
-import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { Header } from '@/components/shell/Header';
 import { themed } from '@/components/theme/theme';

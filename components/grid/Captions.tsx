@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import type { Beat, Kriya } from '@/lib/model/beat';
-import { FERMATA } from '@/lib/text/labels';
+import { FERMATA } from '@/lib/text/symbols';
 
 import type { Lane } from './cells';
 import { CAPTION, CELL_GAP, type GridLayout, type Rect } from './layout';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCramped } from '@/components/hooks/useIsCramped';
+import { useIsCramped } from '@/components/hooks/room';
 import { SPACE } from '@/components/theme/tokens';
-import { Text, type Tone } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { Grid } from '@/lib/model/grid';
 
 import { Thumbnail } from './Thumbnail';
@@ -15,24 +15,17 @@ interface Props {
   readonly grid: Grid | undefined;
   readonly title: string;
   readonly detail: string;
-  readonly tone?: Tone;
-  /** For a list whose rows are all one height. */
-  readonly clipped?: boolean;
 }
 
-/** How a pattern, sequence, step or preset reads in a list. */
-export function MusicSummary({ grid, title, detail, tone, clipped }: Props): ReactNode {
+/** How a pattern, sequence or preset reads in a list. */
+export function MusicSummary({ grid, title, detail }: Props): ReactNode {
   const cramped = useIsCramped();
   return (
     <View style={styles.summary}>
       {!cramped && <Thumbnail beats={grid?.beats} />}
-      <View style={[styles.text, !clipped && styles.padded]}>
-        <Text variant="strong" tone={tone} numberOfLines={clipped ? 1 : undefined}>
-          {title}
-        </Text>
-        <Text variant="caption" numberOfLines={clipped ? 2 : undefined}>
-          {detail}
-        </Text>
+      <View style={styles.text}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{detail}</Text>
       </View>
     </View>
   );
@@ -40,6 +33,5 @@ export function MusicSummary({ grid, title, detail, tone, clipped }: Props): Rea
 
 const styles = StyleSheet.create({
   summary: { minHeight: SUMMARY_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  text: { flex: 1, minWidth: 0, gap: 2 },
-  padded: { paddingVertical: SPACE.m },
+  text: { flex: 1, minWidth: 0, gap: 2, paddingVertical: SPACE.m },
 });

@@ -26,7 +26,7 @@ const FIELDS: Readonly<Record<Feel, Field>> = {
 
 type Props = Pick<GridProps, 'grid' | 'onEdit'>;
 
-/** A row for each feel that applies to the grid, which can be none. */
+/** A row each for swing, lilt and the long beat, if they suit the grid. */
 export function FeelForm(props: Props): ReactNode {
   return feelsOf(props.grid).map((feel) => <FeelRow key={feel} {...props} feel={feel} />);
 }

@@ -4,6 +4,7 @@ import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
 import { Beats } from '@/components/gridControls/Beats';
 import { LayersForm } from '@/components/gridControls/LayersForm';
+import { useIsLandscape } from '@/components/hooks/room';
 import {
   useDrafts,
   useIsOpen,
@@ -11,7 +12,6 @@ import {
   useProgram,
   useServices,
 } from '@/components/hooks/services';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { Sheet } from '@/components/shell/Sheet';
@@ -28,8 +28,7 @@ import { barDuration } from '@/lib/timing/length';
 
 import { BeatSheet } from './BeatSheet';
 import { MetreSheet } from './MetreSheet';
-import { PatternOptions, type OptionSheet } from './PatternOptions';
-import type { PatternProps } from './patternProps';
+import { PatternOptions, type OptionSheet, type PatternProps } from './PatternOptions';
 import { RampSheet } from './RampSheet';
 
 interface Props {
@@ -47,7 +46,7 @@ export function GridEditorScreen({ id, withinSequence }: Props): ReactNode {
   const sequenceUnderWay = usePlayback(({ status }) => !isOpen && status !== 'idle');
   const edit: PatternProps['edit'] = (change) => drafts.pattern.edit(id, change);
   const landscape = useIsLandscape();
-  // Sheets stand outside the two layouts, so that turning the phone leaves them open.
+  // Sheets are drawn outside the two layouts, so that turning the phone leaves them open.
   const [sheet, setSheet] = useState<'beat' | OptionSheet>();
   const [touched, setTouched] = useState(0);
   useOpenMusic(subject, pattern !== undefined && !withinSequence);

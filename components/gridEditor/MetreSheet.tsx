@@ -2,18 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FeelForm } from '@/components/gridControls/FeelForm';
+import { MetreField } from '@/components/gridControls/MetreField';
 import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { ChoiceTable } from '@/components/ui/Choice';
-import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
+import { commitEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { PULSES } from '@/lib/model/pulse';
 import { withMetre } from '@/lib/model/gridEdits';
 import { metreText, readMetre } from '@/lib/notation/metre';
-import { pulseSymbol } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/symbols';
 
-import type { PatternSheetProps } from './patternProps';
+import type { PatternSheetProps } from './PatternOptions';
 
 export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): ReactNode {
   const current = metreText({ groups: pattern.groups, unit: pattern.beatUnit });
@@ -21,7 +21,6 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   const [problem, setProblem] = useState<string>();
   const unreadable = typed !== undefined && !readMetre(typed, pattern.beatUnit).ok;
 
-  // Applying "1" on the way to "12" would throw beats away, so the metre waits to be committed.
   function apply(text: string): void {
     const metre = readMetre(text, pattern.beatUnit);
     if (!metre.ok) return setProblem(metre.problem);
@@ -33,7 +32,6 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
   function type(text: string): void {
     setTyped(text);
     setProblem(undefined);
-    holdEntry(() => apply(text));
   }
 
   return (
@@ -47,17 +45,7 @@ export function MetreSheet({ pattern, edit, onClose }: PatternSheetProps): React
       <Text variant="caption">
         Type 7/8 or 4/12, or 2+2+3/8 to group the beats and set their accents.
       </Text>
-      <TextField
-        label="Metre"
-        value={typed ?? current}
-        problem={problem}
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="done"
-        selectTextOnFocus
-        onChangeText={type}
-        onSubmitEditing={commitEntry}
-        onBlur={commitEntry}
-      />
+      <MetreField value={typed ?? current} problem={problem} onType={type} onCommit={apply} />
       <FeelForm grid={pattern} onEdit={edit} />
       <ChoiceTable
         label="Pulse"

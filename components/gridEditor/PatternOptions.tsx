@@ -7,16 +7,25 @@ import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
-import { startBpm, withStartBpm } from '@/lib/model/pattern';
+import { startBpm, withStartBpm, type Pattern } from '@/lib/model/pattern';
 import { feelLabel, groupingLabel } from '@/lib/text/gridLabels';
-import { joinedByDots, patternTempoLabel, pulseSymbol } from '@/lib/text/labels';
-
-import type { PatternProps } from './patternProps';
+import { joinedByDots, patternTempoLabel } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/symbols';
 
 /** Any other unit is typed as part of the metre. */
 const BEAT_UNITS = [2, 4, 8, 16];
 
 export type OptionSheet = 'ramp' | 'metre' | 'layers';
+
+/** What the options and their sheets are given. */
+export interface PatternProps {
+  readonly pattern: Pattern;
+  readonly edit: (change: (pattern: Pattern) => Pattern) => void;
+}
+
+export interface PatternSheetProps extends PatternProps {
+  readonly onClose: () => void;
+}
 
 interface Props extends PatternProps {
   readonly onOpen: (sheet: OptionSheet) => void;

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { withRampEnabled, type Pattern } from '@/lib/model/pattern';
 import { patternRamp } from '@/lib/timing/tempo';
 
-import type { PatternSheetProps } from './patternProps';
+import type { PatternSheetProps } from './PatternOptions';
 
 export function RampSheet({ pattern, edit, onClose }: PatternSheetProps): ReactNode {
   const { beats, rampEnabled } = pattern;

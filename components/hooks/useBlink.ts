@@ -15,7 +15,7 @@ export function useBlink(duration: number): [OpacityStyle, (brightness: number) 
   const blink = useCallback(
     (brightness: number) => {
       opacity.set(brightness);
-      // A fade moves nothing, and without it there would be no blink to see.
+      // Reduced motion would skip the fade, and so the whole blink. Nothing moves in a fade.
       opacity.set(withTiming(0, { duration, reduceMotion: ReduceMotion.Never }));
     },
     [opacity, duration],

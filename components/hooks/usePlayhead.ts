@@ -7,7 +7,7 @@ import type { PlayheadState } from '@/services/playback/playhead';
 
 import { useServices } from './services';
 
-/** Gives nothing on a screen that is hidden, which so rests while the music plays. */
+/** Undefined on a hidden screen, so that it is not redrawn while the music plays. */
 export function usePlayhead<T>(select: (playhead: PlayheadState) => T): T | undefined {
   const focused = useIsFocused();
   return useStore(useServices().playhead, (playhead) => (focused ? select(playhead) : undefined));

@@ -15,7 +15,7 @@ interface Search<Item> {
 
 const editedAt = cached(({ updatedAt }: LibraryRecord) => Date.parse(updatedAt));
 
-/** Records by date edited, newest first. A search ends rather than hide one that was just saved. */
+/** Records by date edited, newest first. The search is cleared if it would hide a saved one. */
 export function useSearch<Item extends LibraryRecord>(
   records: ReadonlyMap<string, Item>,
 ): Search<Item> {

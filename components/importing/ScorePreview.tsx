@@ -2,8 +2,8 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
+import { Rule } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { Rule } from '@/components/ui/Rule';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import type { Sequence } from '@/lib/model/sequence';

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNewRecord } from '@/components/editing/useNewRecord';
-import { useIsCramped } from '@/components/hooks/useIsCramped';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
+import { useIsCramped, useIsLandscape } from '@/components/hooks/room';
 import { ImportSheet } from '@/components/importing/ImportSheet';
 import { useImport } from '@/components/importing/useImport';
 import { openEditor } from '@/components/shell/navigation';

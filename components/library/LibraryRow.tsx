@@ -2,8 +2,8 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
+import { useIsNarrow } from '@/components/hooks/room';
 import { useServices } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openEditor } from '@/components/shell/navigation';
 import { themed } from '@/components/theme/theme';
 import { SPACE, TOUCH } from '@/components/theme/tokens';
@@ -13,8 +13,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Swipeable } from '@/components/ui/Swipeable';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import type { Pattern } from '@/lib/model/pattern';
-import type { Sequence } from '@/lib/model/sequence';
+import type { Music } from '@/lib/model/library';
 import { joinedByDots } from '@/lib/text/labels';
 
 import { editedLabel, useEntry, type Entry } from './entries';
@@ -22,7 +21,7 @@ import { editedLabel, useEntry, type Entry } from './entries';
 const ACTION_WIDTH = 76;
 
 interface Props {
-  readonly record: Pattern | Sequence;
+  readonly record: Music;
   readonly today: number;
   /** Whether this is the one row whose actions show. */
   readonly swiped: boolean;

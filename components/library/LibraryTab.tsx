@@ -10,9 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { RecordList } from '@/components/ui/RecordList';
 import { plainGrid } from '@/lib/model/grid';
-import type { Pattern } from '@/lib/model/pattern';
+import type { Music } from '@/lib/model/library';
 import type { RecordKind } from '@/lib/model/record';
-import type { Sequence } from '@/lib/model/sequence';
 
 import { DeleteDialog } from './DeleteDialog';
 import type { Entry } from './entries';
@@ -26,7 +25,7 @@ const WHEN_EMPTY = {
 const EMBLEM = plainGrid([2, 2, 3], 8).beats;
 
 export function LibraryTab({ kind }: { readonly kind: RecordKind }): ReactNode {
-  const records = useLibrary<ReadonlyMap<string, Pattern | Sequence>>((all) => all[`${kind}s`]);
+  const records = useLibrary<ReadonlyMap<string, Music>>((all) => all[`${kind}s`]);
   const newRecord = useNewRecord();
   const [shared, setShared] = useState<Entry>();
   const [doomed, setDoomed] = useState<Entry>();

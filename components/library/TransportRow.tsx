@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { usePlayback, useServices, useSettings } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openPlayer } from '@/components/shell/navigation';
 import { TapTempo } from '@/components/tempo/TapTempo';
 import { themed } from '@/components/theme/theme';

@@ -13,9 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { Form } from '@/components/ui/Form';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { refTo } from '@/lib/model/libraryEdits';
-import { patternName, type Pattern } from '@/lib/model/pattern';
-import { sequenceName, type Sequence } from '@/lib/model/sequence';
+import { nameOf, refTo, type Music } from '@/lib/model/library';
 
 /** Offers to continue or discard each draft that was left behind, as when the app was ended. */
 export function UnsavedWork(): ReactNode {
@@ -42,11 +40,11 @@ export function UnsavedWork(): ReactNode {
   );
 }
 
-function DraftRow({ draft }: { readonly draft: Pattern | Sequence }): ReactNode {
+function DraftRow({ draft }: { readonly draft: Music }): ReactNode {
   const { drafts } = useServices();
   const [asking, setAsking] = useState(false);
   const subject = refTo(draft);
-  const name = 'beats' in draft ? patternName(draft) : sequenceName(draft);
+  const name = nameOf(draft);
   const cancel = (): void => setAsking(false);
 
   return (

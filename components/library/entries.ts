@@ -5,8 +5,7 @@ import { useMemo } from 'react';
 
 import { useLibrary } from '@/components/hooks/services';
 import type { Grid } from '@/lib/model/grid';
-import type { Library } from '@/lib/model/library';
-import { EMPTY_LIBRARY } from '@/lib/model/libraryEdits';
+import { EMPTY_LIBRARY, isSequence, refTo, type Library, type Music } from '@/lib/model/library';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import { beatPulse } from '@/lib/model/pulse';
 import type { RecordRef } from '@/lib/model/record';
@@ -27,18 +26,18 @@ export interface Entry {
   readonly pictured: Grid | undefined;
 }
 
-export function useEntry(record: Pattern | Sequence): Entry {
+export function useEntry(record: Music): Entry {
   // Only a sequence's row has to change when some pattern is saved.
-  const patterns = useLibrary((library) => ('beats' in record ? EMPTY_LIBRARY : library).patterns);
+  const patterns = useLibrary((library) => (isSequence(record) ? library : EMPTY_LIBRARY).patterns);
   return useMemo(
-    () => ('beats' in record ? patternEntry(record) : sequenceEntry(record, patterns)),
+    () => (isSequence(record) ? sequenceEntry(record, patterns) : patternEntry(record)),
     [record, patterns],
   );
 }
 
 function patternEntry(pattern: Pattern): Entry {
   return {
-    subject: { kind: 'pattern', id: pattern.id },
+    subject: refTo(pattern),
     name: patternName(pattern),
     title: titleOf(patternName(pattern), counted(pattern.beats.length, 'beat')),
     tempo: patternTempoLabel(pattern),
@@ -50,7 +49,7 @@ function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry
   const { steps, barCount } = sequenceProgram(sequence, (id) => patterns.get(id));
   const [first] = steps.items;
   return {
-    subject: { kind: 'sequence', id: sequence.id },
+    subject: refTo(sequence),
     name: sequenceName(sequence),
     title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
     tempo: barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first),

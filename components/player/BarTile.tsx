@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
-import { FERMATA } from '@/lib/text/labels';
+import { FERMATA } from '@/lib/text/symbols';
 import type { TileLabels } from '@/lib/text/tileLabels';
 
 export const TILE_HEIGHT = 80;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { usePlayback, useServices } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { SPACE } from '@/components/theme/tokens';
 import { GoButton } from '@/components/transport/GoButton';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { usePlayback, useServices, useSettings } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { useShortcuts } from '@/components/hooks/useShortcuts';
 import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { useTransportKeys } from '@/components/transport/useTransportKeys';

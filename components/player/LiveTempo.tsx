@@ -7,8 +7,9 @@ import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { spoken } from '@/components/ui/musicSymbols';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { bpmText, pulseSymbol, tempoLabel } from '@/lib/text/labels';
-import { pulseShown } from '@/lib/text/tileLabels';
+import { bpmText, tempoLabel } from '@/lib/text/labels';
+import { pulseShown } from '@/lib/text/listLabels';
+import { pulseSymbol } from '@/lib/text/symbols';
 
 interface Props {
   /** Of the figures. */

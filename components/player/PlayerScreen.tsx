@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsCramped, useIsLandscape } from '@/components/hooks/room';
 import { useDrafts, useIsOpen, usePlayback, useServices } from '@/components/hooks/services';
-import { useIsCramped } from '@/components/hooks/useIsCramped';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { Header } from '@/components/shell/Header';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';

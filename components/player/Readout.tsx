@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLandscape } from '@/components/hooks/room';
 import { usePlayback } from '@/components/hooks/services';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { SPACE } from '@/components/theme/tokens';
 import { aidsText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MusicSummary } from '@/components/grid/MusicSummary';
+import { useInset } from '@/components/hooks/room';
 import { useServices } from '@/components/hooks/services';
-import { useInset } from '@/components/hooks/useIsCramped';
 import { Header } from '@/components/shell/Header';
 import { editorRoute } from '@/components/shell/navigation';
 import { Screen } from '@/components/shell/Screen';
@@ -12,16 +12,13 @@ import { SPACE } from '@/components/theme/tokens';
 import { NowPlaying } from '@/components/transport/NowPlaying';
 import { PlayRowButton } from '@/components/transport/PlayRowButton';
 import { usePreview } from '@/components/transport/usePreview';
-import { Card } from '@/components/ui/Card';
+import { Card, ListCell } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { ListCell } from '@/components/ui/ListCell';
 import { LongList } from '@/components/ui/LongList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { refTo } from '@/lib/model/libraryEdits';
-import type { Pattern } from '@/lib/model/pattern';
+import { bundled, refTo, type Music } from '@/lib/model/library';
 import type { Mint } from '@/lib/model/record';
-import type { Sequence } from '@/lib/model/sequence';
 import { PRESETS_BY_TRADITION } from '@/lib/presets/catalogue';
 import { buildPreset, type Preset } from '@/lib/presets/preset';
 
@@ -32,7 +29,7 @@ interface Offer {
   /** The tradition, on the first of its presets. */
   readonly heading: string | undefined;
   readonly last: boolean;
-  readonly record: Pattern | Sequence;
+  readonly record: Music;
 }
 
 export function PresetsScreen(): ReactNode {
@@ -45,12 +42,8 @@ export function PresetsScreen(): ReactNode {
 
   async function add(preset: Preset): Promise<void> {
     const record = buildPreset(preset, mint);
-    const bundle =
-      'sections' in record
-        ? { patterns: [], sequences: [record] }
-        : { patterns: [record], sequences: [] };
     setAdding(true);
-    if (await library.save(bundle)) router.replace(editorRoute(refTo(record)));
+    if (await library.save(bundled([record]))) router.replace(editorRoute(refTo(record)));
     else setAdding(false);
   }
 

@@ -6,9 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ChoiceRow, ChoiceTable } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { refTo } from '@/lib/model/libraryEdits';
-import type { Pattern } from '@/lib/model/pattern';
-import type { Sequence } from '@/lib/model/sequence';
+import { refTo, type Music } from '@/lib/model/library';
 import { buildPreset, type Preset } from '@/lib/presets/preset';
 import {
   ADI,
@@ -23,7 +21,7 @@ import {
 
 interface Props {
   readonly adding: boolean;
-  readonly onPreview: (record: Pattern | Sequence) => void;
+  readonly onPreview: (record: Music) => void;
   readonly onAdd: (preset: Preset) => void;
   readonly onClose: () => void;
 }

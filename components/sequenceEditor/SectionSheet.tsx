@@ -6,9 +6,9 @@ import { Sheet } from '@/components/shell/Sheet';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { IconButton } from '@/components/ui/IconButton';
 import { withSectionDuplicated, withSectionJoined } from '@/lib/editing/sections';
 
+import { MoveOrRemove } from './MoveOrRemove';
 import { SectionFields } from './SectionFields';
 import { useSequenceEdits } from './useSequenceEdits';
 
@@ -38,36 +38,24 @@ export function SectionSheet({ sequenceId, sectionId, onClose }: Props): ReactNo
   return (
     <Sheet title={`Section ${index + 1}`} height={400} onClose={onClose}>
       <SectionFields section={section} edits={edits} />
-      <ButtonRow>
-        <Button label="Duplicate" onPress={() => closeAnd(withSectionDuplicated)} />
-        <Button
-          label="Join to above"
-          disabled={index === 0}
-          onPress={() => closeAnd(withSectionJoined)}
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button label="Duplicate" onPress={() => closeAnd(withSectionDuplicated)} />
+          <Button
+            label="Join to above"
+            disabled={index === 0}
+            onPress={() => closeAnd(withSectionJoined)}
+          />
+        </ButtonRow>
+        <MoveOrRemove
+          kind="section"
+          canMove={(by) => sections[index + by] !== undefined}
+          onMove={(by) => edits.moveSection(sectionId, index + by)}
+          onRemove={remove}
         />
-      </ButtonRow>
-      <View style={styles.last}>
-        <IconButton
-          label="Move up"
-          icon="arrow-up"
-          rapid
-          disabled={index === 0}
-          onPress={() => edits.moveSection(sectionId, index - 1)}
-        />
-        <IconButton
-          label="Move down"
-          icon="arrow-down"
-          rapid
-          disabled={index === sections.length - 1}
-          onPress={() => edits.moveSection(sectionId, index + 1)}
-        />
-        <Button label="Remove section" variant="danger" style={styles.remove} onPress={remove} />
       </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  last: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, marginTop: SPACE.xs },
-  remove: { flex: 1 },
-});
+const styles = StyleSheet.create({ actions: { gap: SPACE.s } });

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EditorHeader } from '@/components/editing/EditorHeader';
 import { LeaveGuard } from '@/components/editing/LeaveGuard';
+import { useIsLandscape } from '@/components/hooks/room';
 import { useDrafts, useIsOpen, usePlayback, useProgram } from '@/components/hooks/services';
-import { useIsLandscape } from '@/components/hooks/useIsLandscape';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { counterText } from '@/components/transport/status';

@@ -1,6 +1,6 @@
 import { useServices } from '@/components/hooks/services';
 import type { EditContext } from '@/lib/editing/context';
-import { withInserted, type Place } from '@/lib/editing/insert';
+import { withInserted } from '@/lib/editing/insert';
 import { withSectionMoved, withStepMoved, type Destination } from '@/lib/editing/move';
 import { withoutSection, withoutStep } from '@/lib/editing/remove';
 import { newSection, stepsOf, type Section, type Sequence } from '@/lib/model/sequence';
@@ -8,7 +8,7 @@ import { newLinkStep } from '@/lib/model/step';
 
 type Change = (sequence: Sequence, context: EditContext) => Sequence;
 
-/** Those that can be refused, as too large to save, say whether they were made. */
+/** An edit that returns false was refused, because the result would be too large to save. */
 export interface SequenceEdits {
   /** An edit with the same `amends` as the one before it takes that one's place. */
   edit(change: Change, amends?: string): boolean;
@@ -17,8 +17,9 @@ export interface SequenceEdits {
    * going too far and back loses nothing. Each is an Undo of its own.
    */
   adjust(setting: string, change: Change): void;
-  insert(sections: readonly Section[], place?: Place): boolean;
-  insertPattern(patternId: string, place?: Place): boolean;
+  /** Both add at the end of the piece. */
+  insert(sections: readonly Section[]): boolean;
+  insertPattern(patternId: string): boolean;
   moveStep(stepId: string, to: Destination): void;
   moveSection(sectionId: string, index: number): void;
   /** Both removals offer to undo. */
@@ -49,8 +50,8 @@ export function useSequenceEdits(id: string): SequenceEdits {
     });
   }
 
-  function insert(sections: readonly Section[], place: Place = 'end'): boolean {
-    return edit((sequence, context) => withInserted(sequence, sections, place, context));
+  function insert(sections: readonly Section[]): boolean {
+    return edit((sequence, context) => withInserted(sequence, sections, 'end', context));
   }
 
   function remove(what: string, change: Change): void {
@@ -70,8 +71,7 @@ export function useSequenceEdits(id: string): SequenceEdits {
     edit,
     adjust,
     insert,
-    insertPattern: (patternId, place) =>
-      insert([newSection(mint, [newLinkStep(mint, patternId)])], place),
+    insertPattern: (patternId) => insert([newSection(mint, [newLinkStep(mint, patternId)])]),
     moveStep(stepId, to) {
       edit((sequence, context) => withStepMoved(sequence, stepId, to, context), `move ${stepId}`);
     },

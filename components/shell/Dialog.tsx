@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsCramped } from '@/components/hooks/useIsCramped';
+import { useIsCramped } from '@/components/hooks/room';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { StopAndGo } from '@/components/transport/StopAndGo';

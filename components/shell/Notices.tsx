@@ -36,7 +36,7 @@ export function Notices(): ReactNode {
     return notices.showWith(show, hide);
   }, [notices, onScreen]);
 
-  // Waiting for the render means that a sheet closing with the notice cannot take it along.
+  // Shown after the render, or a sheet that closes at the same time would take the toast with it.
   useEffect(() => {
     seen.current = true;
     const last = toast.at(-1);

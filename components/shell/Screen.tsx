@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsCramped } from '@/components/hooks/useIsCramped';
+import { useIsCramped } from '@/components/hooks/room';
 import { COLUMN_WIDTH, SPACE } from '@/components/theme/tokens';
 
 interface Props {

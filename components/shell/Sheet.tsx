@@ -5,8 +5,8 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCramped } from '@/components/hooks/room';
 import { usePlayback } from '@/components/hooks/services';
-import { useIsCramped } from '@/components/hooks/useIsCramped';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import { statusText } from '@/components/transport/status';
@@ -133,7 +133,7 @@ export function Sheet(props: Props): ReactNode {
   );
 }
 
-/** The transport would say this, but the sheet covers it. */
+/** Says that an edit waits for the next bar, since the sheet covers the transport that says so. */
 function PendingChange(): ReactNode {
   const text = usePlayback((state) => state.pending && statusText(state));
   return (

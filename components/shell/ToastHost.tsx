@@ -13,7 +13,7 @@ import type { Notice } from '@/services/notices';
 const FOOT_HEIGHT = 215;
 const SLIDE = {
   enter: { type: 'timing', duration: 160, easing: Easing.out(Easing.cubic) },
-  // The bubble is gone by then, and each new host would play this with nothing in it.
+  // No exit: the bubble is removed at once, and each new host would animate an empty view.
   exit: { type: 'timing', duration: 0 },
 } as const;
 

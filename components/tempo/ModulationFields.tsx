@@ -7,7 +7,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { PULSES } from '@/lib/model/pulse';
 import { TUPLETS, type Modulation, type Note } from '@/lib/model/tempo';
-import { pulseSymbol } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/symbols';
 
 /** A tuplet of one is a plain note. */
 const TUPLET = { min: 1, max: Math.max(...TUPLETS) };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { useIsOpen, usePlayback, useServices, useSettings } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';

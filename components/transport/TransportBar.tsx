@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { useIsOpen, useIsPlaying, usePlayback, useServices } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { openPlayer } from '@/components/shell/navigation';
 import { ROW_HEIGHT, SPACE } from '@/components/theme/tokens';
 import { IconButton } from '@/components/ui/IconButton';

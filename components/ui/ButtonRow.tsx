@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsCramped } from '@/components/hooks/useIsCramped';
+import { useIsCramped } from '@/components/hooks/room';
 import { SPACE } from '@/components/theme/tokens';
 
 const NARROWEST_BUTTON = 120;

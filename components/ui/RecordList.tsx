@@ -2,12 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useIsCramped } from '@/components/hooks/useIsCramped';
+import { useIsCramped } from '@/components/hooks/room';
 import { useSearch } from '@/components/hooks/useSearch';
 import { RADIUS, SPACE } from '@/components/theme/tokens';
 import type { LibraryRecord } from '@/lib/model/record';
 
-import { ListCell } from './ListCell';
+import { ListCell } from './Card';
 import { LongList } from './LongList';
 import { SearchField } from './SearchField';
 import { Text } from './Text';

@@ -18,7 +18,7 @@ export interface StepperRowProps extends Omit<StepperProps, 'onRefused' | 'onCla
 export function StepperRow(props: StepperRowProps): ReactNode {
   const { hint, tooHigh, refusal, children, onChange, ...stepper } = props;
   const { value, limits } = stepper;
-  /** Holds for the value that it left in the field, and goes once that has changed. */
+  /** A problem is shown until the value changes. */
   const [problem, setProblem] = useState<{ readonly text: string; readonly value: number }>();
   if (problem && problem.value !== value) setProblem(undefined);
 

@@ -13,7 +13,7 @@ const FOLLOW_THROUGH = 0.05;
 /** How far a finger may stray before it is taken to swipe or to scroll. */
 export const SLACK: [number, number] = [-12, 12];
 
-/** To the left. */
+/** How far a swipe went to the left. */
 export function swipedDistance({
   translationX,
   velocityX,
@@ -23,7 +23,7 @@ export function swipedDistance({
 
 interface Props {
   /** In a list that recycles its rows, what this one shows now. */
-  readonly itemId?: string;
+  readonly itemId: string;
   /** How far to the left the row rests. */
   readonly restsAt: number;
   readonly onRelease: (distance: number) => void;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import aksakNotes from '@/assets/fonts/AksakNotes.otf';
-import { SPOKEN_SYMBOLS } from '@/lib/text/labels';
+import { SPOKEN_SYMBOLS } from '@/lib/text/symbols';
 
 export const MUSIC_FONT = { AksakNotes: aksakNotes };
 

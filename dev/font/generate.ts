@@ -5,7 +5,7 @@ import { copyFileSync, writeFileSync } from 'node:fs';
 import { Font, Glyph, loadSync, Path } from 'opentype.js';
 
 import { TUPLETS } from '@/lib/model/tempo';
-import { FERMATA, PULSE_SYMBOLS, TUPLET_SYMBOLS } from '@/lib/text/labels';
+import { FERMATA, PULSE_SYMBOLS, TUPLET_SYMBOLS } from '@/lib/text/symbols';
 
 const SOURCE = 'node_modules/@vexflow-fonts/bravura';
 const bravura = loadSync(`${SOURCE}/bravura.otf`);

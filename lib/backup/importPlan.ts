@@ -3,8 +3,14 @@ import { stringify } from 'safe-stable-stringify';
 import { cached } from '@/lib/cached';
 import { mapSteps } from '@/lib/editing/steps';
 import { mapEach } from '@/lib/lists';
-import { isSequence, storedForm, type Bundle, type Library, type Music } from '@/lib/model/library';
-import { refTo } from '@/lib/model/libraryEdits';
+import {
+  isSequence,
+  refTo,
+  storedForm,
+  type Bundle,
+  type Library,
+  type Music,
+} from '@/lib/model/library';
 import { nameApart, namesOf, suffixedName } from '@/lib/model/name';
 import { isSameRecord, type Mint, type RecordRef } from '@/lib/model/record';
 import { linkedPatternIds, type Sequence } from '@/lib/model/sequence';

@@ -4,7 +4,7 @@ import { resize, updateAt } from '@/lib/lists';
 import { clamp } from '@/lib/numbers';
 
 import { BEATS, HOLD, HOLD_STEP, SUBDIVISIONS } from './limits';
-import { integerWithin, listOf, numberWithin } from './record';
+import { integerWithin, listOf, numberWithin } from './schemas';
 
 /** In the order that a tap cycles through them. */
 export const ACCENTS = ['none', 'normal', 'strong', 'muted'] as const;
@@ -53,7 +53,7 @@ export function plainBeat(accent: Accent): Beat {
   return { accent, subdivisions: 1, subAccents: [accent] };
 }
 
-/** Its accent says all that there is to say of it. */
+/** Whether the beat has nothing but an accent. */
 export function isPlainBeat({ accent, subdivisions, subAccents, ...extras }: Beat): boolean {
   const hasExtras = Object.values(extras).some((extra) => extra !== undefined);
   return subdivisions === 1 && subAccents[0] === accent && !hasExtras;

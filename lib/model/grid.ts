@@ -7,7 +7,7 @@ import { sum } from '@/lib/numbers';
 import { accentSchema, beatSchema, isPlainBeat, plainBeat, type Accent, type Beat } from './beat';
 import { layerSchema } from './layer';
 import { BEAT_UNIT, BEATS, LILT_PERCENT, LONG_BEAT, MAX_LAYERS, SWING_PERCENT } from './limits';
-import { integerWithin, listOf, numberWithin } from './record';
+import { integerWithin, listOf, numberWithin } from './schemas';
 
 export const gridSchema = v.object({
   beatUnit: integerWithin(BEAT_UNIT),
@@ -66,7 +66,7 @@ export function signatureOf({ beats, beatUnit }: Grid): string {
   return `${beats.length}/${beatUnit}`;
 }
 
-/** A sequence can own thousands of grids, so each is stored without what goes without saying. */
+/** A sequence can own thousands of grids, so each is stored without its default values. */
 export type ShortGrid = Omit<Grid, 'beats'> & { readonly beats?: readonly (Beat | Accent)[] };
 
 export function shortGrid(grid: Grid): ShortGrid {

@@ -94,7 +94,7 @@ export function withSubdivisionEverywhere<G extends Grid>(grid: G, index: number
   return { ...grid, beats };
 }
 
-/** As a pickup is heard. */
+/** The grid as a pickup plays it, with no strong first beat. */
 export function withoutDownbeat<G extends Grid>(grid: G): G {
   return withBeat(grid, 0, (beat) => {
     const lighter = beat.accent === 'strong' ? withAccent(beat, 'normal') : beat;

@@ -5,7 +5,7 @@ import { clamp } from '@/lib/numbers';
 
 import { accentSchema, SOUNDS, type Sound } from './beat';
 import { LAYER_HITS } from './limits';
-import { listOf } from './record';
+import { listOf } from './schemas';
 
 export const LAYER_KINDS = ['polyrhythm', 'polymetre'] as const;
 

@@ -1,4 +1,5 @@
 import { patternName, type Pattern } from './pattern';
+import type { LibraryRecord, RecordRef } from './record';
 import { sequenceName, shortSequence, type Sequence } from './sequence';
 
 /** A record of either kind. */
@@ -20,6 +21,24 @@ export function isSequence(record: Music): record is Sequence {
   return 'sections' in record;
 }
 
+export function refTo(record: Music): RecordRef {
+  return { kind: isSequence(record) ? 'sequence' : 'pattern', id: record.id };
+}
+
+/** The name that a record is shown and saved under, even if its own is blank. */
+export function nameOf(record: Music): string {
+  return isSequence(record) ? sequenceName(record) : patternName(record);
+}
+
+export function withTidyName<T extends Music>(record: T): T {
+  return { ...record, name: nameOf(record) };
+}
+
+/** The form for storage and files. */
+export function storedForm(record: Music): object {
+  return isSequence(record) ? shortSequence(record) : record;
+}
+
 export function bundled(records: readonly Music[]): Bundle {
   return {
     patterns: records.filter((record): record is Pattern => !isSequence(record)),
@@ -32,12 +51,36 @@ export function recordsIn({ patterns, sequences }: Bundle): Music[] {
   return [...patterns, ...sequences];
 }
 
-export function withTidyName<T extends Music>(record: T): T {
-  const music: Music = record;
-  return { ...record, name: isSequence(music) ? sequenceName(music) : patternName(music) };
+export const EMPTY_LIBRARY: Library = { patterns: new Map(), sequences: new Map() };
+
+export function bundleOf({ patterns, sequences }: Library): Bundle {
+  return { patterns: [...patterns.values()], sequences: [...sequences.values()] };
 }
 
-/** The form for storage and files. */
-export function storedForm(record: Music): object {
-  return isSequence(record) ? shortSequence(record) : record;
+export function recordAt(library: Library, { kind, id }: RecordRef): Music | undefined {
+  return library[`${kind}s`].get(id);
+}
+
+/** Adds or replaces records. A map that gains nothing keeps its identity. */
+export function withRecords(library: Library, bundle: Bundle): Library {
+  return {
+    patterns: mapWith(library.patterns, bundle.patterns),
+    sequences: mapWith(library.sequences, bundle.sequences),
+  };
+}
+
+export function withoutRecord(library: Library, { kind, id }: RecordRef): Library {
+  const remaining = new Map<string, LibraryRecord>(library[`${kind}s`]);
+  remaining.delete(id);
+  return { ...library, [`${kind}s`]: remaining };
+}
+
+function mapWith<T extends LibraryRecord>(
+  map: ReadonlyMap<string, T>,
+  records: readonly T[],
+): ReadonlyMap<string, T> {
+  if (records.length === 0) return map;
+  const extended = new Map(map);
+  for (const record of records) extended.set(record.id, record);
+  return extended;
 }

@@ -5,7 +5,8 @@ import { clamp, roundTo } from '@/lib/numbers';
 import { gridSchema, GROUPS_MUST_FIT, groupsFit, plainGrid, signatureOf } from './grid';
 import { BPM, BPM_DECIMALS } from './limits';
 import { tidyName } from './name';
-import { newRecord, numberWithin, recordSchema, type Mint } from './record';
+import { newRecord, recordSchema, type Mint } from './record';
+import { numberWithin } from './schemas';
 import { curveSchema, LINEAR, pulseSchema } from './tempo';
 
 export const PATTERN_VERSION = 2;

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 
-import type { Limits } from '@/lib/numbers';
-
-import { MAX_NAME_LENGTH } from './limits';
-import { fitName } from './name';
+import { nameApart, namesOf, type Named } from './name';
+import { idSchema, nameSchema, timestampSchema } from './schemas';
 
 /** Where fresh ids and dates come from. Handing it in keeps `lib` pure. */
 export interface Mint {
@@ -11,36 +9,6 @@ export interface Mint {
   /** The present moment as an ISO string. */
   timestamp(): string;
 }
-
-const LONGEST_ID = 200;
-
-export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LONGEST_ID));
-
-export const nameSchema = v.pipe(
-  v.string(),
-  v.check((name) => fitName(name) === name, `A name holds up to ${MAX_NAME_LENGTH} characters`),
-);
-
-export function numberWithin({ min, max }: Limits): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}
-
-export function integerWithin(limits: Limits): v.GenericSchema<number> {
-  return v.pipe(numberWithin(limits), v.integer());
-}
-
-export function listOf<Item>(
-  item: v.GenericSchema<unknown, Item>,
-  { min = 0, max = Infinity }: Partial<Limits> = {},
-): v.GenericSchema<unknown[], readonly Item[]> {
-  return v.pipe(v.array(item), v.minLength(min), v.maxLength(max));
-}
-
-const timestampSchema = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  v.check((text) => !Number.isNaN(Date.parse(text)), 'This date does not exist'),
-);
 
 /** What patterns and sequences have in common. Each kind has a `version` of its own. */
 export const recordSchema = v.object({
@@ -66,4 +34,13 @@ export function isSameRecord(one: RecordRef, other: RecordRef | undefined): bool
 export function newRecord(mint: Mint, name: string): LibraryRecord {
   const now = mint.timestamp();
   return { id: mint.id(), name, createdAt: now, updatedAt: now };
+}
+
+/** The copy gets a name that none of `others` has. That of a sequence links the same patterns. */
+export function copyOf<Item extends LibraryRecord>(
+  saved: Item,
+  others: Iterable<Named>,
+  mint: Mint,
+): Item {
+  return { ...saved, ...newRecord(mint, nameApart(saved.name, 'copy', namesOf(others))) };
 }

@@ -6,15 +6,8 @@ import { sum, withCommas } from '@/lib/numbers';
 import { shortGrid } from './grid';
 import { MAX_STEPS, MAX_STORED_LENGTH, PASSES } from './limits';
 import { tidyName } from './name';
-import {
-  idSchema,
-  integerWithin,
-  listOf,
-  nameSchema,
-  newRecord,
-  recordSchema,
-  type Mint,
-} from './record';
+import { newRecord, recordSchema, type Mint } from './record';
+import { idSchema, integerWithin, listOf, nameSchema } from './schemas';
 import { isLink, linkedIds, stepSchema, type Step } from './step';
 
 export const SEQUENCE_VERSION = 2;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { SOUNDS } from './beat';
 import { BPM, COUNT_IN_BARS, DEFAULT_BPM, LIGHT_DELAY_MS, VOLUME } from './limits';
-import { integerWithin, numberWithin } from './record';
+import { integerWithin, numberWithin } from './schemas';
 
 export const SETTINGS_VERSION = 1;
 

@@ -6,7 +6,8 @@ import { sum } from '@/lib/numbers';
 import { shortGridSchema, type Grid } from './grid';
 import { BAR_NUMBER, MAX_STEPS, PASSES, REPEATS } from './limits';
 import type { FindPattern, Pattern } from './pattern';
-import { idSchema, integerWithin, listOf, nameSchema, type Mint } from './record';
+import type { Mint } from './record';
+import { idSchema, integerWithin, listOf, nameSchema } from './schemas';
 import { compareAt, tempoMarkSchema, type TempoMark } from './tempo';
 
 const linkSchema = v.object({ patternId: idSchema });

@@ -4,7 +4,7 @@ import { times } from '@/lib/lists';
 
 import { BEAT_UNIT, BPM, REPEATS, TENSION } from './limits';
 import { beatPulse, pulseLength, PULSES, type Pulse } from './pulse';
-import { integerWithin, numberWithin } from './record';
+import { integerWithin, numberWithin } from './schemas';
 
 export const CURVE_TYPES = ['linear', 'easeIn', 'easeOut', 'sCurve', 'custom'] as const;
 

@@ -5,7 +5,7 @@ import { sum } from '@/lib/numbers';
 
 import { BPM, MAX_STEPS } from './limits';
 import { startBpm, type FindPattern } from './pattern';
-import { idSchema, integerWithin, listOf, numberWithin } from './record';
+import { idSchema, integerWithin, listOf, numberWithin } from './schemas';
 import { curveSchema, STEP_START, type TempoMark } from './tempo';
 
 // These schemas name only the fields that changed. The rest are checked as those of version 2.

@@ -2,7 +2,7 @@ import { times } from '@/lib/lists';
 import { BEAT_UNIT } from '@/lib/model/limits';
 import { beatPulse, PULSES, type NoteValue, type Pulse } from '@/lib/model/pulse';
 import { TUPLETS, type Note } from '@/lib/model/tempo';
-import { PULSE_SYMBOLS } from '@/lib/text/labels';
+import { PULSE_SYMBOLS } from '@/lib/text/symbols';
 
 interface NoteNames {
   readonly plain: NoteValue;

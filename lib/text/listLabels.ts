@@ -1,5 +1,6 @@
 import type { Beat } from '@/lib/model/beat';
 import { patternName } from '@/lib/model/pattern';
+import type { Pulse } from '@/lib/model/pulse';
 import type { Section } from '@/lib/model/sequence';
 import { isLink, type Step } from '@/lib/model/step';
 import { roundTo, sum } from '@/lib/numbers';
@@ -40,7 +41,7 @@ export interface SectionLabels {
 /** What a step's row says. */
 export interface StepLabels extends SectionLabels {
   readonly barNumber: number | undefined;
-  /** To picture. Nothing, when the step's pattern cannot be read. */
+  /** For the thumbnail. Undefined if the step's pattern cannot be read. */
   readonly beats: readonly Beat[] | undefined;
   readonly label: string | undefined;
   readonly linked: boolean;
@@ -86,7 +87,7 @@ export function stepLabels(written: Step, program: Program, underWay?: UnderWay)
   };
 }
 
-/** A section that waits has its last pass after Go. Any other can stop short of an ending. */
+/** "passes 1–3", "after Go", or "pass 3 · not played" in a section that plays only twice. */
 function endingLabel(onPasses: readonly number[], { plays, lastPass }: ProgramSection): string {
   const first = Math.min(...onPasses);
   if (plays !== 'cue') return joinedByDots(passesLabel(onPasses), first > plays && 'not played');
@@ -110,9 +111,15 @@ function stepTempoLabel(step: ProgramStep): string {
   if (first && later.length > 1)
     return joinedByDots(markLabel(step, first), counted(later.length, 'more mark'));
   if (first) return joinedByDots(...marks.map((span) => markLabel(step, span)));
-  const [opening, grid] = [openingTempo(step), step.grids[0]];
-  const pulse = step.atPatternTempo && isPattern(grid) ? grid.pulse : opening.pulse;
+  const opening = openingTempo(step);
+  const pulse = pulseShown(step, 0, opening.pulse);
   return tempoLabel(figureOf(opening), figureOf(closingTempo(step)), pulse);
+}
+
+/** The note to print with a tempo. A pattern that has no pulse shows plain BPM instead. */
+export function pulseShown(step: ProgramStep, part: number, counted: Pulse): Pulse | undefined {
+  const grid = step.grids[part] ?? step.grids[0];
+  return step.atPatternTempo && isPattern(grid) ? grid.pulse : counted;
 }
 
 /** Partway through a ramp, decimals would only be noise. */

@@ -1,10 +1,9 @@
-import type { Pulse } from '@/lib/model/pulse';
 import type { ProgramStep } from '@/lib/timing/programStep';
-import { isPattern, isSteady, tempoOn, type Span, type Tempo } from '@/lib/timing/tempo';
+import { isSteady, tempoOn, type Span, type Tempo } from '@/lib/timing/tempo';
 
 import { metreLabel } from './gridLabels';
 import { bpmText, relativeStartLabel, tempoLabel } from './labels';
-import { markedSpans } from './listLabels';
+import { markedSpans, pulseShown } from './listLabels';
 
 /** One bar of a step. */
 export interface StepBar {
@@ -45,12 +44,6 @@ export function tileName({ barNumber, label, metre, fermata, tempo }: TileLabels
 /** "Bar 12", "Pickup" */
 export function barLabel(barNumber: number | undefined): string {
   return barNumber === undefined ? 'Pickup' : `Bar ${barNumber}`;
-}
-
-/** Nothing for a pattern that has no pulse, whose tempo is in plain BPM. */
-export function pulseShown(step: ProgramStep, part: number, counted: Pulse): Pulse | undefined {
-  const grid = step.grids[part] ?? step.grids[0];
-  return step.atPatternTempo && isPattern(grid) ? grid.pulse : counted;
 }
 
 function tempoChangeLabel(bar: StepBar, before: StepBar | undefined): string {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
-import { storedForm, type Music } from '@/lib/model/library';
-import { refTo } from '@/lib/model/libraryEdits';
+import { refTo, storedForm, type Music } from '@/lib/model/library';
 import type { Pattern } from '@/lib/model/pattern';
 import { readPattern } from '@/lib/model/readRecord';
 import type { RecordKind, RecordRef } from '@/lib/model/record';

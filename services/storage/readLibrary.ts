@@ -1,5 +1,4 @@
-import type { Bundle, Library, Music } from '@/lib/model/library';
-import { recordAt } from '@/lib/model/libraryEdits';
+import { recordAt, type Bundle, type Library, type Music } from '@/lib/model/library';
 import type { Pattern } from '@/lib/model/pattern';
 import { NEWER, parseJson, readPattern, readSequence } from '@/lib/model/readRecord';
 import type { RecordRef } from '@/lib/model/record';

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
-import type { Music } from '@/lib/model/library';
-import { refTo } from '@/lib/model/libraryEdits';
+import { refTo, type Music } from '@/lib/model/library';
 import { patternSchema } from '@/lib/model/pattern';
 import { parseJson } from '@/lib/model/readRecord';
 import { sequenceSchema } from '@/lib/model/sequence';

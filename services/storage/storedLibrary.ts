@@ -1,5 +1,14 @@
-import { isSequence, recordsIn, type Bundle, type Library, type Music } from '@/lib/model/library';
-import { recordAt, refTo, withoutRecord, withRecords } from '@/lib/model/libraryEdits';
+import {
+  isSequence,
+  recordAt,
+  recordsIn,
+  refTo,
+  withoutRecord,
+  withRecords,
+  type Bundle,
+  type Library,
+  type Music,
+} from '@/lib/model/library';
 import type { Pattern } from '@/lib/model/pattern';
 import { usesPattern, type Sequence } from '@/lib/model/sequence';
 import { mapAsWork } from '@/lib/work';

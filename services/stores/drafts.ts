@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { isSamePattern, isSameSequence, withNameFollowing } from '@/lib/model/changes';
-import { bundled, type Music } from '@/lib/model/library';
-import { refTo } from '@/lib/model/libraryEdits';
+import { bundled, refTo, type Music } from '@/lib/model/library';
 import type { Pattern } from '@/lib/model/pattern';
 import { isSameRecord, type RecordKind, type RecordRef } from '@/lib/model/record';
 import { sizeProblem, type Sequence } from '@/lib/model/sequence';

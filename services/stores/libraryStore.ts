@@ -1,24 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planImport, type ImportPlan } from '@/lib/backup/importPlan';
-import { copyOf } from '@/lib/model/copies';
 import {
   bundled,
+  EMPTY_LIBRARY,
+  recordAt,
   recordsIn,
+  refTo,
+  withoutRecord,
+  withRecords,
   withTidyName,
   type Bundle,
   type Library,
   type Music,
 } from '@/lib/model/library';
-import {
-  EMPTY_LIBRARY,
-  recordAt,
-  refTo,
-  withoutRecord,
-  withRecords,
-} from '@/lib/model/libraryEdits';
 import { canBeReadBack } from '@/lib/model/readRecord';
-import type { Mint, RecordRef } from '@/lib/model/record';
+import { copyOf, type Mint, type RecordRef } from '@/lib/model/record';
 import { counted } from '@/lib/text/labels';
 import { createQueue, inSlices, type OnProgress } from '@/services/jobs';
 import type { Notices } from '@/services/notices';

@@ -6,9 +6,9 @@ import {
   withPickup,
   withRepeats,
 } from '@/lib/editing/bars';
-import { copyOf } from '@/lib/model/copies';
 import { signatureOf } from '@/lib/model/grid';
 import { withBeat } from '@/lib/model/gridEdits';
+import { copyOf } from '@/lib/model/record';
 import { stepsOf } from '@/lib/model/sequence';
 import { numberOfBar } from '@/lib/timing/barNumbers';
 import { aGrid, aMark } from '@/tests/builders';

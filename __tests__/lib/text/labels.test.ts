@@ -2,13 +2,11 @@ import {
   bpmText,
   counted,
   durationLabel,
-  FERMATA,
   patternTempoLabel,
-  PULSE_SYMBOLS,
   relativeStartLabel,
-  SPOKEN_SYMBOLS,
   tempoLabel,
 } from '@/lib/text/labels';
+import { FERMATA, PULSE_SYMBOLS, SPOKEN_SYMBOLS } from '@/lib/text/symbols';
 import { aPattern } from '@/tests/builders';
 
 test('a count takes the plural unless it is one, and groups its thousands', () => {

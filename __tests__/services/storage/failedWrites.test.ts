@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { times } from '@/lib/lists';
-import { refTo } from '@/lib/model/libraryEdits';
+import { refTo } from '@/lib/model/library';
 import { stepsOf } from '@/lib/model/sequence';
 import { aPattern, aSequence, aLink } from '@/tests/builders';
 import { fakeStorage } from '@/tests/fakes/fakeStorage';

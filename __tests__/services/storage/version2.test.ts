@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 
-import { refTo } from '@/lib/model/libraryEdits';
+import { refTo } from '@/lib/model/library';
 import { settingsSchema } from '@/lib/model/settings';
 import { readSettings } from '@/services/storage/storedSettings';
 import { anyDamageTo, anyRecords } from '@/tests/arbitraries';

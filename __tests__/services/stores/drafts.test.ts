@@ -1,6 +1,6 @@
 import { times } from '@/lib/lists';
 import { plainGrid } from '@/lib/model/grid';
-import { refTo } from '@/lib/model/libraryEdits';
+import { refTo } from '@/lib/model/library';
 import { stepsOf } from '@/lib/model/sequence';
 import { aBeat, aGrid, aLink, aPattern, aSection, aSequence, aStep } from '@/tests/builders';
 import { opened, playing, sequenceOf } from '@/tests/player';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/components/hooks/room';
 import { usePlayback, useServices } from '@/components/hooks/services';
-import { useIsNarrow } from '@/components/hooks/useIsCramped';
 import { Sheet } from '@/components/shell/Sheet';
 import { themed } from '@/components/theme/theme';
 import { RADIUS, SPACE, TOUCH } from '@/components/theme/tokens';

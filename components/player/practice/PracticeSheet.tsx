@@ -5,7 +5,7 @@ import { Sheet } from '@/components/shell/Sheet';
 import { CountInRow } from '@/components/tempo/CountInRow';
 import { aidsText } from '@/components/transport/status';
 import { Button } from '@/components/ui/Button';
-import { Rule } from '@/components/ui/Rule';
+import { Rule } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { isLonePattern } from '@/lib/timing/program';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { usePlayback, useServices } from '@/components/hooks/services';
-import { Rule } from '@/components/ui/Rule';
+import { Rule } from '@/components/ui/Card';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {

@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { spoken } from '@/components/ui/musicSymbols';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { FERMATA } from '@/lib/text/labels';
 import type { StepLabels } from '@/lib/text/listLabels';
+import { FERMATA } from '@/lib/text/symbols';
 
 import { DragHandle, namedActions, type RowActions } from './DragHandle';
 import { Slot, type SlotProps } from './Slot';

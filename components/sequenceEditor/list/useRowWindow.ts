@@ -62,7 +62,7 @@ export function useRowWindow(
   function noteScroll(offset: number): void {
     const [before, goal] = [scrolled.current, turningTo.current];
     if (offset === before) return;
-    // A browser does not say who scrolled, so whatever does not bring a page turn nearer is the user.
+    // A browser does not say who scrolled. Any move that is not towards our goal is the user's.
     if (goal === undefined || Math.abs(goal - offset) > Math.abs(goal - before)) {
       turningTo.current = undefined;
       movedByUserAt.current = performance.now();

@@ -6,7 +6,7 @@ import { RADIUS, SPACE, TOUCH } from '@/components/theme/tokens';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { NoteValue } from '@/lib/model/pulse';
-import { PULSE_NAMES, PULSE_SYMBOLS } from '@/lib/text/labels';
+import { PULSE_NAMES, PULSE_SYMBOLS } from '@/lib/text/symbols';
 
 interface Key {
   readonly name: string;

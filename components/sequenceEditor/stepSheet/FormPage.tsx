@@ -90,7 +90,7 @@ export function FormPage(props: PageProps): ReactNode {
   );
 }
 
-/** A mark, a number or a section stands at the start of a step, so a later bar needs a new one. */
+/** Rehearsal marks, numbers and sections begin with a step, so a later repeat is split off first. */
 function Split({ program, step, edits, onPage }: PageProps): ReactNode {
   const { mint } = useServices();
   const [bar, setBar] = useState({ stepId: step.id, repeat: 1 });

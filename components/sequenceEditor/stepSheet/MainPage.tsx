@@ -5,9 +5,8 @@ import { useServices } from '@/components/hooks/services';
 import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { IconButton } from '@/components/ui/IconButton';
+import { Rule } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { Rule } from '@/components/ui/Rule';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { withRepeats } from '@/lib/editing/bars';
 import { withStepDuplicated } from '@/lib/editing/insert';
@@ -17,6 +16,7 @@ import { metreLabel } from '@/lib/text/gridLabels';
 import type { ProgramStep } from '@/lib/timing/programStep';
 import { isPattern } from '@/lib/timing/tempo';
 
+import { MoveOrRemove } from '../MoveOrRemove';
 import { tempoSummary } from './labels';
 import { gridPageOf, type SheetProps } from './pages';
 import { EditPatternRow } from './ScopePage';
@@ -27,10 +27,11 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
   const { sequence, program, found, step, edits, onPage, onClose } = props;
   const { mint, practice, openMusic } = useServices();
   const { id, repeats } = found.step;
-  const [up, down] = [
-    destinationBeside(sequence, found, -1),
-    destinationBeside(sequence, found, 1),
-  ];
+
+  function move(by: -1 | 1): void {
+    const destination = destinationBeside(sequence, found, by);
+    if (destination) edits.moveStep(id, destination);
+  }
 
   function closeAnd(action: () => void): () => void {
     return () => {
@@ -110,34 +111,14 @@ export function MainPage(props: SheetProps & { readonly step?: ProgramStep }): R
       ) : (
         repeatsRow
       )}
-      <View style={styles.line}>
-        <IconButton
-          label="Move up"
-          icon="arrow-up"
-          rapid
-          disabled={!up}
-          onPress={() => up && edits.moveStep(id, up)}
-        />
-        <IconButton
-          label="Move down"
-          icon="arrow-down"
-          rapid
-          disabled={!down}
-          onPress={() => down && edits.moveStep(id, down)}
-        />
-        <Button
-          label="Remove step"
-          variant="danger"
-          style={styles.fill}
-          onPress={closeAnd(() => edits.removeStep(id))}
-        />
-      </View>
+      <MoveOrRemove
+        kind="step"
+        canMove={(by) => destinationBeside(sequence, found, by) !== undefined}
+        onMove={move}
+        onRemove={closeAnd(() => edits.removeStep(id))}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { gap: SPACE.s },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  fill: { flex: 1 },
-});
+const styles = StyleSheet.create({ page: { gap: SPACE.s } });

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { MetreField } from '@/components/gridControls/MetreField';
 import { useServices } from '@/components/hooks/services';
 import { Choice } from '@/components/ui/Choice';
-import { commitEntry, holdEntry } from '@/components/ui/pendingEntry';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { retypedAs } from '@/lib/editing/bars';
 import { barsOf } from '@/lib/editing/points';
 import { signatureOf, type Grid } from '@/lib/model/grid';
@@ -41,27 +40,20 @@ export function MetrePage({ edits, onPage, ...props }: PageProps): ReactNode {
     if (applied) onPage({ name: 'metre' }, target?.stepId ?? step.id);
   }
 
-  // Applying "1" on the way to "12" would throw beats away, so the metre waits to be committed.
   function type(text: string): void {
     setEntry({ ...entry, text });
     setProblem(undefined);
     onPage({ name: 'metre', unreadable: !readBar(text, grids[0].beatUnit).ok });
-    holdEntry(() => apply({ ...entry, text }));
   }
 
   return (
     <>
-      <TextField
-        label="Metre"
+      <MetreField
         value={entry.text}
         problem={problem}
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="done"
         autoFocus
-        selectTextOnFocus
-        onChangeText={type}
-        onSubmitEditing={commitEntry}
-        onBlur={commitEntry}
+        onType={type}
+        onCommit={(text) => apply({ ...entry, text })}
       />
       <Text variant="caption">
         Type 7/8, or 2+2+3/8 to group the beats.

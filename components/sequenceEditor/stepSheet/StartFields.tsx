@@ -12,7 +12,7 @@ import { stretchAt, stretchBefore } from '@/lib/editing/points';
 import { BPM } from '@/lib/model/limits';
 import { PULSES, type Pulse } from '@/lib/model/pulse';
 import type { TempoMark } from '@/lib/model/tempo';
-import { pulseSymbol } from '@/lib/text/labels';
+import { pulseSymbol } from '@/lib/text/symbols';
 import type { Program } from '@/lib/timing/program';
 
 import {
@@ -35,7 +35,7 @@ const RETURNS = {
   tempoPrimo: 'Returns to the opening tempo.',
 };
 
-/** A choice that is out of range stays on screen, since the other note may bring it back in. */
+/** A mark whose tempo is out of range. It stays on screen, since changing a note may mend it. */
 interface Refusal {
   readonly program: Program;
   readonly mark: TempoMark;

@@ -84,7 +84,7 @@ export function withStartBpm(mark: TempoMark, start: number, now: Tempo): TempoM
   return changedMark(mark, { start, pulse: mark.pulse ?? now.stretch.pulse });
 }
 
-/** A start without a figure keeps its speed in the new note, and so the end of its ramp must too. */
+/** Counts another note. Unless the mark states a figure, it keeps its speed and its ramp's too. */
 export function withPulse(mark: TempoMark, pulse: Pulse | 'own', now: Tempo): TempoMark {
   const { start, ramp, pulse: old = now.stretch.pulse } = mark;
   if (!ramp || typeof start === 'number') return changedMark(mark, { pulse });

@@ -25,7 +25,7 @@ export function scopeName(scope: Scope, { bar, repeats }: Step): string {
   return scope === 'step' && repeats > 1 ? 'This step' : 'This bar';
 }
 
-/** The bars that a scope comes to. */
+/** The bars that a change will apply to, once its scope is chosen. */
 export interface Target {
   /** "Bar 3", "Bars 3–5 and all equal bars" */
   readonly label: string;

@@ -4,6 +4,13 @@ import { SPACE } from '@/components/theme/tokens';
 
 /** The narrowest phone is 320 wide, so only zoom or large text goes below this. */
 const ROOM_FOR_A_ROW = 280;
+/** Narrower than this there is no room for two columns, however short a keyboard makes the window. */
+const TWO_COLUMNS = 560;
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= TWO_COLUMNS;
+}
 
 /** Whether text has grown so large that margins and pictures must give way to it. */
 export function useIsCramped(): boolean {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { copyOf } from '@/lib/model/copies';
 import { fitName, tidyName } from '@/lib/model/name';
+import { copyOf } from '@/lib/model/record';
 import { aLink, aPattern, aSequence, fakeMint } from '@/tests/builders';
 
 const nameOfCopy = (name, others = []) =>

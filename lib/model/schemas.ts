@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+import type { Limits } from '@/lib/numbers';
+
+import { MAX_NAME_LENGTH } from './limits';
+import { fitName } from './name';
+
+const LONGEST_ID = 200;
+
+export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LONGEST_ID));
+
+export const nameSchema = v.pipe(
+  v.string(),
+  v.check((name) => fitName(name) === name, `A name holds up to ${MAX_NAME_LENGTH} characters`),
+);
+
+export function numberWithin({ min, max }: Limits): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+export function integerWithin(limits: Limits): v.GenericSchema<number> {
+  return v.pipe(numberWithin(limits), v.integer());
+}
+
+export function listOf<Item>(
+  item: v.GenericSchema<unknown, Item>,
+  { min = 0, max = Infinity }: Partial<Limits> = {},
+): v.GenericSchema<unknown[], readonly Item[]> {
+  return v.pipe(v.array(item), v.minLength(min), v.maxLength(max));
+}
+
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text)), 'This date does not exist'),
+);
