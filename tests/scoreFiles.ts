@@ -99,6 +99,10 @@ export function musicXml(measures, { header = '', parts = [], timewise = false }
 
 export const titled = (title) => tag('work', tag('work-title', title));
 
+export const FROM_MUSESCORE = {
+  header: tag('identification', tag('encoding', tag('software', 'MuseScore 4.5'))),
+};
+
 export function zip(files) {
   const entries = Object.entries(files).map(([name, text]) => [name, bytesOf(text)]);
   return zipSync(Object.fromEntries(entries));

@@ -40,10 +40,17 @@ export interface ScoreBar extends Signs {
   readonly fermatas?: readonly number[];
   readonly label?: string;
   readonly opensRepeat?: boolean;
-  readonly closesRepeat?: { readonly plays?: number; readonly afterJump?: boolean };
+  readonly closesRepeat?: ClosingRepeat;
   /** The passes on which the bar plays. The bars under one bracket share one list. */
   readonly ending?: readonly number[];
   readonly omissions?: readonly Omission[];
+}
+
+interface ClosingRepeat {
+  readonly plays?: number;
+  readonly afterJump?: boolean;
+  /** If it was never opened, it goes back to the opening sign of the repeat before, not round it. */
+  readonly sharesOpening?: boolean;
 }
 
 export interface ScoreTempo {

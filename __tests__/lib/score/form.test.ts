@@ -11,6 +11,7 @@ import {
   direction,
   ending,
   FINAL,
+  FROM_MUSESCORE,
   musicXml,
   note,
   OPEN,
@@ -26,7 +27,9 @@ const [SEGNO, CODA] = [sound({ segno: 's' }), sound({ coda: 'c' })];
 const [DC, DS] = [sound({ dacapo: 'yes' }), sound({ dalsegno: 's' })];
 const [FINE, TO_CODA] = [sound({ fine: 'yes' }), sound({ tocoda: 'c' })];
 
-const read = ([first, ...rest]) => imported(musicXml([time('4/4') + tempo(120) + first, ...rest]));
+const read = ([first, ...rest], options) =>
+  imported(musicXml([time('4/4') + tempo(120) + first, ...rest], options));
+const bracket = (number, type) => barline(tag('ending', '', { number, type }));
 const plays = ({ sequence }) => sequence.sections.map((section) => section.plays);
 
 describe('repeats', () => {
@@ -45,6 +48,17 @@ describe('repeats', () => {
     const piece = read([OPEN + BAR, OPEN + BAR + close({ times: 3 }), BAR + close(), BAR]);
     expect(piece.order).toBe('1 2 2 2 3 1 2 2 2 3 4');
     expect(plays(piece)).toEqual([1, 3, 1, 3, 1]);
+  });
+
+  test('from MuseScore, one that was never opened shares the opening sign before it', () => {
+    const measures = [BAR, OPEN + BAR + close(), BAR + close()];
+    expect(read(measures, FROM_MUSESCORE).order).toBe('1 2 2 3 2 3');
+  });
+
+  test('a repeat can lie within one measure', () => {
+    const sign = (direction) => barline(tag('repeat', '', { direction }), 'middle');
+    const measure = note(1) + sign('forward') + note(2) + sign('backward') + note(1);
+    expect(read([BAR, measure]).lengths).toEqual([2, 0.5, 1, 1, 0.5]);
   });
 
   test('more passes than a section holds go on in the next', () => {
@@ -80,6 +94,17 @@ describe('repeats', () => {
       [BAR, ending('1', BAR), BAR + close(), ending('2', BAR)],
       '1 2 3 1 4',
     ],
+    [
+      'an open bracket on a long ending, and none after it',
+      [BAR, bracket(1, 'start') + BAR + bracket(1, 'discontinue'), BAR + close(), BAR],
+      '1 2 3 1 4',
+    ],
+    [
+      'a last bracket that never ends',
+      [BAR, ending('1', BAR) + close(), bracket(2, 'start') + BAR, BAR + close()],
+      '1 2 1 3 4 4',
+    ],
+    ['an ending that closes the piece', [BAR, ending('1, 2', BAR) + close()], '1 2 1 2'],
     [
       'a last ending that opens a repeat',
       [BAR, ending('1', BAR) + close(), OPEN + ending('2', BAR), BAR + close()],
@@ -123,6 +148,46 @@ describe('jumps are written out', () => {
     ['a repeat in the coda', [BAR + TO_CODA, BAR + DC, CODA + OPEN + BAR + close()], '1 2 1 3 3'],
     ['a coda that follows the Fine', [BAR + FINE, BAR + DC, BAR], '1 2 1 3'],
     ['an ending that jumps', [BAR, ending('1', BAR + DC), ending('2', BAR)], '1 2 1 3'],
+    [
+      'verses that a jump leads back to',
+      [SEGNO + BAR, ending('1, 2', BAR + DS), ending('3', BAR)],
+      '1 2 1 2 1 3',
+    ],
+    [
+      'a jump among the endings of a repeat',
+      [SEGNO + BAR, ending('1, 3', BAR) + close(), ending('2', BAR + DS), ending('4', BAR)],
+      '1 2 1 3 1 2 1 4',
+    ],
+    [
+      'a Fine in the first ending',
+      [BAR, ending('1', BAR + FINE) + close(), ending('2', BAR), BAR + DC],
+      '1 2 1 3 4 1 2',
+    ],
+    [
+      'a first ending that leads to the coda',
+      [BAR, ending('1', BAR + TO_CODA) + close(), ending('2', BAR + DC), CODA + BAR],
+      '1 2 1 3 1 2 4',
+    ],
+    [
+      'a coda that waits for the last jump',
+      [SEGNO + BAR + TO_CODA, BAR + DS, BAR + DS, CODA + BAR],
+      '1 2 1 2 3 1 4',
+    ],
+    [
+      'a Fine in the coda',
+      [SEGNO + BAR + TO_CODA, BAR + DS, CODA + BAR + FINE, BAR + words('D.C. al Fine', DC)],
+      '1 2 1 3 4 1 3',
+    ],
+    [
+      'a Fine before the coda',
+      [
+        BAR + TO_CODA,
+        BAR + FINE,
+        BAR + words('D.C. al Coda', DC),
+        CODA + BAR + words('D.C. al Fine', DC),
+      ],
+      '1 2 3 1 4 1 2',
+    ],
     [
       'a jump that is taken twice',
       [BAR, BAR + sound({ dacapo: 'yes', 'time-only': '1,2' })],
@@ -214,24 +279,28 @@ test('the sections play any form bar for bar, each bar at its tempo on the page'
     bpm: fc.constantFrom(undefined, undefined, 60, 80, 120),
   });
   fc.assert(
-    fc.property(fc.array(bar, { minLength: 1 }), (bars) => {
-      const measures = bars.map(({ signs, passes, bpm }) => {
-        const music = time('4/4') + tempo(bpm) + BAR + signs.join('');
-        return passes ? ending(passes, music) : music;
-      });
-      const file = musicXml(measures);
-      const written = atOnce(readScore(bytesOf(file))).movements[0].bars;
-      const played = playingOrder(written).runs.flatMap((run) => run.bars);
-      fc.pre(played.length > 0);
-      const tempoAt = (index) =>
-        written
-          .slice(0, index + 1)
-          .flatMap(({ tempos }) => tempos)
-          .at(-1)?.quartersPerMinute ?? 120;
-      expect(imported(file)).toMatchObject({
-        order: played.map((index) => index + 1).join(' '),
-        lengths: played.map((index) => 240 / tempoAt(index)),
-      });
-    }),
+    fc.property(
+      fc.array(bar, { minLength: 1 }),
+      fc.constantFrom({}, FROM_MUSESCORE),
+      (bars, options) => {
+        const measures = bars.map(({ signs, passes, bpm }) => {
+          const music = time('4/4') + tempo(bpm) + BAR + signs.join('');
+          return passes ? ending(passes, music) : music;
+        });
+        const file = musicXml(measures, options);
+        const written = atOnce(readScore(bytesOf(file))).movements[0].bars;
+        const played = playingOrder(written).runs.flatMap((run) => run.bars);
+        fc.pre(played.length > 0);
+        const tempoAt = (index) =>
+          written
+            .slice(0, index + 1)
+            .flatMap(({ tempos }) => tempos)
+            .at(-1)?.quartersPerMinute ?? 120;
+        expect(imported(file)).toMatchObject({
+          order: played.map((index) => index + 1).join(' '),
+          lengths: played.map((index) => 240 / tempoAt(index)),
+        });
+      },
+    ),
   );
 });

@@ -5,22 +5,19 @@ import {
   close,
   ending,
   fermata,
+  FROM_MUSESCORE,
   metronome,
   musicXml,
   note,
   offset,
   OPEN,
   sound,
-  tag,
   tempo,
   time,
   words,
 } from '@/tests/scoreFiles';
 
 const BAR = note(4);
-const FROM_MUSESCORE = {
-  header: tag('identification', tag('encoding', tag('software', 'MuseScore 4.5'))),
-};
 
 const score = ([first, ...rest], options) => musicXml([time('4/4') + first, ...rest], options);
 const read = (measures, options) => imported(score(measures, options));
@@ -107,14 +104,14 @@ describe('tempos', () => {
     ending('2', BAR),
   ];
 
-  test('in a first ending stop with it', () => {
-    expect(read(slowFirstEnding).lengths).toEqual([2, 4, 2, 2]);
+  test.each([{}, FROM_MUSESCORE])('in a first ending stop with it', (options) => {
+    expect(read([...slowFirstEnding, BAR], options).lengths).toEqual([2, 4, 2, 2, 2]);
   });
 
   test('from MuseScore are just those that it played', () => {
-    const piece = read([...slowFirstEnding, words('Tempo I') + BAR], FROM_MUSESCORE);
-    expect(piece.lengths).toEqual([2, 4, 2, 4, 4]);
-    expect(piece.remarks).toEqual([expect.stringContaining('“Tempo I” at bar 4 has no tempo')]);
+    const piece = read([tempo(120) + BAR, tempo(60) + BAR, words('Tempo I') + BAR], FROM_MUSESCORE);
+    expect(piece.lengths).toEqual([2, 4, 4]);
+    expect(piece.remarks).toEqual([expect.stringContaining('“Tempo I” at bar 3 has no tempo')]);
   });
 });
 

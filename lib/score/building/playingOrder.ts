@@ -29,23 +29,29 @@ interface Leap {
 export function playingOrder(bars: readonly ScoreBar[]): PlayingOrder {
   const repeats = repeatsOf(bars);
   const [segnos, codas] = [placesOf(bars, 'segno'), placesOf(bars, 'coda')];
-  const signs =
-    repeats.openedAt.size + segnos.length + codas.length + placesOf(bars, 'jump').length;
+  const [jumps, fines] = [placesOf(bars, 'jump'), placesOf(bars, 'fine')];
+  const signs = repeats.openedAt.size + [segnos, codas, jumps, fines].flat().length;
   if (signs > 2 * MAX_STEPS) throw new Refusal(TOO_MANY_STEPS);
 
   const passes = new Map<Repeat, number>();
   const timesPlayed = bars.map(() => 0);
-  const jumpsTaken = new Set<number>();
+  const jumpsTaken = new Map<number, number>();
   /** The jump that sent the player back, until its bar has been passed again. */
-  let back: (Jump & { readonly from: number }) | undefined;
+  let back: (Jump & { readonly from: number; readonly onPass?: number }) | undefined;
 
   const passOf = (repeat: Repeat): number => passes.get(repeat) ?? 1;
-  const takes = (repeat: Repeat): boolean => !back || !!back.withRepeats || repeat.afterJump;
+
+  /** Verses can have endings and no repeat: under "1. 2." a jump leads back twice. */
+  function hasVersesLeft(index: number): boolean {
+    const verses = repeats.endingAt.has(index) ? 0 : (bars[index]?.ending?.length ?? 0);
+    return (jumpsTaken.get(index) ?? 0) < verses;
+  }
 
   function isDue(index: number, { ending }: ScoreBar): boolean {
     if (!ending) return true;
     const repeat = repeats.endingAt.get(index);
-    return repeat ? ending.includes(passOf(repeat)) : !back || bars[back.from]?.ending !== ending;
+    if (repeat) return ending.includes(passOf(repeat));
+    return !back || bars[back.from]?.ending !== ending || hasVersesLeft(back.from);
   }
 
   function repeatFrom(index: number): Leap | undefined {
@@ -70,28 +76,45 @@ export function playingOrder(bars: readonly ScoreBar[]): PlayingOrder {
   }
 
   function codaFrom(index: number, { toCoda }: ScoreBar): Leap | undefined {
-    const wanted = toCoda?.onTimes ?? (back && back.until !== 'fine');
-    if (!toCoda || !wanted || !isTimeFor(index, toCoda.onTimes)) return undefined;
+    if (!toCoda || !(toCoda.onTimes ?? back) || !isTimeFor(index, toCoda.onTimes)) return undefined;
     const named = codas.filter((at) => bars[at]?.coda === toCoda.coda);
-    const to = [...named, ...codas].find((at) => at > index) ?? named[0];
-    if (to !== undefined && to <= index && !toCoda.onTimes) throw new Refusal(ENDLESS);
-    return { to: to ?? (back?.from ?? index) + 1, after: 'Coda' };
+    const coda = [...named, ...codas].find((at) => at > index) ?? named[0];
+    const to = coda ?? (back?.from ?? index) + 1;
+    if (!toCoda.onTimes && back?.until !== 'coda' && hasSignToObey(index + 1, to)) return undefined;
+    if (!toCoda.onTimes && to <= index) throw new Refusal(ENDLESS);
+    return { to, after: 'Coda' };
+  }
+
+  /** Whether these bars hold a jump that is still to be taken, or the Fine that was asked for. */
+  function hasSignToObey(from: number, until: number): boolean {
+    const waiting = jumps.filter((at) => !jumpsTaken.has(at));
+    const wanted = back?.until === 'fine' ? [...waiting, ...fines] : waiting;
+    return wanted.some((at) => from <= at && at < until);
   }
 
   function jumpFrom(index: number, { jump }: ScoreBar): Leap | undefined {
-    if (!jump || (jumpsTaken.has(index) && !jump.onTimes)) return undefined;
+    if (!jump || (jumpsTaken.has(index) && !jump.onTimes && !hasVersesLeft(index)))
+      return undefined;
     const above = segnos.slice(0, lastIndexWhere(segnos, (at) => at <= index) + 1);
     const segno = above.findLast((at) => bars[at]?.segno === jump.segno) ?? above.at(-1);
     const to = jump.segno === undefined ? (jump.top ?? 0) : segno;
     if (to === undefined || !isTimeFor(index, jump.onTimes)) return undefined;
-    jumpsTaken.add(index);
-    back = { ...jump, from: index };
+    jumpsTaken.set(index, (jumpsTaken.get(index) ?? 0) + 1);
+    const left = repeats.endingAt.get(index);
+    back = { ...jump, from: index, onPass: left && passOf(left) };
     for (const repeat of passes.keys()) begin(repeat);
     return { to, after: jumpName(jump) };
   }
 
   function begin(repeat: Repeat): void {
-    passes.set(repeat, takes(repeat) ? 1 : repeat.plays);
+    passes.set(repeat, firstPassOf(repeat));
+  }
+
+  /** After a jump a repeat is played once, unless the jump stands in one of its own endings. */
+  function firstPassOf(repeat: Repeat): number {
+    if (!back || back.withRepeats || repeat.afterJump) return 1;
+    const left = repeats.endingAt.get(back.from) === repeat ? back.onPass : undefined;
+    return left && left < repeat.plays ? left + 1 : (repeat.wayOut ?? repeat.plays);
   }
 
   let run: Run = { bars: [] };
@@ -107,7 +130,7 @@ export function playingOrder(bars: readonly ScoreBar[]): PlayingOrder {
       run.bars.push(index);
       timesPlayed[index] = (timesPlayed[index] ?? 0) + 1;
       leap =
-        repeatFrom(index) ?? codaFrom(index, bar) ?? fineAt(index, bar) ?? jumpFrom(index, bar);
+        codaFrom(index, bar) ?? fineAt(index, bar) ?? repeatFrom(index) ?? jumpFrom(index, bar);
     }
     if (leap) runs.push((run = { after: leap.after, bars: [] }));
     index = leap?.to ?? index + 1;
@@ -127,7 +150,7 @@ function omissionsOf(
   bars: readonly ScoreBar[],
   { openedAt, endingAt }: Repeats,
   runs: readonly Run[],
-  jumpsTaken: ReadonlySet<number>,
+  jumpsTaken: ReadonlyMap<number, number>,
 ): Omission[][] {
   const played = new Set(runs.flatMap((run) => run.bars));
   const leaptTo = new Set(runs.map((run) => run.bars[0]));

@@ -6,6 +6,8 @@ export interface Repeat {
   /** The last bar that leads back. */
   end: number;
   plays: number;
+  /** The pass whose ending holds a Fine, or leads to the coda. */
+  wayOut?: number;
   readonly afterJump: boolean;
 }
 
@@ -32,24 +34,29 @@ export function repeatsOf(bars: readonly ScoreBar[]): Repeats {
   let latest: Repeat | undefined;
 
   function addEnding(index: number, repeat: Repeat): void {
+    const { ending = [], fine, toCoda } = bars[index] ?? {};
     endingAt.set(index, repeat);
-    repeat.plays = Math.max(repeat.plays, ...(bars[index]?.ending ?? []));
+    repeat.plays = Math.max(repeat.plays, ...ending);
+    if (fine ?? toCoda) repeat.wayOut = ending.at(-1);
   }
 
   function close(index: number, { closesRepeat, ending }: ScoreBar): Repeat {
-    const { plays, afterJump = false } = closesRepeat ?? {};
-    const closesOuter = opened.length > 0 && !bars[index + 1]?.ending;
+    const { plays, afterJump = false, sharesOpening } = closesRepeat ?? {};
+    const [firstOpening = 0] = openedAt.keys();
+    const unopened = Math.max(impliedStart, sharesOpening ? firstOpening : 0);
+    const next = bars[index + 1];
+    const closesOuter = opened.length > 0 && !next?.ending;
     const repeat =
       latest && !closesOuter
         ? latest
-        : { start: opened.pop() ?? impliedStart, end: index, plays: plays ?? 2, afterJump };
+        : { start: opened.pop() ?? unopened, end: index, plays: plays ?? 2, afterJump };
     repeat.end = index;
     openedAt.set(repeat.start, repeat);
     closedAt.set(index, repeat);
     const within = looseEndings.findLastIndex((at) => at < repeat.start) + 1;
     looseEndings.splice(within).forEach((at) => addEnding(at, repeat));
-    // After "1. 2." a third pass is meant, even where it has no bracket.
-    const leadsOn = ending?.includes(repeat.plays) && !bars[index + 1]?.ending;
+    // After "1. 2." a third pass is meant, if there is music for it to go on to.
+    const leadsOn = ending?.includes(repeat.plays) && next && !next.ending;
     if (leadsOn && plays === undefined) repeat.plays += 1;
     return repeat;
   }

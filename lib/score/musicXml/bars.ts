@@ -10,9 +10,9 @@ import { temposOf } from './tempos';
 const UNREADABLE_SIGNATURE: Omission = { what: 'the time signature', why: 'unreadable' };
 
 /** Makes sense of the bars of one movement. */
-export function barsOf(printed: readonly PrintedBar[], literal: boolean): ScoreBar[] {
+export function barsOf(printed: readonly PrintedBar[], fromMuseScore: boolean): ScoreBar[] {
   const endings = endingsOf(printed);
-  const tempos = temposOf(printed, endings, literal);
+  const tempos = temposOf(printed, endings, fromMuseScore);
   const signs = signsOf(printed);
   let latest = 0;
   let upbeat = false;
@@ -38,7 +38,7 @@ export function barsOf(printed: readonly PrintedBar[], literal: boolean): ScoreB
       fermatas: fermatasOf(bar),
       label: bar.directions.find(({ rehearsal }) => rehearsal)?.rehearsal,
       opensRepeat,
-      closesRepeat,
+      closesRepeat: closesRepeat && { ...closesRepeat, sharesOpening: fromMuseScore },
       ending,
       omissions: bar.hasUnreadableSignature ? [...omissions, UNREADABLE_SIGNATURE] : omissions,
       ...signs[index],

@@ -9,6 +9,7 @@ import { find, numberOf, textOf, type XmlElement } from './xml';
 /** Programs round the lengths of tuplets, so that a measure can miss its length by this much. */
 const TUPLET_ERROR = 1 / 500;
 const SHORTEST_NOTE = 1 / 64;
+const MOST_CUTS = 8;
 
 /** A bar as it stands on the page, before its words and numbers are made sense of. */
 export interface PrintedBar
@@ -19,7 +20,8 @@ export interface PrintedBar
   opensRepeat?: boolean;
   closesRepeat?: ScoreBar['closesRepeat'];
   opensEnding?: readonly number[];
-  closesEnding?: boolean;
+  /** An open bracket has no hook at its end. */
+  closesEnding?: 'hooked' | 'open';
   /** It ends with a thin line and a thick one. */
   final?: boolean;
   /** It ends with any kind of double line. */
@@ -27,9 +29,9 @@ export interface PrintedBar
 }
 
 export function layOut(measures: readonly Measure[]): PrintedBar[] {
-  const halves = measures.flatMap(splitAtRepeats);
-  const bars = halves.map(({ bar }) => bar);
-  halves.forEach(({ bar, barlines }, index) => {
+  const pieces = measures.flatMap(splitAtRepeats);
+  const bars = pieces.map(({ bar }) => bar);
+  pieces.forEach(({ bar, barlines }, index) => {
     const [previous = bar, next = bar] = [bars[index - 1], bars[index + 1]];
     for (const { at, element } of barlines) {
       const { location = 'right' } = element.attributes;
@@ -57,22 +59,21 @@ function shapeOf({ contents }: Measure): Pick<ScoreBar, 'signature' | 'length'> 
   return { signature, length };
 }
 
-/** A repeat sign within a measure makes two bars of it. */
+/** Each repeat sign within a measure begins another bar. */
 function splitAtRepeats(measure: Measure): { bar: PrintedBar; barlines: Measure['barlines'] }[] {
   const { signature, length } = shapeOf(measure);
   const { name, implicit, opensPage, hasUnreadableSignature } = measure;
-  const cut = measure.barlines.find(
-    ({ at, element }) =>
-      element.attributes.location === 'middle' &&
-      find(element, 'repeat') &&
-      at > 0 &&
-      isLess(at, length),
-  )?.at;
+  const cuts = measure.barlines
+    .filter(({ element }) => element.attributes.location === 'middle' && find(element, 'repeat'))
+    .map(({ at }) => at)
+    .sort((one, other) => one - other)
+    .filter((at, index, all) => isLess(all[index - 1] ?? 0, at) && isLess(at, length))
+    .slice(0, MOST_CUTS);
 
-  function half(start: number, end: number): { bar: PrintedBar; barlines: Measure['barlines'] } {
+  return [0, ...cuts].map((start, index) => {
     const within = <T extends { readonly at: number }>(things: readonly T[]): T[] =>
       things
-        .filter(({ at }) => cut === undefined || isLess(at, cut) === (start === 0))
+        .filter(({ at }) => cuts.filter((cut) => !isLess(at, cut)).length === index)
         .map((thing) => ({ ...thing, at: thing.at - start }));
     const bar = {
       name,
@@ -80,14 +81,12 @@ function splitAtRepeats(measure: Measure): { bar: PrintedBar; barlines: Measure[
       opensPage: opensPage && start === 0,
       hasUnreadableSignature,
       signature,
-      length: end - start,
+      length: (cuts[index] ?? length) - start,
       directions: within(measure.directions),
       fermatas: within(measure.fermatas),
     };
     return { bar, barlines: within(measure.barlines) };
-  }
-
-  return cut === undefined ? [half(0, length)] : [half(0, cut), half(cut, length)];
+  });
 }
 
 /** What a bar line says of the bar before it. */
@@ -117,7 +116,7 @@ function readEnding(ending: XmlElement | undefined, bar: PrintedBar): void {
   if (!ending) return;
   const { type, number } = ending.attributes;
   if (type === 'start') bar.opensEnding ??= passesIn(number) ?? passesIn(textOf(ending));
-  else bar.closesEnding = true;
+  else bar.closesEnding = type === 'stop' ? 'hooked' : 'open';
 }
 
 /** Reads "1, 2" and "1.–3.". Undefined if the text names no pass. */
@@ -136,12 +135,19 @@ export function endingsOf(bars: readonly PrintedBar[]): ScoreBar['ending'][] {
     if (!opensEnding) return;
     let next = first + 1;
     while (next < bars.length && !bars[next]?.opensEnding && !bars[next]?.opensRepeat) next++;
-    const reach = bars.slice(first, next);
-    const repeat = reach.findIndex(({ closesRepeat }) => closesRepeat);
-    const stop = reach.findIndex(({ closesRepeat, closesEnding }) => closesRepeat || closesEnding);
-    // The bracket of a long first ending is often drawn over its opening bars only.
-    const meetsNext = repeat === reach.length - 1 && bars[next]?.opensEnding;
-    endings.fill(opensEnding, first, first + 1 + (meetsNext ? repeat : Math.max(stop, 0)));
+    const length = endingLength(bars.slice(first, next), !!bars[next]?.opensEnding);
+    endings.fill(opensEnding, first, first + length);
   });
   return endings;
+}
+
+/** The bracket of a long ending that leads back is often drawn over its opening bars only. */
+function endingLength(reach: readonly PrintedBar[], endingFollows: boolean): number {
+  const toRepeat = reach.findIndex(({ closesRepeat }) => closesRepeat) + 1;
+  const drawn = reach.findIndex(({ closesEnding }) => closesEnding) + 1;
+  const meetsNext = endingFollows && toRepeat === reach.length;
+  const isOpenFirst =
+    reach[0]?.opensEnding?.includes(1) && reach[drawn - 1]?.closesEnding !== 'hooked';
+  const leadsBack = toRepeat > 0 && (toRepeat <= drawn || meetsNext || isOpenFirst);
+  return leadsBack ? toRepeat : Math.max(drawn, 1);
 }

@@ -36,7 +36,7 @@ export function* readMusicXml(pieces: Iterable<Piece>): Work<Score> {
   const { measures, take } = createMeasureReader();
   const root = yield* readXml(pieces, VOCABULARY, take);
   const programs = findAll(root, 'identification', 'encoding', 'software').map(textOf);
-  const spellsOutTempos = programs.some((name) => name.startsWith('MuseScore'));
+  const fromMuseScore = programs.some((name) => name.startsWith('MuseScore'));
   const credits = creditsByPage(root);
 
   const movements: Movement[] = [];
@@ -47,7 +47,7 @@ export function* readMusicXml(pieces: Iterable<Piece>): Work<Score> {
     const opensPage = movements.length > 0 && printed[0]?.opensPage;
     if (opensPage) page += 1;
     const headings = opensPage || movements.length === 0 ? (credits.get(page) ?? []) : [];
-    const bars = barsOf(printed, spellsOutTempos);
+    const bars = barsOf(printed, fromMuseScore);
     movements.push({ title: movementTitle(printed, headings), bars, assumedTempo });
     page += printed.slice(1).filter((bar) => bar.opensPage).length;
     assumedTempo = bars.flatMap(({ tempos }) => tempos).at(-1) ?? assumedTempo;

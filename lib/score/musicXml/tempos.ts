@@ -24,7 +24,7 @@ interface History {
 
 /**
  * The tempos of each bar. `literal` is for a file that spells out every tempo which its program
- * played, each holding until the next on the page. Nothing is worked out for such a file.
+ * played. No tempo is worked out from the words of such a file.
  */
 export function temposOf(
   bars: readonly PrintedBar[],
@@ -41,7 +41,7 @@ export function temposOf(
     if (!endingBefore) beforeEndings = history;
     // A player comes to a later ending from the bar before the first.
     const isLaterEnding = endingBefore && ending !== endingBefore && bars[index - 1]?.closesRepeat;
-    if (isLaterEnding && !literal && beforeEndings.inForce) {
+    if (isLaterEnding && beforeEndings.inForce) {
       history = beforeEndings;
       tempos.push({ ...beforeEndings.inForce, at: 0 });
     }
