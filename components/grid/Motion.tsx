@@ -56,12 +56,20 @@ export function Motion({ start, end, poses, easing, style, testID }: Props): Rea
  */
 function useRun(keyframes: string, start: Seconds): { madeAt: Seconds; key: number } {
   const { heardNow } = useServices().transport;
-  const [run, setRun] = useState(() => ({ keyframes, start, madeAt: heardNow(), key: 0 }));
+  const [run, setRun] = useState(() => ({ keyframes, start, madeAt: readOnce(heardNow), key: 0 }));
   if (keyframes !== run.keyframes || start !== run.start) {
     const key = run.key + Number(keyframes === run.keyframes);
-    setRun({ keyframes, start, madeAt: heardNow(), key });
+    setRun({ keyframes, start, madeAt: readOnce(heardNow), key });
   }
   return run;
+}
+
+let reading: Seconds | undefined;
+
+/** Animations that are made together start together, though the clock may step between them. */
+function readOnce(clock: () => Seconds): Seconds {
+  if (reading === undefined) queueMicrotask(() => (reading = undefined));
+  return (reading ??= clock());
 }
 
 function styleAt(point: Point | undefined): ViewStyle {
