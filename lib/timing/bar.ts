@@ -75,7 +75,7 @@ export function isSilent({ countIn, gapTraining }: Bar): boolean {
 
 /** The factor on every written tempo. A trainer takes the place of the practice speed. */
 export function speedOf({ speedTraining, cursor }: Bar, practice: Practice): number {
-  if (!speedTraining) return practice.speedPercent / 100;
+  if (!speedTraining || !practice.speedTrainer) return practice.speedPercent / 100;
   const { trainer, level } = speedTraining;
   return level / (trainer.unit === 'percent' ? 100 : tempoOn(cursor.step, cursor.repeat, 0).bpm);
 }

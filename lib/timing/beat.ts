@@ -50,9 +50,14 @@ export function beatToResume(
 }
 
 export function gridHeard({ bar, part }: BarBeat, practice: Practice): Grid {
-  const pickup = bar.cursor.step.written.pickup ?? false;
+  const { step, program } = bar.cursor;
+  const { items, indexById } = program.steps;
+  const next = items[(indexById.get(step.id) ?? 0) + 1] ?? items[0];
+  const full = (step.written.pickup && next) || step;
   const grid = writtenGrid(bar, part);
-  return bar.countIn ? grid : gridAsHeard(grid, practice, { part, pickup });
+  return bar.countIn
+    ? grid
+    : gridAsHeard(grid, practice, { grids: step.grids, part, full: full.grids });
 }
 
 export function tempoHeard({ bar, inBar }: BarBeat, practice: Practice): Tempo {

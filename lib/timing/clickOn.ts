@@ -1,6 +1,9 @@
 import { plainBeat, withSubdivisions, type Accent, type Beat } from '@/lib/model/beat';
 import type { Grid } from '@/lib/model/grid';
 import { groupStarts } from '@/lib/model/groups';
+import { roundTo, sum } from '@/lib/numbers';
+
+const LENGTH_DECIMALS = 9;
 
 /** `backbeat` is 2 and 4. A number divides every beat. */
 export type ClickOn = 'bars' | 'groups' | 'beats' | 'backbeat' | number;
@@ -14,8 +17,10 @@ export interface ClickChoice {
 
 /** Where a grid lies in its bar. */
 interface PlaceInBar {
+  readonly grids: readonly Grid[];
   readonly part: number;
-  readonly pickup: boolean;
+  /** The same grids or, for a pickup, those of the bar that it leads into. */
+  readonly full: readonly Grid[];
 }
 
 /** The grid as the musician has chosen to hear it. Its beats last as long as they did. */
@@ -36,9 +41,11 @@ export function gridAsHeard(
 }
 
 function beatsClickingOn(clickOn: ClickOn, grid: Grid, place: PlaceInBar): Beat[] {
-  const chosen = chosenBeats(clickOn, grid, place);
+  const { grids, part, full } = place;
+  const chosen = chosenBeats(clickOn, full)?.map((beat) => lengthLeft(full, beat));
   return grid.beats.map(({ accent, sound, hold, kriya }, index) => {
-    const beat = { ...plainBeat(accentHeard(accent, chosen?.includes(index))), sound, hold, kriya };
+    const isChosen = chosen?.includes(lengthLeft(grids, { part, index }));
+    const beat = { ...plainBeat(accentHeard(accent, isChosen)), sound, hold, kriya };
     return typeof clickOn === 'number' ? withSubdivisions(beat, clickOn) : beat;
   });
 }
@@ -50,17 +57,27 @@ function accentHeard(written: Accent, chosen: boolean | undefined): Accent {
   return written === 'strong' ? written : 'normal';
 }
 
+interface BeatOfBar {
+  readonly part: number;
+  readonly index: number;
+}
+
 /** Undefined where every beat clicks. */
-function chosenBeats(
-  clickOn: ClickOn,
-  grid: Grid,
-  { part, pickup }: PlaceInBar,
-): number[] | undefined {
-  const starts = groupStarts(grid.groups);
-  if (clickOn === 'bars') return part === 0 && !pickup ? [0] : [];
-  if (clickOn === 'groups') return starts;
-  if (clickOn !== 'backbeat') return undefined;
-  // A grouped bar such as 12/8 is counted by its groups, and a pickup from its end.
-  const counted = starts.length > 1 ? starts : grid.beats.map((_, index) => index);
-  return counted.filter((_, at) => (pickup ? counted.length - at : at) % 2 === 1);
+function chosenBeats(clickOn: ClickOn, grids: readonly Grid[]): BeatOfBar[] | undefined {
+  if (clickOn === 'bars') return [{ part: 0, index: 0 }];
+  if (clickOn !== 'groups' && clickOn !== 'backbeat') return undefined;
+  const counted = grids.flatMap(({ groups, beats }, part) => {
+    // In a grouped bar such as 12/8, 2 and 4 are groups.
+    const byGroups = clickOn === 'groups' || groups.length > 1;
+    return (byGroups ? groupStarts(groups) : [...beats.keys()]).map((index) => ({ part, index }));
+  });
+  return clickOn === 'groups' ? counted : counted.filter((_, at) => at % 2 === 1);
+}
+
+/** Whole notes from a beat to the bar line, by which a pickup's beats match a full bar's. */
+function lengthLeft(grids: readonly Grid[], { part, index }: BeatOfBar): number {
+  const lengths = grids
+    .slice(part)
+    .map(({ beats, beatUnit }, at) => (beats.length - (at === 0 ? index : 0)) / beatUnit);
+  return roundTo(sum(lengths), LENGTH_DECIMALS);
 }

@@ -52,8 +52,8 @@ const LEVEL_DECIMALS = 6;
 
 export const FIRST_GAP_TRAINER: GapTrainer = { heardBars: 3, silentBars: 1 };
 
-/** A trainer that works up to the written tempo. */
-export function firstSpeedTrainer(program: Program): SpeedTrainer {
+/** A trainer that works up to the written tempo, or a lone pattern's at `speed`. */
+export function firstSpeedTrainer(program: Program, speed: number = 1): SpeedTrainer {
   const [step] = program.steps.items;
   if (!step || !isLonePattern(program)) {
     return {
@@ -65,7 +65,7 @@ export function firstSpeedTrainer(program: Program): SpeedTrainer {
       counting: 'runs',
     };
   }
-  const target = openingTempo(step).bpm;
+  const target = roundTo(openingTempo(step).bpm * speed, LEVEL_DECIMALS);
   const start = clamp(Math.round((target * FIRST_PERCENT) / 100), BPM);
   return { unit: 'bpm', start, target, step: 5, every: 4, counting: 'bars' };
 }

@@ -17,6 +17,7 @@ import {
   type SpeedTrainer,
 } from '@/lib/timing/trainers';
 
+import { isQuickClick } from './quickClick';
 import type { Transport } from './transport';
 
 export interface PracticeAids {
@@ -101,7 +102,9 @@ export function createPracticeAids(transport: Transport): PracticeAids {
     reset: () => transport.change({ practice: AS_WRITTEN }),
     trainSpeed(changes) {
       const { practice, program } = getState();
-      const last = practice.speedTrainer ?? practice.lastSpeedTrainer ?? firstSpeedTrainer(program);
+      const speed = isQuickClick(getState()) ? practice.speedPercent / 100 : 1;
+      const last =
+        practice.speedTrainer ?? practice.lastSpeedTrainer ?? firstSpeedTrainer(program, speed);
       change({ speedTrainer: changes && { ...last, ...changes }, lastSpeedTrainer: last });
     },
     trainGaps(changes) {

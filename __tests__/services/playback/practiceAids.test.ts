@@ -163,6 +163,17 @@ describe('a tempo set by hand', () => {
     ]);
   });
 
+  test('takes over from the trainer at the next beat too', async () => {
+    const player = opened(aPattern());
+    player.practice.trainSpeed({});
+    await player.play();
+    player.advance(0.2);
+    player.practice.setTempo(96);
+    expect(player.state().position.speed).toBe(0.8);
+    player.advance(1.3);
+    expect(player.tempos()).toEqual([84, 96, 96]);
+  });
+
   test.each([
     ['a lone pattern', aPattern({ bpm: 20 }), 999, 400],
     ['a sequence', lettered('A'), 400, 240],
@@ -174,8 +185,8 @@ describe('a tempo set by hand', () => {
 });
 
 describe('clicking on', () => {
-  async function timesOf(grid, practice) {
-    const player = await playing(aSequence([aStep(grid)]), { practice });
+  async function timesOf(grid, practice, before = []) {
+    const player = await playing(aSequence([...before, aStep(grid)]), { practice });
     player.advanceToEnd();
     return player.clock.heard.map(({ time }) => Number((time - 0.02).toFixed(3)));
   }
@@ -186,10 +197,23 @@ describe('clicking on', () => {
     ['groups', '2+2+3/8', [0, 0.5, 1]],
     ['backbeat', '4/4', [0.5, 1.5]],
     ['backbeat', '3+3+3+3/8', [0.75, 2.25]],
+    ['backbeat', ['3/4', '2/4'], [0.5, 1.5]],
     ['beats', aPattern({ beats: 2, subdivisions: 5 }), [0, 0.5]],
     [3, aPattern({ beats: 1, subdivisions: 4 }), [0, 0.167, 0.333]],
   ])('%s', async (clickOn, grid, times) => {
     expect(await timesOf(grid, { clickOn })).toEqual(times);
+  });
+
+  test.each([
+    ['bars', '1/4', '3/4', [0.5]],
+    ['groups', '1/8', '3+3/8', [0.25, 1]],
+    ['groups', '4/8', '3+3/8', [0.25, 1, 1.75]],
+    ['backbeat', '1/4', '4/4', [0, 1, 2]],
+    ['backbeat', '1/4', '3/4', [1]],
+    ['backbeat', '3/8', '4/4', [0.25, 1.25, 2.25]],
+    ['backbeat', '3/8', '3+3+3+3/8', [0, 1.5, 3]],
+  ])('%s takes a pickup of %s as the end of a bar of %s', async (clickOn, pickup, bar, times) => {
+    expect(await timesOf(bar, { clickOn }, [aStep(pickup, { pickup: true })])).toEqual(times);
   });
 
   test('another division acts from the next beat', async () => {

@@ -36,6 +36,13 @@ test('keeps its tempo through Play as written, Stop and other music', async () =
   expect(tempo()).toBe(96);
 });
 
+test('is trained up to the tempo that it has by then', async () => {
+  const player = await quickClick({});
+  player.quickClick.setTempo(80);
+  player.practice.trainSpeed({});
+  expect(player.state().practice.speedTrainer).toMatchObject({ start: 56, target: 80 });
+});
+
 test('is remembered at the next launch, and stores no record or draft', async () => {
   const player = await quickClick({});
   player.quickClick.setTempo(96);
