@@ -24,7 +24,7 @@ interface Props {
 
 export function EditableGrid(props: Props): ReactNode {
   const [size, measured] = useSize();
-  // This is right on an upright phone, which so draws the cells once and not after measuring.
+  // A first guess at the width. It is exact on an upright phone, which is spared a second drawing.
   const expected = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.l;
   return (
     <View {...measured}>

@@ -15,7 +15,7 @@ export interface LitShape extends Rect {
 const NOWHERE: LitShape = { x: 0, y: 0, width: 0, height: 0, colour: 'transparent' };
 
 interface Props extends Pick<ViewProps, 'style' | 'testID'> {
-  /** What it covers for a light, always as the same object. It is out where this gives nothing. */
+  /** The shape to light, which must be the same object each time. Undefined turns the lamp off. */
   readonly at: (light: Light) => LitShape | undefined;
 }
 

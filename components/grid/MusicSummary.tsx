@@ -22,7 +22,7 @@ export function MusicSummary({ grid, title, detail }: Props): ReactNode {
   const cramped = useIsCramped();
   return (
     <View style={styles.summary}>
-      {!cramped && <Thumbnail beats={grid?.beats} />}
+      {!cramped && <Thumbnail beats={grid?.beats} scale={0.75} />}
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{detail}</Text>

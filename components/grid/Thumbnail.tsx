@@ -10,7 +10,7 @@ import { ACCENT_HEIGHT, accentColour } from './cells';
 
 const WIDTH = 56;
 const HEIGHT = 26;
-/** Stroking each bar is what rounds its corners. */
+/** Stroking each cell is what rounds its corners. */
 const STROKE = 1.5;
 
 interface Props {
@@ -27,10 +27,10 @@ export function Thumbnail({ beats = [], scale = 1 }: Props): ReactNode {
 
   function outline(accent: Accent): string {
     const height = accent === 'muted' ? 0.5 : HEIGHT * ACCENT_HEIGHT[accent] - STROKE;
-    const bar = ({ first, span }: BeatCell): string =>
+    const pathOf = ({ first, span }: BeatCell): string =>
       `M${first * pitch + STROKE / 2} ${HEIGHT - STROKE / 2}` +
       `v${-height}h${width + (span - 1) * pitch}v${height}z`;
-    return cells.map((cell) => (cell.beat.accent === accent ? bar(cell) : '')).join('');
+    return cells.map((cell) => (cell.beat.accent === accent ? pathOf(cell) : '')).join('');
   }
 
   return (

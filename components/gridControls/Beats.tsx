@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { beatLane } from '@/components/grid/cells';
 import { EditableGrid } from '@/components/grid/EditableGrid';
@@ -11,10 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { withAccent } from '@/lib/model/beat';
 import { BEATS } from '@/lib/model/limits';
 import { withBeat, withBeatCount, withEndRestored } from '@/lib/model/gridEdits';
-import { feelLabel, groupingLabel, metreLabel } from '@/lib/text/gridLabels';
+import { feelLabel, groupingLabel, isTala, metreLabel } from '@/lib/text/gridLabels';
 import { joinedByDots } from '@/lib/text/labels';
 
 import { gridShown, nextAccent, type GridProps } from './gridProps';
+
+/** Room for "20/16", or for a tāla's "14 beats". With less, the stepper drops below. */
+const METRE_WIDTH = { signature: 88, tala: 120 };
 
 interface Props extends GridProps {
   /** The beat that was touched last. */
@@ -26,6 +29,8 @@ interface Props extends GridProps {
 export function Beats(props: Props): ReactNode {
   const { grid, onEdit, index: current, onIndex, onOpen } = props;
   const { notices } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = METRE_WIDTH[isTala([grid]) ? 'tala' : 'signature'] * Math.min(fontScale, 2);
   const uncut = useRef(grid);
   const lane = beatLane(gridShown(props), props);
   const say = (message: string): void => notices.post({ tone: 'info', message });
@@ -54,7 +59,7 @@ export function Beats(props: Props): ReactNode {
   return (
     <>
       <View style={styles.line}>
-        <View style={[styles.fill, styles.metre]}>
+        <View style={[styles.fill, styles.metre, { minWidth }]}>
           <Text variant="title">{metreLabel([grid])}</Text>
           <Text variant="caption" numberOfLines={1}>
             {joinedByDots(groupingLabel([grid]), feelLabel(grid))}
@@ -73,7 +78,7 @@ export function Beats(props: Props): ReactNode {
       <EditableGrid lane={lane} onTap={cycleAccent} onHold={openSheet} />
       <View style={styles.line}>
         <Text variant="caption" style={styles.fill}>
-          Tap a beat to change its accent. Hold it for more.
+          Tap a beat for its accent, or hold it for more.
         </Text>
         <Button
           label={`Edit beat ${current + 1}`}
@@ -93,6 +98,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  metre: { minWidth: 120, minHeight: 60, justifyContent: 'center' },
+  metre: { minHeight: 60, justifyContent: 'center' },
   fill: { flex: 1, minWidth: 0 },
 });

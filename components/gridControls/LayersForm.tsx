@@ -68,7 +68,7 @@ function LayerFields(props: LayerProps): ReactNode {
   }
 
   return (
-    <View role="group" aria-label={name}>
+    <View role="group" aria-label={name} style={styles.layer}>
       <Row label={name}>
         <Choice
           label="Kind"
@@ -113,4 +113,4 @@ function LayerFields(props: LayerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ add: { marginTop: SPACE.m } });
+const styles = StyleSheet.create({ layer: { gap: SPACE.xs }, add: { marginTop: SPACE.m } });

@@ -39,6 +39,7 @@ export function TupletForm(props: BeatProps): ReactNode {
       </View>
       <ChoiceTable
         label="Notes"
+        hint="Spread evenly over the beats below"
         columns={5}
         options={upTo(SUBDIVISIONS.max)}
         value={beat.subdivisions}

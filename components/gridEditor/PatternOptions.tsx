@@ -39,7 +39,7 @@ export function PatternOptions({ pattern, edit, onOpen }: Props): ReactNode {
     <Card>
       <BpmRow
         label="BPM"
-        hint={rampEnabled ? 'Moves the ramp' : undefined}
+        hint={rampEnabled ? 'Ramp start' : undefined}
         pulse={pulse}
         value={startBpm(pattern)}
         onChange={setBpm}

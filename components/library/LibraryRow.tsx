@@ -105,7 +105,7 @@ export function LibraryRow(props: Props): ReactNode {
             <MusicSummary
               grid={entry.pictured}
               title={entry.title}
-              detail={joinedByDots(entry.tempo, editedLabel(record.updatedAt, today))}
+              detail={joinedByDots(entry.detail, editedLabel(record.updatedAt, today))}
             />
           </Touch>
           <View style={styles.buttons}>

@@ -19,8 +19,11 @@ import { LibraryRow } from './LibraryRow';
 import { UnsavedWork } from './UnsavedWork';
 
 const WHEN_EMPTY = {
-  pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a grid' },
-  sequence: { text: 'No sequences yet. Link grids into a piece.', action: 'Create a sequence' },
+  pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a pattern' },
+  sequence: {
+    text: 'No sequences yet. Type a piece, link your patterns or import a score.',
+    action: 'Create a sequence',
+  },
 };
 const EMBLEM = plainGrid([2, 2, 3], 8).beats;
 

@@ -15,13 +15,15 @@ import { sequenceProgram } from '@/lib/timing/program';
 import { openingTempo, type Bars } from '@/lib/timing/tempo';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+/** A longer name needs the whole title, so its size goes to the line below. */
+const SHORT_NAME = 24;
 
 /** What the Library says of a record. */
 export interface Entry {
   readonly subject: RecordRef;
   readonly name: string;
   readonly title: string;
-  readonly tempo: string | undefined;
+  readonly detail: string;
   /** The first grid that is heard. Without one there is nothing to play. */
   readonly pictured: Grid | undefined;
 }
@@ -36,11 +38,10 @@ export function useEntry(record: Music): Entry {
 }
 
 function patternEntry(pattern: Pattern): Entry {
+  const size = counted(pattern.beats.length, 'beat');
   return {
     subject: refTo(pattern),
-    name: patternName(pattern),
-    title: titleOf(patternName(pattern), counted(pattern.beats.length, 'beat')),
-    tempo: patternTempoLabel(pattern),
+    ...wording(patternName(pattern), size, patternTempoLabel(pattern)),
     pictured: pattern,
   };
 }
@@ -48,11 +49,10 @@ function patternEntry(pattern: Pattern): Entry {
 function sequenceEntry(sequence: Sequence, patterns: Library['patterns']): Entry {
   const { steps, barCount } = sequenceProgram(sequence, (id) => patterns.get(id));
   const [first] = steps.items;
+  const tempo = barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first);
   return {
     subject: refTo(sequence),
-    name: sequenceName(sequence),
-    title: titleOf(sequenceName(sequence), counted(barCount, 'bar')),
-    tempo: barCount === 0 ? 'Empty sequence' : first && startingTempoLabel(first),
+    ...wording(sequenceName(sequence), counted(barCount, 'bar'), tempo),
     pictured: first?.grids[0],
   };
 }
@@ -62,9 +62,16 @@ function startingTempoLabel(bars: Bars): string {
   return tempoLabel(bpm, bpm, pulse === beatPulse(bars.grids[0].beatUnit) ? undefined : pulse);
 }
 
-/** An Arabic or Hebrew name is isolated, or it would turn "10 beats" into "beats 10". */
-function titleOf(name: string, size: string): string {
-  return joinedByDots(RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name, size);
+function wording(
+  name: string,
+  size: string,
+  tempo: string = '',
+): Omit<Entry, 'subject' | 'pictured'> {
+  // An Arabic or Hebrew name is isolated, or it would turn "10 beats" into "beats 10".
+  const shown = RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+  return name.length > SHORT_NAME
+    ? { name, title: shown, detail: joinedByDots(size, tempo) }
+    : { name, title: joinedByDots(shown, size), detail: tempo };
 }
 
 export function editedLabel(date: string, today: number): string {

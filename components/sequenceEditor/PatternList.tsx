@@ -24,6 +24,7 @@ export function PatternList({ onPick }: Props): ReactNode {
   return (
     <RecordList
       records={patterns}
+      inSheet
       renderRow={(pattern) => (
         <Touch style={styles.row} onPress={() => onPick(pattern.id)}>
           <MusicSummary

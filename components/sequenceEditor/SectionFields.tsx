@@ -51,7 +51,7 @@ export function SectionFields({ section, edits }: Props): ReactNode {
       />
       {plays === 'cue' ? (
         <Row label="Times played">
-          <Text variant="caption">Go makes the pass its last</Text>
+          <Text variant="caption">After Go, it finishes its pass</Text>
         </Row>
       ) : (
         <StepperRow label="Times played" value={plays} limits={PASSES} onChange={setPlays} />

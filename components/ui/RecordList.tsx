@@ -18,11 +18,13 @@ const SHORT_LIST = 7;
 interface Props<Item> {
   readonly records: ReadonlyMap<string, Item>;
   readonly renderRow: (item: Item) => ReactElement;
+  /** In a sheet there is no card to see, so the rows line up with the sheet's own margins. */
+  readonly inSheet?: boolean;
 }
 
 /** Patterns or sequences, newest first, with a search field once the list is long. */
 export function RecordList<Item extends LibraryRecord>(props: Props<Item>): ReactNode {
-  const { records, renderRow } = props;
+  const { records, renderRow, inSheet } = props;
   const { found, query, setQuery, startKey } = useSearch(records);
   const list = useRef<FlashListRef<Item>>(null);
   // The field then scrolls away with the rows, or it would leave them no room.
@@ -40,7 +42,7 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
   return (
     <View style={styles.fill}>
       {!cramped && search}
-      <View style={styles.list}>
+      <View style={[styles.list, inSheet && !cramped && styles.flush]}>
         <LongList
           key={startKey}
           ref={list}
@@ -71,5 +73,6 @@ export function RecordList<Item extends LibraryRecord>(props: Props<Item>): Reac
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card },
+  flush: { marginHorizontal: -SPACE.l },
   note: { padding: SPACE.m, textAlign: 'center' },
 });

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
     paddingVertical: SPACE.xs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: SPACE.xs },
   control: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -35,7 +35,7 @@ export function readMetre(text: string, currentUnit: number): Result<Metre> {
   const limit = others.length > 0 ? 'one beat unit' : `${BEATS.max} beats`;
   return failure(
     `${quoted(text)} has more than the ${limit} that a grid holds; ` +
-      'type it into a sequence, which links grids into one bar.',
+      'type it into a sequence, whose bars have no such limit.',
   );
 }
 

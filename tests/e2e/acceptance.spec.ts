@@ -50,7 +50,7 @@ const library = {
 test('1. New pattern', async ({ page }) => {
   await open(page, '/');
   await expect(screen(page)).toContainText('No patterns yet. Create your first grid.');
-  await button(page, 'Create a grid').tap();
+  await button(page, 'Create a pattern').tap();
   for (let count = 4; count < 7; count++) await button(page, 'Add beat').tap();
   await field(page, 'Name').fill('Seven');
   await save(page);

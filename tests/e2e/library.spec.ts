@@ -55,6 +55,20 @@ test('a delete names the sequences that it changes, and Undo puts all back', asy
   await expect(button(page, 'Play Piece')).toBeDisabled();
 });
 
+test('a long name has the title to itself, and ends in an ellipsis in its editor', async ({
+  page,
+}) => {
+  const name = 'String Quartet No. 2, II. Allegro molto';
+  await open(page, '/', { patterns: [{ ...seven, name }] });
+  await button(page, `${name} 7 beats · 300 BPM · Edited 3 Jan 2020`).tap();
+
+  const shown = page.getByRole('main').locator('[aria-hidden]').getByText(name);
+  await expect(shown).toHaveCSS('text-overflow', 'ellipsis');
+  await field(page, 'Name').tap();
+  await expect(field(page, 'Name')).toBeFocused();
+  await expect(shown).toHaveCount(0);
+});
+
 test('"Edited today" ends at midnight', async ({ page }) => {
   await page.clock.install({ time: '2020-01-03T20:00:00Z' });
   await open(page, '/', { patterns: [seven] });

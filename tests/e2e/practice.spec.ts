@@ -215,8 +215,8 @@ test('practice fields read what people type, and say what they refuse', async ({
   await expect(page.getByText('Looping bars 5–8')).toBeAttached();
 
   await toggle(page, 'Speed trainer').tap();
-  await expectFlash(page, 'Step', '0', '5');
-  await expect(notice(page, 'A step must be above 0')).toBeVisible();
+  await expectFlash(page, 'Change by', '0', '5');
+  await expect(notice(page, 'The change must be above 0')).toBeVisible();
 
   await button(page, 'Play as written').tap();
   await closeSheet(page);

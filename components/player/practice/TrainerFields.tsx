@@ -9,7 +9,7 @@ import { TRAINER_COUNT, TRAINER_STEP } from '@/lib/model/limits';
 
 import { PercentRow } from '../PercentRow';
 
-const COUNTED = { bars: 'Bars', runs: 'Passes' };
+const COUNTED = { bars: 'Bars', runs: 'Runs' };
 
 export function SpeedTrainerFields(): ReactNode {
   const { trainSpeed } = useServices().practice;
@@ -38,12 +38,12 @@ export function SpeedTrainerFields(): ReactNode {
             onChange={(target) => trainSpeed({ target })}
           />
           <StepperRow
-            label="Step"
+            label="Change by"
             hint={inBpm ? 'In BPM' : 'In percent'}
             value={trainer.step}
             limits={TRAINER_STEP}
             decimals={1}
-            refusal="A step must be above 0 to reach the target"
+            refusal="The change must be above 0 to reach the target"
             onChange={(step) => trainSpeed({ step })}
           />
           <StepperRow

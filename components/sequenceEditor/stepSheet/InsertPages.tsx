@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useDrafts, useServices } from '@/components/hooks/services';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { Text } from '@/components/ui/Text';
 import { withStepSplit } from '@/lib/editing/bars';
 import { withInserted, type Place } from '@/lib/editing/insert';
 import { barsOf } from '@/lib/editing/points';
@@ -44,6 +45,7 @@ export function InsertPages(props: PageProps & { readonly page: InsertPage }): R
         />
       )}
       <LinkRow label="A saved pattern" onPress={() => onPage({ ...page, name: 'patterns' })} />
+      <Text variant="caption">Or type a passage</Text>
       <PassageForm
         text={text}
         program={program}

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MetreField } from '@/components/gridControls/MetreField';
 import { useServices } from '@/components/hooks/services';
+import { SPACE } from '@/components/theme/tokens';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 import { retypedAs } from '@/lib/editing/bars';
@@ -55,7 +57,7 @@ export function MetrePage({ edits, onPage, ...props }: PageProps): ReactNode {
         onType={type}
         onCommit={(text) => apply({ ...entry, text })}
       />
-      <Text variant="caption">
+      <Text variant="caption" style={styles.hint}>
         Type 7/8, or 2+2+3/8 to group the beats.
         {written.bar.some(isLink) && ' The saved pattern stays as it is.'}
       </Text>
@@ -88,3 +90,5 @@ function typedForm(bar: readonly Grid[]): string {
     ? metreText({ groups: grid.groups, unit: grid.beatUnit })
     : bar.map(signatureOf).join('+');
 }
+
+const styles = StyleSheet.create({ hint: { marginBottom: SPACE.m } });

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/components/hooks/services';
+import { SPACE } from '@/components/theme/tokens';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -44,8 +46,12 @@ export function SavePatternForm({ step, grid, onSaved }: Props): ReactNode {
         onChangeText={(typed) => setText(fitName(typed))}
         onSubmitEditing={() => void save()}
       />
-      <Text variant="caption">The Library gets a copy of this bar, at its tempo.</Text>
+      <Text variant="caption" style={styles.hint}>
+        The Library gets a copy of this bar, at its tempo.
+      </Text>
       <Button label="Add to the Library" variant="primary" onPress={() => void save()} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginBottom: SPACE.m } });

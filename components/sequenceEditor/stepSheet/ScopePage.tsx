@@ -49,6 +49,7 @@ export function ScopePage(props: PageProps): ReactNode {
       {step.repeats > 1 && (
         <BarStepper
           label="Bar"
+          hint="To change one bar alone"
           program={program}
           bars={barsOf(step)}
           value={bar}

@@ -86,6 +86,7 @@ export function frameOf(page: Page, step: ProgramStep | undefined): Frame {
     case 'patterns':
       return { title: 'Saved patterns', doneLabel: 'Cancel', back: { ...page, name: 'insert' } };
     case 'scope':
+      return { title: 'Beats and accents', height: 470, back: MAIN };
     case 'beats':
       return { title: 'Beats and accents', back: MAIN };
     case 'beat':
@@ -95,6 +96,11 @@ export function frameOf(page: Page, step: ProgramStep | undefined): Frame {
     case 'layers':
       return { title: 'Layers', back: { ...page, name: 'beats' } };
     case 'save':
-      return { title: 'Save as a pattern', doneLabel: 'Cancel', back: { ...page, name: 'beats' } };
+      return {
+        title: 'Save as a pattern',
+        height: 240,
+        doneLabel: 'Cancel',
+        back: { ...page, name: 'beats' },
+      };
   }
 }
