@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -8,8 +7,6 @@ import { useStore } from 'zustand';
 import { useServices } from '@/components/hooks/services';
 import { usePalette } from '@/components/theme/theme';
 import { useGoKeys } from '@/components/transport/useGoKeys';
-import { ICON_FONT } from '@/components/ui/Icon';
-import { MUSIC_FONT } from '@/components/ui/musicSymbols';
 
 import { CrashScreen } from './CrashScreen';
 import { Notices } from './Notices';
@@ -20,18 +17,11 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-/** Whether the library and the fonts have loaded, which the first screen waits for. */
-export function useIsReady(): boolean {
-  const loaded = useStore(useServices().library.state, (library) => library.loaded);
-  const [fontsLoaded, fontsFailed] = useFonts({ ...ICON_FONT, ...MUSIC_FONT });
-  return loaded && (fontsLoaded || fontsFailed !== null);
-}
-
 export function RootLayout(): ReactNode {
   const { background } = usePalette();
-  const isReady = useIsReady();
+  const loaded = useStore(useServices().library.state, (library) => library.loaded);
   useGoKeys();
-  if (!isReady) return null;
+  if (!loaded) return null;
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

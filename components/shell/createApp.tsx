@@ -1,32 +1,31 @@
+import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactNode } from 'react';
 
+import { ICON_FONT } from '@/components/ui/Icon';
+import { MUSIC_FONT } from '@/components/ui/musicSymbols';
 import type { Services } from '@/services/createServices';
 
 import { Providers } from './Providers';
-import { useIsReady } from './RootLayout';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
 export function createApp(services: Services, routes: Routes): ComponentType {
-  void services.load();
+  void launch(services, routes);
 
   return function App(): ReactNode {
     return (
       <Providers services={services}>
         <ExpoRoot context={routes} />
-        <Preloader routes={routes} />
       </Providers>
     );
   };
 }
 
-/** Runs each screen's code after the first is painted, and not on the tap that opens it. */
-function Preloader({ routes }: { readonly routes: Routes }): null {
-  const isReady = useIsReady();
-  useEffect(() => {
-    if (!isReady) return;
-    requestAnimationFrame(() => routes.keys().forEach((key) => setTimeout(() => routes(key))));
-  }, [isReady, routes]);
-  return null;
+async function launch(services: Services, routes: Routes): Promise<void> {
+  // The first screen shows once the library has loaded, and can do without a font that fails.
+  await Promise.allSettled([loadFonts({ ...ICON_FONT, ...MUSIC_FONT })]);
+  await services.load();
+  // Each screen's code runs after the first is painted, and not on the tap that opens it.
+  requestAnimationFrame(() => routes.keys().forEach((key) => setTimeout(() => routes(key))));
 }
