@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { BPM, BPM_DECIMALS, DEFAULT_BPM } from '@/lib/model/limits';
 import { roundTo, type Limits } from '@/lib/numbers';
 import { bpmText } from '@/lib/text/labels';
+import { hasTempoCurve } from '@/lib/timing/program';
 import { isQuickClick } from '@/services/playback/quickClick';
 
 export function TempoSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
@@ -18,9 +19,10 @@ export function TempoSheet({ onClose }: { readonly onClose: () => void }): React
   const { written } = useTempoInHand();
   const asWritten = usePlayback(({ position }) => position?.speed === 1);
   const quick = usePlayback(isQuickClick);
+  const ramps = usePlayback(({ program }) => hasTempoCurve(program));
 
   return (
-    <Sheet title="Tempo" height={quick ? 160 : 224} onClose={onClose}>
+    <Sheet title="Tempo" height={quick ? 160 : 244} onClose={onClose}>
       <TempoRow />
       {!quick && (
         <>
@@ -29,7 +31,10 @@ export function TempoSheet({ onClose }: { readonly onClose: () => void }): React
             disabled={asWritten}
             onPress={() => practice.setTempo(written)}
           />
-          <Text variant="caption">This sets the practice speed, and saves nothing.</Text>
+          <Text variant="caption">
+            This sets the practice speed, and saves nothing.
+            {ramps && " On a ramp it is the tempo of this bar's first beat."}
+          </Text>
         </>
       )}
     </Sheet>
