@@ -68,7 +68,9 @@ describe('tempos', () => {
     expect(at({}).lengths).toEqual([4, 2]);
   });
 
-  test('at the end of a measure belong to the next', () => {
+  test('at the end of a measure belong to the next, unless they are printed earlier', () => {
+    const setBack = words('Vivo', offset(-2) + tempo(120));
+    expect(read([tempo(60) + BAR + setBack, BAR]).lengths).toEqual([3, 2]);
     expect(read([tempo(60) + BAR + tempo(120), BAR]).lengths).toEqual([4, 2]);
   });
 

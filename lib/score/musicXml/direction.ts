@@ -16,6 +16,8 @@ const SOUNDS_OF_TIME = [
 /** Something that stands above the staff: what is printed, and how the file says to play it. */
 export interface Direction {
   readonly at: number;
+  /** How far from `at` it is printed. */
+  readonly shift?: number;
   readonly words: string;
   readonly rehearsal: string;
   readonly symbol?: 'segno' | 'coda';
@@ -37,11 +39,12 @@ export function directionOf(
   const named = (name: string): XmlElement[] => printed.filter((one) => one.name === name);
   const words = named('words').map(textOf).join(' ').trim();
   // An offset moves only the print, unless it says that it moves the sound too.
-  const offset =
-    find(sound, 'offset') ??
-    findAll(element, 'offset').find(({ attributes }) => attributes.sound === 'yes');
+  const offset = find(element, 'offset');
+  const heard = find(sound, 'offset') ?? (offset?.attributes.sound === 'yes' ? offset : undefined);
+  const lengthOf = (one: XmlElement | undefined): number => (numberOf(one?.text) ?? 0) * division;
   return {
-    at: at + (numberOf(offset?.text) ?? 0) * division,
+    at: at + lengthOf(heard),
+    shift: heard ? 0 : lengthOf(offset),
     words: words.length > LONGEST_WORDS ? '' : words,
     rehearsal: named('rehearsal').map(textOf).join(' ').trim(),
     symbol: symbolAmong(printed),

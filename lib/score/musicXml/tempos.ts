@@ -67,7 +67,11 @@ export function temposOf(
 /** In order. A direction that stands on the closing bar line, or past it, is the next bar's. */
 function directionsByBar(bars: readonly PrintedBar[]): Direction[][] {
   let handedOn: Direction[] = [];
-  return bars.map(({ directions, length }) => {
+  return bars.map(({ directions: written, length }) => {
+    // MuseScore writes a mark that stands over no note last, and only its offset tells its place.
+    const directions = written.map((one) =>
+      isSame(one.at, length) ? { ...one, at: one.at + Math.min(0, one.shift ?? 0) } : one,
+    );
     const own = directions.filter(({ at }) => isLess(at, length));
     const all = [...handedOn, ...own].map((direction) =>
       isLess(0, direction.at) && isLess(direction.at, length) ? direction : { ...direction, at: 0 },
