@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { FILE_TOO_LARGE, firstCharacter, MAX_FILE_BYTES } from '@/lib/files';
 import type { Mint } from '@/lib/model/record';
 import type { Settings } from '@/lib/model/settings';
-import { previewScore, type Preview } from '@/lib/score/preview';
+import type * as Scores from '@/lib/score/preview';
 
 import type { Backups, ImportedBackup } from './backups';
 import { inSlices, type OnProgress } from './jobs';
@@ -21,7 +21,7 @@ export type ImportStage =
       readonly fileName: string;
       readonly progress: number;
     }
-  | { readonly is: 'preview'; readonly preview: Preview }
+  | { readonly is: 'preview'; readonly preview: Scores.Preview }
   | { readonly is: 'backupStored'; readonly imported: ImportedBackup }
   | { readonly is: 'refused'; readonly problem: string };
 
@@ -61,7 +61,7 @@ export function createImportFile({ files, backups, settings, mint }: Needs): Imp
     }
 
     const options = { fileName: file.name, defaultBpm: settings.getState().defaultBpm, mint };
-    const preview = await inSlices(previewScore(bytes, options), reading('score'), signal);
+    const preview = await inSlices(scores().previewScore(bytes, options), reading('score'), signal);
     if (preview)
       report(preview.ok ? { is: 'preview', preview: preview.value } : refusal(preview.problem));
   }
@@ -81,4 +81,10 @@ export function createImportFile({ files, backups, settings, mint }: Needs): Imp
 
 function refusal(problem: string): ImportStage {
   return { is: 'refused', problem };
+}
+
+/** Evaluated at the first import. With `import()` a browser would have to fetch it then. */
+function scores(): typeof Scores {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@/lib/score/preview');
 }

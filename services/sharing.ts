@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { fileNameOf } from '@/lib/files';
 import type { Settings } from '@/lib/model/settings';
-import { takeDuration, takeOf, writeMidi, writeWav } from '@/lib/sharing';
+import type * as Writers from '@/lib/sharing';
 import type { Answers, Take } from '@/lib/sharing/take';
 import type { Program } from '@/lib/timing/program';
 import type { Seconds } from '@/lib/timing/units';
@@ -34,21 +34,21 @@ interface Needs extends Pick<Device, 'files' | 'loadSamples'> {
 }
 
 export function createSharing({ files, loadSamples, settings }: Needs): Sharing {
-  const takeFor = (program: Program, answers: Answers): Take =>
-    takeOf(program, answers, settings.getState().soundByAccent);
+  const takeOf = (program: Program, answers: Answers): Take =>
+    writers().takeOf(program, answers, settings.getState().soundByAccent);
 
   return {
-    durationOf: (program, answers) => takeDuration(takeFor(program, answers)),
+    durationOf: (program, answers) => writers().takeDuration(takeOf(program, answers)),
 
     async send({ format, title, program, answers }, onProgress, signal) {
-      const take = takeFor(program, answers);
+      const take = takeOf(program, answers);
       let problem: string | undefined;
       try {
         await files.share(fileNameOf(title, format), MIME_TYPES[format], async (append) => {
           const work =
             format === 'wav'
-              ? writeWav(take, await loadSamples(), append)
-              : writeMidi(take, title, append);
+              ? writers().writeWav(take, await loadSamples(), append)
+              : writers().writeMidi(take, title, append);
           const written = await inSlices(work, onProgress, signal);
           if (written?.ok) onProgress(1);
           else problem = written?.problem;
@@ -60,4 +60,10 @@ export function createSharing({ files, loadSamples, settings }: Needs): Sharing 
       }
     },
   };
+}
+
+/** Evaluated when Share is first opened. With `import()` a browser would have to fetch it then. */
+function writers(): typeof Writers {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@/lib/sharing');
 }
