@@ -13,6 +13,7 @@ import { isVersion1, patternUpgrade, sequenceUpgrade } from './version1';
 export const NEWER = 'from a newer version of Aksak';
 
 const versionedSchema = v.object({ version: v.number() });
+const version1PatternSchema = v.pipe(patternUpgrade, patternSchema);
 const NAME_FIELD = /"name":\s*("(?:[^"\\]|\\.){0,1000}")/;
 
 /** Undefined for text that is not JSON. */
@@ -31,7 +32,7 @@ export function isNewer(value: unknown, knownVersion: number): boolean {
 
 export function readPattern(value: unknown): Result<Pattern> {
   if (isNewer(value, PATTERN_VERSION)) return failure(NEWER);
-  return read(value, isVersion1(value) ? v.pipe(patternUpgrade, patternSchema) : patternSchema);
+  return read(value, isVersion1(value) ? version1PatternSchema : patternSchema);
 }
 
 export function readSequence(value: unknown, findPattern: FindPattern): Result<Sequence> {

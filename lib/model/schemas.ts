@@ -18,15 +18,19 @@ export function numberWithin({ min, max }: Limits): v.GenericSchema<number> {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-export function integerWithin(limits: Limits): v.GenericSchema<number> {
-  return v.pipe(numberWithin(limits), v.integer());
+/** One check in place of a pipe of four, since a large library has thousands of these. */
+export function integerWithin({ min, max }: Limits): v.GenericSchema<number> {
+  return v.custom(
+    (value) => Number.isInteger(value) && min <= Number(value) && Number(value) <= max,
+  );
 }
 
 export function listOf<Item>(
   item: v.GenericSchema<unknown, Item>,
-  { min = 0, max = Infinity }: Partial<Limits> = {},
+  length?: Partial<Limits>,
 ): v.GenericSchema<unknown[], readonly Item[]> {
-  return v.pipe(v.array(item), v.minLength(min), v.maxLength(max));
+  if (!length) return v.array(item);
+  return v.pipe(v.array(item), v.minLength(length.min ?? 0), v.maxLength(length.max ?? Infinity));
 }
 
 export const timestampSchema = v.pipe(
