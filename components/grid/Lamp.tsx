@@ -69,6 +69,7 @@ function Stepping({ at, style, testID, flurry }: Props & { readonly flurry: Flur
         end={flurry.end}
         poses={poses}
         easing="step-end"
+        catchesUp
         testID={testID}
         style={[style, { width, height, backgroundColor: colour }]}
       />

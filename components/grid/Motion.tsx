@@ -21,26 +21,41 @@ interface Props extends Pick<ViewProps, 'style' | 'testID'> {
   readonly end: Seconds;
   readonly poses: readonly Pose[];
   readonly easing: 'linear' | 'step-end';
+  /** Makes up the frames that it takes to start, at the cost of a second render. */
+  readonly catchesUp?: boolean;
 }
 
 /** A shape that the system moves in time with the sound, while JavaScript sleeps. */
-export function Motion({ start, end, poses, easing, style, testID }: Props): ReactNode {
+export function Motion({ start, end, poses, easing, catchesUp, style, testID }: Props): ReactNode {
+  const { heardNow } = useServices().transport;
   const keyframes = [...poses, { at: 1, point: poses.at(-1)?.point }].map(({ at, point }) => [
     `${roundTo(100 * at, 3)}%`,
     styleAt(point),
   ]);
-  const { madeAt, key } = useRun(JSON.stringify(keyframes), start);
+  const course = JSON.stringify(keyframes);
+  const soon = (): number => readOnce(heardNow) + HALF_FRAME;
+  const [run, setRun] = useState(() => ({ course, start, begins: soon(), key: 0 }));
+  if (course !== run.course || start !== run.start) {
+    // New keyframes make a new animation. To run the same ones again takes a new view.
+    setRun({ course, start, begins: soon(), key: run.key + Number(course === run.course) });
+  }
+
+  function noteBeginning(): void {
+    setRun({ ...run, begins: readOnce(heardNow) });
+  }
+
   return (
     <Animated.View
-      key={key}
+      key={run.key}
       testID={testID}
+      onCSSAnimationStart={catchesUp ? noteBeginning : undefined}
       style={[
         styles.shape,
         style,
         styleAt(poses[0]?.point),
         {
           animationName: Object.fromEntries(keyframes),
-          animationDelay: 1000 * (start - madeAt - HALF_FRAME),
+          animationDelay: 1000 * Math.min(0, start - run.begins),
           animationDuration: 1000 * (end - start),
           animationTimingFunction: easing,
           animationFillMode: 'both',
@@ -50,25 +65,11 @@ export function Motion({ start, end, poses, easing, style, testID }: Props): Rea
   );
 }
 
-/**
- * An animation counts from when it was made. New keyframes make one, and to run the same keyframes
- * again takes a new view.
- */
-function useRun(keyframes: string, start: Seconds): { madeAt: Seconds; key: number } {
-  const { heardNow } = useServices().transport;
-  const [run, setRun] = useState(() => ({ keyframes, start, madeAt: readOnce(heardNow), key: 0 }));
-  if (keyframes !== run.keyframes || start !== run.start) {
-    const key = run.key + Number(keyframes === run.keyframes);
-    setRun({ keyframes, start, madeAt: readOnce(heardNow), key });
-  }
-  return run;
-}
-
 let reading: Seconds | undefined;
 
-/** Animations that are made together start together, though the clock may step between them. */
+/** Animations that begin together must keep together, though the clock may step between them. */
 function readOnce(clock: () => Seconds): Seconds {
-  if (reading === undefined) queueMicrotask(() => (reading = undefined));
+  if (reading === undefined) setTimeout(() => (reading = undefined));
   return (reading ??= clock());
 }
 
