@@ -78,7 +78,7 @@ export function Beats(props: Props): ReactNode {
       <EditableGrid lane={lane} onTap={cycleAccent} onHold={openSheet} />
       <View style={styles.line}>
         <Text variant="caption" style={styles.fill}>
-          Tap a beat for its accent, or hold it for more.
+          Tap a beat to accent it. Hold for more.
         </Text>
         <Button
           label={`Edit beat ${current + 1}`}

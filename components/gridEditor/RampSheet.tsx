@@ -46,7 +46,7 @@ export function RampSheet({ pattern, edit, onClose }: PatternSheetProps): ReactN
       ) : (
         <Text variant="caption">
           Speeds up or slows down within this bar, and starts again at each repeat. For a change
-          over several bars, give a step of a sequence its own tempo.
+          over several bars, open Tempo on a step of a sequence.
         </Text>
       )}
     </Sheet>

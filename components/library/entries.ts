@@ -74,7 +74,9 @@ function wording(
     : { name, title: joinedByDots(shown, size), detail: tempo };
 }
 
+/** Its spaces do not break, so a narrow row wraps before it and not within the date. */
 export function editedLabel(date: string, today: number): string {
   const day = ['today', 'yesterday'][differenceInCalendarDays(today, date)];
-  return `Edited ${day ?? format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy')}`;
+  const label = `Edited ${day ?? format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy')}`;
+  return label.replaceAll(' ', '\u00a0');
 }

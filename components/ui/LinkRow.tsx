@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -15,9 +16,16 @@ export function LinkRow({ label, value, icon = 'chevron-forward', ...props }: Pr
   return (
     <Touch {...props}>
       <Row label={label}>
-        {value !== undefined && <Text variant="caption">{value}</Text>}
+        {value !== undefined && (
+          <Text variant="caption" style={styles.value}>
+            {value}
+          </Text>
+        )}
         <Icon name={icon} size={20} />
       </Row>
     </Touch>
   );
 }
+
+// A long value wraps before its label does.
+const styles = StyleSheet.create({ value: { flexShrink: 1, maxWidth: 200, textAlign: 'right' } });

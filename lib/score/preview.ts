@@ -84,9 +84,12 @@ function nameWithin(work: string, movement: string): string {
   return shortened(work, MAX_NAME_LENGTH - clamp(end.length, NAME_END)) + end;
 }
 
-/** Cuts between two words if it can, and leaves no bracket or quotation open. */
+/** Cuts between two words if it can, and leaves no bracket, quotation or "in" dangling. */
 function shortened(title: string, length: number): string {
   if (fitName(title, length) === title) return title;
-  const words = fitName(title, length + 1).replace(/ \S*$/, '');
+  const words = fitName(title, length + 1).replace(
+    /(?: (?:in|en|of|de|for|für|and|und|the))* \S*$/,
+    '',
+  );
   return fitName(words.replace(/[\s,:–-]*(?:[(“][^)”]*)?$/, '') || title, length);
 }

@@ -81,6 +81,12 @@ test('a heading after a final bar line begins one too, and a long name keeps its
   expect(second).toMatchObject({ name: 'String Quartet No. 13 in B flat, II', order: '2' });
 });
 
+test('a shortened name does not end in the word that led to its key', () => {
+  const header = titled('Streichquartett Nr. 14 in cis-Moll, Op. 131');
+  const [, second] = movementsOf([BAR + FINAL, words('II. Presto') + BAR], { header });
+  expect(second.name).toBe('Streichquartett Nr. 14, II');
+});
+
 test('a trio that counts from 1 stays with the minuet that it leads back to', () => {
   const measures = [BAR, BAR + sound({ fine: 'yes' }), [1, BAR + sound({ dacapo: 'yes' })]];
   expect(movementsOf(measures).map(({ order }) => order)).toEqual(['1 2 1 1 2']);
