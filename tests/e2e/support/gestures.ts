@@ -102,7 +102,8 @@ function rest(page, ms) {
   );
 }
 
-async function startOf(page, place) {
+/** The point where a gesture begins, once it can be touched. */
+export async function startOf(page, place) {
   // This also waits for the element to stand still, as after a sheet has slid in.
   await place.scrollIntoViewIfNeeded?.();
   const point = await pointOf(place);
