@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions, PHONE } from './tests/e2e/support/chromium';
@@ -6,7 +8,8 @@ export default defineConfig({
   testDir: 'tests/e2e',
   outputDir: process.env.E2E_OUTPUT ?? 'test-results',
   fullyParallel: true,
-  workers: 2,
+  // A test spends much of its time listening, so each core can take one.
+  workers: Math.min(availableParallelism(), 6),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -19,7 +19,7 @@ import { LibraryRow } from './LibraryRow';
 import { UnsavedWork } from './UnsavedWork';
 
 const WHEN_EMPTY = {
-  pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a pattern' },
+  pattern: { text: 'No patterns yet. Create your first grid.', action: 'Create a grid' },
   sequence: {
     text: 'No sequences yet. Type a piece, link your patterns or import a score.',
     action: 'Create a sequence',

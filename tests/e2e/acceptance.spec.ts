@@ -29,15 +29,7 @@ import {
 } from './support/editors';
 import { watch } from './support/eye';
 import { longPress, touchDrag } from './support/gestures';
-import {
-  COMMITTED,
-  expectToHear,
-  lengthOf,
-  loudest,
-  ramped,
-  repeated,
-  steady,
-} from './support/score';
+import { expectToHear, loudest, ramped, repeated, steady } from './support/score';
 import { expect, test } from './support/test';
 
 const seven = aPattern({ name: 'Seven', beats: 7, bpm: 400 });
@@ -50,7 +42,7 @@ const library = {
 test('1. New pattern', async ({ page }) => {
   await open(page, '/');
   await expect(screen(page)).toContainText('No patterns yet. Create your first grid.');
-  await button(page, 'Create a pattern').tap();
+  await button(page, 'Create a grid').tap();
   for (let count = 4; count < 7; count++) await button(page, 'Add beat').tap();
   await field(page, 'Name').fill('Seven');
   await save(page);
@@ -159,15 +151,13 @@ for (const [pointer, drag] of DRAGS) {
     const firstStep = steady(7, 140);
     await openSequence(page, [slow, five]);
 
-    // A busy machine may drop the row after step 1 has ended, which is another case: try again.
-    for (;;) {
-      await play(page);
-      const [first] = await ear.waitForOnsets(1);
-      await drag(page, [handle(page, 2), handle(page, 1)]);
-      await expect(steps(page)).toHaveText([/Five/, /Slow/]);
-      if ((await ear.now()) + COMMITTED < first.time + lengthOf(firstStep)) break;
-      await page.reload();
+    // Play begins with the row in the air, so that even a busy machine drops it within step 1.
+    async function midDrag() {
+      await button(page, 'Play').dispatchEvent('click');
+      await ear.waitForOnsets(1);
     }
+    await drag(page, [handle(page, 2), handle(page, 1)], { midDrag });
+    await expect(steps(page)).toHaveText([/Five/, /Slow/]);
 
     // Without the move, the music would end after Five.
     await expectToHear(ear, [...firstStep, ...steady(5, 360), firstStep[0]]);

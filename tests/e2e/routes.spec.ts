@@ -57,5 +57,5 @@ test('an unknown id or link gets a plain message, and a way to the Library', asy
   }
 
   await button(page, 'Open the Library').tap();
-  await expect(button(page, 'Create a pattern')).toBeVisible();
+  await expect(button(page, 'Create a grid')).toBeVisible();
 });
