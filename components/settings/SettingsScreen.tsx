@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,6 +17,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { SOUNDS, type AudibleAccent, type Sound } from '@/lib/model/beat';
 import { capitalised } from '@/lib/text/labels';
+import { version } from '@/package.json';
 
 import { Backup } from './Backup';
 import { DelaySheet } from './DelaySheet';
@@ -89,7 +89,7 @@ export function SettingsScreen(): ReactNode {
         <SectionTitle>Backup</SectionTitle>
         <Backup />
         <Text variant="caption" style={styles.about}>
-          {`Aksak ${Constants.expoConfig?.version}\nEverything stays on this device.`}
+          {`Aksak ${version}\nEverything stays on this device.`}
         </Text>
       </Form>
       <NowPlaying />
