@@ -45,10 +45,10 @@ export const stepSchema = v.object({
 });
 
 /** One bar, played once or more. */
-export interface Step extends v.InferOutput<typeof stepSchema> {
+export type Step = v.InferOutput<typeof stepSchema> & {
   /** The id of the step that this was a part of, so that playback can follow. It is not stored. */
   readonly splitFrom?: string;
-}
+};
 
 function areInOrder(marks: readonly TempoMark[]): boolean {
   return marks.every(({ at }, index) => {

@@ -130,7 +130,7 @@ test('a skip reaches the next step at the next bar line', async ({ page, ear }) 
 
 test('the speed trainer climbs to its target, and holds it', async ({ page, ear }) => {
   await openPattern(page, { beats: 1 }, { player });
-  await setAids(page, { 'Speed trainer': true, Start: 380, Target: 392, Step: 5, Every: 2 });
+  await setAids(page, { 'Speed trainer': true, Start: 380, Target: 392, 'Change by': 5, Every: 2 });
   await expect(screen(page)).toContainText('Trainer 380 → 392 BPM');
   await play(page);
 
@@ -176,7 +176,7 @@ test('bars 5–8 of a ritardando loop from 70% to 100%, and nothing stored chang
     'Speed trainer': true,
     Start: 70,
     Target: 100,
-    Step: 10,
+    'Change by': 10,
   });
   await expect(screen(page)).toContainText('Trainer 70 → 100% · Looping bars 5–8');
   await play(page);
