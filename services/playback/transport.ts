@@ -141,8 +141,9 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
 
   function change(changes: Partial<Performance>): void {
     performance = { ...performance, ...changes };
-    if (!performance.practice.speedTrainer)
+    if (!performance.practice.speedTrainer) {
       performance = { ...performance, speedTraining: undefined };
+    }
     if (run) run.scheduler.replan(performance);
     else if (pausedAt && !startingBeat()) return rest(undefined);
     publish();
@@ -215,12 +216,8 @@ export function createTransport({ clock, output, settings }: Dependencies): Tran
       if (!run) return undefined;
       const before = run.shown;
       const beat = (run.shown = run.scheduler.beatAt(time));
-      if (
-        beat.bar !== before.bar ||
-        beat.part !== before.part ||
-        (beat !== before && holdsForGo(beat))
-      )
-        publish();
+      const inNewGrid = beat.bar !== before.bar || beat.part !== before.part;
+      if (inNewGrid || (beat !== before && holdsForGo(beat))) publish();
       return beat;
     },
     async audition(sound, accent) {
