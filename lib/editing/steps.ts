@@ -27,8 +27,8 @@ export function mapSteps(
   change: (step: Step) => Step | readonly Step[],
 ): readonly Section[] {
   const changed = sections.map((section) => {
-    const steps = section.steps.flatMap((step) => change(step));
-    return areSame(steps, section.steps) ? section : { ...section, steps };
+    const steps = section.steps.map((step) => change(step));
+    return areSame(steps, section.steps) ? section : { ...section, steps: steps.flat() };
   });
   return areSame(changed, sections) ? sections : changed;
 }
