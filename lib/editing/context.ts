@@ -4,7 +4,7 @@ import { plainGrid } from '@/lib/model/grid';
 import { BEATS, DEFAULT_BPM } from '@/lib/model/limits';
 import { newPattern, type FindPattern } from '@/lib/model/pattern';
 import type { Mint } from '@/lib/model/record';
-import { lastPassOf, type Section } from '@/lib/model/sequence';
+import { lastPassOf, linkedPatternIds, type Section } from '@/lib/model/sequence';
 import { beatsIn, gridsOf, playsOn, type Step } from '@/lib/model/step';
 import { sequenceProgram, type Piece, type Program } from '@/lib/timing/program';
 
@@ -69,6 +69,7 @@ function withoutSilentLinks(
   sections: readonly Section[],
   { findPattern }: PatternLookup,
 ): readonly Section[] {
+  if ([...linkedPatternIds(sections)].every(findPattern)) return sections;
   return mapSteps(sections, (step) =>
     step.tempo === 'pattern' && !gridsOf(step, findPattern) ? [] : step,
   );

@@ -39,9 +39,10 @@ export function withStepMoved(
 
   const program = programToEdit(sequence, context);
   const portions = portionsOf(program);
-  const order = stepsOf({ sections }).flatMap(({ id }) => stepById(program, id) ?? []);
+  const order = stepsOf({ sections });
   const above = stepById(program, precedingSteps(sections, context).get(stepId) ?? '');
-  const below = order[order.findIndex(({ id }) => id === stepId) + 1];
+  const later = order.slice(order.findIndex(({ id }) => id === stepId) + 1);
+  const below = stepById(program, later.find(({ id }) => stepById(program, id))?.id ?? '');
   const edges = [
     ...(above ? [portionBeside(above, 'after', portions)] : []),
     ...(below ? [portionBeside(below, 'before', portions)] : []),

@@ -68,9 +68,11 @@ export function stepsOf({ sections }: { readonly sections: readonly Section[] })
   return sections.flatMap(({ steps }) => steps);
 }
 
+/** An edit leaves most sections as they were, so what follows from one is worked out once. */
+const linkedIn = cached(({ steps }: Section) => [...new Set(steps.flatMap(linkedIds))]);
+
 export const linkedPatternIds = cached(
-  (sections: readonly Section[]): ReadonlySet<string> =>
-    new Set(stepsOf({ sections }).flatMap(linkedIds)),
+  (sections: readonly Section[]): ReadonlySet<string> => new Set(sections.flatMap(linkedIn)),
 );
 
 export function usesPattern({ sections }: Sequence, patternId: string): boolean {
@@ -99,15 +101,19 @@ export function shortSequence(sequence: Sequence): object {
 }
 
 const storedStepLength = cached((step: Step) => `${JSON.stringify(shortStep(step))},`.length);
+const storedSectionLength = cached(
+  (section: Section) =>
+    `${JSON.stringify({ ...section, steps: [] })},`.length +
+    sum(section.steps.map(storedStepLength)),
+);
 
 /** Says why a sequence could not be saved, if it is too large. */
 export function sizeProblem(sequence: Sequence): string | undefined {
-  const steps = stepsOf(sequence);
-  if (steps.length > MAX_STEPS) return TOO_MANY_STEPS;
-  if (sequence.sections.length > MAX_STEPS) return TOO_MANY_SECTIONS;
-  const sections = sequence.sections.map((section) => ({ ...section, steps: [] }));
-  const frame = JSON.stringify({ ...sequence, name: sequenceName(sequence), sections });
-  return frame.length + sum(steps.map(storedStepLength)) > MAX_STORED_LENGTH
+  const { sections } = sequence;
+  if (sum(sections.map(({ steps }) => steps.length)) > MAX_STEPS) return TOO_MANY_STEPS;
+  if (sections.length > MAX_STEPS) return TOO_MANY_SECTIONS;
+  const frame = JSON.stringify({ ...sequence, name: sequenceName(sequence), sections: [] });
+  return frame.length + sum(sections.map(storedSectionLength)) > MAX_STORED_LENGTH
     ? TOO_LARGE
     : undefined;
 }

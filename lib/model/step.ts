@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { isComplete, isNonEmpty, mapEach, type NonEmpty } from '@/lib/lists';
-import { sum } from '@/lib/numbers';
 
 import { shortGridSchema, type Grid } from './grid';
 import { BAR_NUMBER, MAX_STEPS, PASSES, REPEATS } from './limits';
@@ -87,7 +86,7 @@ export function gridsOf(
 }
 
 export function beatsIn(grids: readonly Grid[]): number {
-  return sum(grids.map(({ beats }) => beats.length));
+  return grids.reduce((total, { beats }) => total + beats.length, 0);
 }
 
 export function playsOn({ onPasses }: Pick<Step, 'onPasses'>, pass: number): boolean {

@@ -51,7 +51,7 @@ export function sequenceProgram(
 }
 
 function compile({ sections, loop, carryTempo }: Piece, findPattern: FindPattern): Program {
-  const barOf = cached((step: Step) => heardGrids(step, findPattern));
+  const barOf = (step: Step): Bars['grids'] | undefined => heardGrids(step, findPattern);
   const tempos = tempoMapOf(sections, barOf, carryTempo);
   const steps: ProgramStep[] = [];
   let [stepCount, barCount, nextBar] = [0, 0, 1];
