@@ -65,13 +65,17 @@ export function aidsLabel(practice: Practice, program: Program): string {
   return joinedByDots(
     speedTrainer ? trainerLabel(speedTrainer) : speed !== 100 && `Speed ${speed}%`,
     start && `From ${barLabel(numberOfBar(program, start)).toLowerCase()}`,
-    range && `Looping bars ${numberOf(range.from)}–${numberOf(range.to)}`,
+    range && loopLabel(numberOf(range.from), numberOf(range.to)),
     gapTrainer && `${gapTrainer.heardBars} heard, ${gapTrainer.silentBars} silent`,
     clickOn !== undefined && clickOnLabel(clickOn),
     ...Object.entries(layersMuted ?? {}).map(
       ([index, muted]) => `Layer ${Number(index) + 1} ${muted ? 'muted' : 'unmuted'}`,
     ),
   );
+}
+
+function loopLabel(from: string, to: string): string {
+  return from === to ? `Looping bar ${from}` : `Looping bars ${from}–${to}`;
 }
 
 function clickOnLabel(clickOn: ClickOn): string {

@@ -30,6 +30,12 @@ describe('of a loop and a start outside it, the last choice wins and is named', 
   });
 });
 
+test('a loop of one bar is named by that bar', () => {
+  const player = opened(sixteenBars());
+  player.loopBars(11, 11);
+  expect(labelOf(player)).toBe('Looping bar 11');
+});
+
 test('steps that change places within a loop stay in it', async () => {
   const player = opened(lettered('ABCDE'));
   player.loopBars(2, 4);
