@@ -43,3 +43,14 @@ export function lastIndexWhere<T>(list: readonly T[], test: (item: T) => boolean
   }
   return low - 1;
 }
+
+export function areSame<T>(
+  ones: readonly T[],
+  others: readonly T[],
+  isSame: (one: T, other: T) => boolean = Object.is,
+): boolean {
+  if (ones.length !== others.length) return false;
+  return (
+    ones === others || ones.every((one, at) => one === others[at] || isSame(one, others[at] as T))
+  );
+}

@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 
 import { useServices } from '@/components/hooks/services';
 import { FIELD } from '@/components/hooks/useShortcuts';
-import { hasCue } from '@/lib/timing/program';
-import { isSounding } from '@/services/playback/playbackState';
+import { isCued, isSounding } from '@/services/playback/playbackState';
 
 /** What pedals send. */
 const GO_KEYS = ['Enter', 'PageDown', 'ArrowRight'];
@@ -21,8 +20,7 @@ export function useGoKeys(): void {
 
     function onKeyDown(event: KeyboardEvent): void {
       const playback = transport.state.getState();
-      const cued = isSounding(playback) && (playback.cue !== undefined || hasCue(playback.program));
-      if (!cued || !isGo(event)) return;
+      if (!isSounding(playback) || !isCued(playback) || !isGo(event)) return;
       event.preventDefault();
       event.stopPropagation();
       if (!event.repeat) transport.go();

@@ -1,3 +1,4 @@
+import { areSame } from '@/lib/lists';
 import type { Section, Sequence } from '@/lib/model/sequence';
 import { marksOf, type Step } from '@/lib/model/step';
 import type { TempoMark } from '@/lib/model/tempo';
@@ -49,8 +50,4 @@ export function withStep(
 export function withMarks(step: Step, marks: readonly TempoMark[]): Step {
   if (areSame(marks, marksOf(step))) return step;
   return { ...step, tempo: marks.length > 0 ? marks : undefined };
-}
-
-function areSame<T>(one: readonly T[], other: readonly T[]): boolean {
-  return one.length === other.length && one.every((item, index) => item === other[index]);
 }

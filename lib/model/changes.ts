@@ -1,4 +1,5 @@
 import { isEqual } from '@/lib/equality';
+import { areSame } from '@/lib/lists';
 
 import { signatureOf } from './grid';
 import type { Pattern } from './pattern';
@@ -22,17 +23,6 @@ function isSameSection(one: Section, other: Section): boolean {
   return (
     isEqual({ ...one, steps: [] }, { ...other, steps: [] }) &&
     areSame(one.steps, other.steps, isEqual)
-  );
-}
-
-function areSame<T>(
-  ones: readonly T[],
-  others: readonly T[],
-  isSame: (one: T, other: T) => boolean,
-): boolean {
-  if (ones.length !== others.length) return false;
-  return (
-    ones === others || ones.every((one, at) => one === others[at] || isSame(one, others[at] as T))
   );
 }
 

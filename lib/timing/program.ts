@@ -8,7 +8,7 @@ import { beatsIn, gridsOf, type Step } from '@/lib/model/step';
 
 import { indexed, itemOf, mapItems, type List } from './order';
 import { haveSameBar, haveSameTempo, isSameMusic, type ProgramStep } from './programStep';
-import { pulsesTo, type Bars } from './tempo';
+import { isSteady, pulsesTo, type Bars } from './tempo';
 import { arePatterns, tempoMapOf } from './tempoMap';
 
 /** All of a sequence that can be heard. */
@@ -119,7 +119,7 @@ export function stepById({ steps }: Program, id: string): ProgramStep | undefine
 }
 
 export const hasTempoCurve = cached(({ steps }: Program): boolean =>
-  steps.items.some(({ spans }) => spans.some(({ stretch: { ramp } }) => ramp.from !== ramp.to)),
+  steps.items.some(({ spans }) => spans.some(({ stretch }) => !isSteady(stretch))),
 );
 
 /** Whether anything in the piece waits for Go. */

@@ -1,12 +1,12 @@
 import { stringify } from 'safe-stable-stringify';
 
 import { cached } from '@/lib/cached';
-import { mapEach } from '@/lib/lists';
+import { areSame, mapEach } from '@/lib/lists';
 import type { Grid } from '@/lib/model/grid';
 import type { Pattern } from '@/lib/model/pattern';
 import type { Step } from '@/lib/model/step';
 
-import { patternSpans, type Bars, type Span } from './tempo';
+import { isSteady, patternSpans, type Bars, type Span } from './tempo';
 import { arePatterns, type StepTempo } from './tempoMap';
 import type { Bpm } from './units';
 
@@ -55,16 +55,12 @@ export function isSameMusic(one: Grid | undefined, other: Grid | undefined): boo
 
 export function haveSameBar(one: Bars, other: Bars): boolean {
   return (
-    one.atPatternTempo === other.atPatternTempo &&
-    one.grids.length === other.grids.length &&
-    one.grids.every((grid, part) => isSameMusic(grid, other.grids[part]))
+    one.atPatternTempo === other.atPatternTempo && areSame(one.grids, other.grids, isSameMusic)
   );
 }
 
-export function haveSameTempo({ spans: one }: Bars, { spans: other }: Bars): boolean {
-  return (
-    one.length === other.length && one.every((span, at) => isSameSpan(span, other[at] ?? span))
-  );
+export function haveSameTempo(one: Bars, other: Bars): boolean {
+  return areSame(one.spans, other.spans, isSameSpan);
 }
 
 function isSameSpan(one: Span, other: Span): boolean {
@@ -72,7 +68,7 @@ function isSameSpan(one: Span, other: Span): boolean {
   if (one.beat !== other.beat || a.pulse !== b.pulse) return false;
   if (a.ramp.from !== b.ramp.from || a.ramp.to !== b.ramp.to) return false;
   return (
-    a.ramp.from === a.ramp.to ||
+    isSteady(a) ||
     (one.pulsesBefore === other.pulsesBefore &&
       a.pulses === b.pulses &&
       a.ramp.curve.curveType === b.ramp.curve.curveType &&

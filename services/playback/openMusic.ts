@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { patternName } from '@/lib/model/pattern';
+import { nameOf } from '@/lib/model/library';
 import { isSameRecord, type RecordRef } from '@/lib/model/record';
-import { sequenceName } from '@/lib/model/sequence';
 import { hasBar, rangeAfterEdit } from '@/lib/timing/barNumbers';
 import { AS_WRITTEN, type Practice } from '@/lib/timing/practice';
 import { EMPTY_PROGRAM, soundAlike, type Program } from '@/lib/timing/program';
@@ -46,9 +45,8 @@ export function createOpenMusic({
   const aidsLeftOn = new Map<string, Practice>();
 
   function titleOf({ kind, id }: RecordRef): string {
-    const pattern = kind === 'pattern' && drafts.pattern.find(id);
-    const sequence = drafts.sequence.find(id);
-    return pattern ? patternName(pattern) : sequence ? sequenceName(sequence) : '';
+    const record = drafts[kind].find(id);
+    return record ? nameOf(record) : '';
   }
 
   /** `before` is the program that the aids were set for. */

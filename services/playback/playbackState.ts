@@ -10,7 +10,7 @@ import { skipFrom } from '@/lib/timing/cursor';
 import { hasGo, waitsForGo } from '@/lib/timing/pass';
 import { positionOf, type Position } from '@/lib/timing/position';
 import type { Plan, Practice } from '@/lib/timing/practice';
-import type { Program } from '@/lib/timing/program';
+import { hasCue, type Program } from '@/lib/timing/program';
 import type { Seconds } from '@/lib/timing/units';
 
 import type { Scheduler } from './scheduler';
@@ -46,6 +46,11 @@ export function isSounding({ status }: PlaybackState): boolean {
 /** Sounding, or about to. */
 export function isRunning(state: PlaybackState): boolean {
   return state.status === 'starting' || isSounding(state);
+}
+
+/** Whether a pedal or a headset's Next means Go, and so cannot skip. */
+export function isCued({ cue, program }: PlaybackState): boolean {
+  return cue !== undefined || hasCue(program);
 }
 
 export function cueAt(beat: BarBeat, plan: Plan): PlaybackState['cue'] {

@@ -8,7 +8,7 @@ import {
   type BarRef,
 } from '@/lib/timing/barNumbers';
 import { AS_WRITTEN, type Practice } from '@/lib/timing/practice';
-import { hasCue, isLonePattern } from '@/lib/timing/program';
+import { isLonePattern } from '@/lib/timing/program';
 import { isSteady, tempoOn } from '@/lib/timing/tempo';
 import {
   FIRST_GAP_TRAINER,
@@ -18,6 +18,7 @@ import {
 } from '@/lib/timing/trainers';
 
 import { isQuickClick } from './quickClick';
+import { isCued } from './playbackState';
 import type { Transport } from './transport';
 
 export interface PracticeAids {
@@ -137,8 +138,7 @@ export function createPracticeAids(transport: Transport): PracticeAids {
       change({ layersMuted: asWritten ? others : { ...others, [index]: muted } });
     },
     goOrSkip() {
-      const { program, cue } = getState();
-      if (cue || hasCue(program)) transport.go();
+      if (isCued(getState())) transport.go();
       else nextStep();
     },
     nextStep,

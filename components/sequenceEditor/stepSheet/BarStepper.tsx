@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { StepperRow } from '@/components/ui/StepperRow';
+import { barsOf } from '@/lib/editing/points';
 import { compareBars, numberOfBar, type BarRef } from '@/lib/timing/barNumbers';
 import { stepById, type Program } from '@/lib/timing/program';
+import type { ProgramStep } from '@/lib/timing/programStep';
 
 interface Props {
   readonly label: string;
@@ -34,4 +36,14 @@ export function BarStepper({ label, hint, program, bars, value, onChange }: Prop
   }
 
   return <StepperRow label={label} hint={hint} value={current} limits={limits} onChange={choose} />;
+}
+
+interface OneBarProps extends Pick<Props, 'program' | 'value' | 'onChange'> {
+  readonly step: ProgramStep;
+}
+
+/** Picks one bar out of a step that repeats. */
+export function OneBarStepper({ step, ...props }: OneBarProps): ReactNode {
+  if (step.repeats === 1) return null;
+  return <BarStepper label="Bar" hint="To change one bar alone" bars={barsOf(step)} {...props} />;
 }

@@ -7,12 +7,11 @@ import { SPACE } from '@/components/theme/tokens';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 import { retypedAs } from '@/lib/editing/bars';
-import { barsOf } from '@/lib/editing/points';
 import { signatureOf, type Grid } from '@/lib/model/grid';
 import { isLink } from '@/lib/model/step';
 import { metreText, readBar } from '@/lib/notation/metre';
 
-import { BarStepper } from './BarStepper';
+import { OneBarStepper } from './BarStepper';
 import type { PageProps } from './pages';
 import { scopeName, scopesOf, targetOf, type Scope } from './scopes';
 
@@ -70,16 +69,12 @@ export function MetrePage({ edits, onPage, ...props }: PageProps): ReactNode {
           onChange={(scope) => apply({ ...entry, scope })}
         />
       )}
-      {step.repeats > 1 && (
-        <BarStepper
-          label="Bar"
-          hint="To change one bar alone"
-          program={program}
-          bars={barsOf(step)}
-          value={{ stepId: step.id, repeat: entry.repeat }}
-          onChange={({ repeat }) => apply({ ...entry, scope: 'bar', repeat })}
-        />
-      )}
+      <OneBarStepper
+        step={step}
+        program={program}
+        value={{ stepId: step.id, repeat: entry.repeat }}
+        onChange={({ repeat }) => apply({ ...entry, scope: 'bar', repeat })}
+      />
     </>
   );
 }

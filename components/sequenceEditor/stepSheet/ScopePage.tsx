@@ -6,7 +6,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { equalSteps } from '@/lib/editing/bars';
-import { barsOf, pointIn } from '@/lib/editing/points';
+import { pointIn } from '@/lib/editing/points';
 import { patternName, type Pattern } from '@/lib/model/pattern';
 import { usesPattern } from '@/lib/model/sequence';
 import { sum } from '@/lib/numbers';
@@ -14,7 +14,7 @@ import { capitalised, counted } from '@/lib/text/labels';
 import { firstBarOf } from '@/lib/timing/barNumbers';
 import { isPattern } from '@/lib/timing/tempo';
 
-import { BarStepper } from './BarStepper';
+import { OneBarStepper } from './BarStepper';
 import { barsLabel, pointLabel } from './labels';
 import { gridPageOf, type PageProps } from './pages';
 import { scopeName, scopesOf, targetOf, type Scope } from './scopes';
@@ -46,16 +46,7 @@ export function ScopePage(props: PageProps): ReactNode {
           ? 'Or leave the pattern as it is, and change'
           : 'Which bars should change?'}
       </SectionTitle>
-      {step.repeats > 1 && (
-        <BarStepper
-          label="Bar"
-          hint="To change one bar alone"
-          program={program}
-          bars={barsOf(step)}
-          value={bar}
-          onChange={setBar}
-        />
-      )}
+      <OneBarStepper step={step} program={program} value={bar} onChange={setBar} />
       {scopesOf(sequence, written).map((scope) => (
         <LinkRow
           key={scope}
