@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
-import { DeviceEventEmitter, StyleSheet } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { Providers } from '@/components/shell/Providers';
@@ -247,4 +247,41 @@ test('the code for scores waits for the first import, which opens its sequence',
   await press('Add 1 sequence');
   expect(await screen.findByDisplayValue('Horo')).toBeOnTheScreen();
   expect(mockScoreCodeEvaluated).toHaveBeenCalled();
+});
+
+describe('a notice', () => {
+  const failure = { tone: 'error', message: "Couldn't save", topic: 'saving' };
+  const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
+
+  test('gets its whole time, although the one before runs out just as it appears', async () => {
+    const { notices } = await launch('/settings');
+    await act(() => notices.post({ tone: 'done', message: 'Saved' }));
+    await wait(1199);
+    jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibility')
+      .mockImplementationOnce(() => jest.advanceTimersByTime(1));
+    await act(() => notices.post(failure));
+    await wait(5900);
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+    await wait(200);
+    expect(screen.queryByText("Couldn't save")).toBeNull();
+  });
+
+  test('stays when the sheet that it came on closes', async () => {
+    const { notices } = await launch(`/sequence/${piece.id}`);
+    await press(/Add step/);
+    await act(() => notices.post(failure));
+    await press('Done');
+    await wait(500);
+    expect(screen.queryByText('Done')).toBeNull();
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
+  test('is withdrawn from behind a sheet', async () => {
+    const { notices } = await launch(`/sequence/${piece.id}`);
+    await act(() => notices.post(failure));
+    await press(/Add step/);
+    await act(() => notices.withdraw('saving'));
+    expect(screen.queryByText("Couldn't save", { includeHiddenElements: true })).toBeNull();
+  });
 });

@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { useServices } from '@/components/hooks/services';
 import type { Notice } from '@/services/notices';
 import type { Unsubscribe } from '@/services/ports';
 
-import { ToastHost } from './ToastHost';
+import { showToast, ToastHost } from './ToastHost';
 
 const BRIEFLY_MS = 1200;
 const TO_READ_MS = 6000;
@@ -36,20 +35,21 @@ export function Notices(): ReactNode {
     return notices.showWith(show, hide);
   }, [notices, onScreen]);
 
-  // Shown after the render, or a sheet that closes at the same time would take the toast with it.
+  // Shown after the render, or a sheet that opens at the same time would cover the toast.
   useEffect(() => {
     seen.current = true;
     const last = toast.at(-1);
-    if (!last) return Toast.hide();
+    if (!last) return undefined;
     const message = [...new Set(toast.map((notice) => notice.message))].join('\n');
-    Toast.show({
-      type: 'notice',
-      props: { ...last, message },
-      position: last.action ? 'bottom' : 'top',
-      visibilityTime: last.tone === 'done' && !last.action ? BRIEFLY_MS : TO_READ_MS,
-      onHide: () => setToast((shown) => (shown === toast ? [] : shown)),
-    });
+    const dismiss = (): void => setToast((shown) => (shown === toast ? [] : shown));
+    const hide = showToast({ ...last, message, dismiss });
     AccessibilityInfo.announceForAccessibility(message);
+    const isBrief = toast.every(({ tone, action }) => tone === 'done' && !action);
+    const timer = setTimeout(dismiss, isBrief ? BRIEFLY_MS : TO_READ_MS);
+    return () => {
+      clearTimeout(timer);
+      hide();
+    };
   }, [toast]);
 
   return <ToastHost />;

@@ -3,6 +3,7 @@ import { button, enter, field, open, sheet, toggle } from './support/app';
 import {
   answer,
   beat,
+  expectBriefNotice,
   notice,
   openPattern,
   openPiece,
@@ -113,8 +114,7 @@ test('Save and Back both tell of a passage that is not added yet', async ({ page
   await button(page, 'Continue Piece').tap();
   await button(page, 'Type a passage').tap();
   await button(page, 'Add 2 bars').tap();
-  await button(page, 'Save').tap();
-  await expect(notice(page, /^Saved$/)).toBeVisible();
+  await expectBriefNotice(page, 'Saved', () => button(page, 'Save').tap());
 });
 
 test('Undo and Redo work by button and by key, across Save', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { aPattern, aSequence, aLink } from '../builders';
 import { button, field, open, sheet, tab } from './support/app';
 import { controlsOf, measure } from './support/controls';
+import { expectBriefNotice } from './support/editors';
 import { longPress, mouseDrag, touchDrag } from './support/gestures';
 import { numbered, row, rowAction, swipe } from './support/libraryActions';
 import { readRawStorage, readStorage } from './support/storage';
@@ -100,8 +101,7 @@ test('a long list keeps its place, draws few rows while hidden, and shows what w
   await search(page).fill('12 grid');
   await row(page, 'Grid 112').tap();
   await field(page, 'Name').fill('Waltz');
-  await button(page, 'Save').tap();
-  await expect(page.getByRole('alert')).toHaveText('Saved');
+  await expectBriefNotice(page, 'Saved', () => button(page, 'Save').tap());
   await button(page, 'Back').tap();
   await expect(row(page, 'Waltz')).toBeInViewport();
   await expect(search(page)).toHaveValue('');

@@ -1,7 +1,16 @@
 import { aLink, aMark, aPattern, aSequence, aStep } from '../builders';
 
 import { button, closeSheet, enter, field, open, option, sheet, toggle } from './support/app';
-import { notice, openPiece, openStep, play, row, steps, typePassage } from './support/editors';
+import {
+  expectBriefNotice,
+  notice,
+  openPiece,
+  openStep,
+  play,
+  row,
+  steps,
+  typePassage,
+} from './support/editors';
 import { expectToHearOnly, ramped, steady } from './support/score';
 import { expect, test } from './support/test';
 
@@ -141,8 +150,9 @@ test('a link becomes the step’s own, which can be saved as a pattern', async (
   await row(page, 'This step only').tap();
   await button(page, 'Add beat').tap();
   await row(page, 'Save as a pattern').tap();
-  await enter(page, 'Pattern name', 'Four');
-  await expect(notice(page, '“Four” is in the Library')).toBeVisible();
+  await expectBriefNotice(page, '“Four” is in the Library', () =>
+    enter(page, 'Pattern name', 'Four'),
+  );
   await back(page);
   await button(page, 'Insert after').tap();
   await row(page, 'A saved pattern').tap();

@@ -22,6 +22,19 @@ export const play = (page) => button(page, 'Play').tap();
 export const openStep = (page, number) => step(page, number).tap();
 export const answer = (page, choice) => button(sheet(page, 'Unsaved changes'), choice).tap();
 
+/** Watches from within the page, since a brief notice can come and go between two polls. */
+export async function expectBriefNotice(page, text, act) {
+  const said = await page.evaluateHandle(() => {
+    const texts = [];
+    const note = () => texts.push(document.querySelector('[role=alert]')?.textContent);
+    const changes = { childList: true, characterData: true, subtree: true };
+    new MutationObserver(note).observe(document.body, changes);
+    return texts;
+  });
+  await act();
+  await expect.poll(() => said.jsonValue()).toContain(text);
+}
+
 export async function save(page) {
   await button(page, 'Save').tap();
   await expect.poll(() => page.evaluate(isStored)).toBe(true);
