@@ -108,8 +108,8 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
     now: () => output?.now() ?? stoppedAt,
     playAt: (voice, time, gain) => void queued.push({ voice, time, gain }),
     flush() {
-      track?.add(queued);
-      queued = [];
+      const clicks = queued.splice(0);
+      return !track || track.add(clicks);
     },
     revokeFrom(time) {
       // Check for a stall now: the edits of a drag would overfill a stalled engine's queue and hang it.

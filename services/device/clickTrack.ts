@@ -25,7 +25,8 @@ interface Chunk {
 
 /** The clicks that an output has been handed. */
 export interface ClickTrack {
-  add(clicks: readonly TimedClick[]): void;
+  /** False if any came too late to be played. */
+  add(clicks: readonly TimedClick[]): boolean;
   revokeFrom(time: Seconds): void;
   silence(): void;
   /** When the last click will have rung out. */
@@ -44,11 +45,12 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
     return playing !== undefined;
   }
 
-  /** If the clock overtakes the mixing, the next try allows it more time. */
-  function playDue(strokes: readonly Stroke[], allowance = 0): void {
+  /** False if any was overdue. If the clock overtakes the mixing, the next try allows it more time. */
+  function playDue(strokes: readonly Stroke[], allowance = 0): boolean {
     const earliest = output.nextFrame() + allowance;
     const due = strokes.filter((stroke) => stroke.start >= earliest);
-    if (due[0] && !play(due, due[0].start, endOf(due))) playDue(due, 3 * allowance + QUANTUM);
+    if (!due[0] || play(due, due[0].start, endOf(due))) return due.length === strokes.length;
+    return playDue(strokes, 3 * allowance + QUANTUM);
   }
 
   /** Stops the chunk at its first revoked click. A new one takes over the tails that ring on. */
@@ -79,12 +81,13 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
 
   return {
     add(clicks) {
-      if (!clicks[0]) return;
+      if (!clicks[0]) return true;
       const now = output.nextFrame();
       chunks = chunks.filter((chunk) => chunk.to > now);
       const earlier = strokesRingingAt(Math.floor(clicks[0].time * sampleRate));
       const strokes = strike(clicks, [...earlier], instrument);
-      for (const run of runsWithin(CHUNK_SECONDS, strokes)) playDue(run);
+      const inTime = runsWithin(CHUNK_SECONDS, strokes).map((run) => playDue(run));
+      return inTime.every(Boolean);
     },
     revokeFrom(time) {
       for (const chunk of chunks.splice(0)) keepBefore(time, chunk);

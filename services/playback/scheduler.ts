@@ -61,8 +61,7 @@ export function startScheduler(
     timeline = [last];
     runEnds = false;
     handedOver = start;
-    handOver(start + COMMITTED);
-    if (clock.now() < start) return refill();
+    if (handOver(start + COMMITTED)) return refill();
     // The first click missed its moment. Starting later is better than starting without it.
     clock.silence();
     begin(lead * 2);
@@ -76,7 +75,8 @@ export function startScheduler(
     }
   }
 
-  function handOver(until: number): void {
+  /** False if a click was overdue. */
+  function handOver(until: number): boolean {
     planThrough(until);
     for (const beat of timeline) {
       if (beat.end <= handedOver) continue;
@@ -86,8 +86,8 @@ export function startScheduler(
           clock.playAt(click.voice, time, click.gain);
       }
     }
-    clock.flush();
     handedOver = Math.max(handedOver, until);
+    return clock.flush();
   }
 
   function refill(reserve = RESERVE, wait = REFILL_EVERY): void {

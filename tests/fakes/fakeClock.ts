@@ -25,8 +25,10 @@ export function fakeClock({ startsAt = 0 } = {}) {
       queued.push({ voice, time, gain });
     },
     flush() {
-      pending = pending.concat(queued.filter((click) => click.time >= now));
-      queued = [];
+      const clicks = queued.splice(0);
+      const due = clicks.filter((click) => click.time >= now);
+      pending = pending.concat(due);
+      return due.length === clicks.length;
     },
     revokeFrom(time) {
       pending = pending.filter((click) => click.time < time);

@@ -85,12 +85,25 @@ describe('a frozen JavaScript thread', () => {
     const { flush } = clock;
     jest.spyOn(clock, 'flush').mockImplementationOnce(() => {
       clock.freeze(0.05);
-      flush();
+      return flush();
     });
     const player = await playing(aPattern({ subdivisions: 8 }), { clock });
     player.advance(0.2);
     expect(player.voices()).toEqual(['highStrong', 'click', 'click']);
     expect(player.gaps()).toEqual([0.0625, 0.0625]);
+  });
+
+  test('does not start again once the first click is with the output', async () => {
+    const clock = fakeClock();
+    const { flush } = clock;
+    jest.spyOn(clock, 'flush').mockImplementationOnce(() => {
+      const inTime = flush();
+      clock.freeze(0.05);
+      return inTime;
+    });
+    const player = await playing(aPattern(), { clock });
+    player.advance(1.2);
+    expect(player.gaps()).toEqual([0.5, 0.5]);
   });
 });
 
