@@ -242,7 +242,9 @@ function top(plan: Plan, visit: number): Cursor | undefined {
   if (practice.range) return jump(program, practice.range.from, visit);
   for (const section of program.sections.items) {
     const entry = entryFrom(firstPass(section, visit), section, plan);
-    if (entry) return jump(program, { stepId: entry.step.id, repeat: 0 }, visit);
+    const first = entry && jump(program, { stepId: entry.step.id, repeat: 0 }, visit);
+    // A step above it that plays only on later passes has no tempo to hand on yet.
+    if (first) return { ...first, step: asPlayed(first.step, first.pass.number, undefined) };
   }
   return undefined;
 }

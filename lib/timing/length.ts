@@ -7,11 +7,16 @@ import { lengthFactor } from './events';
 import { firstPass, endingNumber } from './pass';
 import type { Program, ProgramSection } from './program';
 import { asPlayed, haveSameBar, haveSameTempo, type ProgramStep } from './programStep';
-import { isSteady, writtenLength } from './tempo';
-import { seconds, type Seconds } from './units';
+import { closingTempo, isSteady, writtenLength } from './tempo';
+import { seconds, type Bpm, type Seconds } from './units';
 
-/** In a piece longer than this, which lasts hours, a ramp is estimated from its middle bar. */
+/** In a piece longer than this, which lasts hours, ramps and carry are estimated. */
 const MOST_BARS_TIMED = 10_000;
+
+interface Playing {
+  readonly step: ProgramStep;
+  readonly passes: readonly number[];
+}
 
 const lastTimed = new WeakMap<Step, { step: ProgramStep; repeat: number; duration: Seconds }>();
 
@@ -37,13 +42,17 @@ function sumOfBeats(step: ProgramStep, repeat: number): Seconds {
 }
 
 /** One run of a sequence as written, if nothing had to wait for Go. */
-export const pieceDuration = cached(({ sections }: Program): Seconds => {
-  const playings = sections.items.flatMap(playingsIn);
-  const bars = sum(playings.map(({ step, passes }) => step.repeats * passes.length));
+export const pieceDuration = cached(({ sections, steps, written }: Program): Seconds => {
+  const asWritten = sections.items.flatMap(playingsIn);
+  const bars = sum(asWritten.map(({ step, passes }) => step.repeats * passes.length));
+  const isExact = bars <= MOST_BARS_TIMED;
+  const carryVaries = written.carryTempo && steps.items.some((step) => step.written.onPasses);
+  const playings = isExact && carryVaries ? carriedPlayings(sections.items) : asWritten;
 
   function total(count: number, alike: boolean, lengthOf: (index: number) => number): number {
-    const exact = !alike && bars <= MOST_BARS_TIMED;
-    return exact ? sum(times(count, lengthOf)) : count * lengthOf(Math.floor(count / 2));
+    return isExact && !alike
+      ? sum(times(count, lengthOf))
+      : count * lengthOf(Math.floor(count / 2));
   }
 
   const lengths = playings.map(({ step, passes }) =>
@@ -57,16 +66,35 @@ export const pieceDuration = cached(({ sections }: Program): Seconds => {
   return seconds(sum(lengths));
 });
 
-function playingsIn(section: ProgramSection): { step: ProgramStep; passes: readonly number[] }[] {
-  const { steps, plays } = section;
+function passesOf(section: ProgramSection): number[] {
   const pass = { ...firstPass(section, 0), leaving: true };
-  const every = times(plays === 'cue' ? 1 : plays, (index) =>
+  return times(section.plays === 'cue' ? 1 : section.plays, (index) =>
     endingNumber({ ...pass, number: index + 1 }, section),
   );
-  return steps.items.map((step) => ({
+}
+
+function playingsIn(section: ProgramSection): Playing[] {
+  const every = passesOf(section);
+  return section.steps.items.map((step) => ({
     step,
     passes: step.written.onPasses ? every.filter((number) => playsOn(step.written, number)) : every,
   }));
+}
+
+/** Carry goes by what was heard, so with endings a link can differ from pass to pass. */
+function carriedPlayings(sections: readonly ProgramSection[]): Playing[] {
+  let reached: Bpm | undefined;
+  return sections.flatMap((section) => {
+    const opening = reached;
+    return passesOf(section).flatMap((pass) => {
+      const due = section.steps.items.filter((step) => playsOn(step.written, pass));
+      return due.map((listed, index) => {
+        const step = asPlayed(listed, pass, index === 0 ? opening : reached);
+        reached = closingTempo(step).bpm;
+        return { step, passes: [pass] };
+      });
+    });
+  });
 }
 
 function repeatsAlike({ atPatternTempo, spans }: ProgramStep): boolean {

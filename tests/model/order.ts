@@ -67,7 +67,7 @@ export function topBar(music) {
   const first = sectionsOf(music)
     .map((section) => opening(music, section, firstPass(section)))
     .find(Boolean);
-  return first && arriveAt(music, { stepId: first.stepId, repeat: 0 });
+  return first && { ...arriveAt(music, { stepId: first.stepId, repeat: 0 }), carried: undefined };
 }
 
 /** The next repeat, or else the first bar of the next step. */

@@ -1,7 +1,13 @@
+import * as fc from 'fast-check';
+
+import { firstBar } from '@/lib/timing/bar';
 import { barNumbered, numberOfBar } from '@/lib/timing/barNumbers';
+import { beatAfter, downbeatOf, timeBeat } from '@/lib/timing/beat';
 import { pieceDuration } from '@/lib/timing/length';
+import { AS_WRITTEN } from '@/lib/timing/practice';
 import { sequenceProgram } from '@/lib/timing/program';
 import { closingTempo, openingTempo } from '@/lib/timing/tempo';
+import { anyRecords } from '@/tests/arbitraries';
 import { aBeat, aGrid, aLink, aMark, aPattern, aSection, aSequence, aStep } from '@/tests/builders';
 
 const accelerando = aPattern({ ramp: [60, 100] });
@@ -86,5 +92,43 @@ describe("a piece's length", () => {
     const step = aStep('2/4', { tempo: [aMark({ start: 60, pulse: '1/4', to: 120 })] });
     const length = pieceDuration(programOf([aSection([step], { plays: 2 })]));
     expect(length).toBeCloseTo(60 / 60 + 60 / 75 + 60 / 90 + 60 / 105, 9);
+  });
+
+  test('follows a carry from a step that plays on some passes only', () => {
+    const steps = [aStep('1/4', at60), aLink(accelerando, { onPasses: [1] }), aLink(accelerando)];
+    const program = programOf([aSection(steps, { plays: 2 })], { carryTempo: true });
+    const [from60, from100] = [60, 100].map(
+      (start) => 60 / start + 60 / (start + 10) + 60 / (start + 20) + 60 / (start + 30),
+    );
+    expect(pieceDuration(program)).toBeCloseTo(1 + from60 + from100 + (1 + from60), 9);
+  });
+
+  test('is how long any piece plays', () => {
+    const few = (count) => (count % 3) + 1;
+    const shortened = ({ plays, steps, id }) => ({
+      id,
+      plays: plays === 'cue' ? 1 : few(plays),
+      steps: steps.map((step) => ({
+        ...step,
+        repeats: few(step.repeats),
+        onPasses:
+          step.repeats % 2 ? step.onPasses && [...new Set(step.onPasses.map(few))] : undefined,
+      })),
+    });
+    fc.assert(
+      fc.property(anyRecords, (records) => {
+        const { sections, carryTempo } = records.at(-1);
+        const piece = { sections: sections.map(shortened), carryTempo, loop: false };
+        const program = sequenceProgram(piece, (id) => records.find((one) => one.id === id));
+        const performance = { program, practice: AS_WRITTEN, soundByAccent: {} };
+        const first = downbeatOf(firstBar(performance));
+        let end = 0;
+        for (let beat = first && timeBeat(first, 0, performance); beat;) {
+          end = beat.end;
+          beat = beatAfter(beat, performance);
+        }
+        expect(pieceDuration(program)).toBeCloseTo(end, 6);
+      }),
+    );
   });
 });

@@ -34,6 +34,12 @@ describe('carry tempo', () => {
     expect((await temposOf(carried([flat(start), step, flat(90)]))).slice(2)).toEqual(tempos);
   });
 
+  test('takes nothing at Play from a step that waits for a later pass', async () => {
+    const music = carried([[flat(60), { onPasses: [2] }], flat(80)]);
+    music.sequences[0].sections[0].plays = 2;
+    expect(await temposOf(music)).toEqual([80, 80, 60, 60, 60, 60]);
+  });
+
   test("returns to the top step's own tempo at each pass", async () => {
     const player = await playing(carried([ramp(120, 160), ramp(120, 160)], { loop: true }));
     player.advance(3);
