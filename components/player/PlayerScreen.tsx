@@ -76,7 +76,7 @@ function Player({ subject }: { readonly subject: RecordRef }): ReactNode {
           </View>
           <View style={landscape ? styles.right : styles.fill}>
             <Form contentContainerStyle={styles.panel}>
-              <Readout onTempo={() => setSheet('tempo')} />
+              <Readout onBar={() => setSheet('goTo')} onTempo={() => setSheet('tempo')} />
               <Remarks />
               <LiveCurve />
               {landscape ? <View style={styles.fill} /> : music}

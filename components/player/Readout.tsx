@@ -3,9 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLandscape } from '@/components/hooks/room';
 import { usePlayback } from '@/components/hooks/services';
-import { SPACE } from '@/components/theme/tokens';
+import { SPACE, TOUCH } from '@/components/theme/tokens';
 import { aidsText, statusText } from '@/components/transport/status';
 import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
 import { clamp } from '@/lib/numbers';
 import { feelLabel, groupingLabel, metreLabel } from '@/lib/text/gridLabels';
 import { counterLabel, nextLabel, placeLabel } from '@/lib/text/playbackLabels';
@@ -14,8 +15,13 @@ import { isLonePattern } from '@/lib/timing/program';
 
 import { LiveTempo } from './LiveTempo';
 
+interface Props {
+  readonly onBar: () => void;
+  readonly onTempo: () => void;
+}
+
 /** Where the music is and how fast it goes, to be read from a music stand. */
-export function Readout({ onTempo }: { readonly onTempo: () => void }): ReactNode {
+export function Readout({ onBar, onTempo }: Props): ReactNode {
   const { position, nextStep, program } = usePlayback((state) => state);
   const { width, height } = useWindowDimensions();
   const across = useIsLandscape() ? width / 20 : width / 7;
@@ -27,19 +33,28 @@ export function Readout({ onTempo }: { readonly onTempo: () => void }): ReactNod
   const [title, detail, aside] = isLonePattern(program)
     ? [metreLabel(grids), bar, feelLabel(grids[0])]
     : [bar, counterLabel(position), nextLabel(position, nextStep)];
+  const heading = (
+    <Text
+      testID="live-bar"
+      variant="title"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.6, lineHeight: Math.max(TOUCH, size * 0.85) }}
+    >
+      {title}
+    </Text>
+  );
 
   return (
     <View>
       <View style={styles.line}>
-        <Text
-          testID="live-bar"
-          variant="title"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[styles.title, { fontSize: size * 0.6, lineHeight: size * 0.85 }]}
-        >
-          {title}
-        </Text>
+        {isLonePattern(program) ? (
+          <View style={styles.title}>{heading}</View>
+        ) : (
+          <Touch aria-label={`Position, ${bar}`} style={styles.title} onPress={onBar}>
+            {heading}
+          </Touch>
+        )}
         <LiveTempo size={size} onPress={onTempo} />
       </View>
       <View style={[styles.line, styles.wrapping]}>

@@ -68,6 +68,15 @@ test('Go to starts at a mark in three taps, loops by a hold, and leads back to t
   await expect(tiles(page).first()).toHaveText(/^14/);
 });
 
+test('the bar number opens Go to while Go stands in place of the tiles', async ({ page }) => {
+  await openPiece(page, typed('q=400 (2/4)cue [B] q=20 4/4x9').sections, { player });
+  await play(page);
+  await button(page, 'Go').waitFor();
+  await button(page, 'Position, Bar 1').tap();
+  await button(page, 'B').tap();
+  await expect(tiles(page).first()).toHaveText(/^2B/);
+});
+
 test('Go is in reach on a sheet, and pedals give it past the button with the focus', async ({
   page,
   ear,
