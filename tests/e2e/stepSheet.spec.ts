@@ -73,6 +73,15 @@ test('bar 30 of 64 is replaced, and a bar inserted there, in four taps each', as
   await expect(steps(page)).toHaveText([/7\/8/, /3\/4/, /5\/8/, /6\/8/]);
 });
 
+test('a bar goes into the middle of a repeating step in four taps', async ({ page }) => {
+  await openPiece(page, [aStep('7/8', { repeats: 64, ...at(120) })]);
+  await openPage(page, 1, 'Insert before');
+  await enter(page, 'Before bar', 30);
+  await enter(page, 'Passage', '3/4');
+  await expect(steps(page)).toHaveText([/7\/8.*×29/, /^30.*3\/4.*120/, /^31.*7\/8.*×35/]);
+  await expect(sheet(page)).toBeHidden();
+});
+
 test('inside a ritardando, the tempo page edits that ritardando', async ({ page, ear }) => {
   await openPiece(page, []);
   await typePassage(page, 'q=240>120 2/4 2/4 2/4 2/4 a tempo 2/4');

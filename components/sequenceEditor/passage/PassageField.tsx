@@ -9,9 +9,11 @@ interface Props {
   readonly text: string;
   readonly problem: string | undefined;
   readonly onChangeText: (text: string) => void;
+  /** With this, Return ends the text rather than its line. */
+  readonly onSubmit?: () => void;
 }
 
-export function PassageField({ text, problem, onChangeText }: Props): ReactNode {
+export function PassageField({ text, problem, onChangeText, onSubmit }: Props): ReactNode {
   const selected = useRef({ start: text.length, end: text.length });
   /** Set only until the field has moved its caret there, or it would fight the user's typing. */
   const [caret, setCaret] = useState<number | undefined>(text.length);
@@ -42,6 +44,10 @@ export function PassageField({ text, problem, onChangeText }: Props): ReactNode 
         keyboardType="numbers-and-punctuation"
         spellCheck={false}
         multiline
+        // A browser knows no `submitBehavior`.
+        blurOnSubmit={onSubmit !== undefined}
+        enterKeyHint={onSubmit && 'done'}
+        onSubmitEditing={onSubmit}
         autoFocus
         style={styles.field}
         onChangeText={type}

@@ -39,9 +39,10 @@ function useReading({ text, program, place, onAdd }: PassageProps): Reading {
   return passage.barCount > 0 ? { passage, add: () => onAdd(buildPassage(passage, mint)) } : {};
 }
 
-/** For a page of another sheet. */
+/** For a page of another sheet. An insert is mostly a bar or two, so Return adds it. */
 export function PassageForm(props: PassageProps): ReactNode {
-  return <FormWithReading {...props} {...useReading(props)} />;
+  const reading = useReading(props);
+  return <FormWithReading {...props} {...reading} onSubmit={() => reading.add?.()} />;
 }
 
 export function PassageSheet(props: PassageProps & { readonly onClose: () => void }): ReactNode {
@@ -55,11 +56,13 @@ export function PassageSheet(props: PassageProps & { readonly onClose: () => voi
   );
 }
 
-function FormWithReading(props: PassageProps & Reading): ReactNode {
-  const { text, problem, passage, add, onChangeText } = props;
+function FormWithReading(
+  props: PassageProps & Reading & { readonly onSubmit?: () => void },
+): ReactNode {
+  const { text, problem, passage, add, onChangeText, onSubmit } = props;
   return (
     <>
-      <PassageField text={text} problem={problem} onChangeText={onChangeText} />
+      <PassageField text={text} problem={problem} onChangeText={onChangeText} onSubmit={onSubmit} />
       <Button
         label={passage ? `Add ${counted(passage.barCount, 'bar')}` : 'Add bars'}
         variant="primary"
