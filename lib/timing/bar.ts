@@ -49,8 +49,11 @@ export function sameBar(bar: Bar, plan: Plan): Bar | undefined {
 
 /** The bar that will follow once the step of `bar` is over. */
 export function barAfterStep(bar: Bar, plan: Plan): Bar | undefined {
-  const skip = skipFrom(bar.cursor, plan) ?? { visit: bar.cursor.visit, steps: 1 };
-  return sameBar(bar, { ...plan, skip });
+  const { visit } = bar.cursor;
+  // A bar that is still being counted in has yet to read its section's count.
+  const from = bar.countIn ? sameBar(bar, plan) : bar;
+  if (from?.cursor.visit !== visit) return from;
+  return sameBar(from, { ...plan, skip: skipFrom(from.cursor, plan) ?? { visit, steps: 1 } });
 }
 
 export function withCountIn(bar: Bar, barsWanted: number, plan: Plan): Bar {

@@ -1,6 +1,6 @@
 import { firstPassOf } from '@/lib/model/step';
 
-import { hasBar, isInRange, type BarRef } from './barNumbers';
+import { firstBarOf, hasBar, isInRange, type BarRef } from './barNumbers';
 import { itemOf, nextItem, playedThrough, type Played } from './order';
 import {
   dueOn,
@@ -152,7 +152,10 @@ function leaveStep(from: Cursor, plan: Plan): Cursor | undefined {
   return firstThatApplies(AFTER_A_STEP, withGo(whereItStands(from, plan), plan), plan);
 }
 
-/** A step that was dragged into another section goes on from there. A split or join keeps the pass. */
+/**
+ * A step that was dragged into another section goes on from there, and takes a Go along. A split or
+ * join keeps the pass.
+ */
 function whereItStands(cursor: Cursor, plan: Plan): Cursor {
   const program = stepById(plan.program, cursor.step.id) ? plan.program : cursor.program;
   const { pass, sectionsPlayed, step, visit } = cursor;
@@ -162,7 +165,8 @@ function whereItStands(cursor: Cursor, plan: Plan): Cursor {
   const { sectionId, plays } = there.pass;
   const dragged =
     sectionsPlayed.list.indexById.has(sectionId) && itemOf(program.sections, pass.sectionId);
-  return { ...there, step, pass: dragged ? there.pass : { ...pass, sectionId, plays } };
+  const kept = dragged ? { ...there.pass, sinceVisit: pass.sinceVisit } : pass;
+  return { ...there, step, pass: { ...kept, sectionId, plays } };
 }
 
 /** Go makes this pass the last, unless it comes in a first ending, which must lead back. */
@@ -242,9 +246,10 @@ function top(plan: Plan, visit: number): Cursor | undefined {
   if (practice.range) return jump(program, practice.range.from, visit);
   for (const section of program.sections.items) {
     const entry = entryFrom(firstPass(section, visit), section, plan);
-    const first = entry && jump(program, { stepId: entry.step.id, repeat: 0 }, visit);
+    const first = entry && jump(program, firstBarOf(entry.step), visit);
+    if (!first) continue;
     // A step above it that plays only on later passes has no tempo to hand on yet.
-    if (first) return { ...first, step: asPlayed(first.step, first.pass.number, undefined) };
+    return { ...first, pass: entry.pass, step: asPlayed(entry.step, entry.pass.number, undefined) };
   }
   return undefined;
 }

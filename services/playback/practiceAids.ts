@@ -7,6 +7,7 @@ import {
   type BarRange,
   type BarRef,
 } from '@/lib/timing/barNumbers';
+import { firstCursor } from '@/lib/timing/cursor';
 import { AS_WRITTEN, type Practice } from '@/lib/timing/practice';
 import { isLonePattern } from '@/lib/timing/program';
 import { isSteady, tempoOn } from '@/lib/timing/tempo';
@@ -53,7 +54,7 @@ export function createPracticeAids(transport: Transport): PracticeAids {
 
   function startFrom(wanted: BarRef | undefined): void {
     const { program, practice } = getState();
-    const [first] = program.steps.items;
+    const first = firstCursor({ program, practice: AS_WRITTEN })?.step ?? program.steps.items[0];
     if (!first) return;
     const top = firstBarOf(first);
     const bar = wanted ? { stepId: wanted.stepId, repeat: wanted.repeat } : top;

@@ -67,7 +67,8 @@ export function topBar(music) {
   const first = sectionsOf(music)
     .map((section) => opening(music, section, firstPass(section)))
     .find(Boolean);
-  return first && { ...arriveAt(music, { stepId: first.stepId, repeat: 0 }), carried: undefined };
+  const bar = first && arriveAt(music, { stepId: first.stepId, repeat: 0 });
+  return bar && { ...bar, pass: { ...bar.pass, ...first.pass }, carried: undefined };
 }
 
 /** The next repeat, or else the first bar of the next step. */
@@ -127,7 +128,9 @@ function afterDrag(music, bar) {
   const { sectionId, plays } = there.pass;
   const splitOrJoined =
     !bar.known.includes(sectionId) || !withId(sectionsOf(latest), bar.pass.sectionId);
-  const pass = splitOrJoined ? { ...bar.pass, sectionId, plays } : there.pass;
+  const pass = splitOrJoined
+    ? { ...bar.pass, sectionId, plays }
+    : { ...there.pass, token: bar.pass.token };
   return { ...there, pass, grids, stated, carries, carried, isEnding };
 }
 

@@ -34,6 +34,11 @@ test.each([
   expect(orderOf(aTake(piece, { passes: { vamp, solo: 3 } }))).toBe(order);
 });
 
+test('one that holds only its last ending plays that once', () => {
+  const piece = aSequence([aSection([bar('Z', { onPasses: [2] })], { id: 'vamp', plays: 'cue' })]);
+  expect(orderOf(aTake(piece, { passes: { vamp: 3 } }))).toBe('Z');
+});
+
 test('a ramp in such a section starts again on each pass, as it does in play', () => {
   const ramp = aStep('2/4', { tempo: [aMark({ start: 60, to: 180 })] });
   const piece = aSequence([aSection([ramp], { plays: 'cue' })]);
@@ -46,12 +51,12 @@ test('a fermata that waits for Go is held as long as asked, and any other as wri
   expect(lengthsOf(aTake(piece, { patterns: [linked], hold: 5 }))).toEqual([2.5, 1, 2.5, 1]);
 });
 
-test('without carry, the length that is shown is the length that is written', () => {
+test('the length that is shown is the length that is written', () => {
   fc.assert(
     fc.property(anyMusic, between(0, 2), between(1, 5), (music, countInBars, count) => {
       const { patterns, sequence } = music;
       const passes = Object.fromEntries(sequence.sections.map(({ id }) => [id, count]));
-      const take = aTake({ ...sequence, carryTempo: false }, { patterns, countInBars, passes });
+      const take = aTake(sequence, { patterns, countInBars, passes });
       expect(takeDuration(take)).toBeCloseTo([...beatsOf(take)].at(-1)?.end ?? 0, 6);
     }),
   );

@@ -35,6 +35,15 @@ describe('a section that waits', () => {
     expect(player.gridsHeard().join('')).toBe('ABAAA');
   });
 
+  test('takes a Go from a step that was dragged into it while it played', async () => {
+    const player = await playing(aSequence([vamp(bar('A'), bar('B')), vamp(bar('C'))]));
+    player.advance(1.2);
+    player.moveStep(1, 0, 1);
+    player.transport.go();
+    player.advance(5);
+    expect(player.gridsHeard().join('')).toBe('ABC');
+  });
+
   test('plays each pass alike under a ramp', async () => {
     const player = await playing(
       aSequence([vamp(bar('A', { tempo: [aMark({ start: 120, to: 240 })] }))]),

@@ -52,6 +52,24 @@ test('the pass and the bars ahead are shown as they will be played', async () =>
   });
 });
 
+test('a first step that waits for a later pass can be started from, and is not the top', async () => {
+  const player = opened(aSequence([section('A2B', 2)]));
+  player.practice.startFrom({ stepId: 'A', repeat: 0 });
+  await player.play();
+  expect(heardToEnd(player)).toBe('AB');
+  player.practice.startFrom(undefined);
+  expect(player.state().position).toMatchObject({ stepId: 'B', pass: 1 });
+});
+
+test('what comes next follows a count that is changed during a long count-in', async () => {
+  const slow = aStep('4/4', { id: 'A', tempo: [aMark({ start: 40 })] });
+  const player = await playing(aSequence([aSection([slow], { plays: 2 }), section('B')]), {
+    settings: { countInBars: 2 },
+  });
+  player.changeSection(0, { plays: 1 });
+  expect(player.state().nextStep.stepId).toBe('B');
+});
+
 describe('in play', () => {
   test.each([
     [
