@@ -85,7 +85,7 @@ test('a long list keeps its place, draws few rows while hidden, and shows what w
   await open(page, '/', { patterns: numbered(300) });
   await row(page, 'Grid 1').hover();
   await page.mouse.wheel(0, 69 * 100);
-  await row(page, 'Grid 104').tap({ trial: true });
+  await row(page, 'Grid 104').hover({ trial: true });
   const place = await row(page, 'Grid 104').boundingBox();
 
   await tab(page, 'Sequences').tap();
@@ -93,7 +93,7 @@ test('a long list keeps its place, draws few rows while hidden, and shows what w
   // A press that commits an entry must not come again when its list does.
   await page.getByRole('textbox').fill('96');
   await row(page, 'Grid 104').tap();
-  await button(page, 'Back').tap({ trial: true });
+  await button(page, 'Back').hover({ trial: true });
   expect(await drawn.count()).toBeLessThan(40);
   await button(page, 'Back').tap();
   await expect.poll(() => row(page, 'Grid 104').boundingBox()).toEqual(place);
@@ -148,7 +148,7 @@ test('a preset can be heard without being saved, and is added once', async ({ pa
 test('a mouse swipe opens nothing, and stays on its row as a finger scrolls', async ({ page }) => {
   await open(page, '/', { patterns: numbered(40) });
   await swipe(page, 'Grid 2', mouseDrag);
-  await button(page, 'Duplicate').tap({ trial: true });
+  await button(page, 'Duplicate').hover({ trial: true });
   await expect(page).toHaveURL('/');
 
   await expect(async () => {

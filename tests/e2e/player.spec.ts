@@ -50,7 +50,7 @@ test('Go to starts at a mark in three taps, loops by a hold, and leads back to t
 
   await button(page, 'Go to').tap();
   await expect(bar(page, 201)).toBeInViewport({ ratio: 1 });
-  await bar(page, 202).tap({ trial: true });
+  await bar(page, 202).hover({ trial: true });
   await longPress(page, bar(page, 202), {
     until: () => page.getByText('Tap the last bar').waitFor(),
   });

@@ -15,7 +15,8 @@ export const swipe = (page, name, drag = touchDrag) => drag(page, [row(page, nam
 
 export async function rowAction(page, name, action, whileOpen) {
   await swipe(page, name);
-  await button(page, action).tap({ trial: true });
+  // Even a trial tap touches the screen, and after a fling Chromium then drops the real one.
+  await button(page, action).hover({ trial: true });
   await whileOpen?.();
   await button(page, action).tap();
 }

@@ -41,7 +41,7 @@ const closer = (page) => startingWith(sheet(page), '(Done|Cancel)$');
 /** Resolves once the sheet has stopped sliding. */
 export async function openSheet(page, opener) {
   await opener.tap();
-  await closer(page).tap({ trial: true });
+  await closer(page).hover({ trial: true });
 }
 
 /** Opens the sheet behind a button, looks at it and at each of its further `pages`, and closes it. */
@@ -85,15 +85,15 @@ export const TOURS = {
     await look('Settings');
     await visit(page, look, 'Light and haptic delay');
     await importFile(page, '{"format":"aksak"');
-    await button(page, 'OK').tap({ trial: true });
+    await button(page, 'OK').hover({ trial: true });
     await look('refused import');
     await button(page, 'OK').tap();
     await importFile(page, aBackup({ ...stored, settings: { version: 1, countInBars: 2 } }));
-    await button(page, 'Use its settings').tap({ trial: true });
+    await button(page, 'Use its settings').hover({ trial: true });
     await look('summary of a backup');
     await button(page, 'OK').tap();
     await importFile(page, musicXml([words('I. Lento') + fermata(4), note(4), [1, note(4)]]));
-    await button(page, 'Add 2 sequences').tap({ trial: true });
+    await button(page, 'Add 2 sequences').hover({ trial: true });
     await look('preview of a score');
 
     await page.goto('/nowhere');
