@@ -12,8 +12,10 @@ export interface AudioClock {
   now(): Seconds;
   /** Queues a click. Times never go backwards, except to a time that was revoked. */
   playAt(voice: Voice, time: Seconds, gain: number): void;
-  /** Hands the queued clicks to the output. False if any was overdue: it is skipped, never played late. */
-  flush(): boolean;
+  /** Hands the queued clicks to the output. One that is overdue is skipped, never played late. */
+  flush(): void;
+  /** Hands over all of the queued clicks or, if the first is overdue, none. Says which it did. */
+  flushWhole(): boolean;
   /** Takes back the clicks at `time` or later. Earlier ones sound whole. */
   revokeFrom(time: Seconds): void;
   /** Calls back from an audio event, which outlives JavaScript timers. Replaces the last wake-up. */

@@ -108,8 +108,12 @@ export function createAudioClock(loadSamples = createSampleLoader()): AudioClock
     now: () => output?.now() ?? stoppedAt,
     playAt: (voice, time, gain) => void queued.push({ voice, time, gain }),
     flush() {
+      track?.add(queued);
+      queued = [];
+    },
+    flushWhole() {
       const clicks = queued.splice(0);
-      return !track || track.add(clicks);
+      return !track || track.addWhole(clicks);
     },
     revokeFrom(time) {
       // Check for a stall now: the edits of a drag would overfill a stalled engine's queue and hang it.

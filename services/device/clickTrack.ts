@@ -25,8 +25,9 @@ interface Chunk {
 
 /** The clicks that an output has been handed. */
 export interface ClickTrack {
-  /** False if any came too late to be played. */
-  add(clicks: readonly TimedClick[]): boolean;
+  add(clicks: readonly TimedClick[]): void;
+  /** False, with nothing added, if it is too late for the first. */
+  addWhole(clicks: readonly TimedClick[]): boolean;
   revokeFrom(time: Seconds): void;
   silence(): void;
   /** When the last click will have rung out. */
@@ -45,12 +46,11 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
     return playing !== undefined;
   }
 
-  /** False if any was overdue. If the clock overtakes the mixing, the next try allows it more time. */
-  function playDue(strokes: readonly Stroke[], allowance = 0): boolean {
+  /** If the clock overtakes the mixing, the next try allows it more time. */
+  function playDue(strokes: readonly Stroke[], allowance = 0): void {
     const earliest = output.nextFrame() + allowance;
     const due = strokes.filter((stroke) => stroke.start >= earliest);
-    if (!due[0] || play(due, due[0].start, endOf(due))) return due.length === strokes.length;
-    return playDue(strokes, 3 * allowance + QUANTUM);
+    if (due[0] && !play(due, due[0].start, endOf(due))) playDue(due, 3 * allowance + QUANTUM);
   }
 
   /** Stops the chunk at its first revoked click. A new one takes over the tails that ring on. */
@@ -79,15 +79,21 @@ export function createClickTrack(output: AudioOutput, samples: Samples): ClickTr
     return new Set(chunks.flatMap((chunk) => ringingAt(frame, chunk.strokes)));
   }
 
+  function strokesOf(clicks: readonly TimedClick[]): Stroke[] {
+    if (!clicks[0]) return [];
+    const earlier = strokesRingingAt(Math.floor(clicks[0].time * sampleRate));
+    return strike(clicks, [...earlier], instrument);
+  }
+
   return {
     add(clicks) {
-      if (!clicks[0]) return true;
       const now = output.nextFrame();
       chunks = chunks.filter((chunk) => chunk.to > now);
-      const earlier = strokesRingingAt(Math.floor(clicks[0].time * sampleRate));
-      const strokes = strike(clicks, [...earlier], instrument);
-      const inTime = runsWithin(CHUNK_SECONDS, strokes).map((run) => playDue(run));
-      return inTime.every(Boolean);
+      for (const run of runsWithin(CHUNK_SECONDS, strokesOf(clicks))) playDue(run);
+    },
+    addWhole(clicks) {
+      const strokes = strokesOf(clicks);
+      return !strokes[0] || play(strokes, strokes[0].start, endOf(strokes));
     },
     revokeFrom(time) {
       for (const chunk of chunks.splice(0)) keepBefore(time, chunk);

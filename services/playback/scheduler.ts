@@ -61,9 +61,9 @@ export function startScheduler(
     timeline = [last];
     runEnds = false;
     handedOver = start;
-    if (handOver(start + COMMITTED)) return refill();
+    queue(start + COMMITTED);
+    if (clock.flushWhole()) return refill();
     // The first click missed its moment. Starting later is better than starting without it.
-    clock.silence();
     begin(lead * 2);
   }
 
@@ -75,8 +75,7 @@ export function startScheduler(
     }
   }
 
-  /** False if a click was overdue. */
-  function handOver(until: number): boolean {
+  function queue(until: number): void {
     planThrough(until);
     for (const beat of timeline) {
       if (beat.end <= handedOver) continue;
@@ -87,7 +86,11 @@ export function startScheduler(
       }
     }
     handedOver = Math.max(handedOver, until);
-    return clock.flush();
+  }
+
+  function handOver(until: number): void {
+    queue(until);
+    clock.flush();
   }
 
   function refill(reserve = RESERVE, wait = REFILL_EVERY): void {

@@ -25,10 +25,14 @@ export function fakeClock({ startsAt = 0 } = {}) {
       queued.push({ voice, time, gain });
     },
     flush() {
-      const clicks = queued.splice(0);
-      const due = clicks.filter((click) => click.time >= now);
-      pending = pending.concat(due);
-      return due.length === clicks.length;
+      pending = pending.concat(queued.filter((click) => click.time >= now));
+      queued = [];
+    },
+    flushWhole() {
+      const inTime = queued.every((click) => click.time >= now);
+      if (!inTime) queued = [];
+      clock.flush();
+      return inTime;
     },
     revokeFrom(time) {
       pending = pending.filter((click) => click.time < time);

@@ -32,7 +32,7 @@ describe.each([
 
   function handOver(...times) {
     times.forEach((time) => clock.playAt('click', time, 1));
-    return clock.flush();
+    clock.flush();
   }
 
   test('moves with time', async () => {
@@ -51,10 +51,20 @@ describe.each([
   test('skips what is overdue, and sounds what is due this very moment', async () => {
     freeze(0.5);
     const now = clock.now();
-    expect(handOver(0.25, now - 0.001, now, 1)).toBe(false);
-    expect(handOver(1.25)).toBe(true);
+    handOver(0.25, now - 0.001, now, 1);
     await advance(1);
-    expect(heard()).toEqual([now, 1, 1.25]);
+    expect(heard()).toEqual([now, 1]);
+  });
+
+  test('flushes whole, or not at all if the first click is overdue', async () => {
+    function whole(...times) {
+      times.forEach((time) => clock.playAt('click', time, 1));
+      return clock.flushWhole();
+    }
+    freeze(0.5);
+    expect([whole(0.25, 0.75), whole(1, 1.25), whole()]).toEqual([false, true, true]);
+    await advance(1);
+    expect(heard()).toEqual([1, 1.25]);
   });
 
   test('takes back the clicks from a time on, and accepts others in their place', async () => {

@@ -91,7 +91,7 @@ describe('an audition', () => {
     const { flush, freeze } = player.clock;
     player.clock.flush = () => {
       freeze(0.01);
-      return flush();
+      flush();
     };
     await player.transport.audition('wood', 'normal');
     player.advance(0.1);

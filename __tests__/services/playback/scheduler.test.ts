@@ -82,10 +82,10 @@ describe('a frozen JavaScript thread', () => {
 
   test('delays the start rather than lose the first click', async () => {
     const clock = fakeClock();
-    const { flush } = clock;
-    jest.spyOn(clock, 'flush').mockImplementationOnce(() => {
+    const { flushWhole } = clock;
+    jest.spyOn(clock, 'flushWhole').mockImplementationOnce(() => {
       clock.freeze(0.05);
-      return flush();
+      return flushWhole();
     });
     const player = await playing(aPattern({ subdivisions: 8 }), { clock });
     player.advance(0.2);
@@ -95,9 +95,9 @@ describe('a frozen JavaScript thread', () => {
 
   test('does not start again once the first click is with the output', async () => {
     const clock = fakeClock();
-    const { flush } = clock;
-    jest.spyOn(clock, 'flush').mockImplementationOnce(() => {
-      const inTime = flush();
+    const { flushWhole } = clock;
+    jest.spyOn(clock, 'flushWhole').mockImplementationOnce(() => {
+      const inTime = flushWhole();
       clock.freeze(0.05);
       return inTime;
     });
