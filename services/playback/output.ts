@@ -3,11 +3,11 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AudibleAccent, Sound } from '@/lib/model/beat';
 import type { Settings } from '@/lib/model/settings';
 import { ACCENT_GAIN, voiceOf } from '@/lib/sound/voices';
-import { seconds } from '@/lib/timing/units';
 import type { Notices } from '@/services/notices';
 import type { AudioClock, AudioSession } from '@/services/ports';
 
-const AUDITION_LEAD = 0.05;
+import { startInTime } from './scheduler';
+
 const NOT_STARTED = "Couldn't start the sound. Try again";
 
 /** The audio session and the clock, taken and given up together. */
@@ -66,6 +66,5 @@ export function createOutput({ clock, session, settings, notices }: Dependencies
 }
 
 export function playOneClick(clock: AudioClock, sound: Sound, accent: AudibleAccent): void {
-  clock.playAt(voiceOf(sound, accent), seconds(clock.now() + AUDITION_LEAD), ACCENT_GAIN[accent]);
-  clock.flush();
+  startInTime(clock, (time) => clock.playAt(voiceOf(sound, accent), time, ACCENT_GAIN[accent]));
 }

@@ -42,6 +42,14 @@ export interface Scheduler {
   stepAfter(bar: Bar): Bar | undefined;
 }
 
+/** If the first click misses its moment, starting later is better than starting without it. */
+export function startInTime(clock: AudioClock, queueFrom: (start: Seconds) => void): void {
+  for (let lead = START_LEAD; ; lead *= 2) {
+    queueFrom(seconds(clock.now() + lead));
+    if (clock.flushWhole()) return;
+  }
+}
+
 export function startScheduler(
   clock: AudioClock,
   from: BarBeat,
@@ -55,16 +63,12 @@ export function startScheduler(
   /** Clicks before this time are with the output. */
   let handedOver: number;
 
-  function begin(lead: number): void {
-    const start = seconds(clock.now() + lead);
+  function begin(start: Seconds): void {
     last = timeBeat(from, start, performance);
     timeline = [last];
     runEnds = false;
     handedOver = start;
     queue(start + COMMITTED);
-    if (clock.flushWhole()) return refill();
-    // The first click missed its moment. Starting later is better than starting without it.
-    begin(lead * 2);
   }
 
   function planThrough(time: number): void {
@@ -129,7 +133,8 @@ export function startScheduler(
     else refill();
   }
 
-  begin(START_LEAD);
+  startInTime(clock, begin);
+  refill();
   return {
     replan,
     beatAt,

@@ -88,10 +88,10 @@ describe('an audition', () => {
 
   test('is heard though the clock moves on while it is handed over', async () => {
     const player = opened(aPattern());
-    const { flush, freeze } = player.clock;
-    player.clock.flush = () => {
-      freeze(0.01);
-      flush();
+    const { flushWhole, freeze } = player.clock;
+    player.clock.flushWhole = () => {
+      freeze(0.1);
+      return flushWhole();
     };
     await player.transport.audition('wood', 'normal');
     player.advance(0.1);
