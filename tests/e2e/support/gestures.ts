@@ -6,6 +6,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const LONG_PRESS_MS = 800;
 const MOVES_PER_LEG = 12;
+/** A finger that has gone this far no longer counts as held. */
+const SLOP = 16;
 const FLICK_SECONDS_A_MOVE = 0.01;
 
 export async function tap(page, place) {
@@ -63,7 +65,13 @@ async function drag(page, pointer, [first, ...places], { holdMs = 0, midDrag }) 
   for (const place of places) points.push(await pointOf(place, points.at(-1)));
 
   await pointer.down(points[0]);
-  await rest(page, holdMs);
+  if (holdMs > 0) await rest(page, holdMs);
+  if (points.length > 1) {
+    // It sets out briskly, or a busy machine would make a long press of it.
+    const [from, to] = points;
+    points[0] = between(from, to, Math.min(1, SLOP / Math.hypot(to.x - from.x, to.y - from.y)));
+    await pointer.move(points[0]);
+  }
   for (const [leg, to] of points.slice(1).entries()) {
     for (let move = 1; move <= MOVES_PER_LEG; move++) {
       await pointer.move(between(points[leg], to, move / MOVES_PER_LEG));

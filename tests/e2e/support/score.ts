@@ -65,7 +65,8 @@ export async function expectChangeAtJoin(ear, { before, edit, after }) {
   const changingAt = (join) => [...repeated(join, before), ...after];
 
   const onsets = await ear.waitForOnsets(changingAt(latest).length + 1);
-  const misfit = (gaps) => Math.abs(onsets[gaps.length].time - first.time - lengthOf(gaps));
+  const misfit = (gaps) =>
+    Math.max(...gaps.map((gap, at) => Math.abs(onsets[at + 1].time - onsets[at].time - gap)));
   const possible = Array.from({ length: latest - earliest + 1 }, (_, n) =>
     changingAt(earliest + n),
   );
