@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
-import { firstBar } from '@/lib/timing/bar';
+import { beatsOf } from '@/lib/sharing/take';
 import { barNumbered, numberOfBar } from '@/lib/timing/barNumbers';
-import { beatAfter, downbeatOf, timeBeat } from '@/lib/timing/beat';
 import { pieceDuration } from '@/lib/timing/length';
 import { AS_WRITTEN } from '@/lib/timing/practice';
 import { sequenceProgram } from '@/lib/timing/program';
@@ -120,13 +119,8 @@ describe("a piece's length", () => {
         const { sections, carryTempo } = records.at(-1);
         const piece = { sections: sections.map(shortened), carryTempo, loop: false };
         const program = sequenceProgram(piece, (id) => records.find((one) => one.id === id));
-        const performance = { program, practice: AS_WRITTEN, soundByAccent: {} };
-        const first = downbeatOf(firstBar(performance));
-        let end = 0;
-        for (let beat = first && timeBeat(first, 0, performance); beat;) {
-          end = beat.end;
-          beat = beatAfter(beat, performance);
-        }
+        const run = beatsOf({ program, practice: AS_WRITTEN, soundByAccent: {}, countInBars: 0 });
+        const end = [...run].at(-1)?.end ?? 0;
         expect(pieceDuration(program)).toBeCloseTo(end, 6);
       }),
     );
